@@ -1,0 +1,14 @@
+// Firestore documents as the rest of the code sees them, from the app's SDK or the server's.
+
+/** A snapshot's data with its id, and its times as milliseconds. Null if it does not exist. */
+function fromSnapshot(snapshot) {
+  const data = snapshot.data();
+  if (!data) return null;
+  for (const key in data) {
+    if (typeof data[key]?.toMillis === 'function') data[key] = Math.floor(data[key].toMillis());
+  }
+  data.id = snapshot.id;
+  return data;
+}
+
+module.exports = { fromSnapshot };

@@ -1,0 +1,96 @@
+// Yup fields that read typed text into clean values, and fail with a Refusal as their message.
+
+const { mixed } = require('yup');
+const { checkAmount, toPesewas } = require('./money');
+const { searchKey } = require('./names');
+const { Refusal, ensure } = require('./refusal');
+const { cleanText } = require('./text');
+const { toDay } = require('./time');
+
+/** A field whose value is whatever `read` makes of the input. */
+function field(read) {
+  const attempt = (value) => {
+    try {
+      return read(value);
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
+  };
+  return mixed()
+    .nullable()
+    .transform(attempt)
+    .default(() => attempt(null))
+    .test((value, { createError }) => {
+      if (!(value instanceof Refusal)) return true;
+      return createError({ message: () => ({ code: value.code, params: value.params }) });
+    });
+}
+
+const isBlank = (value) => value == null || (typeof value === 'string' && !cleanText(value));
+
+/** Like `field`, with null for a blank. */
+const optional = (read) => field((value) => (isBlank(value) ? null : read(value)));
+
+const always = (value) => field(() => value);
+
+const readText =
+  (most, least = 1) =>
+  (value) => {
+    const text = cleanText(value);
+    ensure(text, 'text-empty');
+    ensure(text.length >= least, 'text-too-short', { least });
+    ensure(text.length <= most, 'text-too-long', { most, length: text.length });
+    return text;
+  };
+
+const readName = (most, least) => (value) => {
+  ensure(!isBlank(value), 'name-empty');
+  const name = readText(most, least)(value);
+  ensure(searchKey(name), 'name-no-letters');
+  return name;
+};
+
+const readChoice = (choices) => (value) => {
+  ensure(choices.includes(value), 'choice-missing');
+  return value;
+};
+
+/** A form holds typed cedis; a stored or sent value is already a number of pesewas. */
+const readPesewas = (most) => (value) =>
+  typeof value === 'number' ? checkAmount(value, most) : toPesewas(value, { most });
+
+function readDay(value) {
+  const ms = /^20\d\d-\d\d-\d\d$/.test(value) ? Date.parse(value) : NaN;
+  ensure(!Number.isNaN(ms) && toDay(ms) === value, 'date-invalid');
+  return value;
+}
+
+/** A document's id, safe to put in a path. */
+function readId(value) {
+  ensure(typeof value === 'string' && /^[A-Za-z0-9][\w-]{0,127}$/.test(value), 'id-invalid');
+  return value;
+}
+
+/** The schema's clean values, with no other keys. Throws the first Refusal. */
+function parse(schema, input) {
+  const keys = Object.keys(schema.fields);
+  const known = Object.fromEntries(keys.map((key) => [key, input?.[key]]));
+  const values = schema.cast(known, { assert: false });
+  const refused = keys.find((key) => values[key] instanceof Refusal);
+  if (refused) throw values[refused];
+  return values;
+}
+
+module.exports = {
+  always,
+  field,
+  optional,
+  parse,
+  readChoice,
+  readDay,
+  readId,
+  readName,
+  readPesewas,
+  readText,
+};

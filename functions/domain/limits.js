@@ -1,0 +1,28 @@
+// Every stated limit. firestore.rules repeats those that bound what a phone writes.
+
+const LIMITS = {
+  name: 120,
+  eventNameMin: 3,
+  eventName: 80,
+  note: 140,
+  reference: 40,
+  recipient: 60,
+  recipients: 20,
+  recipientsEver: 100,
+  reasonMin: 5,
+  reason: 140,
+  passwordMin: 8,
+  password: 128,
+  codeDigits: 6,
+  resendSeconds: 60,
+  pesewas: 100_000_000,
+  // A handover or an expense can be the sum of many gifts.
+  bulkPesewas: 10_000_000_000,
+  // From here up an amount is confirmed in words, because many people still speak in old cedis.
+  confirmPesewas: 1_000_000,
+  duplicateMs: 2 * 60 * 1000,
+  members: 100,
+  events: 200,
+};
+
+module.exports = { LIMITS };

@@ -1,0 +1,65 @@
+// The one description of a receipt. The screen, image, PDF, slip and SMS all draw from it.
+
+const {
+  METHOD_NAMES,
+  STATUS_NAMES,
+  describeGift,
+  numberOf,
+  provisionalNumber,
+} = require('./entry');
+const { memberName } = require('./event');
+const { pesewasInWords } = require('./money');
+const { formatDateTime } = require('./time');
+
+const GIFT_CAPTIONS = { in_kind: 'Gift in kind', foreign: 'Foreign notes, not converted' };
+
+/** The Verify page's address for an entry. Printed slips carry it, so its form never changes. */
+function verifyLink(publicUrl, entry) {
+  const query = entry.receiptNo
+    ? `no=${entry.receiptNo}&code=${entry.verifyCode}`
+    : `id=${entry.id}`;
+  return `${publicUrl}/verify?${query}`;
+}
+
+const linkedNumber = (number, id) => number ?? (id && provisionalNumber(id));
+
+/**
+ * @param {{ entry: object, event: object, publicUrl: string, reprint?: boolean }} source
+ * @returns `marks` are stamped unmistakably on every copy; `lines` follow the gift, in order.
+ */
+function describeReceipt({ entry, event, publicUrl, reprint = false }) {
+  const isVoid = entry.status === 'void';
+  const provisional = !entry.receiptNo && !isVoid;
+  const lines = [
+    ['From', entry.from],
+    ['Given to', entry.givenTo],
+    ['Method', METHOD_NAMES[entry.method]],
+    ['Reference', entry.reference],
+    ['Note', entry.note],
+    ['Collector', memberName(event, entry.collectorId)],
+    ['Time', formatDateTime(entry.createdAt)],
+    ['Status', STATUS_NAMES[entry.status]],
+    ['Void reason', isVoid && entry.voidReason],
+    ['Replaces', linkedNumber(entry.replacesNo, entry.replacesId)],
+    ['Replaced by', linkedNumber(entry.replacedByNo, entry.replacedById)],
+  ];
+  return {
+    number: numberOf(entry),
+    marks: [isVoid && 'VOID', provisional && 'PROVISIONAL', reprint && 'REPRINT'].filter(Boolean),
+    eventName: event.name,
+    contributor: entry.contributorName,
+    gift: describeGift(entry),
+    giftInWords: GIFT_CAPTIONS[entry.kind] ?? pesewasInWords(entry.amountPesewas),
+    lines: lines.filter(([, value]) => value).map(([label, value]) => ({ label, value })),
+    code: entry.verifyCode ?? null,
+    link: verifyLink(publicUrl, entry),
+    labels: {
+      number: 'Receipt',
+      contributor: 'Received from',
+      code: 'Verification code',
+      scan: provisional ? 'Scan later for the permanent number' : 'Scan to verify this receipt',
+    },
+  };
+}
+
+module.exports = { describeReceipt, verifyLink };

@@ -1,0 +1,37 @@
+// What each role may do. Screens and callables both ask this table.
+
+const ROLES = ['organiser', 'agent', 'announcer'];
+
+const ORGANISER = ['organiser'];
+
+const PERMISSIONS = {
+  record: ROLES,
+  leave: ROLES,
+  askForVoid: ['agent', 'announcer'],
+  announce: ['organiser', 'announcer'],
+  readAll: ORGANISER,
+  recordForOthers: ORGANISER,
+  void: ORGANISER,
+  admit: ORGANISER,
+  export: ORGANISER,
+  manageTeam: ORGANISER,
+  manageEvent: ORGANISER,
+  keepAccounts: ORGANISER,
+  thank: ORGANISER,
+};
+
+/** A user's role in an event, or null for anyone who is not an active member. */
+function roleOf(event, userId) {
+  const member = event?.roster?.[userId];
+  return member?.status === 'active' ? member.role : null;
+}
+
+/** Whether a user may do something, named as in PERMISSIONS, in an event. */
+const can = (event, userId, action) => PERMISSIONS[action].includes(roleOf(event, userId));
+
+/** Whether a user may reprint, text or query this entry: organisers any, other members their own. */
+const canHandle = (event, userId, entry) =>
+  can(event, userId, 'readAll') ||
+  (can(event, userId, 'record') && [entry.collectorId, entry.recordedById].includes(userId));
+
+module.exports = { PERMISSIONS, ROLES, can, canHandle, roleOf };

@@ -1,0 +1,130 @@
+// Each input's rules, declared once for the app's forms and the server's checks.
+
+const { object } = require('yup');
+const { DENOMINATIONS } = require('./cash');
+const { ANNOUNCE_CHOICES, CURRENCIES, KINDS, METHODS } = require('./entry');
+const { EVENT_TYPES } = require('./event');
+const {
+  always,
+  field,
+  optional,
+  readChoice,
+  readDay,
+  readId,
+  readName,
+  readPesewas,
+  readText,
+} = require('./fields');
+const { LIMITS } = require('./limits');
+const { checkAmount, toHundredths } = require('./money');
+const { searchKey } = require('./names');
+const { toE164, toGhanaMobile } = require('./phone');
+const { ensure } = require('./refusal');
+const { ROLES } = require('./roles');
+const { readSenderName } = require('./senderName');
+const { cleanText } = require('./text');
+
+const DELETE_WORD = 'DELETE';
+
+const name = field(readName(LIMITS.name));
+const mobile = field(toGhanaMobile);
+
+const code = field((value) => {
+  const digits = cleanText(value).normalize('NFKC').replace(/[ -]/g, '');
+  ensure(/^\d+$/.test(digits) && digits.length === LIMITS.codeDigits, 'code-malformed');
+  return digits;
+});
+
+const readPassword = (least) => (value) => {
+  ensure(typeof value === 'string' && value, 'password-empty');
+  ensure(value.length >= least, 'password-too-short', { least });
+  ensure(value.length <= LIMITS.password, 'password-too-long', { most: LIMITS.password });
+  return value;
+};
+const newPassword = field(readPassword(LIMITS.passwordMin));
+
+function readRecipients(list) {
+  ensure(Array.isArray(list), 'choice-missing');
+  ensure(list.length <= LIMITS.recipients, 'too-many-recipients', { most: LIMITS.recipients });
+  const names = list.map((each) => readName(LIMITS.recipient)(each));
+  ensure(new Set(names.map(searchKey)).size === names.length, 'recipient-repeated');
+  return names;
+}
+
+function readCounted(rows) {
+  ensure(Array.isArray(rows) && rows.length <= DENOMINATIONS.length, 'count-invalid');
+  return rows.map((row) => {
+    const { pesewas, count } = row ?? {};
+    ensure(DENOMINATIONS.includes(pesewas), 'count-invalid');
+    ensure(Number.isSafeInteger(count) && count > 0, 'count-invalid');
+    return { pesewas, count };
+  });
+}
+
+/** A field that only some kinds of gift have. */
+const onlyFor = (kinds, schema, otherwise = null) =>
+  always(otherwise).when('kind', ([kind], unused) => (kinds.includes(kind) ? schema : unused));
+
+const schemas = {
+  phone: object({ phone: mobile }),
+  code: object({ phone: mobile, code }),
+  passwordSignIn: object({ phone: mobile, password: field(readPassword(1)) }),
+  passwordReset: object({ phone: mobile, code, password: newPassword }),
+  passwordChange: object({ currentPassword: optional(readPassword(1)), password: newPassword }),
+  profile: object({ displayName: name }),
+  deletion: object({
+    confirmation: field((value) => {
+      ensure(cleanText(value).toUpperCase() === DELETE_WORD, 'confirmation-wrong');
+      return DELETE_WORD;
+    }),
+  }),
+  event: object({
+    name: field(readName(LIMITS.eventName, LIMITS.eventNameMin)),
+    type: field(readChoice(EVENT_TYPES)),
+    honoree: optional(readName(LIMITS.name)),
+    date: field(readDay),
+    venue: optional(readText(LIMITS.name)),
+  }),
+  smsSettings: object({
+    smsSenderName: optional(readSenderName),
+    autoSms: field(readChoice([true, false])),
+  }),
+  recipients: object({ recipients: field(readRecipients) }),
+  invitation: object({ phone: mobile, role: field(readChoice(ROLES)) }),
+  entry: object({
+    contributorName: name,
+    kind: field(readChoice(KINDS)),
+    amountPesewas: onlyFor(['cedis'], field(readPesewas(LIMITS.pesewas)), 0),
+    item: onlyFor(['in_kind'], field(readText(LIMITS.name))),
+    foreignCurrency: onlyFor(['foreign'], field(readChoice(CURRENCIES))),
+    foreignAmount: onlyFor(
+      ['foreign'],
+      field((value) => (typeof value === 'number' ? checkAmount(value) : toHundredths(value))),
+    ),
+    contributorPhone: optional(toE164),
+    note: optional(readText(LIMITS.note)),
+    collectorId: field(readId),
+    givenTo: optional(readText(LIMITS.recipient)),
+    method: onlyFor(['cedis'], field(readChoice(METHODS))),
+    reference: always(null).when('method', ([method], unused) =>
+      method && method !== 'cash' ? optional(readText(LIMITS.reference)) : unused,
+    ),
+    from: optional(readText(LIMITS.name)),
+    announce: field(readChoice(ANNOUNCE_CHOICES)),
+    replacesId: optional(readId),
+  }),
+  reason: object({ reason: field(readText(LIMITS.reason, LIMITS.reasonMin)) }),
+  handover: object({
+    collectorId: field(readId),
+    amountPesewas: field(readPesewas(LIMITS.bulkPesewas)),
+    counted: optional(readCounted),
+  }),
+  expense: object({
+    what: field(readText(LIMITS.name)),
+    amountPesewas: field(readPesewas(LIMITS.bulkPesewas)),
+    date: field(readDay),
+    paidBy: name,
+  }),
+};
+
+module.exports = { DELETE_WORD, schemas };
