@@ -1,0 +1,11 @@
+// Everything that only a phone can do.
+
+import { biometrics } from './biometrics';
+import { bluetooth } from './bluetooth';
+import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
+import { notifier } from './notifier';
+import { secureStore } from './secureStore';
+import { sharing } from './sharing';
+
+export const device = { biometrics, secureStore, notifier, haptics, keepAwake, sharing, bluetooth };
