@@ -52,11 +52,14 @@ const teamView = (entry) => ({
   gift: entry.announce === 'full' ? giftOf(entry) : null,
 });
 
+/** Whether a void, or a request for one, hangs over an entry. */
+const isQueried = (entry) => (entry.voidRequest ? entry.voidRequest.status === 'open' : entry.held);
+
 /** What the announcer reads out for an entry, or null if there is nothing to announce. */
 function announcementOf(entry) {
   if (entry.status !== 'recorded' || entry.announce === 'none') return null;
   const { receiptSeq, contributorName, gift } = teamView(entry);
-  const queried = entry.voidRequest ? entry.voidRequest.status === 'open' : entry.held;
+  const queried = isQueried(entry);
   return { receiptSeq, contributorName, gift, from: entry.from, givenTo: entry.givenTo, queried };
 }
 
@@ -78,6 +81,7 @@ module.exports = {
   announcementOf,
   describeGift,
   giftOf,
+  isQueried,
   looksLikeDuplicate,
   numberOf,
   provisionalNumber,

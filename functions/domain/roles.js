@@ -6,8 +6,7 @@ const ORGANISER = ['organiser'];
 
 const PERMISSIONS = {
   record: ROLES,
-  leave: ROLES,
-  askForVoid: ['agent', 'announcer'],
+  askForVoid: ROLES,
   announce: ['organiser', 'announcer'],
   readAll: ORGANISER,
   recordForOthers: ORGANISER,

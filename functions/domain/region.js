@@ -1,0 +1,3 @@
+// Where the functions run.
+
+module.exports = { REGION: 'europe-west1' };

@@ -1,0 +1,71 @@
+// Deletes an account. A `deletions` document stands until the work is done, so it can be resumed.
+
+const { randomUUID } = require('node:crypto');
+const { setTimeout: sleep } = require('node:timers/promises');
+const { deletionPlan } = require('../../domain/event');
+const { parse } = require('../../domain/fields');
+const { ensure } = require('../../domain/refusal');
+const { schemas } = require('../../domain/schemas');
+const { TIMEOUT_SECONDS } = require('../common/context');
+const { deleteAll, eventsOf, matching, read, readAll, ref } = require('../common/store');
+const { forgetMember } = require('./forget');
+
+/** Ends every sign-in at once, then removes the rest. */
+async function removeAccount(ctx, uid) {
+  await ctx.db.runTransaction(async (tx) => {
+    if (!(await read(ref(ctx, 'accounts', uid), tx))) return;
+    const { toHandOver } = deletionPlan(await readAll(eventsOf(ctx, uid), tx), uid);
+    const events = toHandOver.map(({ name }) => name).join(', ');
+    ensure(!toHandOver.length, 'hand-over-first', { events });
+    tx.delete(ref(ctx, 'accounts', uid));
+    tx.delete(ref(ctx, 'users', uid));
+    tx.delete(ref(ctx, 'signInCodes', uid));
+    tx.create(ref(ctx, 'deletions', uid), { formerId: randomUUID(), busyUntil: 0 });
+  });
+  await finishDeletion(ctx, uid);
+}
+
+async function erase(ctx, uid, formerId) {
+  for (const membership of await readAll(matching(ctx, 'memberships', { userId: uid }))) {
+    if (membership.wasActive) await forgetMember(ctx, membership.eventId, uid, formerId);
+    await ref(ctx, 'memberships', membership.id).delete();
+  }
+  await deleteAll(ctx, matching(ctx, 'notifications', { userId: uid }));
+  await ctx.auth.deleteUser(uid).catch((error) => {
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
+}
+
+/**
+ * Returns once no deletion of this uid is under way. One worker holds it at a time: a second one
+ * that ran late would erase the account of the number's next holder.
+ */
+async function finishDeletion(ctx, uid) {
+  const target = ref(ctx, 'deletions', uid);
+  while (await read(target)) {
+    const job = await ctx.db.runTransaction(async (tx) => {
+      const found = await read(target, tx);
+      if (!found || found.busyUntil > ctx.now()) return null;
+      tx.update(target, { busyUntil: ctx.now() + 2 * TIMEOUT_SECONDS * 1000 });
+      return found;
+    });
+    if (!job) {
+      await sleep(250);
+      continue;
+    }
+    try {
+      await erase(ctx, uid, job.formerId);
+    } catch (error) {
+      await target.update({ busyUntil: 0 });
+      throw error;
+    }
+    await target.delete();
+  }
+}
+
+async function deleteAccount(ctx, { uid, data }) {
+  parse(schemas.deletion, data);
+  await removeAccount(ctx, uid);
+}
+
+module.exports = { deleteAccount, finishDeletion, removeAccount };

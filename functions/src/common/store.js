@@ -1,0 +1,71 @@
+// References and reads. Every id is checked here before it becomes part of a path.
+
+const { FieldValue } = require('firebase-admin/firestore');
+const { fromSnapshot } = require('../../domain/documents');
+const { readId } = require('../../domain/fields');
+
+/** `ref(ctx, 'events', id, 'givers', giverId)` */
+const ref = (ctx, ...path) => ctx.db.doc(path.map(readId).join('/'));
+
+const membershipRef = (ctx, eventId, userId) =>
+  ref(ctx, 'memberships', `${readId(eventId)}_${readId(userId)}`);
+
+/** A query for the documents whose fields equal these. */
+const matching = (ctx, path, fields) =>
+  Object.entries(fields).reduce(
+    (query, [field, value]) => query.where(field, '==', value),
+    ctx.db.collection(path),
+  );
+
+const eventsOf = (ctx, userId) =>
+  ctx.db.collection('events').where('memberIds', 'array-contains', userId);
+
+const get = (target, tx) => (tx ? tx.get(target) : target.get());
+
+/** A document or null, within the transaction if one is given. */
+const read = async (target, tx) => fromSnapshot(await get(target, tx));
+
+const readAll = async (query, tx) => (await get(query, tx)).docs.map(fromSnapshot);
+
+const readEach = async (refs, tx) =>
+  refs.length ? (await tx.getAll(...refs)).map(fromSnapshot) : [];
+
+const refsOf = async (query) => (await query.select().get()).docs.map((doc) => doc.ref);
+
+const countOf = async (query, tx) => (await get(query.count(), tx)).data().count;
+
+const PAGE = 200;
+
+/** Hands `work` a query's references, a page at a time. */
+async function inPages(query, work) {
+  const refs = await refsOf(query);
+  for (let at = 0; at < refs.length; at += PAGE) await work(refs.slice(at, at + PAGE));
+}
+
+/** Writes to each of a query's documents, as `write(batch, ref)`. */
+const writeEach = (ctx, query, write) =>
+  inPages(query, (refs) => {
+    const batch = ctx.db.batch();
+    refs.forEach((each) => write(batch, each));
+    return batch.commit();
+  });
+
+const deleteAll = (ctx, query) => writeEach(ctx, query, (batch, each) => batch.delete(each));
+
+const serverTime = () => FieldValue.serverTimestamp();
+
+module.exports = {
+  countOf,
+  deleteAll,
+  eventsOf,
+  inPages,
+  matching,
+  membershipRef,
+  read,
+  readAll,
+  readEach,
+  ref,
+  refsOf,
+  serverTime,
+  writeEach,
+};

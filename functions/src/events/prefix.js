@@ -1,0 +1,32 @@
+// Picks the three letters that start an event's receipt numbers.
+
+const { searchKey } = require('../../domain/names');
+
+const ALPHABET = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+
+// Words that most events' names share, and titles.
+const FILLER = new Set(
+  `funeral burial memorial thanksgiving observance celebration anniversary service final rites one
+   week forty days life loving memory honour the late of for in and mr mrs ms miss madam dr rev prof
+   nana opanin obaapanin`.split(/\s+/),
+);
+
+function* candidates(text) {
+  const words = searchKey(text).split(' ');
+  const telling = words.filter((word) => !FILLER.has(word));
+  const letters = `${[...telling, ...words].join('').replace(/[^a-z]/g, '')}nka`.toUpperCase();
+  for (let third = 2; third < letters.length; third += 1) {
+    for (let second = 1; second < third; second += 1) {
+      yield letters[0] + letters[second] + letters[third];
+    }
+  }
+  for (const second of ALPHABET) for (const third of ALPHABET) yield letters[0] + second + third;
+}
+
+/** `AMA` for "Funeral of Ama", or the nearest prefix that is not among `taken`. */
+function choosePrefix({ honoree, name }, taken) {
+  for (const prefix of candidates(honoree ?? name)) if (!taken.includes(prefix)) return prefix;
+  throw new Error('A user cannot have as many events as there are prefixes.');
+}
+
+module.exports = { choosePrefix };

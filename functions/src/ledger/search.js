@@ -1,0 +1,54 @@
+// Search across a user's events, by index rather than by reading the ledgers.
+
+const { FieldPath } = require('firebase-admin/firestore');
+const { provisionalNumber } = require('../../domain/entry');
+const { readText } = require('../../domain/fields');
+const { LIMITS } = require('../../domain/limits');
+const { searchKey } = require('../../domain/names');
+const { toE164 } = require('../../domain/phone');
+const { ensure } = require('../../domain/refusal');
+const { can } = require('../../domain/roles');
+const { eventsOf, matching, readAll } = require('../common/store');
+const { readProvisionalNumber, readReceiptNumber } = require('./receiptNumbers');
+
+const MOST = 50;
+const PHONE_LIKE = /^[+(]*(\d[ ().-]*){7,}$/;
+
+const wordsOf = (text) => searchKey(text).split(' ').filter(Boolean);
+
+/** A map rather than a list: Firestore can match several of a map's keys in one query. */
+function searchTermsOf({ id, contributorName, contributorPhone, receiptNo }) {
+  const terms = [...wordsOf(contributorName), contributorPhone, receiptNo, provisionalNumber(id)];
+  return Object.fromEntries(terms.filter(Boolean).map((term) => [term, true]));
+}
+
+function termsOf(query) {
+  const typed = readText(LIMITS.name)(query);
+  if (PHONE_LIKE.test(typed)) return [toE164(typed)];
+  const number = readReceiptNumber(typed) ?? readProvisionalNumber(typed);
+  const terms = number ? [number] : [...new Set(wordsOf(typed))];
+  ensure(terms.length, 'name-no-letters');
+  return terms;
+}
+
+async function searchEvents(ctx, { uid, data }) {
+  const terms = termsOf(data.query);
+  const events = await readAll(eventsOf(ctx, uid).select(new FieldPath('roster', uid)));
+  const found = await Promise.all(
+    events.map((event) => {
+      const scope = { eventId: event.id, ...(!can(event, uid, 'readAll') && { collectorId: uid }) };
+      const query = terms.reduce(
+        (narrowed, term) => narrowed.where(new FieldPath('searchTerms', term), '==', true),
+        matching(ctx, 'contributions', scope),
+      );
+      return readAll(query.limit(MOST + 1));
+    }),
+  );
+  const entries = found.flat().sort((a, b) => b.createdAt - a.createdAt);
+  return {
+    entries: entries.slice(0, MOST).map(({ searchTerms, ...entry }) => entry),
+    more: entries.length > MOST,
+  };
+}
+
+module.exports = { searchEvents, searchTermsOf };

@@ -1,0 +1,75 @@
+// Account deletion by phone and code, for someone who no longer has the app.
+
+const { parse } = require('../../domain/fields');
+const { markup } = require('../../domain/html');
+const { Refusal } = require('../../domain/refusal');
+const { DELETE_WORD, schemas } = require('../../domain/schemas');
+const { sendCode, spendCode } = require('../accounts/codes');
+const { removeAccount } = require('../accounts/deletion');
+const { uidOf } = require('../common/secrets');
+const { input, note, page, typed } = require('./layout');
+
+const TITLE = 'Delete your account';
+
+// After these the same code can be tried again. Any other refusal starts from the phone number.
+const RETYPE = {
+  'code-malformed': 'The code has 6 digits.',
+  'code-wrong': 'That code is wrong. Check the message and try again.',
+  'code-resend-wait': 'A code was sent less than a minute ago. Use it, or wait and start again.',
+  'confirmation-wrong': `Type ${DELETE_WORD} to confirm.`,
+};
+const START_AGAIN = {
+  'code-expired': 'That code has expired. Ask for a new one.',
+  'code-attempts-used': 'That code was wrong three times. Ask for a new one.',
+  'code-daily-cap': 'This number has had all its codes for today. Try again tomorrow.',
+  'codes-paused': 'No more codes can be sent today. Try again tomorrow.',
+  'code-not-sent': 'The code could not be sent. Try again.',
+};
+
+const phoneForm = (phone) => markup`<p>Deleting your account cannot be undone.</p><ul>
+<li>Events with no other member are deleted, and their receipts stop verifying. Export them in the app first.</li>
+<li>Entries that are still waiting on your phone will not reach the books. Let the app sync first.</li>
+<li>In shared events the amounts stay, and you become “Former member”.</li></ul>
+<form method="post">${input('phone', 'Phone number', phone, markup`type="tel" autocomplete="tel"`)}
+<button>Send code</button></form>`;
+
+const codeForm = (phone) => markup`<p>Enter the code sent to ${phone}.</p>
+<form method="post"><input type="hidden" name="phone" value="${phone}">
+${input('code', 'Code', '', markup`inputmode="numeric" autocomplete="one-time-code"`)}
+${input('confirmation', `Type ${DELETE_WORD} to confirm`, '', markup`autocomplete="off"`)}
+<button>Delete my account</button></form><a href="deleteMyAccount">Start again</a>`;
+
+function explain({ code, params }) {
+  if (code === 'hand-over-first') {
+    return `Hand these events over to another member in the app first: ${params.events}.`;
+  }
+  return (
+    RETYPE[code] ?? START_AGAIN[code] ?? 'Enter one Ghanaian mobile number, like 024 123 4567.'
+  );
+}
+
+async function step(ctx, form, address) {
+  if (!form.code) {
+    await sendCode(ctx, 'deletion', parse(schemas.phone, form).phone, address);
+    return codeForm(form.phone);
+  }
+  const { phone, code } = parse(schemas.code, form);
+  parse(schemas.deletion, form);
+  await spendCode(ctx, 'deletion', phone, code);
+  await removeAccount(ctx, uidOf(ctx, phone));
+  return note('good', 'Deleted', 'Nkae no longer has an account for this number.');
+}
+
+async function deletionPage(ctx, { method, body, address }) {
+  if (method !== 'POST') return page(TITLE, phoneForm(''));
+  const [phone, code, confirmation] = [body.phone, body.code, body.confirmation].map(typed);
+  try {
+    return page(TITLE, await step(ctx, { phone, code, confirmation }, address));
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const form = RETYPE[error.code] ? codeForm : phoneForm;
+    return page(TITLE, markup`${note('bad', 'Not deleted', explain(error))}${form(phone)}`, 400);
+  }
+}
+
+module.exports = { deletionPage };

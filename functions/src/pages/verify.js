@@ -1,0 +1,91 @@
+// The public Verify page. It shows nothing of the giver.
+
+const { FieldValue } = require('firebase-admin/firestore');
+const { describeGift, numberOf } = require('../../domain/entry');
+const { markup } = require('../../domain/html');
+const { formatDate } = require('../../domain/time');
+const { currentCounter } = require('../common/counters');
+const { matching, read, readAll, ref } = require('../common/store');
+const {
+  readProvisionalNumber,
+  readReceiptNumber,
+  readVerifyCode,
+} = require('../ledger/receiptNumbers');
+const { input, note, page, typed } = require('./layout');
+
+const TITLE = 'Verify a receipt';
+const HOUR_MS = 60 * 60 * 1000;
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+const VERDICTS = {
+  recorded: ['good', 'Valid', 'This gift is in the books.'],
+  void: ['bad', 'Void', 'This receipt was cancelled and does not count.'],
+  conflict: [
+    'waiting',
+    'Waiting for the organiser',
+    'This gift has been received. An organiser must admit it before it gets a number.',
+  ],
+};
+const NOT_RECEIVED = [
+  'waiting',
+  'Not received yet',
+  'The collector’s phone sends it when it has signal. Keep the slip and scan it again later.',
+];
+const NO_MATCH = [
+  'bad',
+  'No match',
+  'No receipt has that number and code. Check both and try again.',
+];
+const PROVISIONAL = [
+  'waiting',
+  'A provisional slip',
+  'A number that starts with P- has no code. Scan the QR code on the slip instead.',
+];
+const THROTTLED = ['bad', 'Too many tries', 'Please try again in an hour.'];
+
+function form({ no, code }, message, status) {
+  const plain = markup`autocapitalize="characters" autocomplete="off" spellcheck="false"`;
+  const body = markup`${message && note(...message)}<form method="get">
+${input('no', 'Receipt number', no, markup`placeholder="AMA-2027-00001" ${plain}`)}
+${input('code', 'Verification code', code, markup`placeholder="6 letters and digits" ${plain}`)}
+<button>Verify</button></form>`;
+  return page(TITLE, body, status);
+}
+
+async function result(ctx, entry) {
+  const event = VERDICTS[entry?.status] && (await read(ref(ctx, 'events', entry.eventId)));
+  const facts =
+    event &&
+    markup`<dl><dt>Event</dt><dd>${event.name}</dd>
+<dt>${entry.kind === 'in_kind' ? 'Gift' : 'Amount'}</dt><dd>${describeGift(entry)}</dd>
+<dt>Date</dt><dd>${formatDate(entry.createdAt)}</dd>
+<dt>Receipt number</dt><dd>${numberOf(entry)}</dd></dl>`;
+  const verdict = note(...(event ? VERDICTS[entry.status] : NOT_RECEIVED));
+  return page(TITLE, markup`${verdict}${facts}<a href="verify">Check another receipt</a>`);
+}
+
+async function verifyPage(ctx, { query, address }) {
+  const id = typed(query.id).toLowerCase();
+  if (UUID.test(id)) return result(ctx, await read(ref(ctx, 'contributions', id)));
+
+  const asked = { no: typed(query.no), code: typed(query.code) };
+  if (!id && !asked.no && !asked.code) return form(asked);
+  const receiptNo = readReceiptNumber(asked.no) ?? '';
+  if (!receiptNo && readProvisionalNumber(asked.no)) return form(asked, PROVISIONAL);
+
+  const { target, expiresAt } = currentCounter(ctx, `verify from ${address}`, HOUR_MS);
+  const fields = {
+    receiptNo,
+    verifyCode: readVerifyCode(asked.code),
+  };
+  const [failures, [entry]] = await Promise.all([
+    read(target),
+    readAll(matching(ctx, 'contributions', fields).limit(1)),
+  ]);
+  if (failures?.count >= ctx.settings.caps.verifyFailures) return form(asked, THROTTLED, 429);
+  if (entry) return result(ctx, entry);
+  await target.set({ count: FieldValue.increment(1), expiresAt }, { merge: true });
+  return form(asked, NO_MATCH, 404);
+}
+
+module.exports = { verifyPage };

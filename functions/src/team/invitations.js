@@ -1,0 +1,83 @@
+// Invitations. A uid comes from the phone alone, so a number with no account yet can be invited.
+
+const { parse, readChoice } = require('../../domain/fields');
+const { LIMITS } = require('../../domain/limits');
+const { ensure } = require('../../domain/refusal');
+const { roleOf } = require('../../domain/roles');
+const { schemas } = require('../../domain/schemas');
+const { inEvent } = require('../common/access');
+const { uidOf } = require('../common/secrets');
+const {
+  matching,
+  membershipRef,
+  read,
+  readAll,
+  readEach,
+  ref,
+  serverTime,
+} = require('../common/store');
+const { notices } = require('../inbox/notices');
+const { post, withdraw } = require('../inbox/post');
+const { newMember, saveRoster } = require('./roster');
+
+function inviteMember(ctx, request) {
+  return inEvent(ctx, request, 'manageTeam', async (tx, event) => {
+    const { phone, role } = parse(schemas.invitation, request.data);
+    const userId = uidOf(ctx, phone);
+    ensure(!roleOf(event, userId), 'already-member');
+    const waiting = matching(ctx, 'memberships', { eventId: event.id, status: 'invited' });
+    const invited = await readAll(waiting, tx);
+    const earlier = invited.find((membership) => membership.userId === userId);
+    if (earlier?.role === role) return;
+    const most = LIMITS.members;
+    ensure(earlier || event.memberIds.length + invited.length < most, 'too-many-members', { most });
+    tx.set(membershipRef(ctx, event.id, userId), {
+      eventId: event.id,
+      userId,
+      invitedPhone: phone,
+      role,
+      status: 'invited',
+      wasActive: userId in event.roster,
+      createdAt: serverTime(),
+    });
+    post(ctx, tx, event, [userId], notices.invite(role));
+  });
+}
+
+function dropInvitation(ctx, tx, event, { userId, role, wasActive }) {
+  const target = membershipRef(ctx, event.id, userId);
+  // A former member's phone may still hold entries, which rules accept only with the membership.
+  if (wasActive) tx.update(target, { status: 'removed' });
+  else tx.delete(target);
+  withdraw(ctx, tx, event, [userId], notices.invite(role));
+}
+
+function answerInvitation(ctx, { uid, data }) {
+  const accept = readChoice([true, false])(data.accept);
+  const target = membershipRef(ctx, data.eventId, uid);
+  return ctx.db.runTransaction(async (tx) => {
+    const [event, membership] = await readEach([ref(ctx, 'events', data.eventId), target], tx);
+    if (!event || membership?.status !== 'invited') {
+      ensure(!accept || roleOf(event, uid), 'invitation-gone');
+      return;
+    }
+    if (!accept) {
+      dropInvitation(ctx, tx, event, membership);
+      return;
+    }
+    const { member } = await newMember(ctx, tx, uid, membership.role);
+    saveRoster(ctx, tx, event, { [uid]: member });
+    tx.update(target, { status: 'active', wasActive: true });
+    withdraw(ctx, tx, event, [uid], notices.invite(membership.role));
+  });
+}
+
+function cancelInvitation(ctx, request) {
+  return inEvent(ctx, request, 'manageTeam', async (tx, event) => {
+    const membership = await read(membershipRef(ctx, event.id, request.data.userId), tx);
+    ensure(membership?.status !== 'active', 'already-member');
+    if (membership?.status === 'invited') dropInvitation(ctx, tx, event, membership);
+  });
+}
+
+module.exports = { answerInvitation, cancelInvitation, inviteMember };
