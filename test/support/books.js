@@ -1,0 +1,185 @@
+// Builders of an event's books, as the app holds them once the server has settled them.
+
+import { toHundredths } from '../../functions/domain/money';
+import { toE164 } from '../../functions/domain/phone';
+import { describeReceipt } from '../../functions/domain/receipt';
+import { cleanText } from '../../functions/domain/text';
+import { emptySummary, recount } from '../../functions/domain/totals';
+import story from '../cases/funeral-day.json';
+
+export const PUBLIC_URL = 'https://nkae.example';
+export const MORNING = Date.UTC(2027, 0, 7, 9);
+const MINUTE = 60_000;
+
+/** The user ids of the people in the funeral-day case. */
+export const PEOPLE = { organiser: 'organiser', 'agent A': 'agentA', 'agent B': 'agentB' };
+
+const idOf = (place) => `${place.toString(16).padStart(8, '0')}-0000-4000-8000-000000000000`;
+const receiptNoOf = (seq) => `AMA-2027-${String(seq).padStart(5, '0')}`;
+
+export const anEvent = (overrides) => ({
+  id: 'event1',
+  format: 1,
+  name: 'Funeral of Ama Ɔwusuaa',
+  type: 'funeral',
+  honoree: 'Madam Ama Ɔwusuaa',
+  date: '2027-01-07',
+  venue: 'Methodist School Park, Kumasi',
+  status: 'active',
+  ownerId: 'organiser',
+  smsSenderName: null,
+  autoSms: false,
+  receiptPrefix: 'AMA',
+  nextSeq: 1,
+  createdAt: MORNING,
+  recipients: ['Family', 'Widow', 'Children'],
+  recipientsEver: ['Family', 'Widow', 'Children'],
+  memberIds: Object.values(PEOPLE),
+  roster: {
+    organiser: { name: 'Kwame Boateng', role: 'organiser', status: 'active' },
+    agentA: { name: 'Adwoa Asante', role: 'agent', status: 'active' },
+    agentB: { name: 'Kojo Badu', role: 'agent', status: 'active' },
+  },
+  summary: emptySummary(),
+  revision: 0,
+  ...overrides,
+});
+
+/** GHS 50.00 in cash, recorded. Its id and number follow `receiptSeq`; null leaves it unnumbered. */
+export const anEntry = ({ receiptSeq = 1, ...overrides } = {}) => ({
+  id: idOf(receiptSeq ?? 0xabcdef12),
+  format: 1,
+  eventId: 'event1',
+  collectorId: 'agentA',
+  recordedById: 'agentA',
+  contributorName: 'Kofi Mensah',
+  contributorPhone: null,
+  note: null,
+  from: null,
+  givenTo: null,
+  kind: 'cedis',
+  amountPesewas: 5000,
+  method: 'cash',
+  reference: null,
+  item: null,
+  foreignCurrency: null,
+  foreignAmount: null,
+  announce: 'full',
+  replacesId: null,
+  held: false,
+  status: 'pending_sync',
+  createdAt: MORNING,
+  deviceSeq: 1,
+  receivedAt: MORNING,
+  ...(receiptSeq && {
+    status: 'recorded',
+    receiptSeq,
+    receiptNo: receiptNoOf(receiptSeq),
+    verifyCode: '7K2M9Q',
+    reprintCount: 0,
+  }),
+  ...overrides,
+});
+
+const NO_CEDIS = { amountPesewas: 0, method: null };
+
+/** Overrides for the other kinds of gift, and for a voided entry, handover or expense. */
+export const inKind = (item) => ({ ...NO_CEDIS, kind: 'in_kind', item });
+export const foreign = (foreignCurrency, foreignAmount) => ({
+  ...NO_CEDIS,
+  kind: 'foreign',
+  foreignCurrency,
+  foreignAmount,
+});
+export const voided = (voidReason) => ({ status: 'void', voidReason, voidedBy: 'organiser' });
+
+const BY_ORGANISER = {
+  eventId: 'event1',
+  recordedById: 'organiser',
+  voidReason: null,
+  voidedBy: null,
+  createdAt: MORNING,
+};
+
+export const aHandover = (overrides) => ({
+  ...BY_ORGANISER,
+  id: 'handover1',
+  collectorId: 'agentA',
+  amountPesewas: 5000,
+  counted: null,
+  status: 'confirmed',
+  disputeReason: null,
+  ...overrides,
+});
+
+export const anExpense = (overrides) => ({
+  ...BY_ORGANISER,
+  id: 'expense1',
+  what: 'Canopies and chairs',
+  amountPesewas: 2000,
+  date: '2027-01-07',
+  paidBy: 'Wɔfa Yaw',
+  status: 'recorded',
+  ...overrides,
+});
+
+/** The receipt of `anEntry(overrides)`. */
+export const aReceipt = (overrides, { event = anEvent(), reprint } = {}) =>
+  describeReceipt({ entry: anEntry(overrides), event, publicUrl: PUBLIC_URL, reprint });
+
+function giftIn(told) {
+  if (told.item) return inKind(told.item);
+  if (!told.foreign) return { amountPesewas: told.pesewas, method: told.method.replace(' ', '_') };
+  const [currency, figures] = told.foreign.split(' ');
+  return foreign(currency, toHundredths(figures));
+}
+
+const FATES = {
+  voided: voided('Wrong amount'),
+  'arrives after closing, then voided': {
+    ...voided('Returned to the giver'),
+    receiptSeq: null,
+    conflictReason: 'event-closed',
+  },
+};
+
+/** The funeral-day case as it stands at the end: `{ event, entries, handovers, expenses }`. */
+export function funeralDay() {
+  const entries = story.entries.map((told, at) =>
+    anEntry({
+      id: idOf(at + 1),
+      receiptSeq: at + 1,
+      collectorId: PEOPLE[told.collector],
+      recordedById: PEOPLE[told.recordedBy ?? told.collector],
+      contributorName: cleanText(told.name),
+      contributorPhone: told.phone ? toE164(told.phone) : null,
+      givenTo: told.givenTo,
+      createdAt: MORNING + at * MINUTE,
+      ...giftIn(told),
+      ...FATES[told.fate],
+    }),
+  );
+  const [wrong, right] = entries.slice(story.entries.findIndex(({ fate }) => fate === 'voided'));
+  Object.assign(wrong, { replacedById: right.id, replacedByNo: right.receiptNo });
+  Object.assign(right, { replacesId: wrong.id, replacesNo: wrong.receiptNo });
+
+  const handovers = story.handovers.map((told, at) =>
+    aHandover({
+      id: `handover${at + 1}`,
+      collectorId: PEOPLE[told.collector],
+      amountPesewas: told.pesewas,
+      createdAt: MORNING + (at + 1) * 60 * MINUTE,
+    }),
+  );
+  const expenses = story.expenses.map((told, at) =>
+    anExpense({
+      id: `expense${at + 1}`,
+      what: told.what,
+      amountPesewas: told.pesewas,
+      ...(told.fate && voided('Entered twice')),
+    }),
+  );
+  const nextSeq = entries.filter((entry) => entry.receiptNo).length + 1;
+  const event = anEvent({ status: 'closed', nextSeq, summary: recount(entries) });
+  return { event, entries, handovers, expenses };
+}

@@ -1,0 +1,150 @@
+// Totals and cash positions: the funeral day's figures, and what holds for any ledger.
+
+import * as fc from 'fast-check';
+import { balanceOf, cashPositions, sumCounted } from '../../functions/domain/cash';
+import { METHODS } from '../../functions/domain/entry';
+import { DAY_MS } from '../../functions/domain/time';
+import { SUBTOTALS, emptySummary, isWhole, recount, tally } from '../../functions/domain/totals';
+import story from '../cases/funeral-day.json';
+import { MORNING, PEOPLE, aHandover, anEntry, foreign, funeralDay, inKind } from '../support/books';
+
+const sum = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
+
+describe('the funeral day', () => {
+  const { entries, handovers, expenses } = funeralDay();
+  const summary = recount(entries);
+
+  test('reaches every figure at the end', () => {
+    const told = (key) =>
+      Object.keys(PEOPLE).find((name) => PEOPLE[name] === key) ?? key.replace('_', ' ');
+    const byName = (rows) =>
+      Object.fromEntries(
+        rows.filter(({ key }) => key).map(({ key, pesewas }) => [told(key), pesewas]),
+      );
+    const held = cashPositions(summary, handovers).map((row) => ({
+      key: row.collectorId,
+      pesewas: row.held,
+    }));
+    const { spent, balance } = balanceOf(summary, expenses);
+    const { thankYouMessages, ...figures } = story.atTheEnd;
+    expect({
+      total: summary.totalPesewas,
+      contributions: summary.contributionCount,
+      contributors: summary.contributorCount,
+      lastReceiptSequence: summary.recent[0].receiptSeq,
+      byCollector: byName(summary.byCollector),
+      byMethod: byName(summary.byMethod),
+      byGivenTo: byName(summary.byGivenTo),
+      cashNotHandedOver: byName(held),
+      expenses: spent,
+      balance,
+    }).toEqual(figures);
+  });
+
+  test('keeps the late entries out of the total at closing', () => {
+    const isLate = (at) => story.entries[at].fate?.startsWith('arrives after closing');
+    const closing = recount(
+      entries.map((entry, at) => (isLate(at) ? { ...entry, status: 'conflict' } : entry)),
+    );
+    expect({
+      total: closing.totalPesewas,
+      conflicts: closing.conflictCount,
+      inConflict: closing.conflictPesewas,
+    }).toEqual(story.atClosing);
+  });
+
+  test('is whole only with every entry', () => {
+    expect(isWhole(entries, summary)).toBe(true);
+    const unmissed = entries.filter((lost) =>
+      isWhole(
+        entries.filter((entry) => entry !== lost),
+        summary,
+      ),
+    );
+    expect(unmissed).toEqual([]);
+  });
+});
+
+test('notes and coins add up', () => {
+  expect(
+    sumCounted([
+      { pesewas: 20000, count: 3 },
+      { pesewas: 50, count: 5 },
+    ]),
+  ).toBe(60250);
+});
+
+describe('any ledger', () => {
+  const COLLECTORS = ['a', 'ab', 'B', 'c'];
+  const pesewas = fc.integer({ min: 1, max: 100_000_000 });
+  const gift = fc.oneof(
+    {
+      weight: 4,
+      arbitrary: fc.record({ amountPesewas: pesewas, method: fc.constantFrom(...METHODS) }),
+    },
+    fc.constant(inKind('A goat')),
+    fc.tuple(fc.constantFrom('GBP', 'USD'), pesewas).map((notes) => foreign(...notes)),
+  );
+  const details = fc.record({
+    collectorId: fc.constantFrom(...COLLECTORS),
+    status: fc.constantFrom('recorded', 'recorded', 'recorded', 'void', 'conflict', 'pending_sync'),
+    givenTo: fc.constantFrom(null, 'Widow', 'Ɔsɛe', '__proto__'),
+    createdAt: fc.integer({ min: MORNING, max: MORNING + 3 * DAY_MS }),
+  });
+  const ledgers = fc
+    .array(fc.tuple(gift, details), { maxLength: 60, size: 'max' })
+    .map((rows) =>
+      rows.map(([given, rest], at) => anEntry({ receiptSeq: at + 1, ...given, ...rest })),
+    );
+  const handoverLists = fc.array(
+    fc
+      .record({
+        collectorId: fc.constantFrom(...COLLECTORS),
+        amountPesewas: pesewas,
+        status: fc.constantFrom('waiting', 'confirmed', 'disputed', 'void'),
+      })
+      .map(aHandover),
+  );
+
+  const holds = (...property) => fc.assert(fc.property(...property), { seed: 2027, numRuns: 200 });
+  const recorded = (entries) => entries.filter((entry) => entry.status === 'recorded');
+
+  test('each set of subtotals adds up to the total', () => {
+    holds(ledgers, (entries) => {
+      const summary = recount(entries);
+      const expected = [sum(recorded(entries), 'amountPesewas'), recorded(entries).length];
+      expect([summary.totalPesewas, summary.contributionCount]).toEqual(expected);
+      for (const set of Object.keys(SUBTOTALS)) {
+        expect([sum(summary[set], 'pesewas'), sum(summary[set], 'count')]).toEqual(expected);
+      }
+    });
+  });
+
+  test('cash collected is what was handed over and what is still held', () => {
+    holds(ledgers, handoverLists, (entries, handovers) => {
+      const positions = cashPositions(recount(entries), handovers);
+      for (const id of COLLECTORS) {
+        const own = (rows) => rows.filter((row) => row.collectorId === id);
+        const cash = own(recorded(entries)).filter((entry) => entry.method === 'cash');
+        const standing = own(handovers).filter((handover) => handover.status !== 'void');
+        const handedOver = sum(own(positions), 'handedOver');
+        expect(handedOver).toBe(sum(standing, 'amountPesewas'));
+        expect(handedOver + sum(own(positions), 'held')).toBe(sum(cash, 'amountPesewas'));
+      }
+    });
+  });
+
+  test('tallying entries in, and some out again, equals a recount of the rest', () => {
+    const tallied = ({ contributorCount, recent, ...figures }) => figures;
+    const withSome = ledgers.chain((entries) =>
+      fc.tuple(fc.constant(entries), fc.shuffledSubarray(entries)),
+    );
+    holds(withSome, ([entries, taken]) => {
+      const summary = emptySummary();
+      for (const entry of entries) tally(summary, entry, 1);
+      for (const entry of taken) tally(summary, entry, -1);
+      const rest = entries.filter((entry) => !taken.includes(entry));
+      expect(tallied(summary)).toEqual(tallied(recount(rest)));
+    });
+  });
+});
