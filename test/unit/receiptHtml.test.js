@@ -1,0 +1,67 @@
+// The receipt's A4 page.
+
+import jsQR from 'jsqr';
+import { receiptHtml } from '../../src/utils/receiptHtml';
+import { aReceipt, anEvent, inKind, voided } from '../support/books';
+
+/** Paints the page's SVG squares and reads them with a QR library. */
+function scan(html) {
+  const scale = 4;
+  const side = Number(/viewBox="0 0 (\d+)/.exec(html)[1]) * scale;
+  const dark = new Set(html.match(/M\d+ \d+/g));
+  const pixels = Uint8ClampedArray.from({ length: side * side * 4 }, (_, at) => {
+    const [x, y] = [(at >> 2) % side, (at >> 2) / side].map((dots) => Math.floor(dots / scale));
+    return dark.has(`M${x} ${y}`) ? 0 : 255;
+  });
+  return jsQR(pixels, side, side).data;
+}
+
+const tagsOf = (html) => html.match(/<\/?\w+/g);
+
+test('the page says all that the receipt does, with ɛ and ɔ as typed', () => {
+  const receipt = aReceipt({ contributorName: 'Kɔfi Ɛdem', from: 'Mampɔn', givenTo: 'Widow' });
+  const html = receiptHtml(receipt);
+  const heads = [
+    'Funeral of Ama Ɔwusuaa',
+    'AMA-2027-00001',
+    'Kɔfi Ɛdem',
+    'GHS 50.00',
+    'Fifty Ghana Cedis Only',
+    '7K2M9Q',
+  ];
+  for (const text of [...heads, ...receipt.lines.flatMap(Object.values)])
+    expect(html).toContain(`>${text}<`);
+  expect(html).toContain('<meta charset="utf-8">');
+});
+
+test.each([
+  [[], aReceipt()],
+  [['PROVISIONAL'], aReceipt({ receiptSeq: null })],
+  [['VOID', 'REPRINT'], aReceipt(voided('Wrong amount'), { reprint: true })],
+])('a receipt marked %j shows just that, and its QR reads as its link', (marks, receipt) => {
+  const html = receiptHtml(receipt);
+  expect(html.match(/(?<=class="mark">)\w+/g) ?? []).toEqual(marks);
+  expect(scan(html)).toBe(receipt.link);
+});
+
+test('a provisional receipt has no verification code', () => {
+  expect(receiptHtml(aReceipt({ receiptSeq: null }))).not.toMatch(/Verification code|null/);
+});
+
+test('typed text adds nothing to the page but text', () => {
+  const pageOf = (text) =>
+    receiptHtml(
+      aReceipt(
+        { ...inKind(text), ...voided(text), contributorName: text, note: text },
+        { event: anEvent({ name: text }) },
+      ),
+    );
+  const html = pageOf('</title><b>"Ama"</b>\u202e\x00');
+  expect(tagsOf(html)).toEqual(tagsOf(pageOf('Ama')));
+  expect(html).toContain('&lt;b&gt;&quot;Ama&quot;&lt;/b&gt;');
+  expect(html).not.toMatch(/[\u202e\x00]/);
+});
+
+test('the page loads nothing', () => {
+  expect(receiptHtml(aReceipt())).not.toMatch(/src=|url\(|@import|<link|<script/);
+});
