@@ -1,0 +1,160 @@
+// The ledger's CSV, read back with a CSV parser.
+
+import { parse } from 'papaparse';
+import { ledgerCsv } from '../../src/utils/csv';
+import story from '../cases/funeral-day.json';
+import { anEntry, anEvent, funeralDay, inKind, voided } from '../support/books';
+
+function read(entries, event = anEvent()) {
+  const { data, errors } = parse(ledgerCsv(event, entries), { header: true, skipEmptyLines: true });
+  expect(errors).toEqual([]);
+  return data;
+}
+
+const pesewasIn = (rows, header) =>
+  rows.reduce((sum, row) => sum + Math.round(Number(row[header]) * 100), 0);
+
+describe('the funeral day', () => {
+  const { event, entries } = funeralDay();
+  const rows = read([...entries].reverse(), event);
+
+  test('the amounts add up to the total raised, with voids in another column', () => {
+    expect(pesewasIn(rows, 'Amount (GHS)')).toBe(story.atTheEnd.total);
+    expect(pesewasIn(rows, 'Not counted (GHS)')).toBe(104000);
+  });
+
+  test('rows are in receipt order, the unnumbered last', () => {
+    expect(rows.map((row) => row.Receipt)).toEqual([
+      ...entries.slice(0, 12).map((entry) => entry.receiptNo),
+      'P-0000000D',
+    ]);
+  });
+
+  test('each detail has its column', () => {
+    expect(rows[3]).toMatchObject({
+      Status: 'Recorded',
+      Date: '2027-01-07',
+      Time: '09:03',
+      Phone: '055 123 4567',
+      'Given to': 'Children',
+      Method: 'Mobile money',
+    });
+    expect(rows[4]).toMatchObject({
+      Status: 'Void',
+      'Void reason': 'Wrong amount',
+      'Voided by': 'Kwame Boateng',
+      'Replaced by': 'AMA-2027-00006',
+    });
+    expect(rows[5]).toMatchObject({ Replaces: 'AMA-2027-00005', 'Voided by': '' });
+    expect(rows[6]).toMatchObject({ Collector: 'Adwoa Asante', 'Recorded by': 'Kwame Boateng' });
+    expect(rows[8]).toMatchObject({ Contributor: 'Nana Ɔsɛe Bonsu', 'Amount (GHS)': '2000.00' });
+    expect(rows[9]).toMatchObject({
+      Kind: 'In kind',
+      Item: '10 packs of water',
+      'Amount (GHS)': '',
+    });
+    expect(rows[10]).toMatchObject({
+      Phone: "'+44 7400 123456",
+      'Foreign currency': 'GBP',
+      'Foreign amount': '100.00',
+    });
+  });
+});
+
+test('an empty ledger is the byte order mark and the headers', () => {
+  expect(ledgerCsv(anEvent(), [])).toMatch(/^\ufeff"Receipt","Status",[^\n]+\s*$/);
+});
+
+test('conflicts and pending entries are listed and not counted', () => {
+  const rows = read(
+    ['conflict', 'pending_sync'].map((status) => anEntry({ receiptSeq: null, status })),
+  );
+  expect([pesewasIn(rows, 'Amount (GHS)'), pesewasIn(rows, 'Not counted (GHS)')]).toEqual([
+    0, 10000,
+  ]);
+});
+
+test('a malformed entry is listed as far as it can be read', () => {
+  const malformed = { receiptSeq: null, status: 'conflict', conflictReason: 'malformed' };
+  const [row] = read([
+    anEntry({ ...malformed, note: {}, contributorPhone: 7, amountPesewas: 'x', createdAt: 1e18 }),
+  ]);
+  expect(row).toMatchObject({
+    Contributor: 'Kofi Mensah',
+    Date: '2027-01-07',
+    Note: '',
+    'Not counted (GHS)': '',
+  });
+});
+
+describe('typed text', () => {
+  const HEADERS = [
+    'Contributor',
+    'Given to',
+    'Reference',
+    'From',
+    'Item',
+    'Note',
+    'Collector',
+    'Recorded by',
+    'Void reason',
+    'Voided by',
+  ];
+
+  /** What the text becomes when it is typed into every field. */
+  function cellsOf(text) {
+    const fields = {
+      contributorName: text,
+      givenTo: text,
+      reference: text,
+      from: text,
+      note: text,
+    };
+    const roster = { agentA: { name: text }, organiser: { name: text } };
+    const [row] = read(
+      [anEntry({ ...fields, ...inKind(text), ...voided(text) })],
+      anEvent({ roster }),
+    );
+    return [...new Set(HEADERS.map((header) => row[header]))];
+  }
+
+  test.each([
+    '=Tema Traders',
+    '+Ama',
+    '-Ama',
+    '@Ama',
+    '000123',
+    '12345678901234567890',
+    '1/2',
+    '12E5',
+    '10:30 pm',
+    '7 Jan',
+    'MARCH1',
+    '50%',
+    '(20)',
+    'GH₵ 50',
+    'true',
+    '#N/A',
+  ])('%s is marked as text', (text) => {
+    expect(cellsOf(text)).toEqual([`'${text}`]);
+  });
+
+  test.each([
+    'Kɔfi Ɛdem',
+    'May',
+    '10 packs of water',
+    'MP270107.A1',
+    '<b>Ama</b>',
+    'Ama, "Junior"',
+  ])('%s is left as it is', (text) => {
+    expect(cellsOf(text)).toEqual([text]);
+  });
+
+  test('line breaks and control characters neither split a row nor hide a formula', () => {
+    expect(cellsOf('\t\x00 =1+A1\r\nAma')).toEqual(["'=1+A1 Ama"]);
+  });
+
+  test('a semicolon cannot start a new cell', () => {
+    expect(ledgerCsv(anEvent(), [anEntry({ note: 'Ama;=A1' })])).toContain(',"Ama;=A1",');
+  });
+});
