@@ -1,0 +1,87 @@
+// The statement's tables: `{ title, columns, rows }`, with `empty` wording and a `share` of a band.
+
+import { markup } from '../../../functions/domain/html';
+import { formatFigures } from '../../../functions/domain/money';
+import { cleanText } from '../../../functions/domain/text';
+import { rowsByPage } from './fit';
+import { formatCount } from './wording';
+
+/** A column of text, with an optional smaller `note` below it. Widths are shares of 100. */
+export const words = (head, width, text, note) => ({ head, width, text, note });
+
+/** A column of dates or receipt numbers, which never wrap. */
+export const oneLine = (head, width, text) => ({ head, width, text, kind: 'line' });
+
+/** A column of figures that has no total. */
+export const figures = (head, width, text) => ({ head, width, text, kind: 'figure' });
+
+const isVoid = (row) => row.status === 'void';
+
+const summed = (format) => (head, width, amount, note) => ({
+  ...figures(head, width, (row) => format(amount(row))),
+  note,
+  total: (rows) => format(rows.reduce((sum, row) => sum + (isVoid(row) ? 0 : amount(row)), 0)),
+});
+
+/** Columns of pesewas and of counts. A void row's figure is struck out and not added. */
+export const money = summed(formatFigures);
+export const count = summed(formatCount);
+
+const classOf = ({ kind }) => kind && markup` class="${kind}"`;
+
+const headCell = (column) =>
+  markup`<th${classOf(column)} style="width:${column.width}%">${column.head}</th>`;
+
+function cell(column, row) {
+  const note = cleanText(column.note?.(row));
+  const below = note && markup`<small>${note}</small>`;
+  return markup`<td${classOf(column)}>${cleanText(column.text(row))}${below}</td>`;
+}
+
+const bodyRow = (columns, row) =>
+  markup`<tr${isVoid(row) && markup` class="void"`}>${columns.map((column) => cell(column, row))}</tr>\n`;
+
+function sumRow(kind, label, columns, rows) {
+  const first = columns.findIndex((column) => column.total);
+  if (first < 0 || !rows.length) return null;
+  const sums = columns
+    .slice(first)
+    .map(({ total }) => markup`<td class="figure">${total?.(rows)}</td>`);
+  return markup`<tr class="${kind}"><td colspan="${first}">${label}</td>${sums}</tr>`;
+}
+
+const emptyHtml = ({ title, empty = 'None.' }) =>
+  markup`<h2>${title}</h2><p class="empty">${empty}</p>`;
+
+const gridHtml = (title, columns, rows, sums) => markup`<h2>${title}</h2><table>
+<thead><tr>${columns.map(headCell)}</tr></thead>
+<tbody>${rows.map((row) => bodyRow(columns, row))}${sums}</tbody></table>`;
+
+/** A table on the first page: its first `shown` rows, and any others summed in one line. */
+export function briefTableHtml(table, shown) {
+  const { title, columns, rows, share = 1 } = table;
+  const others = rows.slice(shown);
+  const sums = [
+    sumRow('others', `${formatCount(others.length)} more, overleaf`, columns, others),
+    sumRow('total', 'Total', columns, rows),
+  ];
+  const content = rows.length
+    ? gridHtml(title, columns, rows.slice(0, shown), sums)
+    : emptyHtml(table);
+  return markup`<section style="flex-grow:${share}">${content}</section>`;
+}
+
+/**
+ * Every row, as one table to a page. iOS does not repeat a long table's headings, and Chromium's
+ * time to print one grows faster than its length.
+ */
+export function fullTableHtml(table) {
+  const { title, columns, rows } = table;
+  const pages = rowsByPage(table).map((page, at, { length }) => {
+    const total = at === length - 1 && sumRow('total', 'Total', columns, rows);
+    return gridHtml(at ? `${title} (continued)` : title, columns, page, total);
+  });
+  return (rows.length ? pages : [emptyHtml(table)]).map(
+    (content) => markup`<section class="whole">${content}</section>`,
+  );
+}
