@@ -37,10 +37,11 @@ function cashPosition(summary, handovers, collectorId) {
 }
 
 /** The position of everyone who collected or handed over anything, on the team or not. */
-function cashPositions(summary, handovers) {
+function cashPositions(summary, handovers, alsoIds = []) {
   const ids = new Set([
     ...summary.byCollector.map((row) => row.key),
     ...handovers.map((handover) => handover.collectorId),
+    ...alsoIds,
   ]);
   return [...ids].map((id) => cashPosition(summary, handovers, id));
 }

@@ -17,7 +17,6 @@ const {
 } = require('./fields');
 const { LIMITS } = require('./limits');
 const { checkAmount, toHundredths } = require('./money');
-const { searchKey } = require('./names');
 const { toE164, toGhanaMobile } = require('./phone');
 const { ensure } = require('./refusal');
 const { ROLES } = require('./roles');
@@ -42,14 +41,6 @@ const readPassword = (least) => (value) => {
   return value;
 };
 const newPassword = field(readPassword(LIMITS.passwordMin));
-
-function readRecipients(list) {
-  ensure(Array.isArray(list), 'choice-missing');
-  ensure(list.length <= LIMITS.recipients, 'too-many-recipients', { most: LIMITS.recipients });
-  const names = list.map((each) => readName(LIMITS.recipient)(each));
-  ensure(new Set(names.map(searchKey)).size === names.length, 'recipient-repeated');
-  return names;
-}
 
 function readCounted(rows) {
   ensure(Array.isArray(rows) && rows.length <= DENOMINATIONS.length, 'count-invalid');
@@ -85,11 +76,9 @@ const schemas = {
     date: field(readDay),
     venue: optional(readText(LIMITS.name)),
   }),
-  smsSettings: object({
-    smsSenderName: optional(readSenderName),
-    autoSms: field(readChoice([true, false])),
-  }),
-  recipients: object({ recipients: field(readRecipients) }),
+  sender: object({ smsSenderName: optional(readSenderName) }),
+  autoSms: object({ autoSms: field(readChoice([true, false])) }),
+  recipient: object({ name: field(readName(LIMITS.recipient)) }),
   invitation: object({ phone: mobile, role: field(readChoice(ROLES)) }),
   entry: object({
     contributorName: name,
@@ -113,6 +102,7 @@ const schemas = {
     announce: field(readChoice(ANNOUNCE_CHOICES)),
     replacesId: optional(readId),
   }),
+  search: object({ query: field(readText(LIMITS.name)) }),
   reason: object({ reason: field(readText(LIMITS.reason, LIMITS.reasonMin)) }),
   handover: object({
     collectorId: field(readId),

@@ -29,6 +29,8 @@ const OPEN_CALLABLES = { requestCode, verifyCode, signInWithPassword, resetPassw
 
 /** `(ctx, { uid, data })`, reached only with a live sign-in. */
 const USER_CALLABLES = {
+  // Being reached at all is its answer.
+  checkSession: () => null,
   setPassword,
   deleteAccount,
   ...events,

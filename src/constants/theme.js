@@ -14,6 +14,7 @@ export const PALETTE = {
   edge: '#8C8079',
   ink: '#1C1412',
   muted: '#5C514D',
+  hint: '#73675F',
   onDark: '#FFFFFF',
   onDarkMuted: '#EBD9C8',
   good: '#1D6137',
@@ -48,6 +49,14 @@ export const OVERLAP = 18;
 
 export const LIFT = { boxShadow: '0 2px 8px rgba(40, 18, 12, 0.10)' };
 
+export const FIELD_BOX = {
+  paddingHorizontal: GAP.md,
+  borderWidth: 1.5,
+  borderColor: PALETTE.edge,
+  borderRadius: RADIUS.field,
+  backgroundColor: PALETTE.ground,
+};
+
 const FIGURES = { fontVariant: ['tabular-nums'] };
 
 export const TYPE = {
@@ -57,6 +66,7 @@ export const TYPE = {
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600', ...FIGURES },
   body: { fontSize: 16, lineHeight: 22 },
   small: { fontSize: 14, lineHeight: 19, color: PALETTE.muted },
+  caption: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
   label: {
     fontSize: 12,
     lineHeight: 16,
@@ -66,3 +76,6 @@ export const TYPE = {
     color: PALETTE.muted,
   },
 };
+
+/** A second tap within this time is taken for a slip of the thumb. */
+export const DOUBLE_TAP_MS = 400;

@@ -66,17 +66,26 @@ const setting =
       tx.update(ref(ctx, 'events', event.id), toFields(parse(schema, request.data), event));
     });
 
-function recipientFields(values, event) {
+const sameName = (a) => (b) => searchKey(a) === searchKey(b);
+
+function withRecipient(values, event) {
+  if (event.recipients.some(sameName(values.name))) return { recipients: event.recipients };
   // A name that already has gifts keeps its spelling, so that they stay under one heading.
   const given = event.summary.byGivenTo.map(({ key }) => key);
-  const recipients = values.recipients.map(
-    (name) => given.find((earlier) => searchKey(earlier) === searchKey(name)) ?? name,
-  );
-  const recipientsEver = [...new Set([...event.recipientsEver, ...recipients])];
-  const most = LIMITS.recipientsEver;
-  ensure(recipientsEver.length <= most, 'too-many-recipients', { most });
-  return { recipients, recipientsEver };
+  const name = given.find(sameName(values.name)) ?? values.name;
+  const lists = {
+    recipients: [...event.recipients, name],
+    recipientsEver: [...new Set([...event.recipientsEver, name])],
+  };
+  for (const [list, names] of Object.entries(lists)) {
+    ensure(names.length <= LIMITS[list], 'too-many-recipients', { most: LIMITS[list] });
+  }
+  return lists;
 }
+
+const withoutRecipient = ({ name }, event) => ({
+  recipients: event.recipients.filter((each) => each !== name),
+});
 
 const setStatus = (status, tell) => (ctx, request) =>
   inDrainedEvent(ctx, request, 'manageEvent', (tx, event) => {
@@ -88,8 +97,10 @@ const setStatus = (status, tell) => (ctx, request) =>
 module.exports = {
   createEvent,
   updateEvent: setting(schemas.event),
-  setSmsSettings: setting(schemas.smsSettings),
-  setRecipients: setting(schemas.recipients, recipientFields),
+  setSenderName: setting(schemas.sender),
+  setAutoSms: setting(schemas.autoSms),
+  addRecipient: setting(schemas.recipient, withRecipient),
+  removeRecipient: setting(schemas.recipient, withoutRecipient),
   closeEvent: setStatus('closed', post),
   reopenEvent: setStatus('active', withdraw),
 };

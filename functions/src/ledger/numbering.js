@@ -1,10 +1,19 @@
 // Gives an entry its number, and ties a correction to the entry that it replaces.
 
+const { receiptNumber } = require('../../domain/receiptNumbers');
 const { canHandle } = require('../../domain/roles');
+const { sign } = require('../common/secrets');
 const { readEach, ref } = require('../common/store');
 const { textAutomatically } = require('../sms/receipts');
-const { receiptNumber, verifyCodeOf } = require('./receiptNumbers');
 const { searchTermsOf } = require('./search');
+
+const CROCKFORD = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const CODE_LENGTH = 6;
+
+const verifyCodeOf = (ctx, entryId) =>
+  [...sign(ctx, 'receipt', entryId).subarray(0, CODE_LENGTH)]
+    .map((byte) => CROCKFORD[byte % CROCKFORD.length])
+    .join('');
 
 function giveNumber(ctx, ledger, entry) {
   const receiptSeq = ledger.takeSeq();

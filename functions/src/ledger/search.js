@@ -2,14 +2,14 @@
 
 const { FieldPath } = require('firebase-admin/firestore');
 const { provisionalNumber } = require('../../domain/entry');
-const { readText } = require('../../domain/fields');
-const { LIMITS } = require('../../domain/limits');
+const { parse } = require('../../domain/fields');
 const { searchKey } = require('../../domain/names');
 const { toE164 } = require('../../domain/phone');
 const { ensure } = require('../../domain/refusal');
 const { can } = require('../../domain/roles');
+const { schemas } = require('../../domain/schemas');
 const { eventsOf, matching, readAll } = require('../common/store');
-const { readProvisionalNumber, readReceiptNumber } = require('./receiptNumbers');
+const { readProvisionalNumber, readReceiptNumber } = require('../../domain/receiptNumbers');
 
 const MOST = 50;
 const PHONE_LIKE = /^[+(]*(\d[ ().-]*){7,}$/;
@@ -22,8 +22,7 @@ function searchTermsOf({ id, contributorName, contributorPhone, receiptNo }) {
   return Object.fromEntries(terms.filter(Boolean).map((term) => [term, true]));
 }
 
-function termsOf(query) {
-  const typed = readText(LIMITS.name)(query);
+function termsOf(typed) {
   if (PHONE_LIKE.test(typed)) return [toE164(typed)];
   const number = readReceiptNumber(typed) ?? readProvisionalNumber(typed);
   const terms = number ? [number] : [...new Set(wordsOf(typed))];
@@ -32,7 +31,7 @@ function termsOf(query) {
 }
 
 async function searchEvents(ctx, { uid, data }) {
-  const terms = termsOf(data.query);
+  const terms = termsOf(parse(schemas.search, data).query);
   const events = await readAll(eventsOf(ctx, uid).select(new FieldPath('roster', uid)));
   const found = await Promise.all(
     events.map((event) => {

@@ -10,7 +10,7 @@ const {
   readProvisionalNumber,
   readReceiptNumber,
   readVerifyCode,
-} = require('../ledger/receiptNumbers');
+} = require('../../domain/receiptNumbers');
 const { input, note, page, typed } = require('./layout');
 
 const TITLE = 'Verify a receipt';

@@ -3,9 +3,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-
-// In points. Only iOS reads these margins: Android takes them from the page's own @page rule.
-const A4 = { width: 595, height: 842, margins: { top: 36, right: 36, bottom: 36, left: 36 } };
+import { A4 } from '../../utils/printPage';
 
 const CSV = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
 const PDF = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
@@ -38,7 +36,7 @@ export const sharing = {
   /** Resolves false when the user closes iOS's dialog without printing. */
   async printPage(html) {
     try {
-      await printAsync({ html });
+      await printAsync({ html, ...A4 });
       return true;
     } catch (error) {
       if (error.code === 'ERR_PRINT_INCOMPLETE') return false;

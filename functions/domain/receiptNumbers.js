@@ -1,18 +1,10 @@
-// Receipt numbers and verification codes: made here, and read back as people type them.
+// Receipt numbers and verification codes, read back as people type them.
 
-const { cleanText } = require('../../domain/text');
-const { sign } = require('../common/secrets');
-
-const CROCKFORD = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const CODE_LENGTH = 6;
+const { cleanText } = require('./text');
 
 const receiptNumber = (prefix, year, seq) => `${prefix}-${year}-${String(seq).padStart(5, '0')}`;
 
-const verifyCodeOf = (ctx, entryId) =>
-  [...sign(ctx, 'receipt', entryId).subarray(0, CODE_LENGTH)]
-    .map((byte) => CROCKFORD[byte % CROCKFORD.length])
-    .join('');
-
+/** Capitals and digits only. */
 const squeeze = (text) =>
   cleanText(text)
     .normalize('NFKC')
@@ -43,5 +35,5 @@ module.exports = {
   readReceiptNumber,
   readVerifyCode,
   receiptNumber,
-  verifyCodeOf,
+  squeeze,
 };

@@ -1,0 +1,18 @@
+// Dev entry for the functions: the real ones, handed the stand-in gateway.
+
+const { onRequest } = require('firebase-functions/https');
+const { REGION } = require('../../functions/domain/region');
+const { createFunctions } = require('../../functions/src/createFunctions');
+const { APP_URL } = require('../addresses');
+const { keepMessage, readMessages } = require('../backend/messages');
+const { devSettings } = require('../backend/settings');
+const { createFakeGateway } = require('../standIns/gateway');
+
+module.exports = {
+  ...createFunctions({
+    setUp: () => ({ settings: devSettings(), gateway: createFakeGateway(keepMessage) }),
+  }),
+  fakeMessages: onRequest({ region: REGION, cors: APP_URL }, (request, response) => {
+    response.json(readMessages().slice(0, 4));
+  }),
+};

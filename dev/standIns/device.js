@@ -1,0 +1,73 @@
+// Stand-ins for the adapters in src/services/device, which only a phone can run.
+
+import { toByteArray } from 'base64-js';
+import { desk } from './desk';
+
+const secureKey = (key) => `secure store/${key}`;
+
+const withdraw = (id) =>
+  desk.set({ notifications: desk.state.notifications.filter((each) => each.id !== id) });
+
+let openNotification = () => {};
+
+const share = async (name, content, type) =>
+  desk.add('files', { name, blob: new Blob([content], { type }) });
+
+export const device = {
+  biometrics: {
+    isEnrolled: async () => desk.state.enrolled,
+    authenticate: (text) =>
+      new Promise((resolve) => desk.set({ prompt: { text, resolve } })).finally(() =>
+        desk.set({ prompt: null }),
+      ),
+  },
+
+  secureStore: {
+    get: async (key) => localStorage.getItem(secureKey(key)),
+    set: async (key, value) => localStorage.setItem(secureKey(key), value),
+    remove: async (key) => localStorage.removeItem(secureKey(key)),
+  },
+
+  notifier: {
+    requestPermission: async () => true,
+    async show(notification) {
+      withdraw(notification.id);
+      desk.add('notifications', { ...notification, open: () => openNotification(notification.id) });
+    },
+    cancel: async (id) => withdraw(id),
+    clear: async () => desk.set({ notifications: [] }),
+    onOpen(callback) {
+      openNotification = callback;
+      return () => {
+        openNotification = () => {};
+      };
+    },
+  },
+
+  haptics: { saved() {} },
+
+  keepAwake: { hold: () => desk.set({ awake: true }), release: () => desk.set({ awake: false }) },
+
+  sharing: {
+    shareCsv: ({ name, text }) => share(name, text, 'text/csv'),
+    shareImage: ({ name, base64 }) => share(name, toByteArray(base64), 'image/png'),
+    // A phone turns this page into the PDF. Here the browser's own Print does.
+    sharePdf: ({ name, html }) => share(name, html, 'text/html'),
+    printPage: (html) => share('Printed page', html, 'text/html'),
+    clear: async () => desk.set({ files: [] }),
+  },
+
+  bluetooth: {
+    supported: true,
+    requestPermission: async () => desk.state.bluetoothAllowed,
+    isOn: async () => desk.state.bluetoothOn,
+    paired: async () => [
+      { address: '66:22:4A:10:9C:01', name: 'MTP-II' },
+      { address: '00:11:22:33:44:55', name: 'InnerPrinter' },
+    ],
+    async write(address, base64) {
+      if (!desk.state.printerOn) throw new Error(`Could not connect to ${address}`);
+      desk.add('slips', base64);
+    },
+  },
+};

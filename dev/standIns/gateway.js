@@ -1,0 +1,21 @@
+// A stand-in SMS gateway. Like Ghana's networks, it knows only some sender names.
+
+const { randomUUID } = require('node:crypto');
+
+/**
+ * It refuses a sender name that starts with "No", and any number that ends in 000.
+ * @param {(message: { to, sender, text }) => void} onSend
+ */
+function createFakeGateway(onSend) {
+  return {
+    async send(message) {
+      if (/^no/i.test(message.sender)) return { error: 'sender-refused' };
+      if (message.to.endsWith('000')) return { error: 'bad-number' };
+      onSend(message);
+      return { providerId: randomUUID() };
+    },
+    askDelivery: async () => 'delivered',
+  };
+}
+
+module.exports = { createFakeGateway };

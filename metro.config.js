@@ -1,0 +1,12 @@
+// Expo's bundler settings, with the ids that tie Sentry's reports to their source maps.
+
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+
+// A module is run when it is first used, so that starting the app runs only the first screen's.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;

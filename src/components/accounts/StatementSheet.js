@@ -1,0 +1,36 @@
+// Makes the statement, for the whole event or for one recipient.
+
+import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import { exportStatement } from '../../store/exports';
+import AppText from '../common/AppText';
+import Chips from '../common/Chips';
+import Notice from '../common/Notice';
+import Sheet from '../common/Sheet';
+import { plain } from '../forms/options';
+
+export default function StatementSheet({ event, onClose }) {
+  const { run, busy, error } = useAction();
+  const [recipient, setRecipient] = useState(null);
+  const names = event.summary.byGivenTo.map(({ key }) => key).filter(Boolean);
+  const onPress = async () => (await run(exportStatement(event.id, recipient))) && onClose();
+  return (
+    <Sheet
+      title={t('statement.title')}
+      onClose={onClose}
+      action={{ label: t('statement.make'), busy, onPress }}
+    >
+      <AppText>{t('statement.text')}</AppText>
+      {names.length ? (
+        <Chips
+          label={t('statement.for')}
+          options={[{ value: null, label: t('statement.whole') }, ...plain(names)]}
+          value={recipient}
+          onChange={setRecipient}
+        />
+      ) : null}
+      <Notice error={error} />
+    </Sheet>
+  );
+}

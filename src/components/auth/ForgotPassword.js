@@ -1,0 +1,20 @@
+// Texts a code and opens the screen that sets a new password with it.
+
+import { useNavigation } from '@react-navigation/native';
+import { t } from '../../i18n';
+import { sendCode } from '../../store/session/thunks';
+import Button from '../common/Button';
+
+export default function ForgotPassword({ form, phone }) {
+  const navigation = useNavigation();
+  const start = async (dispatch) =>
+    navigation.replace('ResetPassword', await dispatch(sendCode(phone)));
+  return (
+    <Button
+      look="quiet"
+      label={t('password.forgot')}
+      busy={form.busy === 'forgot'}
+      onPress={() => form.run(start, 'forgot')}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+// A button: `solid` for a screen's main action, `outline` for others, `quiet` for a way out.
+
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { GAP, PALETTE, RADIUS } from '../../constants/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Tap from './Tap';
+
+/** A `resting` button ignores taps for now without looking any different. */
+export default function Button(props) {
+  const { label, icon, look = 'solid', busy, disabled, resting, grow, onPress, ...rest } = props;
+  const color = look === 'solid' ? PALETTE.onDark : PALETTE.brand;
+  return (
+    <Tap
+      style={[styles.button, styles[look], grow && styles.grow, disabled && styles.disabled]}
+      disabled={Boolean(disabled || busy || resting)}
+      aria-busy={Boolean(busy)}
+      onPress={() => onPress()}
+      {...rest}
+    >
+      {busy ? <ActivityIndicator color={color} aria-hidden /> : null}
+      {icon && !busy ? <Icon name={icon} size={20} color={color} /> : null}
+      <AppText type="strong" color={color} centred>
+        {label}
+      </AppText>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.sm,
+    paddingHorizontal: GAP.md,
+    paddingVertical: GAP.sm,
+    borderRadius: RADIUS.field,
+  },
+  solid: { backgroundColor: PALETTE.brand },
+  outline: { borderWidth: 1.5, borderColor: PALETTE.brand, backgroundColor: PALETTE.card },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,27 @@
+// A soft white card, which is one large button if it has `onPress`.
+
+import { StyleSheet, View } from 'react-native';
+import { GAP, LIFT, PALETTE, RADIUS } from '../../constants/theme';
+import Heading from './Heading';
+import Tap from './Tap';
+
+export default function Card({ title, dense, style, children, ...rest }) {
+  const Frame = rest.onPress ? Tap : View;
+  return (
+    <Frame style={[styles.card, dense && styles.dense, style]} {...rest}>
+      {title ? <Heading>{title}</Heading> : null}
+      {children}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: GAP.md,
+    padding: GAP.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: PALETTE.card,
+    ...LIFT,
+  },
+  dense: { gap: GAP.xs, paddingVertical: GAP.md },
+});

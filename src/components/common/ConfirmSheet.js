@@ -1,0 +1,23 @@
+// Asks before doing something. It stays open, with the reason, if that fails.
+
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import AppText from './AppText';
+import Notice from './Notice';
+import Sheet from './Sheet';
+
+/** `words` names the wording: a title, a text and the button's label. */
+export default function ConfirmSheet({ words, params, thunk, onClose }) {
+  const { run, busy, error } = useAction();
+  const onPress = async () => (await run(thunk)) && onClose();
+  return (
+    <Sheet
+      title={t(`${words}.title`, params)}
+      onClose={onClose}
+      action={{ label: t(`${words}.confirm`), busy, onPress }}
+    >
+      <AppText>{t(`${words}.text`, params)}</AppText>
+      <Notice error={error} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,11 @@
+// Small capitals over a section.
+
+import AppText from './AppText';
+
+export default function Heading({ children }) {
+  return (
+    <AppText type="label" role="heading" aria-level={2}>
+      {children}
+    </AppText>
+  );
+}

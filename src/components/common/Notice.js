@@ -1,0 +1,28 @@
+// A message in a tinted box: a failure (`error`), or any `text` in a tone. Draws nothing without one.
+
+import { StyleSheet } from 'react-native';
+import { GAP, RADIUS, TONES } from '../../constants/theme';
+import { errorText } from '../../i18n';
+import AppText from './AppText';
+import Icon from './Icon';
+import Stack from './Stack';
+
+export default function Notice({ error, text, tone = error ? 'bad' : 'plain', children }) {
+  if (!error && !text) return null;
+  const { icon, ink, wash } = TONES[tone];
+  return (
+    <Stack style={[styles.notice, { backgroundColor: wash }]}>
+      <Stack row role={error ? 'alert' : 'status'} aria-live="polite">
+        <Icon name={icon} color={ink} />
+        <AppText type="caption" color={ink}>
+          {error ? errorText(error) : text}
+        </AppText>
+      </Stack>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: GAP.md, borderRadius: RADIUS.field },
+});

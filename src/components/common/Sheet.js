@@ -1,0 +1,57 @@
+// A dialog over the screen. It shows for as long as it is mounted.
+
+import { ScrollView, StyleSheet } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { GAP, PALETTE, RADIUS } from '../../constants/theme';
+import { t } from '../../i18n';
+import AppText from './AppText';
+import Button from './Button';
+import Stack from './Stack';
+
+/** One for `typing` sits at the top, clear of the keyboard, and a stray tap does not close it. */
+export default function Sheet({ title, typing, closeLabel, action, onClose, children }) {
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={!typing}
+        dismissableBackButton
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={typing && styles.high}
+        contentContainerStyle={styles.frame}
+      >
+        <Stack gap="md" role="dialog" aria-label={title} style={styles.sheet}>
+          <AppText
+            type="title"
+            role="heading"
+            aria-level={2}
+            numberOfLines={3}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+            <Stack gap="md">{children}</Stack>
+          </ScrollView>
+          <Stack row wrap>
+            <Button grow look="quiet" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
+            {action ? <Button grow {...action} /> : null}
+          </Stack>
+        </Stack>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  high: { justifyContent: 'flex-start' },
+  frame: {
+    maxHeight: '92%',
+    margin: GAP.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: PALETTE.card,
+  },
+  sheet: { flexShrink: 1, padding: GAP.lg },
+  title: { flexShrink: 0 },
+});

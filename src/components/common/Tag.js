@@ -1,0 +1,31 @@
+// A state, as an icon and a word.
+
+import { StyleSheet, View } from 'react-native';
+import { GAP, RADIUS, TONES } from '../../constants/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Stack from './Stack';
+
+export default function Tag({ tone = 'plain', icon = TONES[tone].icon, label }) {
+  const { ink, wash } = TONES[tone];
+  return (
+    <View style={styles.place}>
+      <Stack row gap="xs" style={[styles.tag, { backgroundColor: wash }]}>
+        <Icon name={icon} size={16} color={ink} />
+        <AppText type="caption" color={ink}>
+          {label}
+        </AppText>
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { flexDirection: 'row', flexShrink: 1 },
+  tag: {
+    flexShrink: 1,
+    paddingHorizontal: GAP.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.field,
+  },
+});

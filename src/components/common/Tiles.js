@@ -1,0 +1,48 @@
+// A row of equal actions, each an icon over a word.
+
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { GAP, LIFT, PALETTE, RADIUS } from '../../constants/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Stack from './Stack';
+import Tap from './Tap';
+
+/** `tiles` may hold false for an action that does not apply. */
+export default function Tiles({ tiles }) {
+  const shown = tiles.filter(Boolean);
+  return (
+    <Stack row wrap style={styles.tiles}>
+      {shown.map(({ icon, label, busy, onPress }) => (
+        <Tap
+          key={label}
+          style={[styles.tile, shown.length > 4 && styles.third]}
+          onPress={() => onPress()}
+        >
+          {busy ? (
+            <ActivityIndicator color={PALETTE.brand} style={styles.spinner} aria-hidden />
+          ) : (
+            <Icon name={icon} color={PALETTE.brand} />
+          )}
+          <AppText type="caption" centred>
+            {label}
+          </AppText>
+        </Tap>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: GAP.sm,
+    borderRadius: RADIUS.field,
+    backgroundColor: PALETTE.card,
+    ...LIFT,
+  },
+  third: { minWidth: '30%' },
+  spinner: { height: 22 },
+});

@@ -1,0 +1,33 @@
+// Stands in for data that has not come: a spinner, or why it is not coming.
+
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { GAP, PALETTE } from '../../constants/theme';
+import { t } from '../../i18n';
+import Card from './Card';
+import EmptyState from './EmptyState';
+
+export default function Waiting({ problem }) {
+  if (problem === 'not-allowed') {
+    return (
+      <EmptyState icon="lock-outline" title={t('waiting.deniedTitle')} text={t('waiting.denied')} />
+    );
+  }
+  if (problem) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        title={t('waiting.offlineTitle')}
+        text={t('waiting.offline')}
+      />
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      <ActivityIndicator size="large" color={PALETTE.brand} aria-label={t('waiting.loading')} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 2 * GAP.xl },
+});

@@ -1,0 +1,56 @@
+// The list of mourners that a gift can be given to.
+
+import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import { callServer } from '../../store/server';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import IconButton from '../common/IconButton';
+import Notice from '../common/Notice';
+import Stack from '../common/Stack';
+import FormSheet from '../forms/FormSheet';
+
+export default function RecipientsCard({ event: { id: eventId, recipients } }) {
+  const [adding, setAdding] = useState(false);
+  const { run, busy, error } = useAction();
+  return (
+    <Card dense title={t('fields.givenTo')}>
+      <AppText type="small">{t('settings.recipientsText')}</AppText>
+      {recipients.map((name) => (
+        <Stack key={name} row spread>
+          <AppText type="strong">{name}</AppText>
+          <IconButton
+            icon="close"
+            label={t('settings.removeRecipient', { name })}
+            busy={busy === name}
+            onPress={() => run(callServer('removeRecipient', { eventId, name }), name)}
+          />
+        </Stack>
+      ))}
+      <Notice error={error} />
+      <Button
+        look="outline"
+        icon="plus"
+        label={t('settings.addRecipient')}
+        onPress={() => setAdding(true)}
+      />
+      {adding ? (
+        <FormSheet
+          title={t('settings.addRecipient')}
+          label={t('common.add')}
+          schema="recipient"
+          field={{
+            name: 'name',
+            kind: 'name',
+            label: t('fields.name'),
+            placeholder: t('settings.recipientExample'),
+          }}
+          save={(values) => callServer('addRecipient', { eventId, ...values })}
+          onClose={() => setAdding(false)}
+        />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,14 @@
+// A form's choice among a few options.
+
+import { useController } from 'react-hook-form';
+import Chips from '../common/Chips';
+import FieldFrame from './FieldFrame';
+
+export default function ChoiceField({ control, name, label, options, hint }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame label={label} error={fieldState.error} hint={hint?.(field.value)}>
+      <Chips label={label} options={options} value={field.value} onChange={field.onChange} />
+    </FieldFrame>
+  );
+}

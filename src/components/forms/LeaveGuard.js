@@ -1,0 +1,35 @@
+// Asks before going back from a form that holds typed text.
+
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { t } from '../../i18n';
+import AppText from '../common/AppText';
+import Sheet from '../common/Sheet';
+
+// A screen that has saved leaves by replacing itself, or by naming the screen to return to.
+const AFTER_SAVING = ['REPLACE', 'POP_TO'];
+
+/** `alsoTyped` is for text outside the form; `isSaved()` is for a form that stays after saving. */
+export default function LeaveGuard({ control, alsoTyped = false, isSaved }) {
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control });
+  const [leaving, setLeaving] = useState(null);
+
+  usePreventRemove(isDirty || alsoTyped, ({ data: { action } }) =>
+    AFTER_SAVING.includes(action.type) || isSaved?.()
+      ? navigation.dispatch(action)
+      : setLeaving(action),
+  );
+
+  return leaving ? (
+    <Sheet
+      title={t('leave.title')}
+      closeLabel={t('leave.stay')}
+      onClose={() => setLeaving(null)}
+      action={{ label: t('leave.discard'), onPress: () => navigation.dispatch(leaving) }}
+    >
+      <AppText>{t('leave.text')}</AppText>
+    </Sheet>
+  ) : null;
+}

@@ -1,0 +1,18 @@
+// Asks for the reason that goes on the record with a void or a dispute.
+
+import { t } from '../../i18n';
+import FormSheet from './FormSheet';
+
+/** `words` names the wording: a title, a text and the button's label. */
+export default function ReasonSheet({ words, ...rest }) {
+  return (
+    <FormSheet
+      title={t(`${words}.title`)}
+      text={t(`${words}.text`)}
+      label={t(`${words}.confirm`)}
+      schema="reason"
+      field={{ name: 'reason', label: t('fields.reason') }}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+// A form's text field, with the keypad that its content needs.
+
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { PALETTE } from '../../constants/theme';
+import { t } from '../../i18n';
+import IconButton from '../common/IconButton';
+import FieldFrame from './FieldFrame';
+import Input from './Input';
+
+const KINDS = {
+  name: { autoCapitalize: 'words' },
+  phone: { inputMode: 'tel', icon: 'phone-outline', placeholder: '024 123 4567' },
+  amount: { inputMode: 'decimal', large: true },
+  code: {
+    inputMode: 'numeric',
+    autoComplete: 'one-time-code',
+    icon: 'message-text-outline',
+    large: true,
+  },
+  password: { autoCapitalize: 'none', icon: 'lock-outline' },
+};
+
+/** `hint` may be a function of what is typed. */
+export default function TextField({ control, name, label, kind, hint, onSubmit, ...rest }) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  const [hidden, setHidden] = useState(kind === 'password');
+  const reveal = kind === 'password' && (
+    <IconButton
+      icon={hidden ? 'eye-outline' : 'eye-off-outline'}
+      label={t(hidden ? 'common.show' : 'common.hide')}
+      color={PALETTE.muted}
+      onPress={() => setHidden(!hidden)}
+    />
+  );
+  return (
+    <FieldFrame
+      label={label}
+      error={fieldState.error}
+      hint={typeof hint === 'function' ? hint(value) : hint}
+    >
+      <Input
+        ref={ref}
+        label={label}
+        value={value}
+        invalid={fieldState.invalid}
+        secureTextEntry={hidden}
+        end={reveal}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        onSubmitEditing={onSubmit && (() => onSubmit())}
+        {...KINDS[kind]}
+        {...rest}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,16 @@
+// A button that voids something once a reason is given.
+
+import { useState } from 'react';
+import { t } from '../../i18n';
+import Button from '../common/Button';
+import ReasonSheet from './ReasonSheet';
+
+export default function VoidButton({ look = 'quiet', ...sheet }) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button look={look} label={t('corrections.void.only')} onPress={() => setAsking(true)} />
+      {asking ? <ReasonSheet {...sheet} onClose={() => setAsking(false)} /> : null}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+// One inbox item. It opens its subject, and takes an answer where it asks for one.
+
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { formatDateTime } from '../../../functions/domain/time';
+import { GAP, PALETTE } from '../../constants/theme';
+import { t } from '../../i18n';
+import { callServer } from '../../store/server';
+import Answers from '../common/Answers';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import Stack from '../common/Stack';
+import Tap from '../common/Tap';
+import TitleAndDetail from '../common/TitleAndDetail';
+import VoidAnswer from '../receipt/VoidAnswer';
+
+const ICONS = {
+  invite: 'account-plus-outline',
+  void: 'cancel',
+  sms_failed: 'message-alert-outline',
+  conflict: 'alert-outline',
+  closed: 'lock-outline',
+  void_request: 'help-circle-outline',
+  void_declined: 'close-circle-outline',
+  handover: 'hand-coin-outline',
+};
+
+const SCREENS = {
+  conflict: 'Conflicts',
+  closed: 'Dashboard',
+  sms_failed: 'EventSettings',
+  handover: 'Collector',
+};
+
+export default function NotificationCard({ item, onRead }) {
+  const navigation = useNavigation();
+  const { kind, eventId, contributionId, collectorId, read } = item;
+
+  function open() {
+    onRead(item);
+    if (contributionId) navigation.navigate('Receipt', { eventId, id: contributionId });
+    else if (SCREENS[kind])
+      navigation.navigate(SCREENS[kind], { eventId, ...(collectorId && { collectorId }) });
+  }
+
+  return (
+    <Card dense style={!read && styles.unread} testID="notification">
+      <Tap style={styles.body} onPress={open}>
+        <Stack row gap="md">
+          <Icon name={ICONS[kind]} color={read ? PALETTE.muted : PALETTE.brand} />
+          <TitleAndDetail title={t(`inbox.kinds.${kind}`)} detail={item.eventName} />
+        </Stack>
+        <AppText>{item.text}</AppText>
+      </Tap>
+      <Stack row spread wrap>
+        <AppText type="small">{formatDateTime(item.at)}</AppText>
+        {read ? null : (
+          <Button look="quiet" label={t('inbox.markRead')} onPress={() => onRead(item)} />
+        )}
+      </Stack>
+      {kind === 'invite' ? (
+        <Answers
+          no={t('inbox.decline')}
+          yes={t('inbox.accept')}
+          answer={(accept) => callServer('answerInvitation', { eventId, accept })}
+          onYes={() => navigation.navigate('Events')}
+        />
+      ) : null}
+      {kind === 'void_request' ? (
+        <VoidAnswer eventId={eventId} contributionId={contributionId} />
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  unread: { borderLeftWidth: 4, borderLeftColor: PALETTE.gold },
+  body: { gap: GAP.xs },
+});

@@ -1,0 +1,83 @@
+// The receipt itself. The shared image is a picture of this card.
+
+import { StyleSheet, View } from 'react-native';
+import { GAP, PALETTE, RADIUS } from '../../constants/theme';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Line from '../common/Line';
+import Stack from '../common/Stack';
+import ReceiptQr from './ReceiptQr';
+
+const MARK_COLOURS = { VOID: PALETTE.bad, PROVISIONAL: PALETTE.goldInk, REPRINT: PALETTE.ink };
+
+export default function ReceiptCard({ receipt, ref }) {
+  const { labels, marks } = receipt;
+  return (
+    <Card ref={ref} collapsable={false} testID="receipt">
+      <Stack gap={null}>
+        <AppText type="small" centred>
+          {receipt.eventName}
+        </AppText>
+        <AppText type="title" centred testID="receipt-number">
+          {receipt.number}
+        </AppText>
+      </Stack>
+      {marks.map((mark) => (
+        <AppText
+          key={mark}
+          type="strong"
+          color={PALETTE.onDark}
+          centred
+          style={[styles.mark, { backgroundColor: MARK_COLOURS[mark] }]}
+        >
+          {mark}
+        </AppText>
+      ))}
+      <View style={styles.gift}>
+        <AppText type="label" centred>
+          {labels.contributor}
+        </AppText>
+        <AppText type="title" centred>
+          {receipt.contributor}
+        </AppText>
+        <AppText
+          type="display"
+          color={PALETTE.brand}
+          centred
+          style={marks.includes('VOID') && styles.struck}
+        >
+          {receipt.gift}
+        </AppText>
+        <AppText type="small" centred>
+          {receipt.giftInWords}
+        </AppText>
+      </View>
+      <Stack gap="xs">
+        {receipt.lines.map((line) => (
+          <Line key={line.label} prose {...line} />
+        ))}
+        {receipt.code ? (
+          <Line prose label={labels.code} value={receipt.code} testID="receipt-code" />
+        ) : null}
+      </Stack>
+      <ReceiptQr link={receipt.link} caption={labels.scan} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: {
+    paddingVertical: GAP.xs,
+    borderRadius: RADIUS.field,
+    overflow: 'hidden',
+    letterSpacing: 3,
+  },
+  gift: {
+    gap: 2,
+    paddingVertical: GAP.md,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: PALETTE.gold,
+  },
+  struck: { textDecorationLine: 'line-through' },
+});

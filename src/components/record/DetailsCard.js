@@ -1,0 +1,84 @@
+// A contribution's optional details, folded away until wanted.
+
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { ANNOUNCE_CHOICES, KINDS, METHOD_NAMES } from '../../../functions/domain/entry';
+import { t } from '../../i18n';
+import Card from '../common/Card';
+import MenuRow from '../common/MenuRow';
+import ChoiceField from '../forms/ChoiceField';
+import { named, plain, worded } from '../forms/options';
+import TextField from '../forms/TextField';
+
+function Details({ control, recipients }) {
+  const [kind, method, givenTo] = useWatch({ control, name: ['kind', 'method', 'givenTo'] });
+  // A name may have left the list since it was chosen.
+  const names = [...new Set([...recipients, givenTo])].filter(Boolean);
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="kind"
+        label={t('fields.kind')}
+        options={worded('kinds', KINDS)}
+      />
+      {kind === 'cedis' ? (
+        <ChoiceField
+          control={control}
+          name="method"
+          label={t('fields.method')}
+          options={named(METHOD_NAMES)}
+        />
+      ) : null}
+      {kind === 'cedis' && method !== 'cash' ? (
+        <TextField
+          control={control}
+          name="reference"
+          label={t('fields.reference')}
+          placeholder={t('record.referenceExample')}
+        />
+      ) : null}
+      {names.length ? (
+        <ChoiceField
+          control={control}
+          name="givenTo"
+          label={t('fields.givenTo')}
+          options={[{ value: '', label: t('common.notStated') }, ...plain(names)]}
+        />
+      ) : null}
+      <TextField
+        control={control}
+        name="from"
+        kind="name"
+        label={t('fields.from')}
+        placeholder={t('record.fromExample')}
+      />
+      <ChoiceField
+        control={control}
+        name="announce"
+        label={t('fields.announce')}
+        options={worded('announceChoices', ANNOUNCE_CHOICES)}
+      />
+    </>
+  );
+}
+
+export default function DetailsCard({ control, recipients, startsOpen }) {
+  const [wanted, setWanted] = useState(startsOpen);
+  const { errors } = useFormState({ control, name: ['reference', 'from'] });
+  // A fault is never left folded out of sight.
+  if (!wanted && (errors.reference || errors.from)) setWanted(true);
+  return (
+    <Card>
+      <MenuRow
+        icon="tune-variant"
+        title={t('record.more')}
+        detail={t('record.moreDetail')}
+        end={wanted ? 'chevron-up' : 'chevron-down'}
+        aria-expanded={wanted}
+        onPress={() => setWanted(!wanted)}
+      />
+      {wanted ? <Details control={control} recipients={recipients} /> : null}
+    </Card>
+  );
+}

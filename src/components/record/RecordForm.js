@@ -1,0 +1,91 @@
+// One giver's form. Name, amount and Save are the whole job; everything else is optional.
+
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+import { numberOf } from '../../../functions/domain/entry';
+import { activeMembersOf } from '../../../functions/domain/event';
+import { useEvent } from '../../hooks/useEvent';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { t } from '../../i18n';
+import { selectLatestGifts } from '../../store/ledger/selectors';
+import { usualAmounts } from '../../utils/usualAmounts';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Notice from '../common/Notice';
+import Screen from '../common/Screen';
+import ChoiceField from '../forms/ChoiceField';
+import LeaveGuard from '../forms/LeaveGuard';
+import { people } from '../forms/options';
+import TextField from '../forms/TextField';
+import DetailsCard from './DetailsCard';
+import GiftFields from './GiftFields';
+import QuestionSheet from './QuestionSheet';
+
+export default function RecordForm({ eventId, replacing, onSaved }) {
+  const store = useStore();
+  const { event, uid, may, takesEntries } = useEvent(eventId);
+  const { form, error, saved, submit, question, confirm, cancel } = useRecordForm({
+    event,
+    uid,
+    replacing,
+    onSaved,
+  });
+  const { control } = form;
+  // Worked out once per form, so that the chips never move under a thumb.
+  const [amounts] = useState(() => usualAmounts(selectLatestGifts(store.getState(), eventId)));
+  const members = activeMembersOf(event);
+
+  return (
+    <Screen
+      title={t('record.title')}
+      subtitle={event.name}
+      footer={
+        <>
+          <Notice error={error} />
+          <Button icon="check" label={t('common.save')} onPress={submit} />
+        </>
+      }
+    >
+      <Notice tone="waiting" text={!takesEntries && t('record.closed')} />
+      <Notice text={replacing && t('record.replacing', { number: numberOf(replacing) })} />
+      <Card>
+        <TextField
+          control={control}
+          name="contributorName"
+          kind="name"
+          label={t('fields.contributorName')}
+          autoFocus
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmit={() => form.setFocus('amountPesewas')}
+        />
+        <GiftFields form={form} amounts={amounts} onSubmit={submit} />
+        <TextField
+          control={control}
+          name="contributorPhone"
+          kind="phone"
+          label={t('fields.contributorPhone')}
+          onSubmit={submit}
+        />
+        <TextField control={control} name="note" label={t('fields.note')} onSubmit={submit} />
+        {may('recordForOthers') && members.length > 1 ? (
+          <ChoiceField
+            control={control}
+            name="collectorId"
+            label={t('fields.collector')}
+            options={people(members)}
+          />
+        ) : null}
+      </Card>
+      <DetailsCard
+        control={control}
+        recipients={event.recipients}
+        startsOpen={Boolean(replacing)}
+      />
+      <LeaveGuard control={control} isSaved={saved} />
+      {question ? (
+        <QuestionSheet question={question} onConfirm={confirm} onCancel={cancel} />
+      ) : null}
+    </Screen>
+  );
+}

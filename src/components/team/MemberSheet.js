@@ -1,0 +1,56 @@
+// What an organiser can do about another member: change their role, hand over, or remove them.
+
+import { useState } from 'react';
+import { ROLES } from '../../../functions/domain/roles';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import { callServer } from '../../store/server';
+import Chips from '../common/Chips';
+import ConfirmSheet from '../common/ConfirmSheet';
+import MenuRow from '../common/MenuRow';
+import Notice from '../common/Notice';
+import Sheet from '../common/Sheet';
+import FieldFrame from '../forms/FieldFrame';
+import { worded } from '../forms/options';
+
+export default function MemberSheet({ eventId, member, isOwner, onClose }) {
+  const { run, error } = useAction();
+  const [asking, setAsking] = useState(null);
+  const subject = { eventId, userId: member.id };
+
+  if (asking) {
+    return (
+      <ConfirmSheet
+        words={`team.${asking}`}
+        params={{ name: member.name }}
+        thunk={callServer(asking, subject)}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={member.name} closeLabel={t('common.done')} onClose={onClose}>
+      <FieldFrame label={t('fields.role')} hint={t(`team.roleHints.${member.role}`)}>
+        <Chips
+          label={t('fields.role')}
+          options={worded('roles', ROLES)}
+          value={member.role}
+          onChange={(role) => run(callServer('changeRole', { ...subject, role }))}
+        />
+      </FieldFrame>
+      <Notice error={error} />
+      {isOwner ? (
+        <MenuRow
+          icon="key-outline"
+          title={t('team.handOverEvent.menu')}
+          onPress={() => setAsking('handOverEvent')}
+        />
+      ) : null}
+      <MenuRow
+        icon="account-remove-outline"
+        title={t('team.removeMember.menu')}
+        onPress={() => setAsking('removeMember')}
+      />
+    </Sheet>
+  );
+}

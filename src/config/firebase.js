@@ -1,0 +1,20 @@
+// Starts the three Firebase services that Nkae uses.
+
+import { initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import { REGION } from '../../functions/domain/region';
+
+/**
+ * @param {object} options the Firebase project's web configuration
+ * @param {object} persistence where Auth keeps the sign-in
+ */
+export function startFirebase(options, persistence) {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    db: getFirestore(app),
+    functions: getFunctions(app, REGION),
+  };
+}

@@ -1,0 +1,14 @@
+// Hides amounts from onlookers while the phone is set to.
+
+import { useDispatch, useSelector } from 'react-redux';
+import { savePreferences, selectPreferences } from '../store/phone';
+
+export function useDiscreet() {
+  const dispatch = useDispatch();
+  const hidden = useSelector((state) => selectPreferences(state).hideAmounts);
+  return {
+    hidden,
+    veil: (amount) => (hidden ? '••••' : amount),
+    toggle: () => dispatch(savePreferences({ hideAmounts: !hidden })),
+  };
+}

@@ -1,0 +1,6 @@
+// One id for the life of a form, so that sending it twice saves one record.
+
+import { useState } from 'react';
+import { useServices } from './useServices';
+
+export const useFormId = () => useState(useServices().newId)[0];

@@ -1,0 +1,57 @@
+// Starts the app, and decides what may be drawn: nothing of the books shows while they are locked.
+
+import { useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSelector, useStore } from 'react-redux';
+import UnlockScreen from '../screens/auth/UnlockScreen';
+import { useServices } from '../hooks/useServices';
+import { runInBackground } from '../store/background';
+import { selectCovered } from '../store/lock';
+import { selectProfile, selectUid } from '../store/session/slice';
+import { start } from '../store/session/thunks';
+import RootStack from './RootStack';
+import { MAIN_SCREENS, NEW_USER_SCREENS, SIGN_IN_SCREENS } from './screens';
+
+/** Hides its children, dialogs included, without unmounting them: a half-typed entry survives. */
+function LockGate({ children }) {
+  const covered = useSelector(selectCovered);
+  const [opened, setOpened] = useState(!covered);
+  if (!covered && !opened) setOpened(true);
+  return (
+    <>
+      <View style={covered ? styles.hidden : styles.shown}>
+        <Portal.Host>{opened ? children : null}</Portal.Host>
+      </View>
+      {covered ? <UnlockScreen /> : null}
+    </>
+  );
+}
+
+export default function Root() {
+  const store = useStore();
+  const services = useServices();
+  const { showBoundary } = useErrorBoundary();
+  const started = useSelector((state) => state.session.started);
+  const uid = useSelector(selectUid);
+  const hasName = useSelector((state) => Boolean(selectProfile(state)?.displayName));
+
+  useEffect(() => {
+    store.dispatch(start()).catch(showBoundary);
+    return runInBackground(store, services);
+  }, [store, services, showBoundary]);
+
+  if (!started) return null;
+  if (!uid) return <RootStack screens={SIGN_IN_SCREENS} />;
+  return (
+    <LockGate key={`${uid} ${hasName}`}>
+      <RootStack screens={hasName ? MAIN_SCREENS : NEW_USER_SCREENS} />
+    </LockGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  shown: { flex: 1 },
+  hidden: { display: 'none' },
+});

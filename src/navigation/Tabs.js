@@ -1,0 +1,66 @@
+// The three tabs: Events, Inbox and Account.
+
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import CrashGuard from '../components/common/CrashGuard';
+import Icon from '../components/common/Icon';
+import { PALETTE, TYPE } from '../constants/theme';
+import { t } from '../i18n';
+import { selectUnreadCount } from '../store/inbox';
+
+const Tab = createBottomTabNavigator();
+
+const BAR_HEIGHT = 58;
+
+const tab = (words, icon) => ({
+  title: t(words),
+  tabBarIcon: ({ color, focused }) => (
+    <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+  ),
+});
+
+const guarded = ({ children }) => <CrashGuard>{children}</CrashGuard>;
+
+export default function Tabs() {
+  const count = useSelector(selectUnreadCount);
+  const insets = useSafeAreaInsets();
+  const badge = count > 0 && {
+    tabBarBadge: count > 99 ? '99+' : count,
+    tabBarAccessibilityLabel: t('inbox.unread', { count }),
+  };
+  return (
+    <Tab.Navigator
+      screenLayout={guarded}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: PALETTE.brand,
+        tabBarInactiveTintColor: PALETTE.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen
+        name="Events"
+        getComponent={() => require('../screens/main/events/EventsScreen').default}
+        options={tab('events.title', 'book-open-page-variant')}
+      />
+      <Tab.Screen
+        name="Inbox"
+        getComponent={() => require('../screens/main/InboxScreen').default}
+        options={{ ...tab('inbox.title', 'bell'), ...badge }}
+      />
+      <Tab.Screen
+        name="Account"
+        getComponent={() => require('../screens/main/profile/AccountScreen').default}
+        options={tab('account.title', 'account-circle')}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontSize: TYPE.label.fontSize, lineHeight: TYPE.label.lineHeight, fontWeight: '600' },
+});

@@ -1,0 +1,67 @@
+// The stack's screens. Each is loaded when it is first opened.
+
+import CrashGuard from '../components/common/CrashGuard';
+import EventGate from '../components/events/EventGate';
+
+/** `needs` is what the user's role must allow in the event that the screen is about. */
+const screen = (load, needs, options) => ({
+  getComponent: () => load().default,
+  options,
+  layout: ({ navigation, route, children }) => (
+    <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+      {needs ? (
+        <EventGate eventId={route.params.eventId} needs={needs}>
+          {children}
+        </EventGate>
+      ) : (
+        children
+      )}
+    </CrashGuard>
+  ),
+});
+
+// A queue of givers does not wait for a transition.
+const AT_ONCE = { animation: 'none' };
+
+const ResetPassword = screen(() => require('../screens/auth/ResetPasswordScreen'));
+
+export const SIGN_IN_SCREENS = {
+  Welcome: screen(() => require('../screens/auth/WelcomeScreen')),
+  Code: screen(() => require('../screens/auth/CodeScreen')),
+  Password: screen(() => require('../screens/auth/PasswordScreen')),
+  ResetPassword,
+};
+
+export const NEW_USER_SCREENS = {
+  Name: screen(() => require('../screens/auth/NameScreen')),
+};
+
+export const MAIN_SCREENS = {
+  Tabs: screen(() => require('./Tabs')),
+  EventForm: screen(() => require('../screens/main/events/EventFormScreen')),
+  Search: screen(() => require('../screens/main/events/SearchScreen')),
+  Dashboard: screen(() => require('../screens/main/events/DashboardScreen'), 'record'),
+  Team: screen(() => require('../screens/main/events/TeamScreen'), 'record'),
+  EventSettings: screen(() => require('../screens/main/events/EventSettingsScreen'), 'manageEvent'),
+  Record: screen(() => require('../screens/main/contributions/RecordScreen'), 'record', AT_ONCE),
+  Receipt: screen(() => require('../screens/main/contributions/ReceiptScreen'), null, AT_ONCE),
+  Contributions: screen(
+    () => require('../screens/main/contributions/ContributionsScreen'),
+    'record',
+  ),
+  Conflicts: screen(() => require('../screens/main/contributions/ConflictsScreen')),
+  Announce: screen(() => require('../screens/main/contributions/AnnounceScreen'), 'announce'),
+  Accounts: screen(() => require('../screens/main/accounts/AccountsScreen'), 'keepAccounts'),
+  Collector: screen(() => require('../screens/main/accounts/CollectorScreen')),
+  HandoverForm: screen(
+    () => require('../screens/main/accounts/HandoverFormScreen'),
+    'keepAccounts',
+  ),
+  Expenses: screen(() => require('../screens/main/accounts/ExpensesScreen'), 'keepAccounts'),
+  ExpenseForm: screen(() => require('../screens/main/accounts/ExpenseFormScreen'), 'keepAccounts'),
+  Thanks: screen(() => require('../screens/main/accounts/ThanksScreen'), 'thank'),
+  ChangePassword: screen(() => require('../screens/main/profile/ChangePasswordScreen')),
+  ResetPassword,
+  Printer: screen(() => require('../screens/main/profile/PrinterScreen')),
+  DeleteAccount: screen(() => require('../screens/main/profile/DeleteAccountScreen')),
+};

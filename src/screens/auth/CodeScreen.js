@@ -1,0 +1,21 @@
+// Takes the texted code and signs in.
+
+import CodeCard from '../../components/auth/CodeCard';
+import Screen from '../../components/common/Screen';
+import Submit from '../../components/forms/Submit';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { t } from '../../i18n';
+import { openSession } from '../../store/session/thunks';
+
+export default function CodeScreen({ route: { params: sent } }) {
+  const form = useSchemaForm('code', { phone: sent.phone, code: '' }, (values) =>
+    openSession('verifyCode', values),
+  );
+  return (
+    <Screen title={t('code.title')}>
+      <CodeCard form={form} sent={sent}>
+        <Submit form={form} label={t('welcome.signIn')} />
+      </CodeCard>
+    </Screen>
+  );
+}

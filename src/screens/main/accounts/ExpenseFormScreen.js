@@ -1,0 +1,52 @@
+// Records an expense.
+
+import { memberName } from '../../../../functions/domain/event';
+import { toDay } from '../../../../functions/domain/time';
+import Card from '../../../components/common/Card';
+import Screen from '../../../components/common/Screen';
+import AmountField from '../../../components/forms/AmountField';
+import DayField from '../../../components/forms/DayField';
+import LeaveGuard from '../../../components/forms/LeaveGuard';
+import Submit from '../../../components/forms/Submit';
+import TextField from '../../../components/forms/TextField';
+import { useEvent } from '../../../hooks/useEvent';
+import { useFormId } from '../../../hooks/useFormId';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useServices } from '../../../hooks/useServices';
+import { t } from '../../../i18n';
+import { callServer } from '../../../store/server';
+
+export default function ExpenseFormScreen({ navigation, route }) {
+  const { eventId } = route.params;
+  const { event, uid } = useEvent(eventId);
+  const { now } = useServices();
+  const id = useFormId();
+  const blank = { what: '', amountPesewas: '', date: toDay(now()), paidBy: memberName(event, uid) };
+  const form = useSchemaForm('expense', blank, (values) => async (dispatch) => {
+    await dispatch(callServer('recordExpense', { id, eventId, ...values }));
+    navigation.popTo('Expenses', { eventId });
+  });
+  const { control } = form;
+
+  return (
+    <Screen
+      title={t('expenses.add')}
+      subtitle={event.name}
+      footer={<Submit form={form} label={t('expenses.save')} />}
+    >
+      <Card>
+        <TextField
+          control={control}
+          name="what"
+          label={t('fields.what')}
+          placeholder={t('expenses.example')}
+          autoFocus
+        />
+        <AmountField control={control} />
+        <DayField control={control} />
+        <TextField control={control} name="paidBy" kind="name" label={t('fields.paidBy')} />
+      </Card>
+      <LeaveGuard control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+// An event's contributions: search, filters, their sum, and the organiser's CSV.
+
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import CardList from '../../../components/common/CardList';
+import EmptyState from '../../../components/common/EmptyState';
+import IconButton from '../../../components/common/IconButton';
+import Notice from '../../../components/common/Notice';
+import Screen from '../../../components/common/Screen';
+import Tag from '../../../components/common/Tag';
+import Waiting from '../../../components/common/Waiting';
+import EntryCard from '../../../components/contributions/EntryCard';
+import FilterSheet from '../../../components/contributions/FilterSheet';
+import ListTotals from '../../../components/contributions/ListTotals';
+import Input from '../../../components/forms/Input';
+import { GAP } from '../../../constants/theme';
+import { useAction } from '../../../hooks/useAction';
+import { useEvent } from '../../../hooks/useEvent';
+import { useLedger } from '../../../hooks/useLedger';
+import { t } from '../../../i18n';
+import { exportLedger } from '../../../store/exports';
+import { activeFilters, filterEntries } from '../../../utils/filters';
+import { searchEntries } from '../../../utils/search';
+
+export default function ContributionsScreen({ navigation, route }) {
+  const { eventId } = route.params;
+  const { event, may } = useEvent(eventId);
+  const { entries, loaded, behind, problem } = useLedger(event);
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(route.params.filters ?? {});
+  const [filtering, setFiltering] = useState(false);
+  const csv = useAction();
+  const list = useRef(null);
+
+  const filtered = useMemo(() => filterEntries(entries, filters), [entries, filters]);
+  const shown = useMemo(() => searchEntries(filtered, query), [filtered, query]);
+  const open = useCallback(
+    ({ id }) => navigation.navigate('Receipt', { eventId, id }),
+    [navigation, eventId],
+  );
+  const filterCount = activeFilters(filters).length;
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filters]);
+
+  const nothing = entries.length ? 'noMatches' : 'none';
+  const empty =
+    !entries.length && behind ? (
+      <Waiting problem={problem?.code} />
+    ) : (
+      <EmptyState
+        icon="magnify"
+        title={t(`contributions.${nothing}`)}
+        text={t(`contributions.${nothing}Text`)}
+      />
+    );
+
+  return (
+    <Screen
+      fixed
+      title={t(may('readAll') ? 'contributions.title' : 'contributions.own')}
+      subtitle={event.name}
+      actions={[
+        may('export') && {
+          icon: 'tray-arrow-up',
+          label: t('contributions.export'),
+          busy: csv.busy,
+          onPress: () => csv.run(exportLedger(eventId)),
+        },
+      ]}
+    >
+      <Card dense style={styles.tools}>
+        <Input
+          icon="magnify"
+          label={t('contributions.search')}
+          placeholder={t('contributions.searchHint')}
+          value={query}
+          onChangeText={setQuery}
+          end={
+            <IconButton
+              icon="filter-variant"
+              label={t('filters.title')}
+              onPress={() => setFiltering(true)}
+            />
+          }
+        />
+        {loaded && entries.length ? <ListTotals entries={shown} status={filters.status} /> : null}
+        {filterCount ? (
+          <Button
+            look="quiet"
+            icon="close"
+            label={t('filters.active', { count: filterCount })}
+            onPress={() => setFilters({})}
+          />
+        ) : null}
+        {loaded && behind && entries.length ? (
+          <Tag
+            tone="waiting"
+            label={t(problem ? 'contributions.partial' : 'contributions.fetching')}
+          />
+        ) : null}
+        <Notice error={csv.error} />
+      </Card>
+      <CardList
+        ref={list}
+        rows={shown}
+        renderRow={(entry) => <EntryCard entry={entry} roster={event.roster} onOpen={open} />}
+        empty={empty}
+      />
+      {filtering ? (
+        <FilterSheet
+          event={event}
+          readsAll={may('readAll')}
+          filters={filters}
+          shown={shown.length}
+          onChange={setFilters}
+          onClose={() => setFiltering(false)}
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { gap: GAP.sm, marginHorizontal: GAP.lg, marginBottom: GAP.sm },
+});

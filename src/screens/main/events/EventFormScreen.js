@@ -1,0 +1,77 @@
+// Creates an event, or changes the details of one.
+
+import { EVENT_TYPES } from '../../../../functions/domain/event';
+import { toDay } from '../../../../functions/domain/time';
+import Card from '../../../components/common/Card';
+import Screen from '../../../components/common/Screen';
+import ChoiceField from '../../../components/forms/ChoiceField';
+import DayField from '../../../components/forms/DayField';
+import LeaveGuard from '../../../components/forms/LeaveGuard';
+import { worded } from '../../../components/forms/options';
+import Submit from '../../../components/forms/Submit';
+import TextField from '../../../components/forms/TextField';
+import { useEvent } from '../../../hooks/useEvent';
+import { useFormId } from '../../../hooks/useFormId';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useServices } from '../../../hooks/useServices';
+import { t } from '../../../i18n';
+import { createEvent } from '../../../store/feeds/thunks';
+import { callServer } from '../../../store/server';
+
+const detailsOf = ({ name = '', type = 'funeral', honoree, date, venue }) => ({
+  name,
+  type,
+  honoree: honoree ?? '',
+  date,
+  venue: venue ?? '',
+});
+
+export default function EventFormScreen({ navigation, route }) {
+  const { eventId } = route.params ?? {};
+  const { event } = useEvent(eventId);
+  const { now } = useServices();
+  const id = useFormId();
+
+  const form = useSchemaForm(
+    'event',
+    detailsOf(event ?? { date: toDay(now()) }),
+    (values) => async (dispatch) => {
+      if (eventId) {
+        await dispatch(callServer('updateEvent', { eventId, ...values }));
+        navigation.popTo('EventSettings', { eventId });
+      } else {
+        const made = await dispatch(createEvent({ id, ...values }));
+        navigation.replace('Dashboard', { eventId: made.id });
+      }
+    },
+  );
+  const { control } = form;
+
+  return (
+    <Screen
+      title={t(eventId ? 'eventForm.edit' : 'events.new')}
+      footer={<Submit form={form} label={t('eventForm.save')} />}
+    >
+      <Card>
+        <TextField
+          control={control}
+          name="name"
+          kind="name"
+          label={t('fields.eventName')}
+          placeholder={t('eventForm.nameExample')}
+          autoFocus={!eventId}
+        />
+        <ChoiceField
+          control={control}
+          name="type"
+          label={t('fields.type')}
+          options={worded('eventTypes', EVENT_TYPES)}
+        />
+        <TextField control={control} name="honoree" kind="name" label={t('fields.honoree')} />
+        <DayField control={control} />
+        <TextField control={control} name="venue" kind="name" label={t('fields.venue')} />
+      </Card>
+      <LeaveGuard control={control} />
+    </Screen>
+  );
+}

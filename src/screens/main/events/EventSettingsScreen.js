@@ -1,0 +1,50 @@
+// An event's settings: its details, SMS, the "Given to" list, and closing or reopening it.
+
+import { useState } from 'react';
+import Card from '../../../components/common/Card';
+import ConfirmSheet from '../../../components/common/ConfirmSheet';
+import MenuRow from '../../../components/common/MenuRow';
+import Screen from '../../../components/common/Screen';
+import RecipientsCard from '../../../components/events/RecipientsCard';
+import SmsSettingsCard from '../../../components/events/SmsSettingsCard';
+import { useEvent } from '../../../hooks/useEvent';
+import { t } from '../../../i18n';
+import { callOnceSynced, callServer } from '../../../store/server';
+
+export default function EventSettingsScreen({ navigation, route }) {
+  const { eventId } = route.params;
+  const { event } = useEvent(eventId);
+  const [asking, setAsking] = useState(null);
+  const [change, icon] =
+    event.status === 'active'
+      ? ['closeEvent', 'lock-outline']
+      : ['reopenEvent', 'lock-open-outline'];
+
+  return (
+    <Screen title={t('settings.title')} subtitle={event.name}>
+      <Card dense>
+        <MenuRow
+          icon="pencil-outline"
+          title={t('settings.rename')}
+          detail={t('settings.renameDetail')}
+          onPress={() => navigation.navigate('EventForm', { eventId })}
+        />
+        <MenuRow
+          icon={icon}
+          title={t(`settings.${change}.confirm`)}
+          detail={t(`settings.${change}.detail`)}
+          onPress={() => setAsking(change)}
+        />
+      </Card>
+      <SmsSettingsCard event={event} />
+      <RecipientsCard event={event} />
+      {asking ? (
+        <ConfirmSheet
+          words={`settings.${asking}`}
+          thunk={(asking === 'closeEvent' ? callOnceSynced : callServer)(asking, { eventId })}
+          onClose={() => setAsking(null)}
+        />
+      ) : null}
+    </Screen>
+  );
+}

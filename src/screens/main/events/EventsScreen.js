@@ -1,0 +1,76 @@
+// The Events tab: the user's events, active or closed.
+
+import { useState } from 'react';
+import AddButton from '../../../components/common/AddButton';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import Chips from '../../../components/common/Chips';
+import EmptyState from '../../../components/common/EmptyState';
+import Screen from '../../../components/common/Screen';
+import Waiting from '../../../components/common/Waiting';
+import EventCard from '../../../components/events/EventCard';
+import { worded } from '../../../components/forms/options';
+import { useFeed } from '../../../hooks/useFeed';
+import { t } from '../../../i18n';
+
+export default function EventsScreen({ navigation }) {
+  const { rows, problem } = useFeed('events', { watch: false });
+  const [status, setStatus] = useState('active');
+  const create = () => navigation.navigate('EventForm');
+
+  if (!rows?.length) {
+    return (
+      <Screen top title={t('events.title')}>
+        {rows ? (
+          <EmptyState
+            icon="book-open-outline"
+            title={t('events.noneTitle')}
+            text={t('events.none')}
+          >
+            <Button icon="plus" label={t('events.createFirst')} onPress={create} />
+          </EmptyState>
+        ) : (
+          <Waiting problem={problem} />
+        )}
+      </Screen>
+    );
+  }
+
+  const shown = rows
+    .filter((event) => event.status === status)
+    .sort((a, b) => b.date.localeCompare(a.date) || b.createdAt - a.createdAt);
+  return (
+    <Screen
+      top
+      title={t('events.title')}
+      actions={[
+        { icon: 'magnify', label: t('search.title'), onPress: () => navigation.navigate('Search') },
+      ]}
+      floating={<AddButton label={t('events.new')} onPress={create} />}
+    >
+      <Card dense>
+        <Chips
+          fill
+          label={t('fields.status')}
+          options={worded('eventStatus', ['active', 'closed'])}
+          value={status}
+          onChange={setStatus}
+        />
+      </Card>
+      {shown.map((event) => (
+        <EventCard
+          key={event.id}
+          event={event}
+          onPress={() => navigation.navigate('Dashboard', { eventId: event.id })}
+        />
+      ))}
+      {shown.length ? null : (
+        <EmptyState
+          icon="book-outline"
+          title={t(`events.empty.${status}.title`)}
+          text={t(`events.empty.${status}.text`)}
+        />
+      )}
+    </Screen>
+  );
+}

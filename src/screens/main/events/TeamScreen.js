@@ -1,0 +1,96 @@
+// An event's team. Organisers invite and manage; anyone but the owner can leave.
+
+import { useState } from 'react';
+import { activeMembersOf } from '../../../../functions/domain/event';
+import { formatPhone } from '../../../../functions/domain/phone';
+import AppText from '../../../components/common/AppText';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import ConfirmSheet from '../../../components/common/ConfirmSheet';
+import Icon from '../../../components/common/Icon';
+import MenuRow from '../../../components/common/MenuRow';
+import Screen from '../../../components/common/Screen';
+import Stack from '../../../components/common/Stack';
+import TitleAndDetail from '../../../components/common/TitleAndDetail';
+import InvitationsCard from '../../../components/team/InvitationsCard';
+import InviteCard from '../../../components/team/InviteCard';
+import MemberSheet from '../../../components/team/MemberSheet';
+import { useEvent } from '../../../hooks/useEvent';
+import { useFeed } from '../../../hooks/useFeed';
+import { t } from '../../../i18n';
+import { callOnceSynced } from '../../../store/server';
+
+export default function TeamScreen({ navigation, route }) {
+  const { eventId } = route.params;
+  const { event, uid, may } = useEvent(eventId);
+  const manages = may('manageTeam');
+  const memberships = useFeed('memberships', { eventId, watch: manages }).rows ?? [];
+  const [chosenId, setChosenId] = useState(null);
+  const [leaving, setLeaving] = useState(false);
+  const members = activeMembersOf(event);
+  const chosen = manages && members.find(({ id }) => id === chosenId);
+  const isOwner = event.ownerId === uid;
+
+  function detailOf({ id, role }) {
+    const phone = memberships.find(({ userId }) => userId === id)?.invitedPhone;
+    const parts = [
+      t(`roles.${role}`),
+      id === event.ownerId && t('team.owner'),
+      id === uid ? t('team.you') : phone && formatPhone(phone),
+    ];
+    return parts.filter(Boolean).join(' · ');
+  }
+
+  async function leave(dispatch) {
+    await dispatch(callOnceSynced('leaveEvent', { eventId }));
+    navigation.popToTop();
+  }
+
+  return (
+    <Screen title={t('team.title')} subtitle={event.name}>
+      <Card title={t('team.members', { count: members.length })}>
+        {members.map((member) =>
+          manages && member.id !== uid ? (
+            <MenuRow
+              key={member.id}
+              icon="account-outline"
+              title={member.name}
+              detail={detailOf(member)}
+              onPress={() => setChosenId(member.id)}
+            />
+          ) : (
+            <Stack key={member.id} row gap="md">
+              <Icon name="account-outline" />
+              <TitleAndDetail title={member.name} detail={detailOf(member)} />
+            </Stack>
+          ),
+        )}
+      </Card>
+      <InvitationsCard invitations={memberships.filter(({ status }) => status === 'invited')} />
+      {manages ? <InviteCard eventId={eventId} /> : null}
+      {isOwner ? (
+        <AppText type="small" centred>
+          {t('team.ownerStays')}
+        </AppText>
+      ) : (
+        <Button
+          look="outline"
+          icon="logout"
+          label={t('team.leave.menu')}
+          onPress={() => setLeaving(true)}
+        />
+      )}
+      {chosen ? (
+        <MemberSheet
+          eventId={eventId}
+          member={chosen}
+          isOwner={isOwner}
+          onClose={() => setChosenId(null)}
+        />
+      ) : null}
+      {leaving ? (
+        <ConfirmSheet words="team.leave" thunk={leave} onClose={() => setLeaving(false)} />
+      ) : null}
+    </Screen>
+  );
+}

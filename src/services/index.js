@@ -1,0 +1,34 @@
+// Puts the services together from the parts that an entry point hands in.
+
+import { createAuthService } from './authService';
+import { createCopyStorage } from './copyStorage';
+import { createDatabaseService } from './databaseService';
+import { createOutboxStorage } from './outboxStorage';
+import { createPrinterService } from './printerService';
+import { createServerService } from './serverService';
+import { createValueStorage } from './valueStorage';
+
+/**
+ * @param {object} parts
+ * @param {() => { auth, db, functions }} parts.connect starts Firebase; called on first use, so
+ *   that the first screen is drawn from the phone without waiting for it
+ * @param {object} parts.storage AsyncStorage
+ * @param {object} parts.device the adapters in ./device, or stand-ins for them
+ */
+export function createServices({ connect, storage, device, ...others }) {
+  let connection;
+  const firebase = () => (connection ??= connect());
+  const copies = createCopyStorage(storage);
+  const auth = createAuthService(firebase);
+  return {
+    ...others,
+    ...device,
+    auth,
+    server: createServerService(firebase, auth),
+    database: createDatabaseService(firebase),
+    copies,
+    outbox: createOutboxStorage(storage, copies.makeRoom),
+    values: createValueStorage(storage),
+    printer: createPrinterService(device.bluetooth),
+  };
+}

@@ -1,0 +1,29 @@
+// The parts that work alike on a phone and in a browser.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { getRandomValues } from 'expo-crypto';
+import { AppState } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { v4 as uuid } from 'uuid';
+
+export const platform = {
+  storage: AsyncStorage,
+  now: () => Date.now(),
+  newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
+
+  /** A view as a base64 PNG. */
+  capture: (view) => captureRef(view, { format: 'png', result: 'base64' }),
+
+  /** "Online" only means that there is a link. Whether it carries anything shows by using it. */
+  watchNetwork(onChange) {
+    // The library's own probe would spend the user's data on a third party's address.
+    configure({ reachabilityShouldRun: () => false });
+    return addEventListener(({ isConnected }) => onChange(isConnected !== false));
+  },
+
+  watchForeground(onChange) {
+    const listener = AppState.addEventListener('change', (state) => onChange(state === 'active'));
+    return () => listener.remove();
+  },
+};

@@ -1,0 +1,61 @@
+// What a queued action changes on the screen, from the tap until the server's own word replaces it.
+
+import { upsert } from '../../utils/upsert';
+import { selectFeed, selectFeedKey } from '../feeds/selectors';
+import { editRows, loadCopy } from '../feeds/thunks';
+import { selectUid } from '../session/slice';
+
+const ENTRY_EFFECTS = {
+  voidContribution: ({ reason }) => ({ status: 'void', voidReason: reason, voidUnsynced: true }),
+  requestVoid: ({ reason }) => ({ voidRequest: { status: 'open', reason } }),
+};
+
+/** An entry as it will be once the queue has been sent. */
+export function withQueued(entry, items) {
+  const replacement = items.find(({ data }) => data.replacesId === entry.id);
+  return items
+    .filter(({ type, data }) => ENTRY_EFFECTS[type] && data.contributionId === entry.id)
+    .reduce(
+      (shown, { type, data }) =>
+        shown.status === 'void' ? shown : { ...shown, ...ENTRY_EFFECTS[type](data) },
+      replacement ? { ...entry, replacedById: replacement.id } : entry,
+    );
+}
+
+export const withRead = (notifications, { ids }) =>
+  notifications.map((row) => (ids.includes(row.id) ? { ...row, read: true } : row));
+
+/** The announcer's two lists after a mark or its undoing. */
+export function withMark({ unread, announced }, mark) {
+  const isMarked = ({ receiptSeq }) => receiptSeq === mark.receiptSeq;
+  const others = (rows) => rows.filter((row) => !isMarked(row));
+  const row = [...unread, ...announced].find(isMarked);
+  if (!row) return { unread, announced };
+  if (mark.announced) return { unread: others(unread), announced: [row, ...others(announced)] };
+  const again = [row, ...others(unread)].sort((a, b) => a.receiptSeq - b.receiptSeq);
+  return { unread: again, announced: others(announced) };
+}
+
+const keepMark = (mark) => async (dispatch, getState) => {
+  const params = { eventId: mark.eventId };
+  const lists = {};
+  for (const name of ['unread', 'announced']) {
+    await dispatch(loadCopy(selectFeedKey(getState(), name, params)));
+    lists[name] = selectFeed(getState(), name, params).rows ?? [];
+  }
+  await Promise.all(
+    Object.keys(lists).map((name) =>
+      dispatch(editRows(name, params, (rows) => withMark({ ...lists, [name]: rows }, mark)[name])),
+    ),
+  );
+};
+
+/** Writes a sent action's effect into the phone's copies, in case the signal goes before its echo. */
+export const applySent =
+  (uid, { type, eventId, data }, answer) =>
+  async (dispatch, getState) => {
+    if (uid !== selectUid(getState())) return;
+    if (type === 'markRead') await dispatch(editRows('inbox', {}, (rows) => withRead(rows, data)));
+    else if (type === 'markAnnounced') await dispatch(keepMark(data));
+    else await dispatch(editRows('settled', { eventId }, (own) => upsert(own, [answer.entry])));
+  };

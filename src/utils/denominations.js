@@ -1,0 +1,19 @@
+// Counting cash by notes and coins.
+
+import { DENOMINATIONS } from '../../functions/domain/cash';
+import { cleanText } from '../../functions/domain/text';
+
+export const denominationName = (pesewas) =>
+  pesewas < 100 ? `${pesewas}p` : `GHS ${pesewas / 100}`;
+
+/** How many were typed: 0 for a blank, null for anything but a whole number. */
+export function readCount(typed) {
+  const text = cleanText(typed).normalize('NFKC');
+  return /^(\d{0,6}|\d{1,3}[, ]\d{3})$/.test(text) ? Number(text.replace(/\D/, '')) : null;
+}
+
+/** `[{ pesewas, count }]` from `{ [pesewas]: typed }`, without the blanks. */
+export const countedOf = (counts) =>
+  DENOMINATIONS.map((pesewas) => ({ pesewas, count: readCount(counts[pesewas]) })).filter(
+    ({ count }) => count !== 0,
+  );

@@ -1,0 +1,46 @@
+// Narrows, orders and adds up a list of entries.
+
+import { DAY_MS } from '../../functions/domain/time';
+import { SUBTOTALS, sumPesewas } from '../../functions/domain/totals';
+
+const is = (keyOf) => (wanted) => (entry) => keyOf(entry) === wanted;
+
+/** Each filter, as a function from its chosen value to a test of an entry. */
+const FILTERS = {
+  collector: is(SUBTOTALS.byCollector),
+  method: is(SUBTOTALS.byMethod),
+  givenTo: is(SUBTOTALS.byGivenTo),
+  status: is((entry) => entry.status),
+  kind: is((entry) => entry.kind),
+  firstDay(day) {
+    const start = Date.parse(day);
+    return (entry) => entry.createdAt >= start;
+  },
+  lastDay(day) {
+    const end = Date.parse(day) + DAY_MS;
+    return (entry) => entry.createdAt < end;
+  },
+};
+
+export const activeFilters = (filters) =>
+  Object.keys(FILTERS).filter((name) => filters[name] != null);
+
+export const filterEntries = (entries, filters) =>
+  activeFilters(filters).reduce((kept, name) => kept.filter(FILTERS[name](filters[name])), entries);
+
+// Entries that still wait for a number come first, and those voided without one last.
+const placeOf = ({ receiptSeq, status }) => receiptSeq ?? (status === 'void' ? 0 : 1e9);
+
+export const newestFirst = (entries) =>
+  [...entries].sort((a, b) => placeOf(b) - placeOf(a) || b.createdAt - a.createdAt);
+
+/** `{ [status]: pesewas }` for the statuses that occur, so that voids never swell a sum. */
+export function sumsByStatus(entries) {
+  const groups = {};
+  for (const entry of entries) (groups[entry.status] ??= []).push(entry);
+  return Object.fromEntries(
+    Object.entries(groups).map(([status, rows]) => [status, sumPesewas(rows)]),
+  );
+}
+
+export const largestFirst = (subtotals) => [...subtotals].sort((a, b) => b.pesewas - a.pesewas);

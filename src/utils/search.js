@@ -1,0 +1,74 @@
+// Finds entries on the phone as the user types: by name, town, receipt number or phone.
+
+import { provisionalNumber } from '../../functions/domain/entry';
+import { searchKey } from '../../functions/domain/names';
+import { readReceiptNumber, squeeze } from '../../functions/domain/receiptNumbers';
+import { cleanText } from '../../functions/domain/text';
+
+const FIGURES = /^[\d\s+().#-]+$/;
+// Fewer digits than this would match nearly every phone.
+const PHONE_DIGITS = 3;
+
+const keys = new WeakMap();
+
+/** The words that an entry is found by. Worked out once per version of the entry. */
+export function wordsOf(entry) {
+  let words = keys.get(entry);
+  if (words === undefined) {
+    const texts = [entry.contributorName, entry.from, entry.item, entry.reference];
+    words = texts.filter(Boolean).map(searchKey).join(' ');
+    keys.set(entry, words);
+  }
+  return words;
+}
+
+function byWords(typed) {
+  // Half-way through ")s3e", the 3 cannot yet be told from a figure, so both are tried.
+  const parts = searchKey(typed)
+    .split(' ')
+    .filter(Boolean)
+    .map((part) => [part, /[a-z]/.test(part) && part.includes('3') && part.replace(/3/g, 'e')]);
+  return (entry) => {
+    const words = wordsOf(entry);
+    for (const [part, respelt] of parts) {
+      if (!words.includes(part) && !(respelt && words.includes(respelt))) return false;
+    }
+    return parts.length > 0;
+  };
+}
+
+function byFigures(typed) {
+  const digits = typed.replace(/\D/g, '');
+  const start = digits.replace(/^(?:(?:00)?2330?|0(?!0))/, '233').replace(/^00/, '');
+  const inPhone = (phone) => phone.includes(digits) || phone.startsWith(start, 1);
+  return ({ receiptNo, contributorPhone }) =>
+    receiptNo?.endsWith(digits) ||
+    (digits.length >= PHONE_DIGITS && contributorPhone && inPhone(contributorPhone));
+}
+
+function byReceiptNumber(typed) {
+  const whole = readReceiptNumber(typed);
+  const start = squeeze(typed).replace(/^([A-Z]{3})(\d{4}(?=\d))?/, (_, prefix, year) =>
+    year ? `${prefix}-${year}-` : `${prefix}-`,
+  );
+  return ({ receiptNo }) => receiptNo && (receiptNo === whole || receiptNo.startsWith(start));
+}
+
+function byProvisionalNumber(typed) {
+  const start = `P-${squeeze(typed).slice(1)}`;
+  return ({ id }) => provisionalNumber(id).startsWith(start);
+}
+
+/** The entries that match what was typed, in the order given. */
+export function searchEntries(entries, query) {
+  const typed = cleanText(query).normalize('NFKC');
+  if (!typed) return entries;
+  const plain = squeeze(typed);
+  const tests = [
+    byWords(typed),
+    plain && FIGURES.test(typed) && byFigures(typed),
+    /^[A-Z]{3}\d/.test(plain) && byReceiptNumber(typed),
+    /^P[0-9A-F]+$/.test(plain) && /^p[- ]|\d/i.test(typed) && byProvisionalNumber(typed),
+  ].filter(Boolean);
+  return entries.filter(tests.reduce((a, b) => (entry) => a(entry) || b(entry)));
+}
