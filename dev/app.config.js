@@ -8,5 +8,5 @@ module.exports = {
   scheme,
   version,
   platforms: ['web'],
-  web: { favicon: `../${web.favicon}` },
+  web: { favicon: require.resolve(`../${web.favicon}`) },
 };

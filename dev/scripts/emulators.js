@@ -29,7 +29,7 @@ function start({ only = 'auth,firestore,functions', dataFolder, onLine }) {
     args.push('--import', dataFolder, '--export-on-exit');
   }
   // Detached, so that Ctrl-C reaches it once, from here: a second one would skip saving the data.
-  // With CI set, the CLI does not look online for news and updates.
+  // With CI set, the CLI does not look online for its own updates.
   const env = { ...process.env, CI: 'true', FUNCTIONS_DISCOVERY_TIMEOUT: '60' };
   const child = launch(firebase, args, { stdio: ['ignore', 'pipe', 'pipe'], detached: true, env });
   const log = createWriteStream(localPath('emulators.log'));

@@ -1,0 +1,269 @@
+// Visits every screen and public page: empty, full, offline and failing. Each is saved to
+// screenshots/ at 360 × 640, and must have no serious accessibility finding and no sideways spill.
+
+import { writeFileSync } from 'node:fs';
+import { AxeBuilder } from '@axe-core/playwright';
+import { FUNCTIONS_URL } from '../../dev/addresses';
+import { seedSample } from '../../dev/backend/sample';
+import samplePeople from '../../dev/backend/samplePeople.json';
+import { anyPhone } from '../../dev/backend/world';
+import { verifyLink } from '../../functions/domain/receipt';
+import { expect, test } from './support/fixtures';
+
+const LONG_NAME = 'Nana Ɔsɛe Bonsu Owusu-Ansah Acheampong II and the Elders of the Asante Akyem Methodist Women’s Fellowship of Old Tafo';
+
+/** Waits for some words, then saves and checks what is on the screen. */
+async function look(phone, name, ...words) {
+  const { page } = phone;
+  await phone.sees(...words);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await page.evaluate(() => document.fonts.ready);
+  await page.screenshot({ path: `screenshots/${name}.png` });
+
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  const spilling = await page.evaluate(() =>
+    [...document.querySelectorAll('[dir], input')]
+      .filter((each) => each.checkVisibility() && each.getBoundingClientRect().right > innerWidth + 1)
+      .map((each) => `spills: ${each.textContent}`),
+  );
+  expect.soft([...serious, ...spilling], name).toEqual([]);
+}
+
+const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView());
+
+const sample = (world) => seedSample(world, samplePeople.map((person) => ({ ...person, phone: anyPhone() })));
+
+test('screens of signing in and of the account', async ({ newPhone }) => {
+  const phone = await newPhone();
+  await look(phone, 'auth-welcome', 'Send code');
+  await phone.fill({ 'Phone number': '0302123456' });
+  await phone.tap('Send code');
+  await look(phone, 'auth-welcome-failing', /Use a Ghanaian mobile/);
+  const number = anyPhone();
+  await phone.fill({ 'Phone number': number });
+  await phone.tap('Use password');
+  await phone.fill({ Password: number });
+  await phone.tap('Sign in');
+  await look(phone, 'auth-password-failing', /password is wrong/);
+  await phone.tap('Forgot password?');
+  await look(phone, 'auth-reset-password', 'Set a new password');
+  await phone.back();
+  await phone.fill({ Code: await phone.askForCode(number) });
+  await look(phone, 'auth-code');
+  await phone.tap('Sign in');
+  await look(phone, 'auth-name', 'Akwaaba');
+  await phone.fill({ 'Your name': 'Yaw Boateng' });
+  await phone.tap('Continue');
+
+  await phone.tab('Inbox');
+  await look(phone, 'empty-inbox', 'Nothing new');
+  await phone.tab('Account');
+  await look(phone, 'account', 'Sign out');
+  await phone.tap('Set a password');
+  await look(phone, 'account-password', 'Save password');
+  await phone.back();
+  await phone.tap('Receipt printer');
+  await phone.choose(/^MTP-II/);
+  await look(phone, 'account-printer', 'Test print');
+  await phone.back();
+  await phone.turnOnLock();
+  await phone.leaveFor(3);
+  await phone.tap('Cancel the prompt');
+  await look(phone, 'auth-unlock', 'Nkae is locked');
+});
+
+test('screens of a new event', async ({ newPhone, world }) => {
+  const phone = await newPhone(await world.person('Yaw Boateng'));
+  await look(phone, 'empty-events', 'No events yet');
+  await phone.tap('Create your first event');
+  await look(phone, 'event-form', 'Save event');
+  await phone.fill({ 'Event name': 'Funeral of Ama' });
+  await phone.tap(/^Date/);
+  await look(phone, 'event-form-date', 'Cancel');
+  await phone.confirm('Cancel');
+  await phone.tap('Save event');
+  await look(phone, 'empty-dashboard', 'No contributions yet');
+  for (const [tile, words] of [['Contributions', 'No contributions yet'], ['Announce', 'All read out'], ['Team', 'Invite someone']]) {
+    await phone.tap(tile);
+    await look(phone, `empty-${tile.toLowerCase()}`, words);
+    await phone.back();
+  }
+  await phone.tap('Accounts');
+  await look(phone, 'empty-accounts', 'Balance');
+  await phone.tap('Expenses');
+  await look(phone, 'empty-expenses', 'No expenses yet');
+  await phone.back();
+  await phone.tap('Thank-you SMS');
+  await look(phone, 'empty-thanks', 'Nobody to text yet');
+  await phone.back(3);
+  await phone.tab('Account');
+  await phone.tap('Delete account');
+  await look(phone, 'account-delete', 'Deleted with your account');
+});
+
+test('screens of recording', async ({ newPhone, world }) => {
+  const { eventId, people } = await sample(world);
+  const phone = await newPhone(people[0]);
+  await look(phone, 'events', 'New event');
+  await phone.openEvent();
+  await look(phone, 'dashboard');
+  await scrollTo(phone.id('by-collector'));
+  await look(phone, 'dashboard-lower');
+  await phone.tap('Record');
+  await phone.save('', '12,50');
+  await look(phone, 'record-failing', 'Enter a name.');
+  await phone.fill({ 'Phone (optional)': anyPhone(), Amount: '150', 'Contributor name': 'Abena Ɔsɛe' });
+  await look(phone, 'record');
+  await phone.tap(/^More details/);
+  await phone.choose('Mobile money');
+  await phone.choose('Widow');
+  await look(phone, 'record-details', 'Reference');
+  await phone.tap('Save');
+  const receiptNo = await phone.receiptNumber();
+  await look(phone, 'receipt', 'Delivered');
+  await scrollTo(phone.id('sms'));
+  await look(phone, 'receipt-lower');
+  await phone.tap('Reprint', 'Print');
+  await look(phone, 'receipt-printer-failing', 'Printer not found');
+  await phone.tap('Share instead');
+  await look(phone, 'receipt-share', 'As a PDF');
+  await phone.tap('As an image');
+  writeFileSync('screenshots/receipt-shared-image.png', (await phone.sharedFile()).bytes);
+
+  const giver = await newPhone();
+  const [entry] = await world.list('contributions', { eventId, receiptNo });
+  const visit = async (name, address, words) => {
+    await giver.page.goto(address);
+    await look(giver, `page-${name}`, words);
+  };
+  await visit('verify-valid', verifyLink(FUNCTIONS_URL, entry), /Valid/);
+  await visit('verify-failing', `${FUNCTIONS_URL}/verify?no=${receiptNo}&code=WRONG`, /No match/);
+  await visit('privacy', `${FUNCTIONS_URL}/privacy`, 'What is kept');
+  await visit('delete', `${FUNCTIONS_URL}/deleteMyAccount`, 'Send code');
+
+  await phone.tap('Void');
+  await look(phone, 'receipt-void-reason', 'Void this entry?');
+  await phone.giveReason('wrong amount', 'Void entry');
+  await phone.sees(/^Void notice from/);
+  await scrollTo(phone.id('receipt'));
+  await look(phone, 'receipt-void', 'VOID');
+  await visit('verify-void', verifyLink(FUNCTIONS_URL, entry), /Void/);
+});
+
+test('screens of running the event', async ({ newPhone, world }) => {
+  const { eventId, people } = await sample(world);
+  const [organiser, agent] = people;
+  const [contributionId] = await world.record(eventId, agent, [{ contributorPhone: '0244444000' }]);
+  await agent.call('requestVoid', { eventId, contributionId, requestId: contributionId, reason: 'He gave 500, not 50' });
+  await agent.call('inviteMember', { eventId: await world.event(agent), phone: organiser.phone, role: 'agent' });
+  await organiser.call('inviteMember', { eventId, phone: anyPhone(), role: 'agent' });
+  const phone = await newPhone(organiser);
+  await phone.tab('Inbox');
+  await look(phone, 'inbox', 'Invitation');
+  await phone.tab('Events');
+  await phone.tap('Search all events');
+  await phone.fill({ 'Name, phone or receipt number': 'kofi' });
+  await phone.tap('Search');
+  await look(phone, 'search', 'Kofi Mensah');
+  await phone.back();
+  await phone.openEvent();
+  await phone.tap('Contributions');
+  await look(phone, 'contributions', '44 entries');
+  await phone.tap('Filters');
+  await look(phone, 'contributions-filters', 'Show 44 entries');
+  await phone.confirm('Show 44 entries');
+  await phone.back();
+  await phone.tap('Announce');
+  await phone.button('Announced').first().click();
+  await look(phone, 'announce', 'Undo');
+  await phone.back();
+  await phone.tap('Team');
+  await look(phone, 'team', 'Waiting for an answer');
+  await phone.tap(/^Akua/);
+  await look(phone, 'team-member', 'Remove from the team');
+  await phone.confirm('Done');
+  await phone.back();
+  await phone.tap('Settings');
+  await look(phone, 'settings', 'SMS receipts');
+  await scrollTo(phone.button('Add a recipient'));
+  await look(phone, 'settings-lower');
+  await phone.tap(/^Close event/);
+  await look(phone, 'settings-close', 'Close this event?');
+  await phone.confirm('Close event');
+  await phone.back();
+  await world.record(eventId, agent, [{}, { contributorName: 'Yaa Darko' }]);
+  await look(phone, 'dashboard-closed', 'Review conflicts');
+  await phone.tap('Review conflicts');
+  await look(phone, 'conflicts', 'Reopen event');
+});
+
+test('screens of the accounts', async ({ newPhone, world }) => {
+  const { eventId, people } = await sample(world);
+  await world.record(eventId, people[1], [{ contributorPhone: '0244444000' }]);
+  const phone = await newPhone(people[0]);
+  await phone.openEvent();
+  await phone.tap('Accounts');
+  await look(phone, 'accounts', 'Balance');
+  await scrollTo(phone.text('By recipient'));
+  await look(phone, 'accounts-bars');
+  await phone.card('position', 'Akua').click();
+  await look(phone, 'accounts-collector', 'Cash still held');
+  await phone.tap('Record a handover');
+  await phone.choose('Count the cash');
+  await phone.fill({ 'Number of GHS 200': '3', 'Number of GHS 50': '11', 'Number of GHS 20': '2.5' });
+  await look(phone, 'accounts-handover', 'Counted');
+  await phone.back();
+  await phone.confirm('Discard');
+  await phone.back();
+  await phone.tap('Expenses');
+  await look(phone, 'accounts-expenses', 'Sound system');
+  await phone.tap('Add expense');
+  await look(phone, 'accounts-expense-form', 'Save expense');
+  await phone.back(2);
+  await phone.tap('Statement');
+  await look(phone, 'accounts-statement', 'Make PDF');
+  await phone.confirm('Cancel');
+  await phone.tap('Thank-you SMS');
+  await look(phone, 'accounts-thanks', 'Wording');
+  await phone.tap(/^Send to/);
+  await look(phone, 'accounts-thanks-sent', '1 failed');
+
+  const agent = await newPhone(people[1]);
+  await agent.openEvent();
+  await agent.tap('My collections');
+  await look(agent, 'accounts-my-collections', 'Confirm');
+});
+
+test('screens with the longest names, the largest amounts and no signal', async ({ newPhone, world }) => {
+  const organiser = await world.person(LONG_NAME);
+  const givenTo = LONG_NAME.slice(0, 59).trim();
+  const eventId = await world.event(organiser, { name: `Funeral of ${LONG_NAME}`.slice(0, 80), type: 'one_week', recipients: [givenTo] });
+  const gift = { contributorName: LONG_NAME, from: LONG_NAME, givenTo, amountPesewas: '999,999.99' };
+  await world.record(eventId, organiser, Array(12).fill(gift));
+  const phone = await newPhone(organiser);
+  await phone.sees('New event');
+  await phone.setSignal(false);
+  await look(phone, 'long-events', /No signal/);
+  await phone.openEvent();
+  await phone.tap('Contributions');
+  await look(phone, 'long-not-on-phone', /not on your phone yet/);
+  await phone.back();
+  await phone.tap('Record');
+  await phone.save(LONG_NAME, '777,777.77');
+  await look(phone, 'long-record-confirm', 'Is this amount right?');
+  await phone.confirm('Go back');
+  await look(phone, 'long-record');
+  await phone.tap('Save', 'Yes, save it');
+  await look(phone, 'long-receipt', 'PROVISIONAL');
+  await phone.back(2);
+  await look(phone, 'long-dashboard', '1 not synced');
+  await phone.setSignal(true);
+  for (const [tile, words] of [['Contributions', '13 entries'], ['Announce', 'Announced'], ['Accounts', 'Balance']]) {
+    await phone.tap(tile);
+    await look(phone, `long-${tile.toLowerCase()}`, words);
+    await phone.back();
+  }
+});
