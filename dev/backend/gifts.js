@@ -17,7 +17,7 @@ const town = oneOf(
 );
 
 const person = words(
-  rarely(6, NOTHING, oneOf('Nana, Mr, Mrs, Madam, Rev., Dr')),
+  rarely(6, NOTHING, oneOf('Nana, Elder, Rev., Dr')),
   oneOf(
     'Kwame, Kofi, Yaw, Kwaku, Kwabena, Kwadwo, Kwasi, Ama, Afua, Yaa, Akua, Abena, Adwoa, Akosua, ' +
       'Esi, Efua, Ekow, Naa, Nii, Dzifa, Selasi, Grace, Comfort, Samuel, Emmanuel, Mercy, Isaac',

@@ -9,7 +9,10 @@ const RECEIPT_NUMBER = /^[A-Z]{3}-\d{4}-\d{5,}$/;
 /** What the stand-in gateway has sent to a number, newest first. */
 const messagesTo = (phone) => readMessages().filter(({ to }) => to === toE164(phone));
 
-const lastCodeOf = (phone) => messagesTo(phone).find(({ text }) => /^\d{6} /.test(text)).text.slice(0, 6);
+const lastCodeOf = (phone) =>
+  messagesTo(phone)
+    .find(({ text }) => /^\d{6} /.test(text))
+    .text.slice(0, 6);
 
 class Phone {
   constructor(page) {

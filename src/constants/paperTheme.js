@@ -17,6 +17,7 @@ export const PAPER_THEME = {
     onSurfaceVariant: PALETTE.muted,
     outline: PALETTE.edge,
     error: PALETTE.bad,
+    elevation: { ...MD3LightTheme.colors.elevation, level3: PALETTE.card },
     backdrop: `${PALETTE.night}99`,
   },
 };

@@ -1,7 +1,8 @@
 // The three tabs: Events, Inbox and Account.
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import CrashGuard from '../components/common/CrashGuard';
@@ -21,7 +22,14 @@ const tab = (words, icon) => ({
   ),
 });
 
-const guarded = ({ children }) => <CrashGuard>{children}</CrashGuard>;
+/** A tab that is not showing stays mounted, so it is put out of the keyboard's reach. */
+function TabPage({ children }) {
+  return (
+    <View style={useIsFocused() ? styles.page : styles.away}>
+      <CrashGuard>{children}</CrashGuard>
+    </View>
+  );
+}
 
 export default function Tabs() {
   const count = useSelector(selectUnreadCount);
@@ -32,7 +40,7 @@ export default function Tabs() {
   };
   return (
     <Tab.Navigator
-      screenLayout={guarded}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: PALETTE.brand,
@@ -62,5 +70,7 @@ export default function Tabs() {
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1 },
+  away: { display: 'none' },
   label: { fontSize: TYPE.label.fontSize, lineHeight: TYPE.label.lineHeight, fontWeight: '600' },
 });

@@ -15,6 +15,8 @@ export const linking = {
       Dashboard: 'events/:eventId',
     },
   },
+  // Links only come in. Nothing about the books is ever put into an address.
+  getPathFromState: () => '/',
   getStateFromPath(path, config) {
     const [, known] = KNOWN.exec(path) ?? [];
     return known && getStateFromPath(known, config);

@@ -7,7 +7,9 @@ import { lastCodeOf, messagesTo } from '../../dev/browser/Phone';
 import { expect, test } from './support/fixtures';
 import { csvRows } from './support/paper';
 
-test('sign-in names what is wrong, keeps the number, and resends after a minute', async ({ newPhone }) => {
+test('sign-in names what is wrong, keeps the number, and resends after a minute', async ({
+  newPhone,
+}) => {
   const phone = await newPhone();
   await phone.fill({ 'Phone number': '024123456' });
   await phone.tap('Send code');
@@ -24,7 +26,10 @@ test('sign-in names what is wrong, keeps the number, and resends after a minute'
   const code = await phone.askForCode(number);
   await phone.fill({ Code: String((Number(code) + 1) % 1e6).padStart(6, '0') });
   await phone.tap('Sign in');
-  await phone.sees('That code is wrong. You have 2 tries left.', /You can ask for a new code in \d+ s/);
+  await phone.sees(
+    'That code is wrong. You have 2 tries left.',
+    /You can ask for a new code in \d+ s/,
+  );
   await phone.leaveFor(1);
   await expect(phone.button('Send a new code')).toBeVisible();
   expect(messagesTo(number)).toHaveLength(1);
@@ -56,12 +61,20 @@ test('a password can be set, used, changed and reset by code', async ({ newPhone
   await other.sees('No events yet');
 
   await phone.tap('Change password');
-  await savePassword(phone, { 'Current password': third, 'New password': second }, 'Your current password is wrong.');
+  await savePassword(
+    phone,
+    { 'Current password': third, 'New password': second },
+    'Your current password is wrong.',
+  );
   await savePassword(phone, { 'Current password': first }, 'Your password is saved.');
   await other.sees('Your sign-in has ended. Please sign in again.');
 
   // The phone that made the change is still signed in, and still listening.
-  await world.event(world.holderOf(await world.call('signInWithPassword', { phone: person.phone, password: second })));
+  await world.event(
+    world.holderOf(
+      await world.call('signInWithPassword', { phone: person.phone, password: second }),
+    ),
+  );
   await phone.tab('Events');
   await phone.sees('Funeral of Ama');
 
@@ -69,10 +82,17 @@ test('a password can be set, used, changed and reset by code', async ({ newPhone
   await other.sees('The number or the password is wrong.');
   await other.tap('Forgot password?');
   await other.field('Code').waitFor();
-  await savePassword(other, { Code: lastCodeOf(person.phone), 'New password': third }, 'Funeral of Ama');
+  await savePassword(
+    other,
+    { Code: lastCodeOf(person.phone), 'New password': third },
+    'Funeral of Ama',
+  );
 });
 
-test('the lock spares a short absence, and keeps a half-typed entry', async ({ funeral, newPhone }) => {
+test('the lock spares a short absence, and keeps a half-typed entry', async ({
+  funeral,
+  newPhone,
+}) => {
   const phone = await newPhone(funeral.organiser);
   await phone.turnOnLock();
   await phone.openEvent();
@@ -94,7 +114,10 @@ test('the lock spares a short absence, and keeps a half-typed entry', async ({ f
   await phone.sees('Funeral of Ama');
 });
 
-test('with nothing enrolled the unlock switch is off and says why', async ({ funeral, newPhone }) => {
+test('with nothing enrolled the unlock switch is off and says why', async ({
+  funeral,
+  newPhone,
+}) => {
   const phone = await newPhone(funeral.organiser);
   await phone.setDesk({ enrolled: false });
   await phone.tab('Account');
@@ -109,10 +132,16 @@ test('a new display name reaches the team', async ({ funeral, newPhone }) => {
   await phone.tap(/^Akua Frimpong/);
   await phone.fill({ 'Your name': ' Akua  Ɔsɛe ' });
   await phone.confirm('Save');
-  await expect.poll(async () => (await funeral.event()).roster[funeral.agent.uid].name).toBe('Akua Ɔsɛe');
+  await expect
+    .poll(async () => (await funeral.event()).roster[funeral.agent.uid].name)
+    .toBe('Akua Ɔsɛe');
 });
 
-test('deletion waits for the handover, offers an export, and leaves the amounts', async ({ funeral, world, newPhone }) => {
+test('deletion waits for the handover, offers an export, and leaves the amounts', async ({
+  funeral,
+  world,
+  newPhone,
+}) => {
   const { eventId, organiser, agent } = funeral;
   await world.record(eventId, organiser);
   await world.record(await world.event(organiser, { name: 'Memorial of Esi' }), organiser);

@@ -13,7 +13,9 @@ test('Check 1: phone code sign-in', async ({ newPhone, world }) => {
   const phone = await newPhone();
   await phone.signIn('0241234567', 'Ama Serwaa');
   await expect(phone.button('Create your first event')).toBeVisible();
-  expect(await world.list('users', { phone: '+233241234567' })).toMatchObject([{ displayName: 'Ama Serwaa' }]);
+  expect(await world.list('users', { phone: '+233241234567' })).toMatchObject([
+    { displayName: 'Ama Serwaa' },
+  ]);
 });
 
 test('Check 2: event creation', async ({ newPhone, world }) => {
@@ -171,7 +173,9 @@ test('Check 10: SMS sender name', async ({ funeral, world }) => {
   await phone.tap('Record');
   await phone.save('Kofi Mensah', '50', { 'Phone (optional)': giver });
   await expect(phone.id('sms')).toContainText(/Sent.*Receipt from AMAFUNERAL/);
-  expect(await world.list('smsLogs', { eventId: funeral.eventId })).toMatchObject([{ sender: 'AMAFUNERAL', status: 'sent' }]);
+  expect(await world.list('smsLogs', { eventId: funeral.eventId })).toMatchObject([
+    { sender: 'AMAFUNERAL', status: 'sent' },
+  ]);
   expect(messagesTo(giver)).toMatchObject([{ sender: 'AMAFUNERAL' }]);
 
   await phone.page.unrouteAll();

@@ -7,7 +7,12 @@ import { expect, test } from './support/fixtures';
 import { csvRows, csvTotal } from './support/paper';
 
 const { atClosing, atTheEnd } = day;
-const ROLES = { organiser: 'organiser', 'agent A': 'agent', 'agent B': 'agent', announcer: 'announcer' };
+const ROLES = {
+  organiser: 'organiser',
+  'agent A': 'agent',
+  'agent B': 'agent',
+  announcer: 'announcer',
+};
 
 const isLate = ({ fate = '' }) => fate.startsWith('arrives after closing');
 const methodName = (method) => METHOD_NAMES[method.replace(' ', '_')];
@@ -18,8 +23,8 @@ let eventId;
 async function enter(phone, gift) {
   await phone.tap('Record');
   await phone.fill({ 'Contributor name': gift.name, 'Phone (optional)': gift.phone ?? '' });
-  if (gift.recordedBy) await phone.choose(gift.collector, 'Collector');
   await phone.tap(/^More details/);
+  if (gift.recordedBy) await phone.choose(gift.collector, 'Collector');
   await phone.choose(gift.givenTo, 'Given to');
   if (gift.item) {
     await phone.choose('In kind');
@@ -34,7 +39,9 @@ async function enter(phone, gift) {
     await phone.fill({ Amount: formatFigures(gift.pesewas) });
   }
   await phone.tap('Save');
-  await expect(phone.id('receipt')).toContainText(gift.item ?? gift.foreign ?? formatMoney(gift.pesewas));
+  await expect(phone.id('receipt')).toContainText(
+    gift.item ?? gift.foreign ?? formatMoney(gift.pesewas),
+  );
   await expect(phone.id('receipt')).toContainText(`Given to${gift.givenTo}`);
 }
 
@@ -56,7 +63,10 @@ async function closeEvent(organiser) {
 
 test.describe.configure({ mode: 'serial' });
 
-test('Funeral day: an organiser, two agents and an announcer reach the right books', async ({ world, newPhone }) => {
+test('Funeral day: an organiser, two agents and an announcer reach the right books', async ({
+  world,
+  newPhone,
+}) => {
   for (const name of Object.keys(ROLES)) people[name] = await world.person(name);
   const team = Object.entries(ROLES).map(([name, role]) => [people[name], role]);
   eventId = await world.event(people.organiser, { team: team.slice(1) });
@@ -96,7 +106,9 @@ test('Funeral day: an organiser, two agents and an announcer reach the right boo
   }
   await closeEvent(organiser);
   await straggler.setSignal(true);
-  await organiser.sees(`${atClosing.conflicts} conflicts worth ${formatMoney(atClosing.inConflict)} are outside the total.`);
+  await organiser.sees(
+    `${atClosing.conflicts} conflicts worth ${formatMoney(atClosing.inConflict)} are outside the total.`,
+  );
   await expect(organiser.id('total')).toHaveText(formatMoney(atClosing.total));
 
   await organiser.tap('Review conflicts', 'Reopen event');
@@ -110,7 +122,11 @@ test('Funeral day: an organiser, two agents and an announcer reach the right boo
 
   for (const phone of Object.values(phones)) {
     await expect(phone.id('total')).toHaveText(formatMoney(atTheEnd.total));
-    await phone.sees(`${atTheEnd.contributions} contributions`, `${atTheEnd.contributors} contributors`, 'Also: GBP 100.00 · 1 gift in kind');
+    await phone.sees(
+      `${atTheEnd.contributions} contributions`,
+      `${atTheEnd.contributors} contributors`,
+      'Also: GBP 100.00 · 1 gift in kind',
+    );
     await expect(phone.id('entry').first()).toContainText(`-000${atTheEnd.lastReceiptSequence}`);
   }
   await announcer.tap('Announce');
@@ -118,7 +134,11 @@ test('Funeral day: an organiser, two agents and an announcer reach the right boo
   await expect(announcer.id('announcement').first()).toContainText('Kofi MensahGHS 50.00to Family');
 });
 
-test('Accounts meeting: the dashboard, accounts, CSV and statement agree to the pesewa', async ({ world, newPhone, page }) => {
+test('Accounts meeting: the dashboard, accounts, CSV and statement agree to the pesewa', async ({
+  world,
+  newPhone,
+  page,
+}) => {
   const phones = await pickUp(newPhone, ['organiser', 'agent A', 'agent B'], 'Closed');
   const { organiser } = phones;
   await expect(organiser.id('total')).toHaveText(formatMoney(atTheEnd.total));
@@ -129,7 +149,11 @@ test('Accounts meeting: the dashboard, accounts, CSV and statement agree to the 
     await organiser.tap('Record a handover');
     if (pesewas === 50050) {
       await organiser.choose('Count the cash');
-      await organiser.fill({ 'Number of GHS 200': '2', 'Number of GHS 50': '2', 'Number of 50p': '1' });
+      await organiser.fill({
+        'Number of GHS 200': '2',
+        'Number of GHS 50': '2',
+        'Number of 50p': '1',
+      });
     } else {
       await organiser.fill({ Amount: formatFigures(pesewas) });
     }
@@ -145,7 +169,9 @@ test('Accounts meeting: the dashboard, accounts, CSV and statement agree to the 
     await Promise.all([agent.back(), organiser.back()]);
   }
   for (const [collector, held] of Object.entries(atTheEnd.cashNotHandedOver)) {
-    await expect(organiser.card('position', collector)).toContainText(held ? `Still holds ${formatMoney(held)}` : 'Holds nothing');
+    await expect(organiser.card('position', collector)).toContainText(
+      held ? `Still holds ${formatMoney(held)}` : 'Holds nothing',
+    );
     await phones[collector].tap('My collections');
     await expect(phones[collector].id('held')).toHaveText(formatMoney(held));
   }
@@ -184,9 +210,16 @@ test('Accounts meeting: the dashboard, accounts, CSV and statement agree to the 
     return page.locator('body').innerText();
   };
   const statement = await statementFor('The whole event');
-  const figures = [...subtotals, ['Total raised', atTheEnd.total], ['Expenses', atTheEnd.expenses], ['Balance', atTheEnd.balance]];
+  const figures = [
+    ...subtotals,
+    ['Total raised', atTheEnd.total],
+    ['Expenses', atTheEnd.expenses],
+    ['Balance', atTheEnd.balance],
+  ];
   for (const [name, pesewas] of figures) {
-    expect(statement).toMatch(new RegExp(`${name}\\s+(\\d+\\s+|GHS\\s)?${formatFigures(pesewas)}`, 'i'));
+    expect(statement).toMatch(
+      new RegExp(`${name}\\s+(\\d+\\s+|GHS\\s)?${formatFigures(pesewas)}`, 'i'),
+    );
   }
   const widows = await statementFor('Widow');
   expect(widows).toContain(formatFigures(atTheEnd.byGivenTo.Widow));
@@ -196,7 +229,9 @@ test('Accounts meeting: the dashboard, accounts, CSV and statement agree to the 
   await organiser.choose(/^With a blessing/);
   await organiser.tap(`Send to ${atTheEnd.thankYouMessages} givers`);
   await expect(organiser.id('thanked')).toHaveText('3 of 3');
-  expect(await world.list('smsLogs', { eventId, purpose: 'thanks', status: 'sent' })).toHaveLength(atTheEnd.thankYouMessages);
+  expect(await world.list('smsLogs', { eventId, purpose: 'thanks', status: 'sent' })).toHaveLength(
+    atTheEnd.thankYouMessages,
+  );
 
   await organiser.back(2);
   await organiser.tap('Contributions', 'Export CSV');

@@ -6,12 +6,17 @@ import { csvRows } from './support/paper';
 
 const FIREBASE = new RegExp(['auth', 'firestore', 'functions'].map(hostOf).join('|'));
 
-const numbers = (funeral) => async () => (await funeral.entries()).map(({ receiptSeq }) => receiptSeq).sort();
+const numbers = (funeral) => async () =>
+  (await funeral.entries()).map(({ receiptSeq }) => receiptSeq).sort();
 
 const queueLength = (phone) => () =>
-  phone.page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('outbox')).length);
+  phone.page.evaluate(
+    () => Object.keys(localStorage).filter((key) => key.includes('outbox')).length,
+  );
 
-test('the app starts and records while every request to Firebase hangs, and the queue survives a restart', async ({ funeral }) => {
+test('the app starts and records while every request to Firebase hangs, and the queue survives a restart', async ({
+  funeral,
+}) => {
   const phone = await funeral.open(funeral.agent);
   await phone.page.route(FIREBASE, () => {});
   await phone.page.goto('/');
@@ -98,7 +103,10 @@ test('full storage says so and keeps the form', async ({ funeral }) => {
   await expect.poll(numbers(funeral)).toEqual([1]);
 });
 
-test('sign-out warns, keeps the queue for its owner, and shows the next user nothing', async ({ funeral, world }) => {
+test('sign-out warns, keeps the queue for its owner, and shows the next user nothing', async ({
+  funeral,
+  world,
+}) => {
   await world.record(funeral.eventId, funeral.agent, [{ contributorName: 'Yaa Darko' }]);
   const phone = await funeral.open(funeral.agent);
   await phone.tap('Contributions');
@@ -116,7 +124,9 @@ test('sign-out warns, keeps the queue for its owner, and shows the next user not
   await phone.sees('No events yet');
   await expect(phone.text(/not synced/)).toHaveCount(0);
   const stored = await phone.page.evaluate(() => Object.entries(localStorage));
-  expect(JSON.stringify(stored.filter(([key]) => !key.includes('outbox')))).not.toMatch(/Darko|Mensah|Funeral of Ama|Frimpong/);
+  expect(JSON.stringify(stored.filter(([key]) => !key.includes('outbox')))).not.toMatch(
+    /Darko|Mensah|Funeral of Ama|Frimpong/,
+  );
   expect(await numbers(funeral)()).toEqual([1]);
 
   await phone.signOut();
@@ -124,7 +134,9 @@ test('sign-out warns, keeps the queue for its owner, and shows the next user not
   await expect.poll(numbers(funeral)).toEqual([1, 2]);
 });
 
-test('an entry whose event is gone stays on the phone until it is shared and dismissed', async ({ funeral }) => {
+test('an entry whose event is gone stays on the phone until it is shared and dismissed', async ({
+  funeral,
+}) => {
   const { eventId, organiser, agent } = funeral;
   const phone = await funeral.open(agent);
   await phone.recordOffline(['Kofi Mensah', '50']);

@@ -7,7 +7,11 @@ import { csvRows, csvTotal, printedSlip, publicPage, qrOnScreen, readQr } from '
 
 const SHARP = { deviceScaleFactor: 2 };
 
-test('the screen, image, slip and SMS all lead to one valid Verify page', async ({ funeral, newPhone, browser }) => {
+test('the screen, image, slip and SMS all lead to one valid Verify page', async ({
+  funeral,
+  newPhone,
+  browser,
+}) => {
   const giver = anyPhone();
   const phone = await newPhone(funeral.agent, SHARP);
   await phone.choosePrinter({ onEverySave: true });
@@ -24,10 +28,12 @@ test('the screen, image, slip and SMS all lead to one valid Verify page', async 
   expect(page).toMatch(new RegExp(`Valid.*Funeral of Ama.*GHS 1,250.50.*${number}`, 's'));
   expect(page).not.toMatch(new RegExp(`dem|${giver.slice(1)}`));
 
-  await phone.tap('Print');
+  await phone.tap('Print to POS');
   expect(await printedSlip(phone)).toEqual({ link, text: expect.stringContaining(number) });
 
-  await expect.poll(() => messagesTo(giver)).toMatchObject([{ text: expect.stringContaining('Kofi Edem') }]);
+  await expect
+    .poll(() => messagesTo(giver))
+    .toMatchObject([{ text: expect.stringContaining('Kofi Edem') }]);
   expect(messagesTo(giver)[0].text.split(' ').pop()).toBe(link);
   await phone.tap('Send SMS');
   await expect.poll(() => messagesTo(giver)).toHaveLength(2);
@@ -40,12 +46,16 @@ test('the screen, image, slip and SMS all lead to one valid Verify page', async 
   expect((await phone.sharedFile()).bytes.toString()).toContain('Kɔfi Ɛdem &lt;b&gt;Ama&lt;/b&gt;');
 });
 
-test('a provisional slip prints and reprints offline, and its QR verifies after sync', async ({ funeral, newPhone, browser }) => {
+test('a provisional slip prints and reprints offline, and its QR verifies after sync', async ({
+  funeral,
+  newPhone,
+  browser,
+}) => {
   const phone = await newPhone(funeral.agent);
   await phone.choosePrinter();
   await phone.openEvent();
   await phone.recordOffline(['Kofi Mensah', '50']);
-  await phone.tap(/^Kofi Mensah/, 'Print');
+  await phone.tap(/^Kofi Mensah/, 'Print to POS');
   const { text, link } = await printedSlip(phone);
   expect(text).toContain('PROVISIONAL');
   expect(await publicPage(browser, link)).toContain('Not received yet');
@@ -66,7 +76,7 @@ test('a provisional slip prints and reprints offline, and its QR verifies after 
 test('a printer that cannot be used says why, and offers Share', async ({ funeral, world }) => {
   await world.record(funeral.eventId, funeral.organiser);
   const phone = await funeral.open();
-  await phone.tap(/^Kofi Mensah/, 'Print', 'Choose printer');
+  await phone.tap(/^Kofi Mensah/, 'Print to POS', 'Choose printer');
   await phone.choose(/^InnerPrinter/);
   await phone.choose('80 mm');
   await phone.tap('Test print');
@@ -80,26 +90,36 @@ test('a printer that cannot be used says why, and offers Share', async ({ funera
   ];
   for (const [fault, message] of faults) {
     await phone.setDesk(fault);
-    await phone.tap('Print');
+    await phone.tap('Print to POS');
     await phone.sees(message);
   }
   await phone.tap('Share instead', 'As a PDF');
   expect((await phone.sharedFile()).name).toMatch(/^AMA-.*\.pdf$/);
 });
 
-test('the list filters and sums, works offline, follows voids, and exports whole or not at all', async ({ funeral, world }) => {
+test('the list filters and sums, works offline, follows voids, and exports whole or not at all', async ({
+  funeral,
+  world,
+}) => {
   const { eventId, organiser, agent } = funeral;
   const [kofi] = await world.record(eventId, agent, [
     { contributorPhone: '0302123456' },
     { contributorName: 'Nana Ɔsɛe Bonsu', amountPesewas: 20000, from: 'Kumasi' },
   ]);
-  await world.record(eventId, organiser, [{ contributorName: '=Tema Traders', amountPesewas: 1999, method: 'cheque' }]);
+  await world.record(eventId, organiser, [
+    { contributorName: '=Tema Traders', amountPesewas: 1999, method: 'cheque' },
+  ]);
   const phone = await funeral.open();
   await phone.tap('Contributions');
   await phone.sees('3 entries', 'GHS 269.99');
 
   await phone.setSignal(false);
-  for (const [typed, name] of [['bonsu )s3e', 'Ɔsɛe'], ['kumasi', 'Ɔsɛe'], ['+233 30 212 3456', 'Kofi'], ['003', 'Tema']]) {
+  for (const [typed, name] of [
+    ['bonsu )s3e', 'Ɔsɛe'],
+    ['kumasi', 'Ɔsɛe'],
+    ['+233 30 212 3456', 'Kofi'],
+    ['003', 'Tema'],
+  ]) {
     await phone.fill({ Search: typed });
     await expect(phone.id('entry')).toHaveText([new RegExp(name)]);
   }
@@ -111,7 +131,11 @@ test('the list filters and sums, works offline, follows voids, and exports whole
   await phone.tap('Export CSV');
   await phone.sees(/There is no signal/);
 
-  await organiser.call('voidContribution', { eventId, contributionId: kofi, reason: 'wrong amount' });
+  await organiser.call('voidContribution', {
+    eventId,
+    contributionId: kofi,
+    reason: 'wrong amount',
+  });
   await phone.setSignal(true);
   await phone.sees('Not in this sum: void GHS 50.00');
   await phone.tap('Export CSV');
@@ -124,16 +148,25 @@ test('the list filters and sums, works offline, follows voids, and exports whole
   await own.sees('2 entries');
 });
 
-test('search across events finds what one giver gave, within what the user may read', async ({ funeral, world, newPhone }) => {
+test('search across events finds what one giver gave, within what the user may read', async ({
+  funeral,
+  world,
+  newPhone,
+}) => {
   const { eventId, organiser, agent } = funeral;
   await world.record(eventId, organiser, [{ amountPesewas: 99900 }]);
   await world.record(eventId, agent, [{}, { contributorName: 'Kofi Owusu' }]);
-  await world.record(await world.event(agent, { name: 'Memorial of Esi' }), agent, [{ amountPesewas: 7000 }]);
+  await world.record(await world.event(agent, { name: 'Memorial of Esi' }), agent, [
+    { amountPesewas: 7000 },
+  ]);
   const phone = await newPhone(agent);
   await phone.tap('Search all events');
   await phone.fill({ 'Name, phone or receipt number': 'MENSAH kofi' });
   await phone.tap('Search');
-  await expect(phone.id('entry')).toHaveText([/GHS 70.00.*Memorial of Esi/s, /GHS 50.00.*Funeral of Ama/s]);
+  await expect(phone.id('entry')).toHaveText([
+    /GHS 70.00.*Memorial of Esi/s,
+    /GHS 50.00.*Funeral of Ama/s,
+  ]);
   await phone.id('entry').first().click();
   expect(await phone.receiptNumber()).toMatch(/^ESI-/);
 });

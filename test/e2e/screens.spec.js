@@ -10,7 +10,8 @@ import { anyPhone } from '../../dev/backend/world';
 import { verifyLink } from '../../functions/domain/receipt';
 import { expect, test } from './support/fixtures';
 
-const LONG_NAME = 'Nana Ɔsɛe Bonsu Owusu-Ansah Acheampong II and the Elders of the Asante Akyem Methodist Women’s Fellowship of Old Tafo';
+const LONG_NAME =
+  'Nana Ɔsɛe Bonsu Owusu-Ansah Acheampong II and the Elders of the Asante Akyem Methodist Women’s Fellowship of Old Tafo';
 
 /** Waits for some words, then saves and checks what is on the screen. */
 async function look(phone, name, ...words) {
@@ -26,7 +27,9 @@ async function look(phone, name, ...words) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   const spilling = await page.evaluate(() =>
     [...document.querySelectorAll('[dir], input')]
-      .filter((each) => each.checkVisibility() && each.getBoundingClientRect().right > innerWidth + 1)
+      .filter(
+        (each) => each.checkVisibility() && each.getBoundingClientRect().right > innerWidth + 1,
+      )
       .map((each) => `spills: ${each.textContent}`),
   );
   expect.soft([...serious, ...spilling], name).toEqual([]);
@@ -34,7 +37,11 @@ async function look(phone, name, ...words) {
 
 const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
-const sample = (world) => seedSample(world, samplePeople.map((person) => ({ ...person, phone: anyPhone() })));
+const sample = (world) =>
+  seedSample(
+    world,
+    samplePeople.map((person) => ({ ...person, phone: anyPhone() })),
+  );
 
 test('screens of signing in and of the account', async ({ newPhone }) => {
   const phone = await newPhone();
@@ -86,7 +93,11 @@ test('screens of a new event', async ({ newPhone, world }) => {
   await phone.confirm('Cancel');
   await phone.tap('Save event');
   await look(phone, 'empty-dashboard', 'No contributions yet');
-  for (const [tile, words] of [['Contributions', 'No contributions yet'], ['Announce', 'All read out'], ['Team', 'Invite someone']]) {
+  for (const [tile, words] of [
+    ['Contributions', 'No contributions yet'],
+    ['Announce', 'All read out'],
+    ['Team', 'Invite someone'],
+  ]) {
     await phone.tap(tile);
     await look(phone, `empty-${tile.toLowerCase()}`, words);
     await phone.back();
@@ -115,7 +126,11 @@ test('screens of recording', async ({ newPhone, world }) => {
   await phone.tap('Record');
   await phone.save('', '12,50');
   await look(phone, 'record-failing', 'Enter a name.');
-  await phone.fill({ 'Phone (optional)': anyPhone(), Amount: '150', 'Contributor name': 'Abena Ɔsɛe' });
+  await phone.fill({
+    'Phone (optional)': anyPhone(),
+    Amount: '150',
+    'Contributor name': 'Abena Ɔsɛe',
+  });
   await look(phone, 'record');
   await phone.tap(/^More details/);
   await phone.choose('Mobile money');
@@ -126,7 +141,7 @@ test('screens of recording', async ({ newPhone, world }) => {
   await look(phone, 'receipt', 'Delivered');
   await scrollTo(phone.id('sms'));
   await look(phone, 'receipt-lower');
-  await phone.tap('Reprint', 'Print');
+  await phone.tap('Reprint', 'Print to POS');
   await look(phone, 'receipt-printer-failing', 'Printer not found');
   await phone.tap('Share instead');
   await look(phone, 'receipt-share', 'As a PDF');
@@ -157,8 +172,17 @@ test('screens of running the event', async ({ newPhone, world }) => {
   const { eventId, people } = await sample(world);
   const [organiser, agent] = people;
   const [contributionId] = await world.record(eventId, agent, [{ contributorPhone: '0244444000' }]);
-  await agent.call('requestVoid', { eventId, contributionId, requestId: contributionId, reason: 'He gave 500, not 50' });
-  await agent.call('inviteMember', { eventId: await world.event(agent), phone: organiser.phone, role: 'agent' });
+  await agent.call('requestVoid', {
+    eventId,
+    contributionId,
+    requestId: contributionId,
+    reason: 'He gave 500, not 50',
+  });
+  await agent.call('inviteMember', {
+    eventId: await world.event(agent),
+    phone: organiser.phone,
+    role: 'agent',
+  });
   await organiser.call('inviteMember', { eventId, phone: anyPhone(), role: 'agent' });
   const phone = await newPhone(organiser);
   await phone.tab('Inbox');
@@ -213,7 +237,11 @@ test('screens of the accounts', async ({ newPhone, world }) => {
   await look(phone, 'accounts-collector', 'Cash still held');
   await phone.tap('Record a handover');
   await phone.choose('Count the cash');
-  await phone.fill({ 'Number of GHS 200': '3', 'Number of GHS 50': '11', 'Number of GHS 20': '2.5' });
+  await phone.fill({
+    'Number of GHS 200': '3',
+    'Number of GHS 50': '11',
+    'Number of GHS 20': '2.5',
+  });
   await look(phone, 'accounts-handover', 'Counted');
   await phone.back();
   await phone.confirm('Discard');
@@ -237,11 +265,23 @@ test('screens of the accounts', async ({ newPhone, world }) => {
   await look(agent, 'accounts-my-collections', 'Confirm');
 });
 
-test('screens with the longest names, the largest amounts and no signal', async ({ newPhone, world }) => {
+test('screens with the longest names, the largest amounts and no signal', async ({
+  newPhone,
+  world,
+}) => {
   const organiser = await world.person(LONG_NAME);
   const givenTo = LONG_NAME.slice(0, 59).trim();
-  const eventId = await world.event(organiser, { name: `Funeral of ${LONG_NAME}`.slice(0, 80), type: 'one_week', recipients: [givenTo] });
-  const gift = { contributorName: LONG_NAME, from: LONG_NAME, givenTo, amountPesewas: '999,999.99' };
+  const eventId = await world.event(organiser, {
+    name: `Funeral of ${LONG_NAME}`.slice(0, 80),
+    type: 'one_week',
+    recipients: [givenTo],
+  });
+  const gift = {
+    contributorName: LONG_NAME,
+    from: LONG_NAME,
+    givenTo,
+    amountPesewas: '999,999.99',
+  };
   await world.record(eventId, organiser, Array(12).fill(gift));
   const phone = await newPhone(organiser);
   await phone.sees('New event');
@@ -261,7 +301,11 @@ test('screens with the longest names, the largest amounts and no signal', async 
   await phone.back(2);
   await look(phone, 'long-dashboard', '1 not synced');
   await phone.setSignal(true);
-  for (const [tile, words] of [['Contributions', '13 entries'], ['Announce', 'Announced'], ['Accounts', 'Balance']]) {
+  for (const [tile, words] of [
+    ['Contributions', '13 entries'],
+    ['Announce', 'Announced'],
+    ['Accounts', 'Balance'],
+  ]) {
     await phone.tap(tile);
     await look(phone, `long-${tile.toLowerCase()}`, words);
     await phone.back();

@@ -17,7 +17,12 @@ test('from one giver to the next takes the typed name and three taps', async ({ 
     await expect(phone.field('Contributor name')).toBeFocused();
     await expect(phone.field('Contributor name')).toBeEmpty();
     await expect(phone.field('Amount')).toBeEmpty();
-    for (const needed of [phone.field('Contributor name'), phone.field('Amount'), phone.role('radio', '100'), phone.button('Save')]) {
+    for (const needed of [
+      phone.field('Contributor name'),
+      phone.field('Amount'),
+      phone.role('radio', '100'),
+      phone.button('Save'),
+    ]) {
       await expect(needed).toBeInViewport({ ratio: 1 });
     }
     await phone.page.keyboard.type(name);
@@ -35,7 +40,9 @@ test('GHS 10,000 or more is confirmed in words', async ({ funeral }) => {
   const phone = await funeral.open();
   await phone.tap('Record');
   await phone.save('Kofi Mensah', '1000000');
-  await expect(phone.page.getByRole('dialog')).toContainText(/One Million Ghana Cedis Only.*old cedis, it is GHS 100.00/);
+  await expect(phone.page.getByRole('dialog')).toContainText(
+    /One Million Ghana Cedis Only.*old cedis, it is GHS 100.00/,
+  );
   await phone.confirm('Go back');
   await phone.save('Kofi Mensah', '10,000');
   await phone.confirm('Yes, save it');
@@ -57,7 +64,9 @@ async function mistypeAndCorrect(phone, giver, button, confirmation) {
   await expect(phone.id('receipt')).toContainText(/-00002.*ReplacesAMA-\d+-00001/);
 }
 
-test('an organiser corrects a typo offline, and the giver hears only the right amount', async ({ funeral }) => {
+test('an organiser corrects a typo offline, and the giver hears only the right amount', async ({
+  funeral,
+}) => {
   const giver = anyPhone();
   const phone = await funeral.open();
   await mistypeAndCorrect(phone, giver, 'Void and re-enter', 'Void entry');
@@ -68,22 +77,37 @@ test('an organiser corrects a typo offline, and the giver hears only the right a
   await expect(phone.field('Contributor name')).toBeEmpty();
   await phone.back();
   await expect(phone.id('total')).toHaveText('GHS 50.00');
-  await expect.poll(() => messagesTo(giver)).toMatchObject([{ text: expect.stringContaining('GHS 50.00') }]);
+  await expect
+    .poll(() => messagesTo(giver))
+    .toMatchObject([{ text: expect.stringContaining('GHS 50.00') }]);
 });
 
-test('an agent asks for a void offline, and the organiser grants it from the inbox', async ({ funeral, newPhone }) => {
+test('an agent asks for a void offline, and the organiser grants it from the inbox', async ({
+  funeral,
+  newPhone,
+}) => {
   const giver = anyPhone();
-  await mistypeAndCorrect(await funeral.open(funeral.agent), giver, 'Report and re-enter', 'Send request');
+  await mistypeAndCorrect(
+    await funeral.open(funeral.agent),
+    giver,
+    'Report and re-enter',
+    'Send request',
+  );
   const organiser = await newPhone(funeral.organiser);
   await organiser.tab('Inbox');
   await organiser.sees(/GHS 500.00.*One zero too many/);
   await organiser.tap('Grant void');
   await organiser.sees('Receipt voided');
   expect((await funeral.event()).summary.totalPesewas).toBe(5000);
-  await expect.poll(() => messagesTo(giver)).toMatchObject([{ text: expect.stringContaining('GHS 50.00') }]);
+  await expect
+    .poll(() => messagesTo(giver))
+    .toMatchObject([{ text: expect.stringContaining('GHS 50.00') }]);
 });
 
-test('two announcers share one list, with undo, and marks wait for signal', async ({ funeral, world }) => {
+test('two announcers share one list, with undo, and marks wait for signal', async ({
+  funeral,
+  world,
+}) => {
   const { eventId, organiser, agent } = funeral;
   await organiser.call('changeRole', { eventId, userId: agent.uid, role: 'announcer' });
   const [, , , mistaken] = await world.record(eventId, organiser, [
@@ -93,11 +117,19 @@ test('two announcers share one list, with undo, and marks wait for signal', asyn
     { contributorName: 'Esi Quaye' },
   ]);
   const [first, second] = await Promise.all([funeral.open(agent), funeral.open()]);
-  await expect(first.id('entry')).toHaveText([/Esi Quaye/, /A well-wisherPrivate/, /Yaa DarkoPrivate/, /Kofi Mensah/]);
+  await expect(first.id('entry')).toHaveText([
+    /Esi Quaye/,
+    /A well-wisherPrivate/,
+    /Yaa DarkoPrivate/,
+    /Kofi Mensah/,
+  ]);
   await Promise.all([first.tap('Announce'), second.tap('Announce')]);
-  const lists = (phone, ...names) => expect(phone.id('announcement')).toHaveText(names.map((name) => new RegExp(name)));
+  const lists = (phone, ...names) =>
+    expect(phone.id('announcement')).toHaveText(names.map((name) => new RegExp(name)));
   await lists(first, 'Kofi Mensahfrom KumasiGHS 50.00', 'Yaa Darko', 'Esi Quaye');
-  expect(await first.page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Secret|\b(77700|88800)\b/);
+  expect(await first.page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
+    /Secret|\b(77700|88800)\b/,
+  );
   expect(await first.desk('awake')).toBe(true);
 
   const mark = (phone, name) => phone.button('Announced', phone.card('announcement', name)).click();
@@ -105,7 +137,11 @@ test('two announcers share one list, with undo, and marks wait for signal', asyn
   await expect(second.card('announcement', 'Kofi Mensah')).toHaveCount(0);
   await first.tap('Undo');
   await second.sees('To read (3)');
-  await organiser.call('voidContribution', { eventId, contributionId: mistaken, reason: 'Entered twice' });
+  await organiser.call('voidContribution', {
+    eventId,
+    contributionId: mistaken,
+    reason: 'Entered twice',
+  });
   await first.sees('To read (2)');
 
   await first.setSignal(false);
@@ -119,7 +155,10 @@ test('two announcers share one list, with undo, and marks wait for signal', asyn
 });
 
 test('one tap hides the amounts from onlookers', async ({ funeral, world }) => {
-  await world.record(funeral.eventId, funeral.agent, [{}, { kind: 'foreign', foreignCurrency: 'GBP', foreignAmount: '20' }]);
+  await world.record(funeral.eventId, funeral.agent, [
+    {},
+    { kind: 'foreign', foreignCurrency: 'GBP', foreignAmount: '20' },
+  ]);
   const phone = await funeral.open();
   await phone.tap('Hide amounts');
   await expect(phone.text(/GHS|GBP/)).toHaveCount(0);

@@ -2,7 +2,9 @@
 
 import { expect, test } from './support/fixtures';
 
-test('a removed member sees their conflicts, and the organiser admits one and voids one', async ({ funeral }) => {
+test('a removed member sees their conflicts, and the organiser admits one and voids one', async ({
+  funeral,
+}) => {
   const agent = await funeral.open(funeral.agent);
   await agent.recordOffline(['Kofi Mensah', '50'], ['Yaa Darko', '20']);
 
@@ -29,17 +31,26 @@ test('a removed member sees their conflicts, and the organiser admits one and vo
   await expect(organiser.id('total')).toHaveText('GHS 50.00');
 });
 
-test('an invitation can be declined or cancelled, and raises a notification that names nobody', async ({ funeral, world, newPhone }) => {
+test('an invitation can be declined or cancelled, and raises a notification that names nobody', async ({
+  funeral,
+  world,
+  newPhone,
+}) => {
   const { eventId } = funeral;
   const guest = await world.person('Kwame Antwi');
-  const invite = () => funeral.organiser.call('inviteMember', { eventId, phone: guest.phone, role: 'announcer' });
+  const invite = () =>
+    funeral.organiser.call('inviteMember', { eventId, phone: guest.phone, role: 'announcer' });
   const phone = await newPhone(guest);
   await invite();
-  await expect.poll(() => phone.desk('notifications')).toMatchObject([{ body: 'There is something new in your inbox.' }]);
+  await expect
+    .poll(() => phone.desk('notifications'))
+    .toMatchObject([{ body: 'There is something new in your inbox.' }]);
   await phone.page.evaluate(() => window.desk.state.notifications[0].open());
   await phone.tap('Mark all read');
   await expect(phone.role('tab', /unread/)).toHaveCount(0);
-  await expect.poll(() => world.list('notifications', { userId: guest.uid })).toMatchObject([{ read: true }]);
+  await expect
+    .poll(() => world.list('notifications', { userId: guest.uid }))
+    .toMatchObject([{ read: true }]);
   await phone.tap('Decline');
   await phone.sees('Nothing new');
 
@@ -50,7 +61,10 @@ test('an invitation can be declined or cancelled, and raises a notification that
   await phone.sees('Nothing new');
 });
 
-test('a demoted organiser loses the copy of the books, and can leave', async ({ funeral, world }) => {
+test('a demoted organiser loses the copy of the books, and can leave', async ({
+  funeral,
+  world,
+}) => {
   const { eventId, agent } = funeral;
   await world.record(eventId, funeral.organiser, [{ contributorPhone: '0302123456' }]);
   const owner = await funeral.open();

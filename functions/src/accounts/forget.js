@@ -1,8 +1,18 @@
 // Takes a deleted user out of one event. Every step can be run again.
 
 const { FORMER_MEMBER } = require('../../domain/event');
+const { searchKey } = require('../../domain/names');
 const { roleOf } = require('../../domain/roles');
-const { deleteAll, inPages, matching, read, readEach, ref, writeEach } = require('../common/store');
+const {
+  deleteAll,
+  inPages,
+  matching,
+  read,
+  readAll,
+  readEach,
+  ref,
+  writeEach,
+} = require('../common/store');
 const { changeLedger } = require('../ledger/change');
 const { drain } = require('../ledger/drain');
 const { saveMembers, saveRoster } = require('../team/roster');
@@ -62,6 +72,12 @@ async function anonymise(ctx, eventId, uid, formerId) {
   }
   await ctx.db.runTransaction(async (tx) => {
     const event = await read(ref(ctx, 'events', eventId), tx);
+    // "Paid by" is free text, which the form fills in with the member's own name.
+    const name = searchKey(event.roster[uid]?.name);
+    for (const { id, paidBy } of await readAll(matching(ctx, 'expenses', { eventId }), tx)) {
+      if (searchKey(paidBy) === name)
+        tx.update(ref(ctx, 'expenses', id), { paidBy: FORMER_MEMBER });
+    }
     delete event.roster[uid];
     saveRoster(ctx, tx, event, {});
   });

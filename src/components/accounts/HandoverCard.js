@@ -30,7 +30,7 @@ export default function HandoverCard({ handover }) {
   const reason = handover.voidReason ?? handover.disputeReason;
 
   return (
-    <Card dense testID="handover">
+    <Card testID="handover">
       <Line
         label={formatDateTime(handover.createdAt)}
         value={formatMoney(handover.amountPesewas)}

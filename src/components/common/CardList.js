@@ -19,6 +19,7 @@ export default function CardList({ rows, renderRow, empty, ...rest }) {
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      tabIndex={0}
       {...rest}
     />
   );

@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTE.night,
   },
   bar: { minHeight: TARGET + GAP.sm },
-  titles: { paddingRight: GAP.sm },
+  titles: { paddingRight: GAP.sm, paddingVertical: GAP.xs },
   top: { paddingLeft: GAP.lg },
 });

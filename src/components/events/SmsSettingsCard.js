@@ -27,6 +27,7 @@ export default function SmsSettingsCard({ event: { id: eventId, smsSenderName, a
         name="smsSenderName"
         label={t('settings.sender')}
         hint={t('settings.senderHint')}
+        placeholder={t('settings.senderExample')}
         autoCapitalize="characters"
         onSubmit={form.submit}
       />

@@ -5,11 +5,11 @@ import { t } from '../../i18n';
 import Button from '../common/Button';
 import ReasonSheet from './ReasonSheet';
 
-export default function VoidButton({ look = 'quiet', ...sheet }) {
+export default function VoidButton(sheet) {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button look={look} label={t('corrections.void.only')} onPress={() => setAsking(true)} />
+      <Button look="outline" label={t('corrections.void.only')} onPress={() => setAsking(true)} />
       {asking ? <ReasonSheet {...sheet} onClose={() => setAsking(false)} /> : null}
     </>
   );

@@ -18,8 +18,11 @@ import Stack from '../common/Stack';
 import Tiles from '../common/Tiles';
 import ShareSheet from './ShareSheet';
 
-/** `onReprint` marks the copy on the screen; it is absent for someone who may not reprint. */
-export default function ReceiptActions({ entry, receipt, card, justSaved, onReprint }) {
+/**
+ * `name` is the id or number that the receipt was opened by. `onReprint` marks the copy on the
+ * screen; it is absent for someone who may not reprint.
+ */
+export default function ReceiptActions({ name, entry, receipt, card, justSaved, onReprint }) {
   const navigation = useNavigation();
   const { newId, printer } = useServices();
   const preferences = useSelector(selectPreferences);
@@ -31,12 +34,12 @@ export default function ReceiptActions({ entry, receipt, card, justSaved, onRepr
   const canPrint = Boolean(preferences.printer) || !printer.supported;
 
   const print = () =>
-    run(printReceipt(entry.eventId, entry.id, receipt.marks.includes('REPRINT')), 'print');
+    run(printReceipt(entry.eventId, name, receipt.marks.includes('REPRINT')), 'print');
 
   async function reprint(dispatch) {
     await dispatch(queueAction('countReprint', subject));
     onReprint();
-    if (canPrint) await dispatch(printReceipt(entry.eventId, entry.id, true));
+    if (canPrint) await dispatch(printReceipt(entry.eventId, name, true));
   }
 
   async function sendSms(dispatch) {
@@ -50,10 +53,10 @@ export default function ReceiptActions({ entry, receipt, card, justSaved, onRepr
     onShown();
   }, []);
 
-  const tile = (name, icon, onPress) => ({
-    label: t(`receipt.${name}`),
+  const tile = (action, icon, onPress, words) => ({
+    label: t(`receipt.${words || action}`),
     icon,
-    busy: busy === name,
+    busy: busy === action,
     onPress,
   });
   const textable = onReprint && entry.status !== 'void' && isGhanaMobile(entry.contributorPhone);
@@ -82,7 +85,7 @@ export default function ReceiptActions({ entry, receipt, card, justSaved, onRepr
       </Notice>
       <Tiles
         tiles={[
-          tile('print', 'printer-outline', print),
+          tile('print', 'printer-outline', print, printer.supported && 'printPos'),
           tile('share', 'share-variant-outline', () => setSharing(true)),
           textable && tile('sendSms', 'message-text-outline', () => run(sendSms, 'sendSms')),
           onReprint && tile('reprint', 'content-copy', () => run(reprint, 'reprint')),

@@ -7,10 +7,10 @@ import { t } from '../../i18n';
 import Card from '../common/Card';
 import MenuRow from '../common/MenuRow';
 import ChoiceField from '../forms/ChoiceField';
-import { named, plain, worded } from '../forms/options';
+import { named, people, plain, worded } from '../forms/options';
 import TextField from '../forms/TextField';
 
-function Details({ control, recipients }) {
+function Details({ control, recipients, collectors }) {
   const [kind, method, givenTo] = useWatch({ control, name: ['kind', 'method', 'givenTo'] });
   // A name may have left the list since it was chosen.
   const names = [...new Set([...recipients, givenTo])].filter(Boolean);
@@ -59,11 +59,19 @@ function Details({ control, recipients }) {
         label={t('fields.announce')}
         options={worded('announceChoices', ANNOUNCE_CHOICES)}
       />
+      {collectors.length > 1 ? (
+        <ChoiceField
+          control={control}
+          name="collectorId"
+          label={t('fields.collector')}
+          options={people(collectors)}
+        />
+      ) : null}
     </>
   );
 }
 
-export default function DetailsCard({ control, recipients, startsOpen }) {
+export default function DetailsCard({ control, startsOpen, ...choices }) {
   const [wanted, setWanted] = useState(startsOpen);
   const { errors } = useFormState({ control, name: ['reference', 'from'] });
   // A fault is never left folded out of sight.
@@ -73,12 +81,12 @@ export default function DetailsCard({ control, recipients, startsOpen }) {
       <MenuRow
         icon="tune-variant"
         title={t('record.more')}
-        detail={t('record.moreDetail')}
+        detail={t(choices.collectors.length > 1 ? 'record.moreWithCollector' : 'record.moreDetail')}
         end={wanted ? 'chevron-up' : 'chevron-down'}
         aria-expanded={wanted}
         onPress={() => setWanted(!wanted)}
       />
-      {wanted ? <Details control={control} recipients={recipients} /> : null}
+      {wanted ? <Details control={control} {...choices} /> : null}
     </Card>
   );
 }

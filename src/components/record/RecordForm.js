@@ -13,9 +13,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
 import Screen from '../common/Screen';
-import ChoiceField from '../forms/ChoiceField';
 import LeaveGuard from '../forms/LeaveGuard';
-import { people } from '../forms/options';
 import TextField from '../forms/TextField';
 import DetailsCard from './DetailsCard';
 import GiftFields from './GiftFields';
@@ -33,7 +31,7 @@ export default function RecordForm({ eventId, replacing, onSaved }) {
   const { control } = form;
   // Worked out once per form, so that the chips never move under a thumb.
   const [amounts] = useState(() => usualAmounts(selectLatestGifts(store.getState(), eventId)));
-  const members = activeMembersOf(event);
+  const collectors = may('recordForOthers') ? activeMembersOf(event) : [];
 
   return (
     <Screen
@@ -68,18 +66,11 @@ export default function RecordForm({ eventId, replacing, onSaved }) {
           onSubmit={submit}
         />
         <TextField control={control} name="note" label={t('fields.note')} onSubmit={submit} />
-        {may('recordForOthers') && members.length > 1 ? (
-          <ChoiceField
-            control={control}
-            name="collectorId"
-            label={t('fields.collector')}
-            options={people(members)}
-          />
-        ) : null}
       </Card>
       <DetailsCard
         control={control}
         recipients={event.recipients}
+        collectors={collectors}
         startsOpen={Boolean(replacing)}
       />
       <LeaveGuard control={control} isSaved={saved} />

@@ -38,7 +38,9 @@ export const test = base.extend({
 
   /** An event with an organiser and an agent. `open(person)` is their phone at its dashboard. */
   async funeral({ world, newPhone }, provide) {
-    const [organiser, agent] = await Promise.all(['Yaw Boateng', 'Akua Frimpong'].map((name) => world.person(name)));
+    const [organiser, agent] = await Promise.all(
+      ['Yaw Boateng', 'Akua Frimpong'].map((name) => world.person(name)),
+    );
     const eventId = await world.event(organiser, { team: [[agent, 'agent']] });
     await provide({
       eventId,

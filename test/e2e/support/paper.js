@@ -27,9 +27,11 @@ export async function printedSlip(phone) {
   };
 }
 
-export const csvRows = (bytes) => parse(bytes.toString(), { header: true, skipEmptyLines: true }).data;
+export const csvRows = (bytes) =>
+  parse(bytes.toString(), { header: true, skipEmptyLines: true }).data;
 
-export const csvTotal = (rows) => rows.reduce((sum, row) => sum + Math.round(100 * Number(row['Amount (GHS)'])), 0);
+export const csvTotal = (rows) =>
+  rows.reduce((sum, row) => sum + Math.round(100 * Number(row['Amount (GHS)'])), 0);
 
 /** The words of a public page, as a giver's own phone would show them. */
 export async function publicPage(browser, link) {

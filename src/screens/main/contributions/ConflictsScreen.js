@@ -74,7 +74,6 @@ export default function ConflictsScreen({ route }) {
         {may('admit') && !mustReopen ? <AdmitButton entry={entry} /> : null}
         {may('void') ? (
           <VoidButton
-            look="outline"
             words="corrections.void"
             save={({ reason }) =>
               queueAction('voidContribution', { eventId, contributionId: entry.id, reason })

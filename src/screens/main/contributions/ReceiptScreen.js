@@ -41,6 +41,7 @@ export default function ReceiptScreen({ navigation, route }) {
       footer={
         <>
           <ReceiptActions
+            name={id}
             entry={entry}
             receipt={receipt}
             card={card}

@@ -1,0 +1,115 @@
+// Deleting an account.
+
+import { cashPositions } from '../../functions/domain/cash';
+import { expectSoundBooks, outcomeOf, sceneTest } from '../support/server';
+
+const reason = 'wrong amount';
+const remove = (person) => outcomeOf(person.call('deleteAccount', { confirmation: 'DELETE' }));
+
+/** The organiser touches every collection, hands the event over, and keeps one event to themself. */
+async function leaveTraces({ world, organiser, agent, as, record, upload }) {
+  const [voided, queried] = await record(
+    [{}, {}, { contributorPhone: '0551234567' }, { collectorId: agent.uid }],
+    organiser,
+  );
+  await as(organiser, 'voidContribution', { contributionId: voided, reason });
+  await as(organiser, 'requestVoid', { contributionId: queried, reason, requestId: 'ask' });
+  await as(organiser, 'recordHandover', {
+    id: 'own',
+    collectorId: organiser.uid,
+    amountPesewas: 700,
+  });
+  await as(organiser, 'recordExpense', {
+    id: 'paid',
+    what: 'Chairs',
+    amountPesewas: 900,
+    date: '2027-01-07',
+    paidBy: organiser.name,
+  });
+  await as(organiser, 'voidExpense', { expenseId: 'paid', reason });
+  await upload([{}], organiser);
+  await agent.call('inviteMember', {
+    eventId: await world.event(agent),
+    phone: organiser.phone,
+    role: 'agent',
+  });
+  const ownEvent = await world.event(organiser, { name: 'Memorial of Esi' });
+  await world.record(ownEvent, organiser, [
+    { contributorName: 'Only There', contributorPhone: '0207654321' },
+  ]);
+  await organiser.call('inviteMember', { eventId: ownEvent, phone: agent.phone, role: 'agent' });
+  await world.call('requestCode', { phone: organiser.phone });
+
+  expect(await remove(organiser)).toBe('hand-over-first');
+  await as(organiser, 'handOverEvent', { userId: agent.uid });
+  return ownEvent;
+}
+
+async function expectForgotten({ world, eventId, organiser }, ownEvent) {
+  const everything = JSON.stringify(await world.dump());
+  for (const trace of [
+    organiser.phone.slice(4),
+    organiser.name,
+    organiser.uid,
+    ownEvent,
+    'Only There',
+  ]) {
+    expect(everything).not.toContain(trace);
+  }
+  const { event } = await expectSoundBooks(world, eventId);
+  expect(event.summary.totalPesewas).toBe(20000);
+  const positions = cashPositions(event.summary, await world.list('handovers'));
+  expect(
+    positions.map(({ collectorId, held }) => [event.roster[collectorId].name, held]).sort(),
+  ).toEqual([
+    ['Akua Frimpong', 5000],
+    ['Former member', 14300],
+  ]);
+}
+
+sceneTest(
+  'no trace of the user is left, totals stand, and the number starts afresh',
+  async (scene) => {
+    const { world, organiser } = scene;
+    const ownEvent = await leaveTraces(scene);
+    await world.ctx.auth.createUser({ uid: organiser.uid });
+    expect(await outcomeOf(organiser.call('deleteAccount', { confirmation: 'yes' }))).toBe(
+      'confirmation-wrong',
+    );
+    expect(await remove(organiser)).toBe('ok');
+    await expectForgotten(scene, ownEvent);
+    expect((await world.ctx.auth.listUsers()).users).toEqual([]);
+
+    const next = await world.person('Next Holder', organiser.phone);
+    await world.trigger('finishDeletion', next.uid);
+    expect(next.uid).toBe(organiser.uid);
+    expect(await next.call('searchEvents', { query: 'Kofi' })).toEqual({
+      entries: [],
+      more: false,
+    });
+    expect(await outcomeOf(scene.as(next, 'drainEvent'))).toBe('event-gone');
+    expect(await outcomeOf(organiser.call('checkSession'))).toBe('signed-out');
+  },
+);
+
+sceneTest('a deletion that breaks off after any step is finished by its trigger', async (scene) => {
+  const { world, organiser } = scene;
+  const ownEvent = await leaveTraces(scene);
+  const { db } = world.ctx;
+  const runTransaction = db.runTransaction.bind(db);
+  let [allowed, left] = [2, 2];
+  db.runTransaction = (work) =>
+    left-- > 0 ? runTransaction(work) : Promise.reject({ code: 'crash' });
+
+  let outcome = await remove(organiser);
+  expect([outcome, await outcomeOf(organiser.call('checkSession'))]).toEqual([
+    'crash',
+    'signed-out',
+  ]);
+  while (outcome === 'crash') {
+    left = ++allowed;
+    outcome = await outcomeOf(world.trigger('finishDeletion', organiser.uid));
+  }
+  expect(allowed).toBeGreaterThan(3);
+  await expectForgotten(scene, ownEvent);
+});

@@ -1,0 +1,114 @@
+// The Verify page, and search across events.
+
+import { outcomeOf, sceneTest } from '../support/server';
+
+const verify = (world, query, address) => world.page('verify', { query, address });
+
+sceneTest(
+  'the page forgives typing, shows nothing of the giver, and stays small',
+  async ({ world, organiser, as, record, entry }) => {
+    await as(organiser, 'updateEvent', {
+      name: '<b>Ama</b> & "Co"',
+      type: 'funeral',
+      date: '2027-01-07',
+    });
+    const [id] = await record([
+      { contributorPhone: '0551234567', note: 'Private', from: 'Kumasi' },
+    ]);
+    await world.ctx.db.doc(`contributions/${id}`).update({ verifyCode: '10AB01' });
+    const no = (await entry(id)).receiptNo.toLowerCase().replace(/-/g, ' ').replace('0000', 'oo');
+    const { status, html } = await verify(world, { no, code: ' io ab-Ol ' });
+    expect(status).toBe(200);
+    expect(html).toMatch(/Valid.*&lt;b&gt;Ama&lt;\/b&gt; &amp;.*GHS 50.00/s);
+    expect(html).not.toMatch(/Kofi|551234567|Private|Kumasi|Frimpong|<script/);
+    expect(Buffer.byteLength(html)).toBeLessThan(10_000);
+  },
+);
+
+sceneTest(
+  'number and code are looked up together, and one wrong gets the same answer as the other',
+  async ({ world, record, entry }) => {
+    const stranger = await world.person('Stranger');
+    const ours = await entry((await record([{}]))[0]);
+    const theirs = await entry(
+      (
+        await world.record(await world.event(stranger), stranger, [
+          { kind: 'in_kind', item: 'A goat' },
+        ])
+      )[0],
+    );
+    expect(theirs.receiptNo).toBe(ours.receiptNo);
+    expect((await verify(world, { no: ours.receiptNo, code: theirs.verifyCode })).html).toContain(
+      'A goat',
+    );
+
+    const answers = [
+      await verify(world, { no: ours.receiptNo, code: 'UUUUUU' }),
+      await verify(world, { no: '"><script>', code: ours.verifyCode }),
+      await verify(world, { no: ours.receiptNo, code: [ours.verifyCode] }),
+    ].map(({ status, html }) => status + html.replace(/value="[^"]*"/g, ''));
+    expect(new Set(answers)).toEqual(new Set([expect.stringMatching(/^404.*No match/s)]));
+  },
+);
+
+sceneTest(
+  'failures are throttled by address, and successes are not counted',
+  async ({ world, record, entry }) => {
+    world.setCaps({ verifyFailures: 2 });
+    world.skip(3_600_000 - (Date.now() % 3_600_000));
+    const { receiptNo: no, verifyCode: code } = await entry((await record([{}]))[0]);
+    const statuses = [];
+    for (const typed of [code, code, code, 'U', 'U', code])
+      statuses.push((await verify(world, { no, code: typed }, 'one')).status);
+    expect(statuses).toEqual([200, 200, 200, 404, 404, 429]);
+    expect((await verify(world, { no, code }, 'another')).status).toBe(200);
+  },
+);
+
+sceneTest(
+  'a provisional slip’s link follows its entry',
+  async ({ world, organiser, as, upload }) => {
+    await as(organiser, 'closeEvent');
+    const [id] = await upload([{}]);
+    const page = async () => (await verify(world, { id })).html;
+    expect(await page()).toContain('Not received yet');
+    await as(organiser, 'reopenEvent');
+    expect(await page()).toContain('Waiting for the organiser');
+    await as(organiser, 'admitContribution', { contributionId: id });
+    expect(await page()).toMatch(/Valid.*AMA-\d{4}-00001/s);
+    expect((await verify(world, { no: `P-${id.slice(0, 8)}`, code: 'x' })).html).toContain(
+      'Scan the QR code',
+    );
+  },
+);
+
+sceneTest(
+  'search finds by whole words, phone or number, within what the caller may read',
+  async (scene) => {
+    const { organiser, agent, as, record, entry } = scene;
+    const [own] = await record([
+      { contributorName: 'Nana Ɔsɛe Bonsu', contributorPhone: '0551234567' },
+    ]);
+    const [others] = await record([{ contributorName: 'Bonsu Constructor' }], organiser);
+    const found = async (person, query) =>
+      (await person.call('searchEvents', { query })).entries.map(({ id }) => id).sort();
+
+    for (const query of [
+      'bonsu )S3E',
+      '+233 (0) 55 123 4567',
+      (await entry(own)).receiptNo.toLowerCase(),
+      `p-${own.slice(0, 8)}`,
+    ]) {
+      expect(await found(organiser, query)).toEqual([own]);
+    }
+    expect(await found(organiser, 'Bonsu')).toEqual([own, others].sort());
+    expect(await found(organiser, 'constructor')).toEqual([others]);
+    expect(await found(organiser, 'Bons')).toEqual([]);
+    expect(await outcomeOf(organiser.call('searchEvents', { query: '055123456' }))).toBe(
+      'phone-too-short',
+    );
+    expect(await found(agent, 'Bonsu')).toEqual([own]);
+    await as(agent, 'leaveEvent');
+    expect(await found(agent, 'Bonsu')).toEqual([]);
+  },
+);

@@ -1,0 +1,170 @@
+// The three things that a phone may write, and every way of getting them wrong.
+
+import { randomUUID } from 'node:crypto';
+import { doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { pendingEntry } from '../../dev/backend/world';
+import { ANNOUNCE_CHOICES, METHODS } from '../../functions/domain/entry';
+import { LIMITS } from '../../functions/domain/limits';
+import { isolatedWorld, outcomeOf, setScene } from '../support/server';
+
+const DENIED = 'permission-denied';
+const IN_KIND = { kind: 'in_kind', item: 'A goat', amountPesewas: 0, method: null };
+const FOREIGN = {
+  kind: 'foreign',
+  foreignCurrency: 'GBP',
+  foreignAmount: 100,
+  amountPesewas: 0,
+  method: null,
+};
+const TEXT_LIMITS = {
+  contributorName: LIMITS.name,
+  note: LIMITS.note,
+  from: LIMITS.name,
+  givenTo: LIMITS.recipient,
+  reference: LIMITS.reference,
+  item: LIMITS.name,
+};
+
+const texts = (over) =>
+  Object.entries(TEXT_LIMITS).map(([key, most]) => ({
+    ...(key === 'item' && IN_KIND),
+    [key]: 'ɔ'.repeat(most + over),
+  }));
+
+const world = isolatedWorld();
+let scene;
+let db;
+
+beforeAll(async () => {
+  scene = await setScene(world);
+  db = world.clientOf(scene.agent);
+});
+afterAll(() => world.close());
+
+const entryOf = (person) => ({
+  ...pendingEntry(scene.eventId, person),
+  receivedAt: serverTimestamp(),
+});
+
+const create = (data, client = db, id = randomUUID()) =>
+  outcomeOf(setDoc(doc(client, 'contributions', id), data));
+
+describe('a new entry', () => {
+  test.each([
+    IN_KIND,
+    FOREIGN,
+    { amountPesewas: 1 },
+    { amountPesewas: LIMITS.pesewas },
+    { contributorPhone: '+447400123456', replacesId: randomUUID(), held: true },
+    { createdAt: new Date(0) },
+    ...METHODS.map((method) => ({ method })),
+    ...ANNOUNCE_CHOICES.map((announce) => ({ announce })),
+    ...texts(0),
+  ])('is accepted with %j', async (fields) => {
+    expect(await create({ ...entryOf(scene.agent), ...fields })).toBe('ok');
+  });
+
+  test.each([
+    { status: 'recorded' },
+    { receiptNo: 'AMA-2027-00001' },
+    { verifyCode: 'ABCDEF' },
+    { reprintCount: 0 },
+    { voidRequest: null },
+    { format: 2 },
+    ...[0, -1, 1.5, '50', null, LIMITS.pesewas + 1].map((amountPesewas) => ({ amountPesewas })),
+    ...['', null, 7].map((contributorName) => ({ contributorName })),
+    { contributorPhone: '0241234567' },
+    { collectorId: 'a/b' },
+    { recordedById: 'someone-else' },
+    { eventId: 'another-event' },
+    { kind: 'pledge', amountPesewas: 0, method: null },
+    { method: 'card' },
+    { method: null },
+    { item: 'A goat' },
+    { foreignAmount: 100 },
+    { foreignCurrency: 'GBP' },
+    { ...IN_KIND, amountPesewas: 5000 },
+    { ...IN_KIND, item: null },
+    { ...IN_KIND, method: 'cash' },
+    { ...IN_KIND, reference: '123' },
+    { ...FOREIGN, foreignAmount: 0 },
+    { ...FOREIGN, foreignCurrency: 'pounds' },
+    { announce: 'twice' },
+    { replacesId: 'not-a-uuid' },
+    { held: 'yes' },
+    { createdAt: 1_800_000_000_000 },
+    { deviceSeq: -1 },
+    { deviceSeq: '1' },
+    { receivedAt: new Date(0) },
+    ...texts(1),
+  ])('is refused with %j', async (fields) => {
+    expect(await create({ ...entryOf(scene.agent), ...fields })).toBe(DENIED);
+  });
+
+  test('is refused without any one of its keys', async () => {
+    for (const key of Object.keys(entryOf(scene.agent))) {
+      const { [key]: dropped, ...rest } = entryOf(scene.agent);
+      expect([key, await create(rest)]).toEqual([key, DENIED]);
+    }
+  });
+
+  test('needs a UUID, can be looked for first, and cannot be written again', async () => {
+    const id = randomUUID();
+    expect(await create(entryOf(scene.agent), db, 'chosen')).toBe(DENIED);
+    expect(await outcomeOf(getDoc(doc(world.clientOf(), 'contributions', id)))).toBe(DENIED);
+    expect((await getDoc(doc(db, 'contributions', id))).exists()).toBe(false);
+    expect(await create(entryOf(scene.agent), db, id)).toBe('ok');
+    expect(await create({ ...entryOf(scene.agent), amountPesewas: 1 }, db, id)).toBe(DENIED);
+  });
+
+  test('comes only from someone who is or was on the team, with a live sign-in', async () => {
+    const guest = await world.person('Guest');
+    const attempt = (person = guest) => create(entryOf(guest), world.clientOf(person));
+    expect(await attempt()).toBe(DENIED);
+    await scene.as(scene.organiser, 'inviteMember', { phone: guest.phone, role: 'agent' });
+    expect(await attempt()).toBe(DENIED);
+    await scene.as(guest, 'answerInvitation', { accept: true });
+    await scene.as(guest, 'leaveEvent');
+    expect(await attempt()).toBe('ok');
+    expect(await attempt({ ...guest, claims: { gen: 'an older one' } })).toBe(DENIED);
+    expect(await attempt({ ...guest, claims: {} })).toBe(DENIED);
+    expect(await attempt(null)).toBe(DENIED);
+  });
+});
+
+test('a collector reads an entry recorded for them only while on the team', async () => {
+  const { announcer, organiser } = scene;
+  const [id] = await scene.record([{ collectorId: announcer.uid }], organiser);
+  const read = () => outcomeOf(getDoc(doc(world.clientOf(announcer), 'contributions', id)));
+  expect(await read()).toBe('ok');
+  await scene.as(organiser, 'removeMember', { userId: announcer.uid });
+  expect(await read()).toBe(DENIED);
+});
+
+test('a user writes their own display name, and nothing else of a profile', async () => {
+  const update = (fields, { uid } = scene.agent) =>
+    outcomeOf(updateDoc(doc(db, 'users', uid), fields));
+  expect(await update({ displayName: 'ɛ'.repeat(LIMITS.name) })).toBe('ok');
+  expect(await update({ displayName: 'Akua' }, scene.organiser)).toBe(DENIED);
+  for (const fields of [
+    { displayName: '' },
+    { displayName: 'a'.repeat(LIMITS.name + 1) },
+    { displayName: 5 },
+    { phone: '+233200000001' },
+    { hasPassword: true },
+  ]) {
+    expect(await update(fields)).toBe(DENIED);
+  }
+});
+
+test('a user writes `read` on their own notification, and nothing else', async () => {
+  await scene.as(scene.organiser, 'closeEvent');
+  const update = async (fields, person = scene.agent) => {
+    const [{ id }] = await scene.inbox(person, 'closed');
+    return outcomeOf(updateDoc(doc(db, 'notifications', id), fields));
+  };
+  expect(await update({ read: true })).toBe('ok');
+  expect(await update({ read: true }, scene.organiser)).toBe(DENIED);
+  expect(await update({ read: 'yes' })).toBe(DENIED);
+  expect(await update({ text: 'Pay me' })).toBe(DENIED);
+});
