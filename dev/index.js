@@ -8,6 +8,7 @@ import App from '../App';
 import { startFirebase } from '../src/config/firebase';
 import { createServices } from '../src/services';
 import { platform } from '../src/services/platform';
+import { searchEntries } from '../src/utils/search';
 import { FUNCTIONS_URL, PROJECT, emulators, hostOf } from './addresses';
 import Workbench from './panel/Workbench';
 import { desk } from './standIns/desk';
@@ -35,6 +36,8 @@ const services = createServices({
 
 // Browser tests read and set the stand-ins through this.
 window.desk = desk;
+// The benchmark times matching apart from drawing.
+window.searchEntries = (entries, query) => searchEntries(entries, query);
 
 registerRootComponent(() => (
   <Workbench>

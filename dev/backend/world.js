@@ -59,7 +59,14 @@ function createWorld({ projectId = PROJECT, settings, now } = {}) {
   /** The holder of a session that a callable answered with. */
   function holderOf({ token, profile }) {
     const { uid, claims } = JSON.parse(Buffer.from(token.split('.')[1], 'base64url'));
-    return { uid, claims, profile, phone: profile.phone, call: callAs({ uid, token: claims }) };
+    return {
+      uid,
+      claims,
+      token,
+      profile,
+      phone: profile.phone,
+      call: callAs({ uid, token: claims }),
+    };
   }
 
   /** Uploads gifts as a phone would, and gives their ids. */

@@ -57,7 +57,7 @@ function readBrackets(text) {
 
 /** On keyboards with no ɛ people type `3`. In `3`, `3rd`, `3B` and `1993` it is a figure. */
 const readThrees = (word) =>
-  word !== '3rd' && /^3*([a-z]3*){2,}$/.test(word) ? word.replace(/3/g, 'e') : word;
+  word !== '3rd' && /^(3+[a-z]3*)?[a-z][a-z3]*$/.test(word) ? word.replace(/3/g, 'e') : word;
 
 /** Lower-case words, equal for two spellings of one name. */
 function searchKey(text) {

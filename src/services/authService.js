@@ -1,6 +1,6 @@
 // The phone's Firebase sign-in.
 
-import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { ensure } from '../../functions/domain/refusal';
 import { reach } from './reach';
 
@@ -9,9 +9,6 @@ export function createAuthService(firebase) {
     signIn: (token) => reach(signInWithCustomToken(firebase().auth, token)),
 
     signOut: () => signOut(firebase().auth),
-
-    /** Calls back with the signed-in uid, or null. The first call can take a minute on a dead link. */
-    watch: (onChange) => onAuthStateChanged(firebase().auth, (user) => onChange(user?.uid ?? null)),
 
     /**
      * Resolves once requests will carry this user's token. Without this the SDK sends them with no

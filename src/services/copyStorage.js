@@ -5,6 +5,8 @@ import { FORMAT } from '../../functions/domain/entry';
 
 const ROOT = 'nkae/copy/';
 const LEDGER = /\/ledger(#\d+)?$/;
+// Without the list of events nothing can be recorded offline, so it is never given up.
+const EVENTS = /\/events(#\d+)?$/;
 const LEDGERS_KEPT = 5;
 const MOST_ROWS = 30_000;
 
@@ -88,14 +90,15 @@ export function createCopyStorage(storage) {
     save: (name, rows, notes) =>
       inTurn(async () => {
         if (rows.length > MOST_ROWS) return;
-        await write(ROOT + name, rows, notes).catch(() => removeCopies([ROOT + name]));
+        await write(ROOT + name, rows, notes).catch(
+          () => EVENTS.test(name) || removeCopies([ROOT + name]),
+        );
       }),
 
     /** Removes every copy whose name starts with none of these. */
     keepOnly: (prefixes) =>
       inTurn(() => removeWhere((key) => !prefixes.some((each) => key.startsWith(ROOT + each)))),
 
-    /** Gives up all but the list of events, without which nothing can be recorded offline. */
-    makeRoom: () => inTurn(() => removeWhere((key) => !/\/events(#\d+)?$/.test(key))),
+    makeRoom: () => inTurn(() => removeWhere((key) => !EVENTS.test(key))),
   };
 }

@@ -23,7 +23,7 @@ export function wordsOf(entry) {
 }
 
 function byWords(typed) {
-  // Half-way through ")s3e", the 3 cannot yet be told from a figure, so both are tried.
+  // Half-way through "3dem", the 3 cannot yet be told from a figure, so both are tried.
   const parts = searchKey(typed)
     .split(' ')
     .filter(Boolean)
@@ -40,7 +40,9 @@ function byWords(typed) {
 function byFigures(typed) {
   const digits = typed.replace(/\D/g, '');
   const start = digits.replace(/^(?:(?:00)?2330?|0(?!0))/, '233').replace(/^00/, '');
-  const inPhone = (phone) => phone.includes(digits) || phone.startsWith(start, 1);
+  // A whole number in another country's own spelling, such as 07400 123456.
+  const end = digits.length > 9 ? digits.replace(/^0/, '') : digits;
+  const inPhone = (phone) => phone.includes(end) || phone.startsWith(start, 1);
   return ({ receiptNo, contributorPhone }) =>
     receiptNo?.endsWith(digits) ||
     (digits.length >= PHONE_DIGITS && contributorPhone && inPhone(contributorPhone));

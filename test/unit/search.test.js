@@ -1,0 +1,90 @@
+// Searching, filtering and summing a list on the phone.
+
+import { filterEntries, newestFirst, sumsByStatus } from '../../src/utils/filters';
+import { searchEntries } from '../../src/utils/search';
+import { usualAmounts } from '../../src/utils/usualAmounts';
+import { anEntry } from '../support/books';
+
+const entry = (id, receiptSeq, fields) => anEntry({ id: `${id}-0000`, receiptSeq, ...fields });
+
+const ENTRIES = [
+  entry('1a2b3c4d', 1, {
+    contributorName: 'Kofi Mensah',
+    contributorPhone: '+233241234567',
+    createdAt: Date.UTC(2027, 0, 7, 23, 59),
+  }),
+  entry('9f8e7d6c', 17, {
+    contributorName: 'Nana Ɔsɛe Bonsu',
+    from: 'Kumasi',
+    createdAt: Date.UTC(2027, 0, 8),
+    givenTo: 'Widow',
+  }),
+  entry('abcdef01', 117, {
+    contributorName: 'Ama Owusu-Ansah',
+    contributorPhone: '+447400999888',
+    status: 'void',
+    amountPesewas: 700,
+    createdAt: 0,
+  }),
+  entry('55555555', null, {
+    contributorName: '1993 Year Group',
+    status: 'pending_sync',
+    amountPesewas: 9,
+    createdAt: 0,
+  }),
+];
+
+const placesOf = (found) => found.map((each) => ENTRIES.indexOf(each));
+
+test.each([
+  ['', [0, 1, 2, 3]],
+  ['ensa KOF', [0]],
+  ['bonsu osee', [1]],
+  [')s3', [1]],
+  ['s3', [1]],
+  ['ansah owusu', [2]],
+  ['kuma', [1]],
+  ['ama', [2]],
+  ['1993', [3]],
+  ['AMA-2027-00017', [1]],
+  ['ama 2027 17', [1]],
+  ['AMA-2027-000', [0, 1]],
+  ['17', [1, 2]],
+  ['00017', [1]],
+  ['#117', [2]],
+  ['P-9F8E7D6C', [1]],
+  ['p9f8', [1]],
+  ['p-abcd', [2]],
+  ['pab', []],
+  ['024 123 4567', [0]],
+  ['+233 (0) 24-123-4567', [0]],
+  ['\u202a00233241234567\u202c', [0]],
+  ['024', [0]],
+  ['4567', [0]],
+  ['0044 7400', [2]],
+  ['07400 999888', [2]],
+  ['kofi bonsu', []],
+  ['.*', []],
+])('%j finds %j', (typed, places) =>
+  expect(placesOf(searchEntries(ENTRIES, typed))).toEqual(places),
+);
+
+test.each([
+  [{ firstDay: '2027-01-07', lastDay: '2027-01-07' }, [0]],
+  [{ firstDay: '2027-01-08' }, [1]],
+  [{ status: 'void', collector: null }, [2]],
+  [{ givenTo: '', status: 'recorded' }, [0]],
+])('the filters %j keep %j', (filters, places) =>
+  expect(placesOf(filterEntries(ENTRIES, filters))).toEqual(places),
+);
+
+test('a list runs from the unnumbered to the oldest, and sums each status apart', () => {
+  expect(placesOf(newestFirst(ENTRIES))).toEqual([3, 2, 1, 0]);
+  expect(sumsByStatus(ENTRIES)).toEqual({ recorded: 10000, void: 700, pending_sync: 9 });
+});
+
+test('the usual amounts follow the event, but not a single gift', () => {
+  const gifts = (...amounts) => amounts.map((amountPesewas) => ({ amountPesewas }));
+  expect(usualAmounts(gifts(777, 0, 0))).toEqual([2000, 5000, 10000, 20000]);
+  expect(usualAmounts(gifts(50000, 50000, 20000, 777))).toEqual([5000, 10000, 20000, 50000]);
+});
