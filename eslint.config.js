@@ -36,5 +36,7 @@ module.exports = [
     files: ['functions/**', 'dev/**', 'test/**', 'plugins/**', '*.config.js'],
     languageOptions: { globals: globals.node },
   },
+  // Playwright reads a fixture's needs from its parameter, even when it has none.
+  { files: ['test/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['test/**'], ignores: ['test/e2e/**'], languageOptions: { globals: globals.jest } },
 ];

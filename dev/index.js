@@ -3,6 +3,7 @@
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import App from '../App';
 import { startFirebase } from '../src/config/firebase';
@@ -21,6 +22,7 @@ function connect() {
   );
   connectAuthEmulator(firebase.auth, `http://${hostOf('auth')}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.db, emulators.firestore.host, emulators.firestore.port);
+  connectLiteEmulator(firebase.liteDb, emulators.firestore.host, emulators.firestore.port);
   connectFunctionsEmulator(firebase.functions, emulators.functions.host, emulators.functions.port);
   return firebase;
 }

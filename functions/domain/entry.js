@@ -7,11 +7,11 @@ const { searchKey } = require('./names');
 /** The version of what is stored, in Firestore and on the phone. */
 const FORMAT = 1;
 
-const KINDS = ['cedis', 'in_kind', 'foreign'];
 const ANNOUNCE_CHOICES = ['full', 'name_only', 'none'];
 const CURRENCIES = ['USD', 'GBP', 'EUR', 'CAD', 'XOF', 'NGN', 'AUD', 'CHF', 'ZAR', 'CNY', 'AED'];
 
-// These two are printed on receipts and exports, so the server and the app share their wording.
+// These are printed on receipts and exports, so the server and the app share their wording.
+const KIND_NAMES = { cedis: 'Cedis', in_kind: 'In kind', foreign: 'Foreign notes' };
 const METHOD_NAMES = { cash: 'Cash', mobile_money: 'Mobile money', cheque: 'Cheque', bank: 'Bank' };
 const STATUS_NAMES = {
   pending_sync: 'Not yet synced',
@@ -19,12 +19,16 @@ const STATUS_NAMES = {
   conflict: 'Waiting for the organiser',
   void: 'Void',
 };
+const KINDS = Object.keys(KIND_NAMES);
 const METHODS = Object.keys(METHOD_NAMES);
 
 const provisionalNumber = (id) => `P-${id.slice(0, 8).toUpperCase()}`;
 
 /** The permanent number, or the provisional one until there is one. */
 const numberOf = (entry) => entry.receiptNo ?? provisionalNumber(entry.id);
+
+/** The same for the other entry in a correction, if there is one. */
+const linkedNumber = (id, receiptNo) => receiptNo ?? (id && provisionalNumber(id));
 
 /** The fields that say what was given. */
 const giftOf = ({ kind, amountPesewas, item, foreignCurrency, foreignAmount }) => ({
@@ -67,21 +71,23 @@ function announcementOf(entry) {
 const looksLikeDuplicate = (a, b) =>
   a.collectorId === b.collectorId &&
   Math.abs(a.createdAt - b.createdAt) <= LIMITS.duplicateMs &&
-  searchKey(describeGift(a)) === searchKey(describeGift(b)) &&
-  searchKey(a.contributorName) === searchKey(b.contributorName);
+  a.amountPesewas === b.amountPesewas &&
+  searchKey(a.contributorName) === searchKey(b.contributorName) &&
+  searchKey(describeGift(a)) === searchKey(describeGift(b));
 
 module.exports = {
   ANNOUNCE_CHOICES,
   CURRENCIES,
   FORMAT,
   KINDS,
+  KIND_NAMES,
   METHODS,
   METHOD_NAMES,
   STATUS_NAMES,
   announcementOf,
   describeGift,
-  giftOf,
   isQueried,
+  linkedNumber,
   looksLikeDuplicate,
   numberOf,
   provisionalNumber,

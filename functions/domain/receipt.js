@@ -1,12 +1,6 @@
 // The one description of a receipt. The screen, image, PDF, slip and SMS all draw from it.
 
-const {
-  METHOD_NAMES,
-  STATUS_NAMES,
-  describeGift,
-  numberOf,
-  provisionalNumber,
-} = require('./entry');
+const { METHOD_NAMES, STATUS_NAMES, describeGift, linkedNumber, numberOf } = require('./entry');
 const { memberName } = require('./event');
 const { pesewasInWords } = require('./money');
 const { formatDateTime } = require('./time');
@@ -20,8 +14,6 @@ function verifyLink(publicUrl, entry) {
     : `id=${entry.id}`;
   return `${publicUrl}/verify?${query}`;
 }
-
-const linkedNumber = (number, id) => number ?? (id && provisionalNumber(id));
 
 /**
  * @param {{ entry: object, event: object, publicUrl: string, reprint?: boolean }} source
@@ -40,8 +32,8 @@ function describeReceipt({ entry, event, publicUrl, reprint = false }) {
     ['Time', formatDateTime(entry.createdAt)],
     ['Status', STATUS_NAMES[entry.status]],
     ['Void reason', isVoid && entry.voidReason],
-    ['Replaces', linkedNumber(entry.replacesNo, entry.replacesId)],
-    ['Replaced by', linkedNumber(entry.replacedByNo, entry.replacedById)],
+    ['Replaces', linkedNumber(entry.replacesId, entry.replacesNo)],
+    ['Replaced by', linkedNumber(entry.replacedById, entry.replacedByNo)],
   ];
   return {
     number: numberOf(entry),

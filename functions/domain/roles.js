@@ -6,7 +6,6 @@ const ORGANISER = ['organiser'];
 
 const PERMISSIONS = {
   record: ROLES,
-  askForVoid: ROLES,
   announce: ['organiser', 'announcer'],
   readAll: ORGANISER,
   recordForOthers: ORGANISER,
@@ -28,9 +27,10 @@ function roleOf(event, userId) {
 /** Whether a user may do something, named as in PERMISSIONS, in an event. */
 const can = (event, userId, action) => PERMISSIONS[action].includes(roleOf(event, userId));
 
-/** Whether a user may reprint, text or query this entry: organisers any, other members their own. */
+/** Whether an entry is a user's to read, reprint or query. firestore.rules says the same. */
 const canHandle = (event, userId, entry) =>
   can(event, userId, 'readAll') ||
-  (can(event, userId, 'record') && [entry.collectorId, entry.recordedById].includes(userId));
+  entry.recordedById === userId ||
+  (can(event, userId, 'record') && entry.collectorId === userId);
 
 module.exports = { PERMISSIONS, ROLES, can, canHandle, roleOf };

@@ -3,6 +3,7 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
+import { getFirestore as getLite } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 import { REGION } from '../../functions/domain/region';
 
@@ -15,6 +16,7 @@ export function startFirebase(options, persistence) {
   return {
     auth: initializeAuth(app, { persistence }),
     db: getFirestore(app),
+    liteDb: getLite(app),
     functions: getFunctions(app, REGION),
   };
 }

@@ -1,12 +1,12 @@
 // Nkae's colours, as React Native Paper names them.
 
-import { MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 import { PALETTE } from './theme';
 
 export const PAPER_THEME = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: PALETTE.brand,
     onPrimary: PALETTE.onDark,
     primaryContainer: PALETTE.brandWash,
@@ -17,7 +17,7 @@ export const PAPER_THEME = {
     onSurfaceVariant: PALETTE.muted,
     outline: PALETTE.edge,
     error: PALETTE.bad,
-    elevation: { ...MD3LightTheme.colors.elevation, level3: PALETTE.card },
+    elevation: { ...DefaultTheme.colors.elevation, level3: PALETTE.card },
     backdrop: `${PALETTE.night}99`,
   },
 };

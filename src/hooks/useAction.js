@@ -2,7 +2,6 @@
 
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Refusal } from '../../functions/domain/refusal';
 import { useServices } from './useServices';
 
 const IDLE = { busy: null, done: null, error: null };
@@ -26,7 +25,7 @@ export function useAction() {
       setState({ ...IDLE, done: name });
       return true;
     } catch (error) {
-      if (!(error instanceof Refusal)) reportError(error);
+      reportError(error);
       setState({ ...IDLE, error });
       return false;
     } finally {

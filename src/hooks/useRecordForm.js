@@ -3,14 +3,15 @@
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { CURRENCIES, looksLikeDuplicate } from '../../functions/domain/entry';
+import { parse } from '../../functions/domain/fields';
 import { LIMITS } from '../../functions/domain/limits';
 import { formatFigures } from '../../functions/domain/money';
 import { formatPhone } from '../../functions/domain/phone';
 import { can, roleOf } from '../../functions/domain/roles';
+import { schemas } from '../../functions/domain/schemas';
 import { selectLatestGifts } from '../store/ledger/selectors';
 import { loadSettled } from '../store/ledger/thunks';
 import { recordEntry } from '../store/outbox/queue';
-import { useFormId } from './useFormId';
 import { useFields } from './useSchemaForm';
 import { useServices } from './useServices';
 
@@ -49,15 +50,13 @@ function refilled(entry, event, uid) {
 }
 
 /** `question` is `{ kind: 'large' | 'duplicate', values }` while one waits for its answer. */
-export function useRecordForm({ event, uid, replacing, onSaved }) {
+export function useRecordForm({ event, uid, replacing, id }) {
   const dispatch = useDispatch();
   const store = useStore();
   const { haptics, now } = useServices();
   const form = useFields('entry', replacing ? refilled(replacing, event, uid) : blank(uid));
   const [asking, setAsking] = useState(null);
   const [error, setError] = useState(null);
-  // A form has one id and saves once, so a double tap is one entry.
-  const id = useFormId();
   const taken = useRef(false);
 
   useEffect(() => {
@@ -68,13 +67,11 @@ export function useRecordForm({ event, uid, replacing, onSaved }) {
     taken.current = true;
     try {
       await dispatch(recordEntry(id, event.id, values));
+      haptics.saved();
     } catch (failure) {
       taken.current = false;
       setError(failure);
-      return;
     }
-    haptics.saved();
-    onSaved(id);
   }
 
   function proceed(values, kinds) {
@@ -94,13 +91,24 @@ export function useRecordForm({ event, uid, replacing, onSaved }) {
     proceed(values, kinds.filter(Boolean));
   }
 
+  // The form's own submit draws every field twice, so it is used only when there is a fault to show.
+  function submit() {
+    let values;
+    try {
+      values = parse(schemas.entry, form.getValues());
+    } catch {
+      form.handleSubmit(check)();
+      return;
+    }
+    check(values);
+  }
+
   return {
     form,
     error,
-    submit: () => form.handleSubmit(check)(),
+    submit,
     question: asking && { kind: asking.kinds[0], values: asking.values },
     confirm: () => proceed(asking.values, asking.kinds.slice(1)),
     cancel: () => setAsking(null),
-    saved: () => taken.current,
   };
 }

@@ -13,7 +13,10 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const t = (key, params) => i18n.t(key, params);
+// Most wording takes no values, and looking it up is a noticeable part of drawing a screen.
+const fixed = {};
+
+export const t = (key, params) => (params ? i18n.t(key, params) : (fixed[key] ??= i18n.t(key)));
 
 /** The sentence for a Refusal. Any other error gets a general one, never its own message. */
 export const errorText = ({ code, params }) => t([`errors.${code}`, 'errors.unexpected'], params);

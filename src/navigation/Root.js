@@ -2,7 +2,7 @@
 
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSelector, useStore } from 'react-redux';
 import UnlockScreen from '../screens/auth/UnlockScreen';
@@ -21,7 +21,11 @@ function LockGate({ children }) {
   if (!covered && !opened) setOpened(true);
   return (
     <>
-      <View style={covered ? styles.hidden : styles.shown}>
+      <View
+        collapsable={false}
+        style={covered ? styles.hidden : styles.shown}
+        aria-hidden={covered}
+      >
         <Portal.Host>{opened ? children : null}</Portal.Host>
       </View>
       {covered ? <UnlockScreen /> : null}
@@ -53,5 +57,9 @@ export default function Root() {
 
 const styles = StyleSheet.create({
   shown: { flex: 1 },
-  hidden: { display: 'none' },
+  // On a phone, `display: none` throws the native views away, with their cursor and scrolling.
+  hidden: Platform.select({
+    native: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
 });

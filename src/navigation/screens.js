@@ -4,9 +4,8 @@ import CrashGuard from '../components/common/CrashGuard';
 import EventGate from '../components/events/EventGate';
 
 /** `needs` is what the user's role must allow in the event that the screen is about. */
-const screen = (load, needs, options) => ({
+const screen = (load, needs) => ({
   getComponent: () => load().default,
-  options,
   layout: ({ navigation, route, children }) => (
     <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
       {needs ? (
@@ -19,9 +18,6 @@ const screen = (load, needs, options) => ({
     </CrashGuard>
   ),
 });
-
-// A queue of givers does not wait for a transition.
-const AT_ONCE = { animation: 'none' };
 
 const ResetPassword = screen(() => require('../screens/auth/ResetPasswordScreen'));
 
@@ -43,8 +39,8 @@ export const MAIN_SCREENS = {
   Dashboard: screen(() => require('../screens/main/events/DashboardScreen'), 'record'),
   Team: screen(() => require('../screens/main/events/TeamScreen'), 'record'),
   EventSettings: screen(() => require('../screens/main/events/EventSettingsScreen'), 'manageEvent'),
-  Record: screen(() => require('../screens/main/contributions/RecordScreen'), 'record', AT_ONCE),
-  Receipt: screen(() => require('../screens/main/contributions/ReceiptScreen'), null, AT_ONCE),
+  Record: screen(() => require('../screens/main/contributions/RecordScreen'), 'record'),
+  Receipt: screen(() => require('../screens/main/contributions/ReceiptScreen')),
   Contributions: screen(
     () => require('../screens/main/contributions/ContributionsScreen'),
     'record',

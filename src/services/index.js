@@ -1,5 +1,6 @@
 // Puts the services together from the parts that an entry point hands in.
 
+import { Refusal } from '../../functions/domain/refusal';
 import { createAuthService } from './authService';
 import { createCopyStorage } from './copyStorage';
 import { createDatabaseService } from './databaseService';
@@ -15,7 +16,7 @@ import { createValueStorage } from './valueStorage';
  * @param {object} parts.storage AsyncStorage
  * @param {object} parts.device the adapters in ./device, or stand-ins for them
  */
-export function createServices({ connect, storage, device, ...others }) {
+export function createServices({ connect, storage, device, reportError, ...others }) {
   let connection;
   const firebase = () => (connection ??= connect());
   const copies = createCopyStorage(storage);
@@ -23,6 +24,8 @@ export function createServices({ connect, storage, device, ...others }) {
   return {
     ...others,
     ...device,
+    // A Refusal is an answer, not a fault.
+    reportError: (error) => void (error instanceof Refusal || reportError(error)),
     auth,
     server: createServerService(firebase, auth),
     database: createDatabaseService(firebase),

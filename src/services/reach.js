@@ -11,16 +11,19 @@ const CAUSES = {
   'auth/user-token-expired': 'signed-out',
   'auth/user-disabled': 'signed-out',
   'auth/invalid-refresh-token': 'signed-out',
-  // A transaction met a document that changed under it.
-  'failed-precondition': 'busy',
-  'already-exists': 'busy',
-  aborted: 'busy',
+  'invalid-argument': 'malformed',
 };
 
+// No bad link gives these. A function that threw says INTERNAL in capitals; a lost link does not.
+const isServiceFault = ({ code, message }) =>
+  /resource-exhausted|not-found|failed-precondition|unimplemented/.test(code) ||
+  message.startsWith('INTERNAL');
+
+/** A fault of the service stays an ordinary error, so that it is reported. */
 export function toRefusal(error) {
   if (error.name !== 'FirebaseError') return error;
-  const { code = CAUSES[error.code] ?? 'unreachable', params } = error.details ?? {};
-  return new Refusal(code, params);
+  if (error.details?.code) return new Refusal(error.details.code, error.details.params);
+  return isServiceFault(error) ? error : new Refusal(CAUSES[error.code] ?? 'unreachable');
 }
 
 export const reach = (request, ms = TIMEOUT_MS) =>

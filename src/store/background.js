@@ -1,12 +1,11 @@
 // What runs for as long as the app does, whichever screen shows.
 
-import { Refusal } from '../../functions/domain/refusal';
 import { t } from '../i18n';
 import { accountScope, eventScope, selectEvents, selectFeed } from './feeds/selectors';
 import { watchFeed } from './feeds/thunks';
 import { appLeft, appReturned } from './lock';
 import { createScheduler } from './outbox/scheduler';
-import { selectUnsynced, selectWaiting } from './outbox/slice';
+import { selectUnsyncedCount, selectWaiting } from './outbox/slice';
 import { syncOutbox } from './outbox/sync';
 import { linkChanged, selectOnline } from './phone';
 import { checkSession } from './server';
@@ -30,7 +29,7 @@ const hasNews = (rows, before) =>
 /** Starts it all, and returns the function that stops it. */
 export function runInBackground({ dispatch, getState, subscribe }, services) {
   const { copies, database, notifier, now, reportError } = services;
-  const quietly = (work) => work.catch((error) => error instanceof Refusal || reportError(error));
+  const quietly = (work) => work.catch(reportError);
 
   function on(select, react) {
     let last;
@@ -83,10 +82,10 @@ export function runInBackground({ dispatch, getState, subscribe }, services) {
     ),
     on(
       (state) => selectFeed(state, 'inbox').rows,
-      (rows, before) => rows && hasNews(rows, before ?? []) && notify('inbox'),
+      (rows, before) => rows && before && hasNews(rows, before) && notify('inbox'),
     ),
     on(
-      (state) => (state.lock.leftAt === null ? 0 : selectUnsynced(state).length),
+      (state) => (state.lock.leftAt === null ? 0 : selectUnsyncedCount(state)),
       (count) =>
         count
           ? notify('unsynced', { count }, REMINDER_SECONDS)

@@ -7,8 +7,8 @@ import { statementHtml } from '../utils/statement';
 import { selectQuery } from './feeds/selectors';
 import { fetchWholeLedger } from './ledger/thunks';
 import { withQueued } from './outbox/effects';
+import { selectEventOrTrace } from './receipts';
 import { online } from './server';
-import { selectProfile } from './session/slice';
 
 const shareCsv =
   (event, entries) =>
@@ -22,8 +22,7 @@ export const exportLedger = (eventId) => async (dispatch) => {
 
 /** Queued entries that the server will not take, so that their record is not lost. */
 export const exportRefused = (items) => (dispatch, getState) => {
-  const { id, displayName } = selectProfile(getState());
-  const event = { name: items[0].eventName, roster: { [id]: { name: displayName } } };
+  const event = selectEventOrTrace(getState(), items[0].eventId);
   const entries = items.map(({ data }) => withQueued(data, getState().outbox.items));
   return dispatch(shareCsv(event, entries));
 };

@@ -6,9 +6,18 @@ import { ledgerSlice } from './ledger/slice';
 import { lockSlice } from './lock';
 import { outboxSlice } from './outbox/slice';
 import { phoneSlice } from './phone';
+import { printingSlice } from './printing';
 import { selectUid, sessionSlice, signedOut } from './session/slice';
 
-const slices = [sessionSlice, phoneSlice, lockSlice, outboxSlice, feedsSlice, ledgerSlice];
+const slices = [
+  sessionSlice,
+  phoneSlice,
+  lockSlice,
+  outboxSlice,
+  feedsSlice,
+  ledgerSlice,
+  printingSlice,
+];
 const combined = combineReducers(
   Object.fromEntries(slices.map(({ name, reducer }) => [name, reducer])),
 );

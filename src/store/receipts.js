@@ -9,17 +9,22 @@ import { selectKnownEntry } from './ledger/selectors';
 import { withQueued } from './outbox/effects';
 import { selectWaiting } from './outbox/slice';
 import { selectOnline, selectPreferences } from './phone';
-import { selectProfile } from './session/slice';
+import { printEnded } from './printing';
+import { selectProfile, selectUid } from './session/slice';
 
 const NUMBER_WAIT_MS = 3000;
 const LOOK_EVERY_MS = 50;
 
-/** An event's name, also for someone who is no longer on its team. */
-export function selectEventName(state, eventId) {
+/** An event or, for someone no longer on its team, its name with their own as the roster. */
+export function selectEventOrTrace(state, eventId) {
+  const event = selectEvent(state, eventId);
+  if (event) return event;
   const traces = [...state.outbox.items, ...(selectFeed(state, 'inbox').rows ?? [])];
-  const trace = () => traces.find((each) => each.eventId === eventId && each.eventName);
-  return selectEvent(state, eventId)?.name ?? trace()?.eventName ?? '';
+  const name = traces.find((each) => each.eventId === eventId && each.eventName)?.eventName ?? '';
+  return { name, roster: { [selectUid(state)]: { name: selectProfile(state)?.displayName } } };
 }
+
+export const selectEventName = (state, eventId) => selectEventOrTrace(state, eventId).name;
 
 /** `{ entry, receipt }` with this phone's queued corrections applied, or null if it is unknown. */
 export const readReceipt =
@@ -29,11 +34,7 @@ export const readReceipt =
     const known = selectKnownEntry(state, eventId, name);
     if (!known) return null;
     const entry = withQueued(known, selectWaiting(state));
-    const { id, displayName } = selectProfile(state);
-    const event = selectEvent(state, eventId) ?? {
-      name: selectEventName(state, eventId),
-      roster: { [id]: { name: displayName } },
-    };
+    const event = selectEventOrTrace(state, eventId);
     return { entry, receipt: describeReceipt({ entry, event, publicUrl, reprint }) };
   };
 
@@ -58,8 +59,15 @@ export const printReceipt =
     }
     const { receipt } = current() ?? {};
     ensure(receipt, 'not-found');
-    if (printer.supported) await dispatch(sendToPrinter((mm) => receiptBytes(receipt, mm)));
-    else await sharing.printPage(receiptHtml(receipt));
+    const uid = selectUid(getState());
+    try {
+      if (printer.supported) await dispatch(sendToPrinter((mm) => receiptBytes(receipt, mm)));
+      else await sharing.printPage(receiptHtml(receipt));
+      dispatch(printEnded({ uid, failure: null }));
+    } catch (error) {
+      dispatch(printEnded({ uid, failure: { name: receipt.contributor, code: error.code } }));
+      throw error;
+    }
   };
 
 export const printTestSlip =

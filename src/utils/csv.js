@@ -1,15 +1,19 @@
 // An event's ledger as a CSV file that a spreadsheet opens without changing what it says.
 
 import { BYTE_ORDER_MARK, unparse } from 'papaparse';
-import { METHOD_NAMES, STATUS_NAMES, numberOf } from '../../functions/domain/entry';
+import {
+  KIND_NAMES,
+  METHOD_NAMES,
+  STATUS_NAMES,
+  linkedNumber,
+  numberOf,
+} from '../../functions/domain/entry';
 import { memberName } from '../../functions/domain/event';
 import { formatFigures } from '../../functions/domain/money';
 import { formatPhone } from '../../functions/domain/phone';
 import { cleanText } from '../../functions/domain/text';
 import { formatTime, toDay } from '../../functions/domain/time';
 import { exportRows } from './exportRows';
-
-const KIND_NAMES = { cedis: 'Cedis', in_kind: 'In kind', foreign: 'Foreign notes' };
 
 // The only letters that a spreadsheet accepts in a date, a time, a sum of money or a power of ten.
 const MONTHS =
@@ -32,7 +36,6 @@ function typed(text) {
 }
 
 const figure = (hundredths) => (hundredths ? formatFigures(hundredths).replace(/,/g, '') : null);
-const linked = (id, receiptNo) => (id || receiptNo ? numberOf({ id, receiptNo }) : null);
 const isCounted = (entry) => entry.status === 'recorded';
 
 // Text is always quoted, since some spreadsheets split at a semicolon too.
@@ -59,8 +62,8 @@ const COLUMNS = [
   text('Note', (entry) => typed(entry.note)),
   text('Collector', (entry, event) => typed(memberName(event, entry.collectorId))),
   text('Recorded by', (entry, event) => typed(memberName(event, entry.recordedById))),
-  text('Replaces', (entry) => linked(entry.replacesId, entry.replacesNo)),
-  text('Replaced by', (entry) => linked(entry.replacedById, entry.replacedByNo)),
+  text('Replaces', (entry) => linkedNumber(entry.replacesId, entry.replacesNo)),
+  text('Replaced by', (entry) => linkedNumber(entry.replacedById, entry.replacedByNo)),
   text('Void reason', (entry) => typed(entry.voidReason)),
   text('Voided by', (entry, event) => entry.voidedBy && typed(memberName(event, entry.voidedBy))),
 ];

@@ -22,18 +22,21 @@ export function wordsOf(entry) {
   return words;
 }
 
-function byWords(typed) {
-  // Half-way through "3dem", the 3 cannot yet be told from a figure, so both are tried.
-  const parts = searchKey(typed)
-    .split(' ')
-    .filter(Boolean)
-    .map((part) => [part, /[a-z]/.test(part) && part.includes('3') && part.replace(/3/g, 'e')]);
-  return (entry) => {
-    const words = wordsOf(entry);
-    for (const [part, respelt] of parts) {
-      if (!words.includes(part) && !(respelt && words.includes(respelt))) return false;
-    }
-    return parts.length > 0;
+// The same words side by side with their list, which is quicker to run through than to look up.
+const lists = new WeakMap();
+
+function byWords(entries, typed) {
+  const parts = searchKey(typed).split(' ').filter(Boolean);
+  if (!parts.length) return () => false;
+  if (!lists.has(entries)) lists.set(entries, entries.map(wordsOf));
+  const words = lists.get(entries);
+  // A key holds only letters and digits. Half-way through "3dem", a 3 may still be an ɛ.
+  const patterns = parts.map(
+    (part) => new RegExp(/[a-z]/.test(part) ? part.replace(/3/g, '[3e]') : part),
+  );
+  return (_, at) => {
+    for (const pattern of patterns) if (!pattern.test(words[at])) return false;
+    return true;
   };
 }
 
@@ -67,10 +70,10 @@ export function searchEntries(entries, query) {
   if (!typed) return entries;
   const plain = squeeze(typed);
   const tests = [
-    byWords(typed),
+    byWords(entries, typed),
     plain && FIGURES.test(typed) && byFigures(typed),
     /^[A-Z]{3}\d/.test(plain) && byReceiptNumber(typed),
     /^P[0-9A-F]+$/.test(plain) && /^p[- ]|\d/i.test(typed) && byProvisionalNumber(typed),
   ].filter(Boolean);
-  return entries.filter(tests.reduce((a, b) => (entry) => a(entry) || b(entry)));
+  return entries.filter(tests.reduce((a, b) => (entry, at) => a(entry, at) || b(entry, at)));
 }

@@ -27,6 +27,14 @@ describe('biometrics', () => {
     expect(await biometrics.isEnrolled()).toBe(expected);
   });
 
+  test('a phone with no screen lock says so', async () => {
+    LocalAuthentication.authenticateAsync.mockResolvedValue({
+      success: false,
+      error: 'not_enrolled',
+    });
+    await expect(biometrics.authenticate('Unlock Nkae')).rejects.toThrow('no-screen-lock');
+  });
+
   test('cancelling does not pass', async () => {
     LocalAuthentication.authenticateAsync.mockResolvedValue({ success: false });
     expect(await biometrics.authenticate('Unlock Nkae')).toBe(false);

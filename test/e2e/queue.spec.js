@@ -165,7 +165,6 @@ test('a crash in a screen shows a way back and loses no entry', async ({ funeral
   await phone.save('Kofi Mensah', '50');
   await phone.sees('Something went wrong');
   await phone.tap('Go back');
-  await phone.back();
   await expect(phone.id('total')).toHaveText('GHS 50.00');
   expect(crashes.splice(0).join()).toContain('Broken on purpose');
 });

@@ -41,6 +41,9 @@ test('an invitation can be declined or cancelled, and raises a notification that
   const invite = () =>
     funeral.organiser.call('inviteMember', { eventId, phone: guest.phone, role: 'announcer' });
   const phone = await newPhone(guest);
+  await phone.tab('Inbox');
+  await phone.sees('Nothing new');
+  await phone.tab('Events');
   await invite();
   await expect
     .poll(() => phone.desk('notifications'))

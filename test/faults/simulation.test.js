@@ -2,8 +2,9 @@
 
 import { simulate } from '../support/simulation';
 
-const { FIRST_SEED = 1, SEEDS = 200 } = process.env;
+const first = Number(process.env.FIRST_SEED ?? 1);
+const length = Number(process.env.SEEDS ?? 200);
 
-const seeds = Array.from({ length: Number(SEEDS) }, (_, at) => Number(FIRST_SEED) + at);
+const seeds = Array.from({ length }, (_, at) => first + at);
 
 test.concurrent.each(seeds)('nothing is lost or doubled with seed %i', simulate, 180_000);

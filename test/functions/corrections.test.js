@@ -97,3 +97,37 @@ sceneTest('the announcer’s list and the last ten leave out what was withheld',
   await as(announcer, 'markAnnounced', { receiptSeq: 1, announced: false });
   expect(await list()).toMatchObject([{ contributorName: 'Modest' }]);
 });
+
+sceneTest(
+  'a gift that two people re-enter counts once',
+  async ({ organiser, agent, as, record, entry, event }) => {
+    const [contributionId] = await record([{ amountPesewas: 50000 }]);
+    await as(agent, 'requestVoid', { contributionId, reason, requestId: 'ask' });
+    await as(organiser, 'answerVoidRequest', { contributionId, grant: true });
+    const [first] = await record([{ replacesId: contributionId }], organiser);
+    const [second] = await record([{ replacesId: contributionId }]);
+    expect(await entry(second)).toMatchObject({
+      status: 'conflict',
+      conflictReason: 'already-replaced',
+    });
+    expect((await entry(contributionId)).replacedById).toBe(first);
+    expect((await event()).summary.totalPesewas).toBe(5000);
+  },
+);
+
+sceneTest(
+  'an entry that was re-entered is not texted, and its void cannot be declined',
+  async ({ organiser, agent, as, record }) => {
+    const [contributionId] = await record([{ contributorPhone, held: true }]);
+    await as(agent, 'requestVoid', { contributionId, reason, requestId: 'ask' });
+    const [replacement] = await record([{ replacesId: contributionId }]);
+    const decline = () =>
+      outcomeOf(as(organiser, 'answerVoidRequest', { contributionId, grant: false }));
+    expect(await outcomeOf(as(agent, 'textReceipt', { contributionId, requestId: 'text' }))).toBe(
+      'void-requested',
+    );
+    expect(await decline()).toBe('replacement-stands');
+    await as(organiser, 'voidContribution', { contributionId: replacement, reason });
+    expect(await decline()).toBe('ok');
+  },
+);

@@ -1,7 +1,15 @@
 // Every collection and every callable, tried by every kind of person.
 
 import { randomUUID } from 'node:crypto';
-import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore/lite';
 import { anyPhone } from '../../dev/backend/world';
 import { CALLABLE_NAMES } from '../../functions/src/handlers';
 import { createDatabaseService } from '../../src/services/databaseService';
@@ -193,7 +201,7 @@ describe('collections', () => {
         uid,
         readsAll,
       });
-      return createDatabaseService(() => ({ db: clients[who] })).fetch(spec);
+      return createDatabaseService(() => ({ liteDb: clients[who] })).fetch(spec);
     }),
   );
 

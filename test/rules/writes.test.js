@@ -1,7 +1,7 @@
 // The three things that a phone may write, and every way of getting them wrong.
 
 import { randomUUID } from 'node:crypto';
-import { doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore/lite';
 import { pendingEntry } from '../../dev/backend/world';
 import { ANNOUNCE_CHOICES, METHODS } from '../../functions/domain/entry';
 import { LIMITS } from '../../functions/domain/limits';

@@ -36,7 +36,7 @@ const wrapEach = (service, wrap) =>
  */
 export async function createPhone(world, person, stored) {
   const disk = memoryStorage(stored);
-  const db = world.clientOf(person);
+  const liteDb = world.clientOf(person);
   const late = [];
   let fault = null;
   let life;
@@ -71,7 +71,7 @@ export async function createPhone(world, person, stored) {
       });
 
     const services = createServices({
-      connect: () => ({ db }),
+      connect: () => ({ liteDb }),
       storage: wrapEach(disk.storage, mortal),
       device: DEVICE,
       newId: randomUUID,

@@ -2,12 +2,13 @@
 
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { emulators } from '../../dev/addresses';
 import { createWorld } from '../../dev/backend/world';
 import { recount } from '../../functions/domain/totals';
 import { PAGES, TRIGGERS } from '../../functions/src/handlers';
 import { DEFAULT_CAPS } from '../../functions/src/settings';
+import { demandIndexes } from './indexes';
 
 setLogLevel('silent');
 
@@ -15,6 +16,7 @@ export function isolatedWorld(options) {
   let skipped = 0;
   const now = () => Date.now() + skipped;
   const world = createWorld({ projectId: `demo-${randomUUID().slice(0, 18)}`, now, ...options });
+  demandIndexes(world.ctx.db);
   const clients = [];
   const trigger = (name, id, ctx = world.ctx) => TRIGGERS[name].run(ctx, id);
 

@@ -1,6 +1,6 @@
 // A funeral at which everything goes wrong. A seed gives a story; the books must survive it.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DAY_MS } from '../../functions/domain/time';
 import { fetchWholeLedger, syncLedger } from '../../src/store/ledger/thunks';
 import { queueAction } from '../../src/store/outbox/queue';

@@ -69,6 +69,11 @@ describe('Hubtel', () => {
     expect(await gateway('hubtel').send(MESSAGE)).toEqual({ error });
   });
 
+  test('a 502 that is not Hubtel’s own may have been sent', async () => {
+    answer(502, undefined);
+    expect(await gateway('hubtel').send(MESSAGE)).toEqual({ error: 'unknown' });
+  });
+
   test.each([
     [200, { status: 'Delivered' }, 'delivered'],
     [200, { status: 'Undeliverable' }, 'failed'],

@@ -1,6 +1,6 @@
 // The wording of text messages.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { SegmentedMessage } from 'sms-segments-calculator';
 import { describeReceipt } from '../../functions/domain/receipt';
 import { THANKS_WORDINGS, receiptMessage, thanksMessage } from '../../functions/src/sms/messages';

@@ -1,6 +1,6 @@
 // Amounts, phones and names as people type them.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parse } from '../../functions/domain/fields';
 import { formatMoney, pesewasInWords, toPesewas } from '../../functions/domain/money';
 import { searchKey, toPlainLetters } from '../../functions/domain/names';

@@ -14,7 +14,7 @@ const { forgetMember } = require('./forget');
 async function removeAccount(ctx, uid) {
   await ctx.db.runTransaction(async (tx) => {
     if (!(await read(ref(ctx, 'accounts', uid), tx))) return;
-    const { toHandOver } = deletionPlan(await readAll(eventsOf(ctx, uid), tx), uid);
+    const { toHandOver } = deletionPlan(await readAll(eventsOf(ctx, uid)), uid);
     const events = toHandOver.map(({ name }) => name).join(', ');
     ensure(!toHandOver.length, 'hand-over-first', { events });
     tx.delete(ref(ctx, 'accounts', uid));

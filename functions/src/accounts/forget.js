@@ -74,7 +74,7 @@ async function anonymise(ctx, eventId, uid, formerId) {
     const event = await read(ref(ctx, 'events', eventId), tx);
     // "Paid by" is free text, which the form fills in with the member's own name.
     const name = searchKey(event.roster[uid]?.name);
-    for (const { id, paidBy } of await readAll(matching(ctx, 'expenses', { eventId }), tx)) {
+    for (const { id, paidBy } of await readAll(matching(ctx, 'expenses', { eventId }))) {
       if (searchKey(paidBy) === name)
         tx.update(ref(ctx, 'expenses', id), { paidBy: FORMER_MEMBER });
     }

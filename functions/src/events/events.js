@@ -26,7 +26,7 @@ async function createEvent(ctx, { uid, data }) {
   await ctx.db.runTransaction(async (tx) => {
     if (await savedEarlier(tx, target, details)) return;
     const { phone, member } = await newMember(ctx, tx, uid, 'organiser');
-    const others = await readAll(eventsOf(ctx, uid).select('receiptPrefix'), tx);
+    const others = await readAll(eventsOf(ctx, uid).select('receiptPrefix'));
     const taken = others.map(({ receiptPrefix }) => receiptPrefix);
     tx.create(target, {
       ...details,

@@ -2,7 +2,8 @@
 
 const { ensure } = require('../../domain/refusal');
 const { changeEntry } = require('./entryChange');
-const { giveNumber, linkCorrections } = require('./numbering');
+const { giveNumber } = require('./numbering');
+const { ensureNotReplaced, linkReplacements } = require('./replacements');
 
 function admitContribution(ctx, request) {
   return changeEntry(ctx, request, 'admit', async (ledger, entry) => {
@@ -10,7 +11,8 @@ function admitContribution(ctx, request) {
     ensure(entry.status === 'conflict', 'already-void');
     ensure(entry.conflictReason !== 'malformed', 'malformed');
     ensure(ledger.event.status === 'active', 'reopen-first');
-    await linkCorrections(ctx, ledger, [giveNumber(ctx, ledger, entry)]);
+    await ensureNotReplaced(ledger, entry);
+    await linkReplacements(ledger, giveNumber(ctx, ledger, entry));
   });
 }
 

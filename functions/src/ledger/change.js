@@ -22,7 +22,7 @@ function changeLedger(ctx, eventId, decide) {
       delete: (target) => writes.push(() => tx.delete(target)),
       takeSeq: () => event.nextSeq++,
       /** An entry as it stands after the changes so far. */
-      current: (entry) => changes.get(entry.id)?.after ?? entry,
+      read: async (id) => changes.get(id)?.after ?? read(ref(ctx, 'contributions', id), tx),
       change(entry, fields) {
         const { before, patch } = changes.get(entry.id) ?? { before: entry };
         const after = { ...before, ...patch, ...fields };

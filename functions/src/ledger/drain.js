@@ -8,7 +8,8 @@ const { notices } = require('../inbox/notices');
 const { organisersOf, post } = require('../inbox/post');
 const { changeLedger } = require('./change');
 const { judge } = require('./judge');
-const { giveNumber, linkCorrections } = require('./numbering');
+const { giveNumber } = require('./numbering');
+const { judgeReplacement, linkReplacements } = require('./replacements');
 const { searchTermsOf } = require('./search');
 
 const BATCH = 100;
@@ -18,15 +19,24 @@ const GATHER_MS = 250;
 
 const isPending = (entry) => entry?.status === 'pending_sync';
 
-function settleOne(ctx, ledger, pending) {
+const CONFLICT = { status: 'conflict', receiptNo: null, verifyCode: null };
+
+async function settleOne(ctx, ledger, pending) {
   const verdict = judge(ledger.event, pending);
-  const entry = ledger.change(pending, { ...verdict, syncedAt: serverTime(), reprintCount: 0 });
-  if (!entry.conflictReason) return giveNumber(ctx, ledger, entry);
-  const extra =
-    entry.conflictReason === 'malformed'
-      ? { replacesId: null }
-      : { searchTerms: searchTermsOf(entry) };
-  return ledger.change(entry, { status: 'conflict', receiptNo: null, verifyCode: null, ...extra });
+  let entry = ledger.change(pending, {
+    ...verdict,
+    syncedAt: serverTime(),
+    reprintCount: 0,
+    smsIds: [],
+  });
+  if (entry.conflictReason === 'malformed')
+    return ledger.change(entry, { ...CONFLICT, replacesId: null });
+  if (entry.replacesId) entry = ledger.change(entry, await judgeReplacement(ledger, entry));
+  entry = entry.conflictReason
+    ? ledger.change(entry, { ...CONFLICT, searchTerms: searchTermsOf(entry) })
+    : giveNumber(ctx, ledger, entry);
+  await linkReplacements(ledger, entry);
+  return entry;
 }
 
 function settle(ctx, eventId, refs) {
@@ -37,8 +47,8 @@ function settle(ctx, eventId, refs) {
       pending.forEach(({ id }) => ledger.delete(ref(ctx, 'contributions', id)));
       return;
     }
-    const settled = pending.map((entry) => settleOne(ctx, ledger, entry));
-    await linkCorrections(ctx, ledger, settled);
+    const settled = [];
+    for (const entry of pending) settled.push(await settleOne(ctx, ledger, entry));
     const refused = settled.filter(({ status }) => status === 'conflict');
     if (refused.length) {
       const told = [...organisersOf(ledger.event), ...refused.map((entry) => entry.recordedById)];

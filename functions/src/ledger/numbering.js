@@ -1,9 +1,7 @@
-// Gives an entry its number, and ties a correction to the entry that it replaces.
+// Gives an entry its number and its verification code.
 
 const { receiptNumber } = require('../../domain/receiptNumbers');
-const { canHandle } = require('../../domain/roles');
 const { sign } = require('../common/secrets');
-const { readEach, ref } = require('../common/store');
 const { textAutomatically } = require('../sms/receipts');
 const { searchTermsOf } = require('./search');
 
@@ -30,29 +28,4 @@ function giveNumber(ctx, ledger, entry) {
   return numbered;
 }
 
-/** Makes each of these entries and its partner in a correction point to one another. */
-async function linkCorrections(ctx, ledger, entries) {
-  const pairs = entries.flatMap(({ id, replacesId, replacedById }) => [
-    ...(replacesId ? [[replacesId, id]] : []),
-    ...(replacedById ? [[id, replacedById]] : []),
-  ]);
-  for (const ids of pairs) {
-    const refs = ids.map((id) => ref(ctx, 'contributions', id));
-    const found = await readEach(refs, ledger.tx);
-    const [old, fresh] = found.map((entry) => entry && ledger.current(entry));
-    const mayReplace =
-      old?.eventId === fresh.eventId &&
-      old.id !== fresh.id &&
-      (old.replacedById === fresh.id ||
-        old.recordedById === fresh.recordedById ||
-        canHandle(ledger.event, fresh.recordedById, old));
-    if (mayReplace) {
-      ledger.change(old, { replacedById: fresh.id, replacedByNo: fresh.receiptNo ?? null });
-      ledger.change(fresh, { replacesNo: old.receiptNo ?? null });
-    } else {
-      ledger.change(fresh, { replacesId: null });
-    }
-  }
-}
-
-module.exports = { giveNumber, linkCorrections };
+module.exports = { giveNumber };

@@ -4,7 +4,7 @@ const { isFirstSending } = require('./change');
 const { changeEntry } = require('./entryChange');
 
 function countReprint(ctx, request) {
-  return changeEntry(ctx, request, 'record', async (ledger, entry) => {
+  return changeEntry(ctx, request, null, async (ledger, entry) => {
     if (await isFirstSending(ctx, ledger, request.data.requestId)) {
       ledger.change(entry, { reprintCount: entry.reprintCount + 1 });
     }

@@ -5,7 +5,7 @@ const { RECENT, recentOf, tally } = require('../../domain/totals');
 const { matching, readAll } = require('../common/store');
 const { moveGivers } = require('./givers');
 
-async function recentAfter(ctx, { tx, event }, changes) {
+async function recentAfter(ctx, { event }, changes) {
   const { recent } = event.summary;
   const shown = changes.filter(({ before }) =>
     recent.some(({ receiptSeq }) => receiptSeq === before.receiptSeq),
@@ -14,7 +14,8 @@ async function recentAfter(ctx, { tx, event }, changes) {
   const latest = matching(ctx, 'contributions', { eventId: event.id, status: 'recorded' })
     .orderBy('receiptSeq', 'desc')
     .limit(RECENT + changes.length);
-  const earlier = dropped ? (await readAll(latest, tx)).map(teamView) : recent;
+  // Outside the transaction, where it locks nothing: holding the event keeps these entries still.
+  const earlier = dropped ? (await readAll(latest)).map(teamView) : recent;
   const changed = new Set(changes.map(({ after }) => after.receiptSeq));
   return [
     ...recentOf(changes.map(({ after }) => after)),

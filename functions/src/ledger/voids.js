@@ -9,6 +9,7 @@ const { organisersOf, post, readersOf, withdraw } = require('../inbox/post');
 const { textAutomatically, textVoid } = require('../sms/receipts');
 const { isFirstSending } = require('./change');
 const { changeEntry } = require('./entryChange');
+const { ensureNotReplaced } = require('./replacements');
 
 const isAsked = (entry) => entry.voidRequest?.status === 'open';
 
@@ -33,8 +34,9 @@ function voidContribution(ctx, request) {
   });
 }
 
+/** Open to a former member too: their correction must follow their entry into the conflicts. */
 function requestVoid(ctx, request) {
-  return changeEntry(ctx, request, 'askForVoid', async (ledger, entry) => {
+  return changeEntry(ctx, request, null, async (ledger, entry) => {
     const { reason } = parse(schemas.reason, request.data);
     const { requestId: id } = request.data;
     if (!(await isFirstSending(ctx, ledger, id)) || entry.status === 'void') return;
@@ -52,6 +54,7 @@ function answerVoidRequest(ctx, request) {
     } else if (grant) {
       await makeVoid(ctx, ledger, entry, request.uid, entry.voidRequest.reason);
     } else {
+      await ensureNotReplaced(ledger, entry);
       const standing = closeRequest(ctx, ledger, entry, 'declined');
       post(ctx, ledger, ledger.event, [entry.voidRequest.by], notices.voidDeclined(standing));
       // The receipt stands after all, so the SMS that was held back can go.

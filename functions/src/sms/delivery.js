@@ -12,7 +12,7 @@ const recordDelivery = (ctx, log, status) =>
 
 async function checkDelivery(ctx, request) {
   const entry = await openEntry(ctx, request, await openEvent(ctx, request, 'record'));
-  for (const log of await readAll(logsOf(ctx, entry))) {
+  for (const log of await logsOf(ctx, entry)) {
     // Picks up a message whose trigger was lost, or whose sender died.
     if (log.status === 'queued') await sendQueued(ctx, log.id);
     const status = log.status === 'sent' && (await ctx.gateway.askDelivery?.(log.providerId));

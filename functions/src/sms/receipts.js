@@ -1,53 +1,40 @@
 // Decides when a giver is texted about a receipt.
 
 const { isQueried } = require('../../domain/entry');
-const { readId } = require('../../domain/fields');
 const { isGhanaMobile } = require('../../domain/phone');
-const { ensure } = require('../../domain/refusal');
-const { inEvent, openEntry } = require('../common/access');
-const { matching, readAll } = require('../common/store');
+const { readEach, ref } = require('../common/store');
 const { mayHaveGone, queueSms } = require('./log');
 
-const logsOf = (ctx, entry) => matching(ctx, 'smsLogs', { contributionId: entry.id });
+// An entry lists its messages, so that a transaction can read them all without a query.
+const logsOf = (ctx, entry, tx = ctx.db) =>
+  readEach(
+    (entry.smsIds ?? []).map((id) => ref(ctx, 'smsLogs', id)),
+    tx,
+  );
 
-const logId = (entry, purpose, request) => `${entry.id}_${purpose}_${request}`;
+const receiptLogId = (entry, request) => `${entry.id}_receipt_${request}`;
 
-const queueFor = (ctx, writer, event, entry, purpose, request) =>
-  queueSms(ctx, writer, event, logId(entry, purpose, request), {
-    purpose,
-    contributionId: entry.id,
-    collectorId: entry.collectorId,
-    to: entry.contributorPhone,
-  });
+function queueFor(ctx, ledger, entry, purpose, id) {
+  if (entry.smsIds.includes(id)) return;
+  ledger.change(entry, { smsIds: [...entry.smsIds, id] });
+  const { id: contributionId, collectorId, contributorPhone: to } = entry;
+  queueSms(ctx, ledger, ledger.event, id, { purpose, contributionId, collectorId, to });
+}
+
+const queueReceipt = (ctx, ledger, entry, request) =>
+  queueFor(ctx, ledger, entry, 'receipt', receiptLogId(entry, request));
 
 /** Queues the automatic receipt, once, when an entry is numbered and nobody doubts it. */
 function textAutomatically(ctx, ledger, entry) {
   const wanted = ledger.event.autoSms && isGhanaMobile(entry.contributorPhone);
-  if (!wanted || entry.status !== 'recorded' || isQueried(entry) || entry.autoTexted) return;
-  ledger.change(entry, { autoTexted: true });
-  queueFor(ctx, ledger, ledger.event, entry, 'receipt', 'auto');
+  if (!wanted || entry.status !== 'recorded' || isQueried(entry)) return;
+  queueReceipt(ctx, ledger, entry, 'auto');
 }
 
 /** Tells a giver who was sent the receipt. One still waiting to be sent is stopped by its trigger. */
 async function textVoid(ctx, ledger, entry) {
-  if (!entry.contributorPhone) return;
-  const logs = await readAll(logsOf(ctx, entry), ledger.tx);
-  if (logs.some(mayHaveGone)) queueFor(ctx, ledger, ledger.event, entry, 'void', 'auto');
+  const logs = await logsOf(ctx, entry, ledger.tx);
+  if (logs.some(mayHaveGone)) queueFor(ctx, ledger, entry, 'void', `${entry.id}_void`);
 }
 
-function textReceipt(ctx, request) {
-  return inEvent(ctx, request, 'record', async (tx, event) => {
-    const entry = await openEntry(ctx, request, event, tx);
-    const asked = `asked-${readId(request.data.requestId)}`;
-    const logs = await readAll(logsOf(ctx, entry), tx);
-    if (logs.some(({ id }) => id === logId(entry, 'receipt', asked))) return;
-    ensure(entry.status === 'recorded', 'not-recorded');
-    ensure(isGhanaMobile(entry.contributorPhone), 'sms-not-ghana-mobile');
-    const most = ctx.settings.caps.smsPerReceipt;
-    const sends = logs.filter((log) => log.status === 'queued' || mayHaveGone(log));
-    ensure(sends.length < most, 'sms-receipt-cap', { most });
-    queueFor(ctx, tx, event, entry, 'receipt', asked);
-  });
-}
-
-module.exports = { logsOf, textAutomatically, textReceipt, textVoid };
+module.exports = { logsOf, queueReceipt, receiptLogId, textAutomatically, textVoid };

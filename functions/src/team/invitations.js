@@ -8,10 +8,10 @@ const { schemas } = require('../../domain/schemas');
 const { inEvent } = require('../common/access');
 const { uidOf } = require('../common/secrets');
 const {
+  countOf,
   matching,
   membershipRef,
   read,
-  readAll,
   readEach,
   ref,
   serverTime,
@@ -26,11 +26,13 @@ function inviteMember(ctx, request) {
     const userId = uidOf(ctx, phone);
     ensure(!roleOf(event, userId), 'already-member');
     const waiting = matching(ctx, 'memberships', { eventId: event.id, status: 'invited' });
-    const invited = await readAll(waiting, tx);
-    const earlier = invited.find((membership) => membership.userId === userId);
-    if (earlier?.role === role) return;
+    const earlier = await read(membershipRef(ctx, event.id, userId), tx);
+    const again = earlier?.status === 'invited';
+    if (again && earlier.role === role) return;
     const most = LIMITS.members;
-    ensure(earlier || event.memberIds.length + invited.length < most, 'too-many-members', { most });
+    ensure(again || event.memberIds.length + (await countOf(waiting)) < most, 'too-many-members', {
+      most,
+    });
     tx.set(membershipRef(ctx, event.id, userId), {
       eventId: event.id,
       userId,

@@ -8,7 +8,7 @@ import { formatMoney } from '../../../functions/domain/money';
 import { sumPesewas } from '../../../functions/domain/totals';
 import { useFeed } from '../../hooks/useFeed';
 import { t } from '../../i18n';
-import { selectUncounted } from '../../store/ledger/selectors';
+import { isToCome, selectUncounted } from '../../store/ledger/selectors';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Figure from '../common/Figure';
@@ -20,9 +20,8 @@ import HeldTags from './HeldTags';
 
 export default function PositionCard({ event: { id: eventId, summary }, collectorId, handovers }) {
   const navigation = useNavigation();
-  const theirs = (entries) =>
-    entries.filter((entry) => entry.collectorId === collectorId && entry.status !== 'void');
-  const unsynced = theirs(useSelector((state) => selectUncounted(state, eventId)));
+  const theirs = (entries) => entries.filter((entry) => entry.collectorId === collectorId);
+  const unsynced = theirs(useSelector((state) => selectUncounted(state, eventId))).filter(isToCome);
   const conflicts = theirs(useFeed('conflicts', { eventId }).rows ?? []);
   const position = cashPosition(summary, handovers, collectorId);
   const { cash, ...others } = position.collected;

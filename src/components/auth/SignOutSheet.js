@@ -1,11 +1,11 @@
 // Asks before signing out, and warns of what is not synced.
 
 import { useSelector } from 'react-redux';
-import { selectUnsynced } from '../../store/outbox/slice';
+import { selectUnsyncedCount } from '../../store/outbox/slice';
 import { signOut } from '../../store/session/signOut';
 import ConfirmSheet from '../common/ConfirmSheet';
 
 export default function SignOutSheet({ onClose }) {
-  const count = useSelector((state) => selectUnsynced(state).length);
+  const count = useSelector(selectUnsyncedCount);
   return <ConfirmSheet words="signOut" params={{ count }} thunk={signOut()} onClose={onClose} />;
 }

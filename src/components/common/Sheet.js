@@ -1,6 +1,7 @@
 // A dialog over the screen. It shows for as long as it is mounted.
 
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { GAP, PALETTE, RADIUS } from '../../constants/theme';
 import { t } from '../../i18n';
@@ -10,6 +11,10 @@ import Stack from './Stack';
 
 /** One for `typing` sits at the top, clear of the keyboard, and a stray tap does not close it. */
 export default function Sheet({ title, typing, closeLabel, action, onClose, children }) {
+  useEffect(() => {
+    if (!typing) Keyboard.dismiss();
+  }, [typing]);
+
   return (
     <Portal>
       <Modal

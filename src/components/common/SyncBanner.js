@@ -6,7 +6,7 @@ import { GAP, PALETTE, RADIUS } from '../../constants/theme';
 import { useDelayed } from '../../hooks/useDelayed';
 import { useFeed } from '../../hooks/useFeed';
 import { t } from '../../i18n';
-import { selectUnsynced, selectWaiting } from '../../store/outbox/slice';
+import { selectUnsyncedCount, selectWaiting } from '../../store/outbox/slice';
 import AppText from './AppText';
 import Icon from './Icon';
 import Stack from './Stack';
@@ -16,7 +16,7 @@ const GRACE_MS = 3000;
 
 export default function SyncBanner() {
   const { problem } = useFeed('events', { watch: false });
-  const entries = useSelector((state) => selectUnsynced(state).length);
+  const entries = useSelector(selectUnsyncedCount);
   const changes = useSelector((state) => selectWaiting(state).length);
   const slow = useDelayed(GRACE_MS, changes > 0);
   if (!problem && !slow) return null;

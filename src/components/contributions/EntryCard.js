@@ -38,7 +38,7 @@ function EntryCard({ entry, roster, eventName, veil = String, onOpen, children }
         {eventName || collector ? `\n${eventName ?? collector}` : ''}
       </AppText>
       {tone ? <Tag tone={tone} label={STATUS_NAMES[entry.status]} /> : null}
-      {entry.voidRequest?.status === 'open' && !tone ? (
+      {entry.voidRequest?.status === 'open' && entry.status !== 'void' ? (
         <Tag tone="waiting" label={t('corrections.asked')} />
       ) : null}
       {children}

@@ -1,6 +1,6 @@
 // The contributions list's filters. Each takes effect as it is chosen.
 
-import { KINDS, METHOD_NAMES, STATUS_NAMES } from '../../../functions/domain/entry';
+import { KIND_NAMES, METHOD_NAMES, STATUS_NAMES } from '../../../functions/domain/entry';
 import { membersOf } from '../../../functions/domain/event';
 import { t } from '../../i18n';
 import Button from '../common/Button';
@@ -8,7 +8,7 @@ import Chips from '../common/Chips';
 import Sheet from '../common/Sheet';
 import DayPicker from '../forms/DayPicker';
 import FieldFrame from '../forms/FieldFrame';
-import { named, people, plain, worded } from '../forms/options';
+import { named, people, plain } from '../forms/options';
 
 export default function FilterSheet({ event, readsAll, filters, shown, onChange, onClose }) {
   const chips = (name, options) => (
@@ -49,7 +49,7 @@ export default function FilterSheet({ event, readsAll, filters, shown, onChange,
       {day('firstDay')}
       {day('lastDay')}
       {chips('method', named(METHOD_NAMES))}
-      {chips('kind', worded('kinds', KINDS))}
+      {chips('kind', named(KIND_NAMES))}
       {event.recipientsEver.length
         ? chips('givenTo', [
             ...plain(event.recipientsEver),

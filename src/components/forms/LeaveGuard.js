@@ -1,8 +1,9 @@
 // Asks before going back from a form that holds typed text.
 
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
+import { useBeforeLeaving } from '../../hooks/useBeforeLeaving';
 import { t } from '../../i18n';
 import AppText from '../common/AppText';
 import Sheet from '../common/Sheet';
@@ -10,17 +11,17 @@ import Sheet from '../common/Sheet';
 // A screen that has saved leaves by replacing itself, or by naming the screen to return to.
 const AFTER_SAVING = ['REPLACE', 'POP_TO'];
 
-/** `alsoTyped` is for text outside the form; `isSaved()` is for a form that stays after saving. */
-export default function LeaveGuard({ control, alsoTyped = false, isSaved }) {
+/** `alsoTyped` is for text outside the form. */
+export default function LeaveGuard({ control, alsoTyped = false }) {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control });
   const [leaving, setLeaving] = useState(null);
 
-  usePreventRemove(isDirty || alsoTyped, ({ data: { action } }) =>
-    AFTER_SAVING.includes(action.type) || isSaved?.()
-      ? navigation.dispatch(action)
-      : setLeaving(action),
-  );
+  useBeforeLeaving((action) => {
+    const asks = (isDirty || alsoTyped) && !AFTER_SAVING.includes(action.type);
+    if (asks) setLeaving(action);
+    return asks;
+  });
 
   return leaving ? (
     <Sheet

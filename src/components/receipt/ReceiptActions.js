@@ -31,13 +31,15 @@ export default function ReceiptActions({ name, entry, receipt, card, justSaved, 
   // Kept until the server answers, so that trying again after a lost reply sends one message.
   const [requestId, setRequestId] = useState(newId);
   const subject = { eventId: entry.eventId, contributionId: entry.id };
+  const isReprint = receipt.marks.includes('REPRINT');
+  const printerFailed = String(error?.code).startsWith('printer-');
   const canPrint = Boolean(preferences.printer) || !printer.supported;
 
-  const print = () =>
-    run(printReceipt(entry.eventId, name, receipt.marks.includes('REPRINT')), 'print');
+  const print = () => run(printReceipt(entry.eventId, name, isReprint), 'print');
 
   async function reprint(dispatch) {
-    await dispatch(queueAction('countReprint', subject));
+    // Trying again after the printer failed is still the same copy.
+    if (!(isReprint && printerFailed)) await dispatch(queueAction('countReprint', subject));
     onReprint();
     if (canPrint) await dispatch(printReceipt(entry.eventId, name, true));
   }
@@ -66,7 +68,7 @@ export default function ReceiptActions({ name, entry, receipt, card, justSaved, 
       <Notice tone="good" text={done === 'print' && printer.supported && t('receipt.printed')} />
       <Notice tone="good" text={done === 'sendSms' && t('receipt.smsQueued')} />
       <Notice error={error}>
-        {String(error?.code).startsWith('printer-') ? (
+        {printerFailed ? (
           <Stack row wrap>
             <Button
               grow

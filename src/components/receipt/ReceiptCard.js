@@ -10,7 +10,7 @@ import ReceiptQr from './ReceiptQr';
 
 const MARK_COLOURS = { VOID: PALETTE.bad, PROVISIONAL: PALETTE.goldInk, REPRINT: PALETTE.ink };
 
-export default function ReceiptCard({ receipt, ref }) {
+export default function ReceiptCard({ receipt, withQr, ref }) {
   const { labels, marks } = receipt;
   return (
     <Card ref={ref} collapsable={false} testID="receipt">
@@ -60,7 +60,7 @@ export default function ReceiptCard({ receipt, ref }) {
           <Line prose label={labels.code} value={receipt.code} testID="receipt-code" />
         ) : null}
       </Stack>
-      <ReceiptQr link={receipt.link} caption={labels.scan} />
+      <ReceiptQr link={withQr && receipt.link} caption={labels.scan} />
     </Card>
   );
 }

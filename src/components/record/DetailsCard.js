@@ -2,7 +2,7 @@
 
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { ANNOUNCE_CHOICES, KINDS, METHOD_NAMES } from '../../../functions/domain/entry';
+import { ANNOUNCE_CHOICES, KIND_NAMES, METHOD_NAMES } from '../../../functions/domain/entry';
 import { t } from '../../i18n';
 import Card from '../common/Card';
 import MenuRow from '../common/MenuRow';
@@ -20,7 +20,7 @@ function Details({ control, recipients, collectors }) {
         control={control}
         name="kind"
         label={t('fields.kind')}
-        options={worded('kinds', KINDS)}
+        options={named(KIND_NAMES)}
       />
       {kind === 'cedis' ? (
         <ChoiceField

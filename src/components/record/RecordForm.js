@@ -1,13 +1,14 @@
 // One giver's form. Name, amount and Save are the whole job; everything else is optional.
 
 import { useState } from 'react';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { numberOf } from '../../../functions/domain/entry';
 import { activeMembersOf } from '../../../functions/domain/event';
 import { useEvent } from '../../hooks/useEvent';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { t } from '../../i18n';
+import { errorText, t } from '../../i18n';
 import { selectLatestGifts } from '../../store/ledger/selectors';
+import { selectUnprinted } from '../../store/printing';
 import { usualAmounts } from '../../utils/usualAmounts';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -19,18 +20,19 @@ import DetailsCard from './DetailsCard';
 import GiftFields from './GiftFields';
 import QuestionSheet from './QuestionSheet';
 
-export default function RecordForm({ eventId, replacing, onSaved }) {
+export default function RecordForm({ eventId, id, replacing }) {
   const store = useStore();
   const { event, uid, may, takesEntries } = useEvent(eventId);
-  const { form, error, saved, submit, question, confirm, cancel } = useRecordForm({
+  const { form, error, submit, question, confirm, cancel } = useRecordForm({
     event,
     uid,
     replacing,
-    onSaved,
+    id,
   });
   const { control } = form;
   // Worked out once per form, so that the chips never move under a thumb.
   const [amounts] = useState(() => usualAmounts(selectLatestGifts(store.getState(), eventId)));
+  const unprinted = useSelector(selectUnprinted);
   const collectors = may('recordForOthers') ? activeMembersOf(event) : [];
 
   return (
@@ -46,6 +48,12 @@ export default function RecordForm({ eventId, replacing, onSaved }) {
     >
       <Notice tone="waiting" text={!takesEntries && t('record.closed')} />
       <Notice text={replacing && t('record.replacing', { number: numberOf(replacing) })} />
+      <Notice
+        tone="bad"
+        text={
+          unprinted && t('record.unprinted', { name: unprinted.name, cause: errorText(unprinted) })
+        }
+      />
       <Card>
         <TextField
           control={control}
@@ -73,7 +81,7 @@ export default function RecordForm({ eventId, replacing, onSaved }) {
         collectors={collectors}
         startsOpen={Boolean(replacing)}
       />
-      <LeaveGuard control={control} isSaved={saved} />
+      <LeaveGuard control={control} />
       {question ? (
         <QuestionSheet question={question} onConfirm={confirm} onCancel={cancel} />
       ) : null}

@@ -1,7 +1,7 @@
 // Stands in front of the books until the phone's owner unlocks them.
 
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import Hero from '../../components/auth/Hero';
 import SignOutSheet from '../../components/auth/SignOutSheet';
@@ -25,6 +25,13 @@ export default function UnlockScreen() {
   useEffect(() => {
     if (locked) onLocked();
   }, [locked]);
+
+  // Android's Back would otherwise close the screens and dialogs that are hidden behind this one.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || leaving) return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => listener.remove();
+  }, [leaving]);
 
   return (
     <Screen hero={<Hero text={t('welcome.tagline')} />}>

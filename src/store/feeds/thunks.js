@@ -35,7 +35,7 @@ export const editRows = (name, params, edit) => async (dispatch, getState) => {
 /** Shows the phone's copy, then follows the server. Returns the function that stops it. */
 export const watchFeed =
   (name, params) =>
-  (dispatch, getState, { database }) => {
+  (dispatch, getState, { database, reportError }) => {
     const uid = selectUid(getState());
     const key = selectFeedKey(getState(), name, params);
     const spec = selectQuery(getState(), name, params);
@@ -54,9 +54,10 @@ export const watchFeed =
     }
     function listen() {
       onRows(null);
-      stop = database.watch(spec, onRows, ({ code }) => {
-        fail(code);
-        if (code === 'not-allowed') dispatch(checkSession());
+      stop = database.watch(spec, onRows, (error) => {
+        reportError(error);
+        fail(error.code);
+        if (error.code === 'not-allowed') dispatch(checkSession());
         later(listen, RETRY_MS);
       });
     }

@@ -8,11 +8,14 @@ import { isCorrection, selectUnsynced, selectWaiting } from '../outbox/slice';
 
 const NONE = [];
 
+/** How many of its own entries the phone keeps at hand, for the duplicate warning and the chips. */
+export const LATEST_OWN = 100;
+
 /** `{ rows, cursor }`, or null if this event's copy is not the one in memory. */
 export const selectLedger = (state, eventId) =>
   state.ledger.key === selectFeedKey(state, 'ledger', { eventId }) ? state.ledger : null;
 
-export const selectUnsyncedOf = createSelector(
+const selectUnsyncedOf = createSelector(
   [selectUnsynced, (_, eventId) => eventId],
   (entries, eventId) => entries.filter((entry) => entry.eventId === eventId),
 );
@@ -55,7 +58,7 @@ const findEntry = weakMapMemoize((rows, name) =>
 /** The latest gifts that the phone knows of, from any collector, without opening the ledger. */
 export function selectLatestGifts(state, eventId) {
   const own = selectOwn(state, eventId)
-    .slice(-100)
+    .slice(-LATEST_OWN)
     .map((entry) => withQueued(entry, selectWaiting(state)));
   const others = (selectEvent(state, eventId)?.summary.recent ?? NONE)
     .filter((row) => row.gift && !own.some((entry) => isSameGiving(entry, row)))
@@ -64,14 +67,19 @@ export function selectLatestGifts(state, eventId) {
 }
 
 /** The team's view of an entry has no id, so it is matched by who collected it and when. */
-export const isSameGiving = (a, b) =>
-  a.collectorId === b.collectorId && a.createdAt === b.createdAt;
+const isSameGiving = (a, b) => a.collectorId === b.collectorId && a.createdAt === b.createdAt;
 
-/** This phone's queued entries, less any that the event's summary has counted in the meantime. */
+/**
+ * This phone's queued entries, less any that show among the event's last ten. One marked `sent`
+ * has reached the server, and may be in the total already.
+ */
 export const selectUncounted = createSelector(
-  [selectUnsyncedOf, selectEvent, selectWaiting],
-  (entries, event, items) =>
+  [selectUnsyncedOf, selectEvent, selectWaiting, (state) => state.outbox.looks],
+  (entries, event, items, looks) =>
     entries
       .filter((entry) => !event?.summary.recent.some((row) => isSameGiving(entry, row)))
-      .map((entry) => withQueued(entry, items)),
+      .map((entry) => ({ ...withQueued(entry, items), sent: entry.id in looks })),
 );
+
+/** Whether one of those is still to be added to the total. */
+export const isToCome = (entry) => !entry.sent && entry.status !== 'void';

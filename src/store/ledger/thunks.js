@@ -8,7 +8,7 @@ import { selectEvent, selectFeedKey, selectQuery } from '../feeds/selectors';
 import { editRows, loadCopy, refreshEvent } from '../feeds/thunks';
 import { selectHoldsMoney } from '../outbox/slice';
 import { online } from '../server';
-import { selectLedger } from './selectors';
+import { LATEST_OWN, selectLedger } from './selectors';
 import { ledgerChanged } from './slice';
 
 const EMPTY = { rows: [], cursor: 0 };
@@ -48,8 +48,9 @@ export const syncLedger =
       const rows = upsert(ledger.rows, page);
       dispatch(ledgerChanged({ key: ledger.key, rows, cursor }));
       await copies.save(ledger.key, rows, { cursor, savedAt: now() });
-      const notInCopy = (own) => own.filter((entry) => entry.revision > cursor);
-      await dispatch(editRows('settled', { eventId }, notInCopy));
+      const stillNeeded = (own) =>
+        own.filter((entry, at) => entry.revision > cursor || at >= own.length - LATEST_OWN);
+      await dispatch(editRows('settled', { eventId }, stillNeeded));
     }
   };
 

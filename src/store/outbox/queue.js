@@ -25,7 +25,13 @@ const enqueue = (id, type, data) => async (dispatch, getState) => {
   const { eventId = null } = data;
   const eventName = selectEvent(state, eventId)?.name ?? null;
   const item = { id, seq: state.outbox.lastSeq, type, eventId, eventName, data };
-  await dispatch(saveItem(selectUid(state), item));
+  try {
+    await dispatch(saveItem(selectUid(state), item));
+  } catch (error) {
+    // On iOS a write that failed stays in memory, and would reach the disk with the next one.
+    await dispatch(removeItems(selectUid(state), [id])).catch(() => {});
+    throw error;
+  }
 };
 
 /** Saves a contribution. `id` is the form's own, so that saving it twice makes one entry. */

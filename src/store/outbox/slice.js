@@ -45,9 +45,18 @@ export const selectWaiting = createSelector(selectItems, (items) =>
   items.filter((item) => isEntry(item) || !item.refusal),
 );
 
-/** Whether the queue holds anything that will change an event's books. */
+/** How many entries the server does not yet have as this phone does, counting queued voids. */
+export const selectUnsyncedCount = createSelector(
+  selectWaiting,
+  (items) =>
+    new Set(items.filter(movesMoney).map(({ id, data }) => data.contributionId ?? id)).size,
+);
+
+/** Whether the queue is about to change an event's books. */
 export const selectHoldsMoney = (state, eventId) =>
-  selectWaiting(state).some((item) => item.eventId === eventId && movesMoney(item));
+  selectWaiting(state).some(
+    (item) => item.eventId === eventId && movesMoney(item) && !item.refusal,
+  );
 
 export const selectRefused = createSelector(selectItems, (items) =>
   items.filter((item) => item.refusal),

@@ -48,7 +48,11 @@ const sendAction = (uid, item) => async (dispatch) => {
     await dispatch(removeItems(uid, [id]));
   } catch (error) {
     if (isPassing(error)) throw error;
-    await dispatch(saveItem(uid, { ...item, refusal: error.code }));
+    // Someone who is no longer an organiser can still ask for the void that they made offline.
+    const mayAsk = type === 'voidContribution' && error.code === 'not-allowed';
+    await dispatch(
+      saveItem(uid, { ...item, ...(mayAsk ? { type: 'requestVoid' } : { refusal: error.code }) }),
+    );
   }
 };
 

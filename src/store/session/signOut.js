@@ -1,7 +1,7 @@
 // Ends the sign-in on this phone. The user's queue stays for their return; nothing else of theirs does.
 
 import { forgetLock } from '../lock';
-import { selectUnsynced } from '../outbox/slice';
+import { selectUnsyncedCount } from '../outbox/slice';
 import { selectUid, signedOut } from './slice';
 
 export const signOut =
@@ -9,7 +9,7 @@ export const signOut =
   async (dispatch, getState, { auth, copies, notifier, reportError, sharing, values }) => {
     const uid = selectUid(getState());
     if (!uid) return;
-    dispatch(signedOut(unasked ? { unsynced: selectUnsynced(getState()).length } : null));
+    dispatch(signedOut(unasked ? { unsynced: selectUnsyncedCount(getState()) } : null));
     // Not awaited: Auth may be stuck on a dead link.
     auth.signOut().catch(reportError);
     const steps = [

@@ -3,7 +3,7 @@
 import { LIMITS } from '../../../functions/domain/limits';
 import { ensure } from '../../../functions/domain/refusal';
 import { readLock } from '../lock';
-import { dismiss } from '../outbox/queue';
+import { dismiss, isDismissible } from '../outbox/queue';
 import { selectWaiting } from '../outbox/slice';
 import { preferencesChanged } from '../phone';
 import { callServer, online } from '../server';
@@ -72,7 +72,9 @@ export const saveName =
   };
 
 export const deleteAccount = (confirmed) => async (dispatch, getState) => {
-  ensure(!selectWaiting(getState()).length, 'sync-first');
+  const waiting = selectWaiting(getState());
+  ensure(!waiting.some(isDismissible), 'dismiss-first');
+  ensure(!waiting.length, 'sync-first');
   // The token ends at once, and that is no reason to say that the sign-in has ended.
   dispatch(renewalBegan());
   try {

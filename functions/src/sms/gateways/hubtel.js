@@ -40,6 +40,8 @@ function createHubtel({ account, key, baseUrl = 'https://sms.hubtel.com', timeou
       });
       const { status, messageId } = reply.body ?? {};
       if (reply.ok && status === 0 && isMessageId(messageId)) return { providerId: messageId };
+      // A 5xx with no JSON may be a proxy's, and says nothing of what Hubtel did.
+      if (reply.status >= 500 && !reply.body) return { error: unexplained(reply) };
       const reason = ERROR_BY_SUBCODE.get(status) ?? ERROR_BY_HTTP_STATUS.get(reply.status);
       return { error: reason ?? unexplained(reply) };
     },

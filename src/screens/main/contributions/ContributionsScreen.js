@@ -1,6 +1,6 @@
 // An event's contributions: search, filters, their sum, and the organiser's CSV.
 
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -35,7 +35,9 @@ export default function ContributionsScreen({ navigation, route }) {
   const list = useRef(null);
 
   const filtered = useMemo(() => filterEntries(entries, filters), [entries, filters]);
-  const shown = useMemo(() => searchEntries(filtered, query), [filtered, query]);
+  // The typed letter shows first, and the rows follow.
+  const sought = useDeferredValue(query);
+  const shown = useMemo(() => searchEntries(filtered, sought), [filtered, sought]);
   const open = useCallback(
     ({ id }) => navigation.navigate('Receipt', { eventId, id }),
     [navigation, eventId],

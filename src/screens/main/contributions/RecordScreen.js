@@ -1,37 +1,44 @@
 // Records contributions, one giver after another.
 
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import ReceiptView from '../../../components/receipt/ReceiptView';
 import RecordForm from '../../../components/record/RecordForm';
+import { useBeforeLeaving } from '../../../hooks/useBeforeLeaving';
 import { useEvent } from '../../../hooks/useEvent';
+import { useFormId } from '../../../hooks/useFormId';
+
+/**
+ * One giver has one id, so a double tap is one entry. Their receipt takes the form's place the
+ * moment that id is in the queue, without waiting for another screen to open.
+ */
+function Giver({ eventId, replacing, onNext }) {
+  const id = useFormId();
+  const { takesEntries } = useEvent(eventId);
+  const queued = useSelector((state) => state.outbox.items.some((item) => item.id === id));
+  const [saved, setSaved] = useState(false);
+  if (queued && !saved) setSaved(true);
+
+  useBeforeLeaving(({ type }) => {
+    const backToForm = saved && takesEntries && type === 'GO_BACK';
+    if (backToForm) onNext();
+    return backToForm;
+  });
+
+  if (saved) return <ReceiptView eventId={eventId} id={id} onNext={onNext} />;
+  return <RecordForm eventId={eventId} id={id} replacing={replacing} />;
+}
 
 export default function RecordScreen({ navigation, route }) {
   const { eventId, replacing } = route.params;
-  const { takesEntries } = useEvent(eventId);
-  // Each giver gets a new form, with its own id, when the screen comes back from their receipt.
-  const [turn, setTurn] = useState({ count: 0, replaced: null });
-  const spent = useRef(null);
+  const [turn, setTurn] = useState(0);
 
-  const onFocus = useEffectEvent(() => {
-    if (!spent.current) return;
-    const { replaced } = spent.current;
-    spent.current = null;
-    if (takesEntries) setTurn({ count: turn.count + 1, replaced });
-    else navigation.goBack();
-  });
-  useEffect(() => navigation.addListener('focus', () => onFocus()), [navigation]);
-
-  function onSaved(id) {
-    spent.current = { replaced: replacing };
-    navigation.navigate('Receipt', { eventId, id, justSaved: true });
+  function next() {
+    if (replacing) navigation.setParams({ replacing: undefined });
+    setTurn(turn + 1);
   }
 
-  const correcting = replacing === turn.replaced ? undefined : replacing;
   return (
-    <RecordForm
-      key={`${turn.count} ${correcting?.id}`}
-      eventId={eventId}
-      replacing={correcting}
-      onSaved={onSaved}
-    />
+    <Giver key={`${turn} ${replacing?.id}`} eventId={eventId} replacing={replacing} onNext={next} />
   );
 }

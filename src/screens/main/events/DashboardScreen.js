@@ -1,5 +1,6 @@
 // An event's dashboard: its total, what needs attention, the latest gifts and who collected what.
 
+import { useIsFocused } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { memberName } from '../../../../functions/domain/event';
 import { formatMoney } from '../../../../functions/domain/money';
@@ -17,7 +18,7 @@ import { useDiscreet } from '../../../hooks/useDiscreet';
 import { useEvent } from '../../../hooks/useEvent';
 import { useEventRefresh } from '../../../hooks/useEventRefresh';
 import { t } from '../../../i18n';
-import { selectUncounted } from '../../../store/ledger/selectors';
+import { isToCome, selectUncounted } from '../../../store/ledger/selectors';
 import { largestFirst } from '../../../utils/filters';
 
 export default function DashboardScreen({ navigation, route }) {
@@ -25,7 +26,12 @@ export default function DashboardScreen({ navigation, route }) {
   const { event, uid, may, takesEntries } = useEvent(eventId);
   const refresh = useEventRefresh(eventId);
   const { veil } = useDiscreet();
-  const unsynced = useSelector((state) => selectUncounted(state, eventId));
+  // While another screen covers this one, a save there need not wait for this to be drawn again.
+  const covered = !useIsFocused();
+  const unsynced = useSelector(
+    (state) => selectUncounted(state, eventId),
+    (a, b) => covered || a === b,
+  );
   const { summary } = event;
   const open = (screen, params) => navigation.navigate(screen, { eventId, ...params });
   const conflicts = {
@@ -50,7 +56,7 @@ export default function DashboardScreen({ navigation, route }) {
         takesEntries && <AddButton label={t('dashboard.record')} onPress={() => open('Record')} />
       }
     >
-      <TotalCard summary={summary} unsynced={unsynced.filter(({ status }) => status !== 'void')} />
+      <TotalCard summary={summary} unsynced={unsynced.filter(isToCome)} />
       <Notice text={event.status === 'closed' && t('dashboard.closed')} />
       <Notice
         tone="waiting"

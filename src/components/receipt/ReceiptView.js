@@ -1,0 +1,67 @@
+// A contribution's receipt, and all that can be done with it.
+
+import { useDeferredValue, useRef, useState } from 'react';
+import { canHandle } from '../../../functions/domain/roles';
+import { DOUBLE_TAP_MS } from '../../constants/theme';
+import { useDelayed } from '../../hooks/useDelayed';
+import { useEvent } from '../../hooks/useEvent';
+import { useReceipt } from '../../hooks/useReceipt';
+import { t } from '../../i18n';
+import Button from '../common/Button';
+import Screen from '../common/Screen';
+import Waiting from '../common/Waiting';
+import Corrections from './Corrections';
+import EntryNotices from './EntryNotices';
+import ReceiptActions from './ReceiptActions';
+import ReceiptCard from './ReceiptCard';
+import SmsCard from './SmsCard';
+
+/** `onNext` is given for an entry that has just been saved. */
+export default function ReceiptView({ eventId, id, onNext }) {
+  const { event, uid, takesEntries } = useEvent(eventId);
+  const [reprint, setReprint] = useState(false);
+  const { entry, receipt, feed, reprints } = useReceipt(eventId, id, reprint);
+  const card = useRef(null);
+  // "Next contribution" appears under the thumb that tapped Save, and must not take a second tap.
+  const settled = useDelayed(DOUBLE_TAP_MS);
+  // The receipt is drawn first, and what can be done with it a frame later.
+  const drawn = useDeferredValue(true, false);
+
+  if (!entry) {
+    return (
+      <Screen title={t('receipt.title')}>
+        <Waiting problem={feed.rows ? 'not-allowed' : feed.problem} />
+      </Screen>
+    );
+  }
+
+  const handles = drawn && event && canHandle(event, uid, entry);
+  return (
+    <Screen
+      title={t('receipt.title')}
+      subtitle={reprints ? t('receipt.reprints', { count: reprints }) : null}
+      footer={
+        drawn && (
+          <>
+            <ReceiptActions
+              name={id}
+              entry={entry}
+              receipt={receipt}
+              card={card}
+              justSaved={Boolean(onNext)}
+              onReprint={handles && (() => setReprint(true))}
+            />
+            {onNext && takesEntries ? (
+              <Button icon="plus" label={t('receipt.next')} resting={!settled} onPress={onNext} />
+            ) : null}
+          </>
+        )
+      }
+    >
+      <EntryNotices entry={entry} />
+      <ReceiptCard ref={card} receipt={receipt} withQr={drawn} />
+      {handles && entry.contributorPhone ? <SmsCard entry={entry} /> : null}
+      {handles ? <Corrections entry={entry} /> : null}
+    </Screen>
+  );
+}
