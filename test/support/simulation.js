@@ -32,8 +32,8 @@ const step = fc.record({
     clock: 1,
   }),
   fault: fc.record({
-    kind: weighted({ none: 6, kill: 3, lost: 2, dead: 1, late: 1 }),
-    after: fc.oneof(fc.nat(1), fc.nat(14)),
+    kind: weighted({ none: 4, kill: 4, lost: 3, dead: 3, late: 2 }),
+    after: fc.oneof(fc.constant(0), fc.nat(2), fc.nat(14)),
   }),
   who: fc.nat(2),
   picks: fc.array(fc.nat(999), { minLength: 1, maxLength: 12 }),

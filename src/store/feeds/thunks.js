@@ -3,7 +3,7 @@
 import { upsert } from '../../utils/upsert';
 import { callServer, checkSession, online } from '../server';
 import { selectUid } from '../session/slice';
-import { selectFeedKey, selectQuery } from './selectors';
+import { selectEvent, selectFeedKey, selectQuery } from './selectors';
 import { copyLoaded, feedFailed, rowsArrived } from './slice';
 
 const PATIENCE_MS = 8000;
@@ -73,9 +73,12 @@ export const watchFeed =
 
 /** Runs a request that answers with an event, and shows that event without waiting for its feed. */
 const takeEvent = (request) => async (dispatch, getState) => {
-  const uid = selectUid(getState());
+  const before = getState();
   const event = await request();
-  if (uid === selectUid(getState())) {
+  // What the feed has said meanwhile may be newer: that the event was closed, or the user removed.
+  const known = selectEvent(getState(), event.id);
+  const isNews = known === selectEvent(before, event.id) || known?.revision < event.revision;
+  if (isNews && selectUid(before) === selectUid(getState())) {
     await dispatch(editRows('events', {}, (events) => upsert(events, [event])));
   }
   return event;

@@ -15,6 +15,7 @@ const CONFLICT_REASONS = {
   'event-closed': 'Arrived after the event closed',
   'member-removed': 'Arrived after a member was removed',
   'collector-not-allowed': 'Names a collector who was not allowed',
+  'already-replaced': 'Re-enters a gift that was already re-entered',
   malformed: 'Could not be read in full',
 };
 
