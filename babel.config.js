@@ -1,5 +1,5 @@
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  // Imports each part of Paper by itself, so that starting the app does not run the whole library.
+  // Leaves the parts of Paper that the app does not use out of a release.
   plugins: api.env('production') ? ['react-native-paper/babel'] : [],
 });

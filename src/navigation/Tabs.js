@@ -2,7 +2,7 @@
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import CrashGuard from '../components/common/CrashGuard';
@@ -13,7 +13,7 @@ import { selectUnreadCount } from '../store/inbox';
 
 const Tab = createBottomTabNavigator();
 
-const BAR_HEIGHT = 58;
+const HEIGHT_WITHOUT_LABEL = 42;
 
 const tab = (words, icon) => ({
   title: t(words),
@@ -34,6 +34,7 @@ function TabPage({ children }) {
 export default function Tabs() {
   const count = useSelector(selectUnreadCount);
   const insets = useSafeAreaInsets();
+  const labelHeight = TYPE.label.lineHeight * useWindowDimensions().fontScale;
   const badge = count > 0 && {
     tabBarBadge: count > 99 ? '99+' : count,
     tabBarAccessibilityLabel: t('inbox.unread', { count }),
@@ -47,7 +48,7 @@ export default function Tabs() {
         tabBarInactiveTintColor: PALETTE.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: HEIGHT_WITHOUT_LABEL + labelHeight + insets.bottom },
       }}
     >
       <Tab.Screen

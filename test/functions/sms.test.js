@@ -109,7 +109,11 @@ sceneTest(
       outcomes.push(await outcomeOf(as(agent, 'textReceipt', { contributionId, requestId })));
     await world.sendSms();
     expect(outcomes).toEqual(['ok', 'ok', 'ok', 'sms-receipt-cap']);
-    expect(world.sent).toHaveLength(3);
+    expect(world.sent.map(({ text }) => text.split(' ')[0]).sort()).toEqual([
+      'REPRINT.',
+      'REPRINT.',
+      'Receipt',
+    ]);
   },
 );
 

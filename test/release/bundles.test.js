@@ -64,6 +64,12 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(traces.filter((trace) => code.includes(trace))).toEqual([]);
   });
 
+  test('leaves out the bulk of libraries that it uses a part of', () => {
+    const wholes =
+      /(react-native-paper\/lib\/module|date-fns)\/index\.c?js|build\/Ionicons|sentry-internal\/replay/;
+    expect(sources.filter((file) => wholes.test(file))).toEqual([]);
+  });
+
   test('has its settings, and the real twin of every stand-in', () => {
     expect(Object.values(SETTINGS).filter((value) => !code.includes(value))).toEqual([]);
     const parts = [

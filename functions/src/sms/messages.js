@@ -21,11 +21,11 @@ function fit(template, texts) {
   return template(...texts.map(shorten));
 }
 
-/** The message for a receipt, as `describeReceipt` gives it. A void one says so first. */
+/** The message for a receipt, as `describeReceipt` gives it. Its marks come first. */
 function receiptMessage({ number, marks, gift, contributor, eventName, code, link }) {
   const [opening, closing] = marks.includes('VOID')
     ? [`VOID: receipt ${number} is cancelled.`, 'no longer counts.']
-    : [`Receipt ${number}:`, 'is received with thanks.'];
+    : [[...marks, `Receipt ${number}:`].join('. '), 'is received with thanks.'];
   return fit(
     (what, who, event) =>
       `${opening} ${what} from ${who} for ${event} ${closing} Code ${code}. ${link}`,

@@ -14,15 +14,15 @@ const logsOf = (ctx, entry, tx = ctx.db) =>
 
 const receiptLogId = (entry, request) => `${entry.id}_receipt_${request}`;
 
-function queueFor(ctx, ledger, entry, purpose, id) {
+function queueFor(ctx, ledger, entry, id, fields) {
   if (entry.smsIds.includes(id)) return;
   ledger.change(entry, { smsIds: [...entry.smsIds, id] });
   const { id: contributionId, collectorId, contributorPhone: to } = entry;
-  queueSms(ctx, ledger, ledger.event, id, { purpose, contributionId, collectorId, to });
+  queueSms(ctx, ledger, ledger.event, id, { ...fields, contributionId, collectorId, to });
 }
 
-const queueReceipt = (ctx, ledger, entry, request) =>
-  queueFor(ctx, ledger, entry, 'receipt', receiptLogId(entry, request));
+const queueReceipt = (ctx, ledger, entry, request, reprint = false) =>
+  queueFor(ctx, ledger, entry, receiptLogId(entry, request), { purpose: 'receipt', reprint });
 
 /** Queues the automatic receipt, once, when an entry is numbered and nobody doubts it. */
 function textAutomatically(ctx, ledger, entry) {
@@ -34,7 +34,7 @@ function textAutomatically(ctx, ledger, entry) {
 /** Tells a giver who was sent the receipt. One still waiting to be sent is stopped by its trigger. */
 async function textVoid(ctx, ledger, entry) {
   const logs = await logsOf(ctx, entry, ledger.tx);
-  if (logs.some(mayHaveGone)) queueFor(ctx, ledger, entry, 'void', `${entry.id}_void`);
+  if (logs.some(mayHaveGone)) queueFor(ctx, ledger, entry, `${entry.id}_void`, { purpose: 'void' });
 }
 
 module.exports = { logsOf, queueReceipt, receiptLogId, textAutomatically, textVoid };

@@ -19,7 +19,8 @@ function textReceipt(ctx, request) {
     const logs = await logsOf(ctx, entry, ledger.tx);
     const sends = logs.filter((log) => log.status === 'queued' || mayHaveGone(log));
     ensure(sends.length < most, 'sms-receipt-cap', { most });
-    queueReceipt(ctx, ledger, entry, asked);
+    // A second message must not pass for a second gift.
+    queueReceipt(ctx, ledger, entry, asked, sends.length > 0 || request.data.reprint === true);
   });
 }
 

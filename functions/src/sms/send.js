@@ -17,7 +17,8 @@ async function compose(ctx, event, log) {
   }
   const entry = await read(ref(ctx, 'contributions', log.contributionId));
   ensure(log.purpose === 'void' || entry.status === 'recorded', 'voided');
-  return receiptMessage(describeReceipt({ entry, event, publicUrl: ctx.settings.publicUrl }));
+  const { publicUrl } = ctx.settings;
+  return receiptMessage(describeReceipt({ entry, event, publicUrl, reprint: log.reprint }));
 }
 
 function spendBudget(ctx, event) {

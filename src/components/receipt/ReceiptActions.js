@@ -46,7 +46,7 @@ export default function ReceiptActions({ name, entry, receipt, card, justSaved, 
 
   async function sendSms(dispatch) {
     ensure(entry.status === 'recorded', 'not-recorded');
-    await dispatch(callServer('textReceipt', { ...subject, requestId }));
+    await dispatch(callServer('textReceipt', { ...subject, requestId, reprint: isReprint }));
     setRequestId(newId());
   }
 

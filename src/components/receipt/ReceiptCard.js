@@ -1,4 +1,4 @@
-// The receipt itself. The shared image is a picture of this card.
+// The receipt itself. The shared image is a picture of its paper, without the card's corners or shadow.
 
 import { StyleSheet, View } from 'react-native';
 import { GAP, PALETTE, RADIUS } from '../../constants/theme';
@@ -13,59 +13,63 @@ const MARK_COLOURS = { VOID: PALETTE.bad, PROVISIONAL: PALETTE.goldInk, REPRINT:
 export default function ReceiptCard({ receipt, withQr, ref }) {
   const { labels, marks } = receipt;
   return (
-    <Card ref={ref} collapsable={false} testID="receipt">
-      <Stack gap={null}>
-        <AppText type="small" centred>
-          {receipt.eventName}
-        </AppText>
-        <AppText type="title" centred testID="receipt-number">
-          {receipt.number}
-        </AppText>
-      </Stack>
-      {marks.map((mark) => (
-        <AppText
-          key={mark}
-          type="strong"
-          color={PALETTE.onDark}
-          centred
-          style={[styles.mark, { backgroundColor: MARK_COLOURS[mark] }]}
-        >
-          {mark}
-        </AppText>
-      ))}
-      <View style={styles.gift}>
-        <AppText type="label" centred>
-          {labels.contributor}
-        </AppText>
-        <AppText type="title" centred>
-          {receipt.contributor}
-        </AppText>
-        <AppText
-          type="display"
-          color={PALETTE.brand}
-          centred
-          style={marks.includes('VOID') && styles.struck}
-        >
-          {receipt.gift}
-        </AppText>
-        <AppText type="small" centred>
-          {receipt.giftInWords}
-        </AppText>
-      </View>
-      <Stack gap="xs">
-        {receipt.lines.map((line) => (
-          <Line key={line.label} prose {...line} />
+    <Card style={styles.frame}>
+      <View ref={ref} collapsable={false} style={styles.paper} testID="receipt">
+        <Stack gap={null}>
+          <AppText type="small" centred>
+            {receipt.eventName}
+          </AppText>
+          <AppText type="title" centred testID="receipt-number">
+            {receipt.number}
+          </AppText>
+        </Stack>
+        {marks.map((mark) => (
+          <AppText
+            key={mark}
+            type="strong"
+            color={PALETTE.onDark}
+            centred
+            style={[styles.mark, { backgroundColor: MARK_COLOURS[mark] }]}
+          >
+            {mark}
+          </AppText>
         ))}
-        {receipt.code ? (
-          <Line prose label={labels.code} value={receipt.code} testID="receipt-code" />
-        ) : null}
-      </Stack>
-      <ReceiptQr link={withQr && receipt.link} caption={labels.scan} />
+        <View style={styles.gift}>
+          <AppText type="label" centred>
+            {labels.contributor}
+          </AppText>
+          <AppText type="title" centred>
+            {receipt.contributor}
+          </AppText>
+          <AppText
+            type="display"
+            color={PALETTE.brand}
+            centred
+            style={marks.includes('VOID') && styles.struck}
+          >
+            {receipt.gift}
+          </AppText>
+          <AppText type="small" centred>
+            {receipt.giftInWords}
+          </AppText>
+        </View>
+        <Stack gap="xs">
+          {receipt.lines.map((line) => (
+            <Line key={line.label} prose {...line} />
+          ))}
+          {receipt.code ? (
+            <Line prose label={labels.code} value={receipt.code} testID="receipt-code" />
+          ) : null}
+        </Stack>
+        <ReceiptQr link={withQr && receipt.link} caption={labels.scan} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { padding: 0, overflow: 'hidden' },
+  paper: { gap: GAP.md, padding: GAP.lg, backgroundColor: PALETTE.card },
   mark: {
     paddingVertical: GAP.xs,
     borderRadius: RADIUS.field,

@@ -1,5 +1,6 @@
 // What a queued action changes on the screen, from the tap until the server's own word replaces it.
 
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { upsert } from '../../utils/upsert';
 import { selectFeed, selectFeedKey } from '../feeds/selectors';
 import { editRows, loadCopy } from '../feeds/thunks';
@@ -10,17 +11,18 @@ const ENTRY_EFFECTS = {
   requestVoid: ({ reason }) => ({ voidRequest: { status: 'open', reason } }),
 };
 
+// Picked out once per state of the queue, which after a day with no signal is long.
+const correctionsIn = weakMapMemoize((items) =>
+  items.filter(({ type, data }) => ENTRY_EFFECTS[type] || data.replacesId),
+);
+
 /** An entry as it will be once the queue has been sent. */
-export function withQueued(entry, items) {
-  const replacement = items.find(({ data }) => data.replacesId === entry.id);
-  return items
-    .filter(({ type, data }) => ENTRY_EFFECTS[type] && data.contributionId === entry.id)
-    .reduce(
-      (shown, { type, data }) =>
-        shown.status === 'void' ? shown : { ...shown, ...ENTRY_EFFECTS[type](data) },
-      replacement ? { ...entry, replacedById: replacement.id } : entry,
-    );
-}
+export const withQueued = (entry, items) =>
+  correctionsIn(items).reduce((shown, { id, type, data }) => {
+    if (data.replacesId === entry.id) return { ...shown, replacedById: id };
+    if (data.contributionId !== entry.id || shown.status === 'void') return shown;
+    return { ...shown, ...ENTRY_EFFECTS[type](data) };
+  }, entry);
 
 export const withRead = (notifications, { ids }) =>
   notifications.map((row) => (ids.includes(row.id) ? { ...row, read: true } : row));

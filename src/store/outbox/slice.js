@@ -2,7 +2,7 @@
 // An item is `{ id, seq, type, eventId, eventName, data, refusal? }`. Its type is `entry`,
 // `markRead` or a callable's name.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { signedIn } from '../session/slice';
 
 export const outboxSlice = createSlice({
@@ -14,11 +14,11 @@ export const outboxSlice = createSlice({
       outbox.lastSeq += 1;
     },
     itemSaved(outbox, { payload: { item } }) {
-      const others = outbox.items.filter(({ id }) => id !== item.id);
+      const others = original(outbox).items.filter(({ id }) => id !== item.id);
       outbox.items = [...others, item].sort((a, b) => a.seq - b.seq);
     },
     itemsRemoved(outbox, { payload: { ids } }) {
-      outbox.items = outbox.items.filter(({ id }) => !ids.includes(id));
+      outbox.items = original(outbox).items.filter(({ id }) => !ids.includes(id));
       ids.forEach((id) => delete outbox.looks[id]);
     },
     seenPending(outbox, { payload: { ids } }) {
