@@ -6,17 +6,17 @@ import { selectEntries, selectLedger } from '../store/ledger/selectors';
 import { syncLedger } from '../store/ledger/thunks';
 import { selectOnline } from '../store/phone';
 import { newestFirst } from '../utils/filters';
-import { wordsOf } from '../utils/search';
+import { keysOf } from '../utils/search';
 
 const RETRY_MS = 10_000;
 const WARM_AT_ONCE = 250;
 
-/** Works out the entries' search words between frames, so that the first key press need not. */
+/** Works out the entries' search keys between frames, so that the first key press need not. */
 function useWarmSearch(entries) {
   useEffect(() => {
     let timer;
     const warm = (from) => {
-      entries.slice(from, from + WARM_AT_ONCE).forEach(wordsOf);
+      entries.slice(from, from + WARM_AT_ONCE).forEach(keysOf);
       if (from < entries.length) timer = setTimeout(warm, 0, from + WARM_AT_ONCE);
     };
     timer = setTimeout(warm, 100, 0);
