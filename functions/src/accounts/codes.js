@@ -7,7 +7,7 @@ const { Refusal, ensure } = require('../../domain/refusal');
 const { schemas } = require('../../domain/schemas');
 const { spendDaily, transactInTurn } = require('../common/counters');
 const { sameSecret, sign, uidOf } = require('../common/secrets');
-const { read, ref } = require('../common/store');
+const { read, ref, transact } = require('../common/store');
 const { openSession } = require('./sessions');
 
 const LIFE_MINUTES = 5;
@@ -51,7 +51,7 @@ async function sendCode(ctx, purpose, phone, address) {
 /** Uses up the code, or one attempt. The transaction keeps parallel guesses to three. */
 async function spendCode(ctx, purpose, phone, code) {
   const target = codeRef(ctx, phone);
-  const refusal = await ctx.db.runTransaction(async (tx) => {
+  const refusal = await transact(ctx, async (tx) => {
     const stored = await read(target, tx);
     if (!stored || stored.expiresAt <= ctx.now()) return new Refusal('code-expired');
     if (!stored.attemptsLeft) return new Refusal('code-attempts-used');

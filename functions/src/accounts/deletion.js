@@ -7,12 +7,12 @@ const { parse } = require('../../domain/fields');
 const { ensure } = require('../../domain/refusal');
 const { schemas } = require('../../domain/schemas');
 const { TIMEOUT_SECONDS } = require('../common/context');
-const { deleteAll, eventsOf, matching, read, readAll, ref } = require('../common/store');
+const { deleteAll, eventsOf, matching, read, readAll, ref, transact } = require('../common/store');
 const { forgetMember } = require('./forget');
 
 /** Ends every sign-in at once, then removes the rest. */
 async function removeAccount(ctx, uid) {
-  await ctx.db.runTransaction(async (tx) => {
+  await transact(ctx, async (tx) => {
     if (!(await read(ref(ctx, 'accounts', uid), tx))) return;
     const { toHandOver } = deletionPlan(await readAll(eventsOf(ctx, uid)), uid);
     const events = toHandOver.map(({ name }) => name).join(', ');
@@ -43,7 +43,7 @@ async function erase(ctx, uid, formerId) {
 async function finishDeletion(ctx, uid) {
   const target = ref(ctx, 'deletions', uid);
   while (await read(target)) {
-    const job = await ctx.db.runTransaction(async (tx) => {
+    const job = await transact(ctx, async (tx) => {
       const found = await read(target, tx);
       if (!found || found.busyUntil > ctx.now()) return null;
       tx.update(target, { busyUntil: ctx.now() + 2 * TIMEOUT_SECONDS * 1000 });

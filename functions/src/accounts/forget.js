@@ -12,6 +12,7 @@ const {
   readEach,
   ref,
   writeEach,
+  transact,
 } = require('../common/store');
 const { changeLedger } = require('../ledger/change');
 const { drain } = require('../ledger/drain');
@@ -28,7 +29,7 @@ const ENTRY_MENTIONS = ['collectorId', 'recordedById', 'voidedBy'];
 
 /** Leaves the team, or deletes the event if nobody else is on it. True if the event lives on. */
 function leave(ctx, eventId, uid, formerId) {
-  return ctx.db.runTransaction(async (tx) => {
+  return transact(ctx, async (tx) => {
     const event = await read(ref(ctx, 'events', eventId), tx);
     const heir = event?.memberIds.find((id) => id !== uid);
     if (!heir) {
@@ -70,7 +71,7 @@ async function anonymise(ctx, eventId, uid, formerId) {
       );
     }
   }
-  await ctx.db.runTransaction(async (tx) => {
+  await transact(ctx, async (tx) => {
     const event = await read(ref(ctx, 'events', eventId), tx);
     // "Paid by" is free text, which the form fills in with the member's own name.
     const name = searchKey(event.roster[uid]?.name);

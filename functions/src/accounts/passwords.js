@@ -8,7 +8,7 @@ const { schemas } = require('../../domain/schemas');
 const { DAY_MS } = require('../../domain/time');
 const { counterRef } = require('../common/counters');
 const { sameSecret, uidOf } = require('../common/secrets');
-const { read, ref } = require('../common/store');
+const { read, ref, transact } = require('../common/store');
 const { spendCode } = require('./codes');
 const { openSession } = require('./sessions');
 
@@ -39,7 +39,7 @@ const failuresRef = (ctx, uid) => counterRef(ctx, `password failures of ${uid}`)
 
 /** Counts a failure before the check, so that parallel guesses meet the back-off too. */
 function takeAttempt(ctx, uid) {
-  return ctx.db.runTransaction(async (tx) => {
+  return transact(ctx, async (tx) => {
     const { count = 0, waitUntil = 0 } = (await read(failuresRef(ctx, uid), tx)) ?? {};
     const minutesLeft = Math.ceil((waitUntil - ctx.now()) / 60_000);
     ensure(minutesLeft <= 0, 'password-wait', { count: minutesLeft });

@@ -3,7 +3,7 @@
 const { randomUUID } = require('node:crypto');
 const { ensure } = require('../../domain/refusal');
 const { uidOf } = require('../common/secrets');
-const { read, readEach, ref, serverTime } = require('../common/store');
+const { read, readEach, ref, serverTime, transact } = require('../common/store');
 const { finishDeletion } = require('./deletion');
 
 /** The uid behind a live sign-in. */
@@ -22,7 +22,7 @@ async function openSession(ctx, phone, passwordHash = null) {
   await finishDeletion(ctx, uid);
   const refs = ['accounts', 'users', 'deletions'].map((collection) => ref(ctx, collection, uid));
   const [accountRef, userRef] = refs;
-  const { generation, displayName, hasPassword } = await ctx.db.runTransaction(async (tx) => {
+  const { generation, displayName, hasPassword } = await transact(ctx, async (tx) => {
     const [account, user, deletion] = await readEach(refs, tx);
     ensure(!deletion, 'signed-out');
     if (account && !passwordHash) return { ...account, ...user };

@@ -3,7 +3,7 @@
 const { isDeepStrictEqual } = require('node:util');
 const { ensure } = require('../../domain/refusal');
 const { can, canHandle } = require('../../domain/roles');
-const { read, ref } = require('./store');
+const { read, ref, transact } = require('./store');
 
 /**
  * With no `action`, anyone who is or was a member passes. A stranger and a missing event get one
@@ -20,7 +20,7 @@ const openEvent = async (ctx, { uid, data }, action, tx) =>
 
 /** Runs `work(tx, event)` in a transaction that also holds the caller's role still. */
 const inEvent = (ctx, request, action, work) =>
-  ctx.db.runTransaction(async (tx) => {
+  transact(ctx, async (tx) => {
     await work(tx, await openEvent(ctx, request, action, tx));
   });
 

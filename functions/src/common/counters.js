@@ -3,7 +3,7 @@
 const { Refusal } = require('../../domain/refusal');
 const { DAY_MS } = require('../../domain/time');
 const { sign } = require('./secrets');
-const { readEach, ref } = require('./store');
+const { readEach, ref, transact } = require('./store');
 
 /** The name is hashed, so that a counter gives away no address or user. */
 const counterRef = (ctx, name) => ref(ctx, 'counters', sign(ctx, 'counter', name).toString('hex'));
@@ -31,7 +31,7 @@ async function spendDaily(ctx, tx, caps) {
 
 /** A transaction that waits its turn on this instance: many at once on one counter would stall. */
 function transactInTurn(ctx, line, work) {
-  const turn = Promise.allSettled([ctx.turns.get(line)]).then(() => ctx.db.runTransaction(work));
+  const turn = Promise.allSettled([ctx.turns.get(line)]).then(() => transact(ctx, work));
   ctx.turns.set(line, turn);
   return turn;
 }

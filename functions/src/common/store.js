@@ -52,6 +52,23 @@ const writeEach = (ctx, query, write) =>
 
 const deleteAll = (ctx, query) => writeEach(ctx, query, (batch, each) => batch.delete(each));
 
+const TRANSACTION_TRIES = 3;
+
+/**
+ * A read that loses the wait for a lock is sent again by the SDK, inside the transaction that the
+ * loss has closed. Nothing was written then, so the whole transaction can start over.
+ */
+async function transact(ctx, work, options) {
+  for (let tried = 1; ; tried += 1) {
+    try {
+      return await ctx.db.runTransaction(work, options);
+    } catch (error) {
+      const closed = /transaction is invalid or closed/i.test(error.message);
+      if (!closed || tried === TRANSACTION_TRIES) throw error;
+    }
+  }
+}
+
 const serverTime = () => FieldValue.serverTimestamp();
 
 module.exports = {
@@ -67,5 +84,6 @@ module.exports = {
   ref,
   refsOf,
   serverTime,
+  transact,
   writeEach,
 };

@@ -9,7 +9,15 @@ const { schemas } = require('../../domain/schemas');
 const { emptySummary } = require('../../domain/totals');
 const { inEvent, savedEarlier } = require('../common/access');
 const { sign } = require('../common/secrets');
-const { eventsOf, membershipRef, read, readAll, ref, serverTime } = require('../common/store');
+const {
+  eventsOf,
+  membershipRef,
+  read,
+  readAll,
+  ref,
+  serverTime,
+  transact,
+} = require('../common/store');
 const { notices } = require('../inbox/notices');
 const { post, withdraw } = require('../inbox/post');
 const { inDrainedEvent } = require('../ledger/drain');
@@ -23,7 +31,7 @@ async function createEvent(ctx, { uid, data }) {
     .toString('hex')
     .slice(0, 24);
   const target = ref(ctx, 'events', eventId);
-  await ctx.db.runTransaction(async (tx) => {
+  await transact(ctx, async (tx) => {
     if (await savedEarlier(tx, target, details)) return;
     const { phone, member } = await newMember(ctx, tx, uid, 'organiser');
     const others = await readAll(eventsOf(ctx, uid).select('receiptPrefix'));

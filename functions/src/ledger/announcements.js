@@ -3,7 +3,7 @@
 const { announcementOf } = require('../../domain/entry');
 const { readChoice } = require('../../domain/fields');
 const { openEvent } = require('../common/access');
-const { read, ref, serverTime } = require('../common/store');
+const { read, ref, serverTime, transact } = require('../common/store');
 
 const announcementRef = (ctx, eventId, receiptSeq) =>
   ref(ctx, 'events', eventId, 'announcements', String(receiptSeq));
@@ -22,7 +22,7 @@ async function markAnnounced(ctx, request) {
   const event = await openEvent(ctx, request, 'announce');
   const announced = readChoice([true, false])(request.data.announced);
   const target = announcementRef(ctx, event.id, request.data.receiptSeq);
-  await ctx.db.runTransaction(async (tx) => {
+  await transact(ctx, async (tx) => {
     const row = await read(target, tx);
     if (row && row.announced !== announced)
       tx.update(target, { announced, markedAt: serverTime() });

@@ -1,7 +1,7 @@
 // The one way that entries change on the server. The summary, the revision and the announcer's list
 // change in the same transaction, so they never disagree with the entries.
 
-const { read, ref, serverTime } = require('../common/store');
+const { read, ref, serverTime, transact } = require('../common/store');
 const { writeAnnouncement } = require('./announcements');
 const { summaryAfter } = require('./summary');
 
@@ -11,7 +11,7 @@ const { summaryAfter } = require('./summary');
  */
 function changeLedger(ctx, eventId, decide) {
   const eventRef = ref(ctx, 'events', eventId);
-  return ctx.db.runTransaction(async (tx) => {
+  return transact(ctx, async (tx) => {
     const event = await read(eventRef, tx);
     const changes = new Map();
     const writes = [];

@@ -1,6 +1,6 @@
 // Records what became of a message, and tells whoever needs to know.
 
-const { read, readEach, ref } = require('../common/store');
+const { read, readEach, ref, transact } = require('../common/store');
 const { notices } = require('../inbox/notices');
 const { noticeRef, organisersOf, post, readersOf } = require('../inbox/post');
 const { giverRef } = require('../ledger/givers');
@@ -14,7 +14,7 @@ async function recordOutcome(ctx, log, outcome) {
   const event = tell && (await read(ref(ctx, 'events', log.eventId)));
   const entry = event && (await read(ref(ctx, 'contributions', log.contributionId)));
   const target = ref(ctx, 'smsLogs', log.id);
-  await ctx.db.runTransaction(async (tx) => {
+  await transact(ctx, async (tx) => {
     if ((await read(target, tx))?.status !== log.status) return;
     tx.update(target, outcome);
     if (entry) {

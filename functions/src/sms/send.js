@@ -4,7 +4,7 @@ const { describeReceipt } = require('../../domain/receipt');
 const { Refusal, ensure } = require('../../domain/refusal');
 const { TIMEOUT_SECONDS } = require('../common/context');
 const { spendDaily, transactInTurn } = require('../common/counters');
-const { read, ref } = require('../common/store');
+const { read, ref, transact } = require('../common/store');
 const { giverRef } = require('../ledger/givers');
 const { receiptMessage, thanksMessage } = require('./messages');
 const { recordOutcome, reportRefusedSender } = require('./outcome');
@@ -64,7 +64,7 @@ async function sendQueued(ctx, id) {
   const waiting = await read(target);
   const event = waiting?.status === 'queued' && (await read(ref(ctx, 'events', waiting.eventId)));
   if (!event) return;
-  const log = await ctx.db.runTransaction(async (tx) => {
+  const log = await transact(ctx, async (tx) => {
     const found = await read(target, tx);
     if (!found.claimedAt) tx.update(target, { claimedAt: new Date(ctx.now()) });
     return found;

@@ -3,7 +3,7 @@
 const { readChoice } = require('../../domain/fields');
 const { openEvent } = require('../common/access');
 const { TIMEOUT_SECONDS } = require('../common/context');
-const { countOf, inPages, matching, readAll, readEach } = require('../common/store');
+const { countOf, inPages, matching, readAll, readEach, transact } = require('../common/store');
 const { queueSms } = require('./log');
 const { THANKS_WORDINGS, thanksMessage } = require('./messages');
 const { sendQueued } = require('./send');
@@ -27,7 +27,8 @@ async function thanksProgress(ctx, request) {
   const event = await openEvent(ctx, request, 'thank');
   await nudgeStuck(ctx, event);
   // One read-only transaction, so that the counts are of one moment and add up.
-  const [failures, unsent, capped, failed, queued, sent, unknown] = await ctx.db.runTransaction(
+  const [failures, unsent, capped, failed, queued, sent, unknown] = await transact(
+    ctx,
     (tx) =>
       Promise.all([
         readAll(giversIn(ctx, event, ['failed', 'unknown']).limit(FAILURES_LISTED), tx),
@@ -55,7 +56,7 @@ async function sendThanks(ctx, request) {
   const event = await openEvent(ctx, request, 'thank');
   const wording = readChoice(THANKS_WORDINGS)(request.data.wording);
   await inPages(giversIn(ctx, event, SURELY_NOT_SENT), (refs) =>
-    ctx.db.runTransaction(async (tx) => {
+    transact(ctx, async (tx) => {
       (await readEach(refs, tx)).forEach((giver, at) => {
         if (!SURELY_NOT_SENT.includes(giver.thanks)) return;
         const thanksTries = giver.thanksTries + 1;

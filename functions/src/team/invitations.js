@@ -15,6 +15,7 @@ const {
   readEach,
   ref,
   serverTime,
+  transact,
 } = require('../common/store');
 const { notices } = require('../inbox/notices');
 const { post, withdraw } = require('../inbox/post');
@@ -57,7 +58,7 @@ function dropInvitation(ctx, tx, event, { userId, role, wasActive }) {
 function answerInvitation(ctx, { uid, data }) {
   const accept = readChoice([true, false])(data.accept);
   const target = membershipRef(ctx, data.eventId, uid);
-  return ctx.db.runTransaction(async (tx) => {
+  return transact(ctx, async (tx) => {
     const [event, membership] = await readEach([ref(ctx, 'events', data.eventId), target], tx);
     if (!event || membership?.status !== 'invited') {
       ensure(!accept || roleOf(event, uid), 'invitation-gone');

@@ -41,7 +41,8 @@ export const keepProfile =
   ({ id, phone, displayName, hasPassword }) =>
   async (dispatch, getState, { values }) => {
     const known = selectProfile(getState());
-    if (known?.id !== id) return;
+    // A name is never taken away, so a profile without one is from before it was given.
+    if (known?.id !== id || !displayName) return;
     if (known.displayName === displayName && known.hasPassword === hasPassword) return;
     const profile = { id, phone, displayName, hasPassword };
     dispatch(profileChanged({ profile }));
