@@ -10,6 +10,7 @@ const FLOORS = [
   './src/hooks',
   './src/store',
   './src/services',
+  './src/documents',
   './src/utils',
   ['./src/constants', './src/config', './src/i18n'],
   './functions/domain',

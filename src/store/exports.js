@@ -1,9 +1,9 @@
 // Files that leave the app through the system's share sheet.
 
-import { ledgerCsv } from '../utils/csv';
+import { ledgerCsv } from '../documents/csv';
 import { safeFileName } from '../utils/fileName';
-import { receiptHtml } from '../utils/receiptHtml';
-import { statementHtml } from '../utils/statement';
+import { receiptHtml } from '../documents/receiptHtml';
+import { statementHtml } from '../documents/statement';
 import { selectQuery } from './feeds/selectors';
 import { fetchWholeLedger } from './ledger/thunks';
 import { withQueued } from './outbox/effects';

@@ -2,8 +2,8 @@
 
 import { describeReceipt } from '../../functions/domain/receipt';
 import { ensure } from '../../functions/domain/refusal';
-import { receiptBytes, testSlipBytes } from '../utils/escpos';
-import { receiptHtml } from '../utils/receiptHtml';
+import { receiptBytes, testSlipBytes } from '../documents/escpos';
+import { receiptHtml } from '../documents/receiptHtml';
 import { selectEvent, selectFeed } from './feeds/selectors';
 import { selectKnownEntry } from './ledger/selectors';
 import { withQueued } from './outbox/effects';

@@ -6,7 +6,7 @@ import { balanceOf, cashPositions } from '../../functions/domain/cash';
 import { runCallable } from '../../functions/src/handlers';
 import { selectEntries } from '../../src/store/ledger/selectors';
 import { fetchWholeLedger, openLedger } from '../../src/store/ledger/thunks';
-import { statementHtml } from '../../src/utils/statement';
+import { statementHtml } from '../../src/documents/statement';
 import { createPhone } from '../support/phone';
 import { expectSoundBooks, isolatedWorld } from '../support/server';
 

@@ -1,7 +1,7 @@
 // The ledger's CSV, read back with a CSV parser.
 
 import { parse } from 'papaparse';
-import { ledgerCsv } from '../../src/utils/csv';
+import { ledgerCsv } from '../../src/documents/csv';
 import story from '../cases/funeral-day.json';
 import { anEntry, anEvent, funeralDay, inKind, voided } from '../support/books';
 

@@ -2,7 +2,7 @@
 
 import * as fc from 'fast-check';
 import { decodeSlip } from '../../dev/standIns/decodeSlip';
-import { PAPER_COLUMNS, receiptBytes, testSlipBytes } from '../../src/utils/escpos';
+import { PAPER_COLUMNS, receiptBytes, testSlipBytes } from '../../src/documents/escpos';
 import { PUBLIC_URL, aReceipt, anEvent, inKind, voided } from '../support/books';
 
 const RUNS = { seed: 2027, numRuns: 40 };

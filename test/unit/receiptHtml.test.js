@@ -1,7 +1,7 @@
 // The receipt's A4 page.
 
 import jsQR from 'jsqr';
-import { receiptHtml } from '../../src/utils/receiptHtml';
+import { receiptHtml } from '../../src/documents/receiptHtml';
 import { aReceipt, anEvent, inKind, voided } from '../support/books';
 
 /** Paints the page's SVG squares and reads them with a QR library. */

@@ -1,7 +1,7 @@
 // The statement of accounts, read as the text of its pages.
 
 import { formatFigures, formatMoney } from '../../functions/domain/money';
-import { statementHtml } from '../../src/utils/statement';
+import { statementHtml } from '../../src/documents/statement';
 import story from '../cases/funeral-day.json';
 import {
   MORNING,

@@ -3,7 +3,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { A4 } from '../../utils/printPage';
+import { A4 } from '../../documents/printPage';
 
 const CSV = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
 const PDF = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
