@@ -65,6 +65,9 @@ export default function Panel({ state }) {
           {label}
         </label>
       ))}
+      {state.backgroundTask ? (
+        <button onClick={state.backgroundTask}>Run the background task</button>
+      ) : null}
       {state.notifications.map(({ id, body, open }) => (
         <button key={id} onClick={open}>
           Notification: {body}

@@ -10,6 +10,7 @@ export const desk = {
     printerOn: true,
     awake: false,
     prompt: null,
+    backgroundTask: null,
     slips: [],
     files: [],
     notifications: [],

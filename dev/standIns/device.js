@@ -10,6 +10,18 @@ const withdraw = (id) =>
 
 let openNotification = () => {};
 
+let backgroundWork;
+
+/** Resolves to what the phone would be told. */
+async function runBackgroundTask() {
+  try {
+    await backgroundWork();
+    return 'success';
+  } catch {
+    return 'failed';
+  }
+}
+
 const share = async (name, content, type) =>
   desk.add('files', { name, blob: new Blob([content], { type }) });
 
@@ -68,6 +80,16 @@ export const device = {
     async write(address, base64) {
       if (!desk.state.printerOn) throw new Error(`Could not connect to ${address}`);
       desk.add('slips', base64);
+    },
+  },
+
+  backgroundTask: {
+    define(work) {
+      backgroundWork = work;
+    },
+    async setWanted(wanted) {
+      if (wanted && !backgroundWork) throw new Error('The background task is not defined');
+      desk.set({ backgroundTask: wanted ? runBackgroundTask : null });
     },
   },
 };

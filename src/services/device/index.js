@@ -1,5 +1,6 @@
 // Everything that only a phone can do.
 
+import { backgroundTask } from './backgroundTask';
 import { biometrics } from './biometrics';
 import { bluetooth } from './bluetooth';
 import { haptics } from './haptics';
@@ -8,4 +9,13 @@ import { notifier } from './notifier';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 
-export const device = { biometrics, secureStore, notifier, haptics, keepAwake, sharing, bluetooth };
+export const device = {
+  biometrics,
+  secureStore,
+  notifier,
+  haptics,
+  keepAwake,
+  sharing,
+  bluetooth,
+  backgroundTask,
+};
