@@ -5,11 +5,13 @@ const fs = require('node:fs');
 const { tmpdir } = require('node:os');
 const { join, resolve } = require('node:path');
 const { XML } = require('expo/config-plugins');
+const withNetworkTimeouts = require('../../plugins/withNetworkTimeouts');
 
 const ROOT = join(__dirname, '../..');
 const SOURCES = ['app.json', 'package.json', 'react-native.config.js', 'assets', 'plugins'];
 const MANIFEST = 'src/main/AndroidManifest.xml';
 const RES = 'android/app/src/main/res';
+const MAIN_APPLICATION = 'android/app/src/main/java/app/nkae/MainApplication.kt';
 const BLUETOOTH = 'react-native-bluetooth-classic';
 
 let project;
@@ -22,6 +24,10 @@ const infoPlist = (key) =>
   read('ios/Nkae/Info.plist').match(
     `<key>${key}</key>\\s*(?:<array>\\s*)?<string>(.*)</string>`,
   )[1];
+const infoPlistList = (key) =>
+  read('ios/Nkae/Info.plist')
+    .match(`<key>${key}</key>\\s*<array>([^]*?)</array>`)[1]
+    .match(/(?<=<string>)[^<]+/g);
 
 function run(tool, ...args) {
   const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -113,6 +119,49 @@ describe('Android', () => {
   test('can store 200 MB', () => {
     expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=200$/m);
   });
+
+  // Gradle merges in WorkManager's own permissions at build time, so the list above lacks some.
+  test('links the background task, and blocks nothing that WorkManager needs', () => {
+    const names = linked('resolve', 'android').modules.map(({ packageName }) => packageName);
+    expect(names).toEqual(expect.arrayContaining(['expo-background-task', 'expo-task-manager']));
+    const blocked = manifest['uses-permission']
+      .filter(({ $ }) => $['tools:node'] === 'remove')
+      .map(({ $ }) => $['android:name']);
+    for (const name of ['ACCESS_NETWORK_STATE', 'RECEIVE_BOOT_COMPLETED', 'WAKE_LOCK']) {
+      expect(blocked).not.toContain(`android.permission.${name}`);
+    }
+  });
+
+  describe('network time-outs', () => {
+    async function runPlugin(contents) {
+      const { mainApplication } = withNetworkTimeouts({}).mods.android;
+      const { modResults } = await mainApplication({ modRequest: {}, modResults: { contents } });
+      return modResults.contents;
+    }
+
+    test('are set in onCreate before React Native loads', () => {
+      const source = read(MAIN_APPLICATION);
+      expect(source).toMatch(/super\.onCreate\(\)[^]*setOkHttpClientFactory[^]*loadReactNative\(/);
+      expect(source).toContain('import com.facebook.react.modules.network.OkHttpClientProvider\n');
+      expect(source).toContain('import java.util.concurrent.TimeUnit\n');
+      expect(source.match(/\w+\(\d+, TimeUnit\.\w+\)/g)).toEqual([
+        'connectTimeout(15, TimeUnit.SECONDS)',
+        'writeTimeout(90, TimeUnit.SECONDS)',
+        'readTimeout(330, TimeUnit.SECONDS)',
+        'pingInterval(90, TimeUnit.SECONDS)',
+      ]);
+    });
+
+    test('are not added twice', async () => {
+      expect(await runPlugin(read(MAIN_APPLICATION))).toBe(read(MAIN_APPLICATION));
+    });
+
+    test('stop the build when the template has no place for them', async () => {
+      await expect(runPlugin('package app.nkae\nclass MainApplication')).rejects.toThrow(
+        'onCreate',
+      );
+    });
+  });
 });
 
 describe('iOS', () => {
@@ -136,6 +185,14 @@ describe('iOS', () => {
     ]);
     expect(infoPlist('NSFaceIDUsageDescription')).toMatch(/^Nkae uses Face ID so that only you/);
     expect(read('ios/Nkae/Nkae.entitlements')).not.toContain('<key>');
+  });
+
+  // expo-task-manager adds fetch by itself. The task runs as processing.
+  test('may run the background task', () => {
+    expect(infoPlistList('UIBackgroundModes').sort()).toEqual(['fetch', 'processing']);
+    expect(infoPlistList('BGTaskSchedulerPermittedIdentifiers')).toEqual([
+      'com.expo.modules.backgroundtask.processing',
+    ]);
   });
 
   test('links the other native packages, but not Bluetooth', () => {
