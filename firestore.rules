@@ -1,7 +1,7 @@
 rules_version = '2';
 
-// Whatever is not allowed here is denied. A phone writes only its own display name, its own new
-// pending contribution, and `read` on its own notifications.
+// Whatever is not allowed here is denied. A phone writes only its own new pending contribution. It
+// reads a book's records through the server, which gives each role only its share.
 service cloud.firestore {
   match /databases/{database}/documents {
     // A password change or a deletion replaces the generation, which ends every older sign-in.
@@ -19,28 +19,16 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/memberships/$(eventId + '_' + request.auth.uid)).data;
     }
 
-    function isMember(eventId) {
-      return membership(eventId).status == 'active';
-    }
-
-    function isOrganiser(eventId) {
-      return isMember(eventId) && membership(eventId).role == 'organiser';
-    }
-
-    function collectedOrOrganises(data) {
-      return isOrganiser(data.eventId) || (isMember(data.eventId) && isMe(data.collectorId));
-    }
-
-    function changesOnly(key) {
-      return request.resource.data.diff(resource.data).affectedKeys().hasOnly([key]);
-    }
-
     function isText(value, most) {
       return value is string && value.size() > 0 && value.size() <= most;
     }
 
     function isOptionalText(value, most) {
       return value == null || isText(value, most);
+    }
+
+    function isOptionalTime(value) {
+      return value == null || value is timestamp;
     }
 
     function isId(value) {
@@ -76,8 +64,9 @@ service cloud.firestore {
         'foreignCurrency', 'foreignAmount', 'announce', 'replacesId', 'held', 'status',
         'createdAt', 'deviceSeq', 'receivedAt'
       ];
-      return entry.keys().hasAll(keys) && entry.keys().hasOnly(keys)
-        && entry.format == 1
+      let optionalKeys = ['correctionReason', 'givenAt', 'sentAt'];
+      return entry.keys().hasAll(keys) && entry.keys().hasOnly(keys.concat(optionalKeys))
+        && entry.format in [1, 2]
         && entry.status == 'pending_sync'
         && isId(entry.eventId)
         && isId(entry.collectorId)
@@ -89,58 +78,36 @@ service cloud.firestore {
         && isGift(entry)
         && entry.announce in ['full', 'name_only', 'none']
         && (entry.replacesId == null || isUuid(entry.replacesId))
+        && isOptionalText(entry.get('correctionReason', null), 140)
         && entry.held is bool
         && entry.createdAt is timestamp
+        && isOptionalTime(entry.get('givenAt', null))
+        && isOptionalTime(entry.get('sentAt', null))
         && entry.deviceSeq is int && entry.deviceSeq >= 0
         && entry.receivedAt == request.time;
     }
 
     match /users/{uid} {
       allow get: if live() && isMe(uid);
-      allow update: if live() && isMe(uid) && changesOnly('displayName')
-        && isText(request.resource.data.displayName, 120);
     }
 
     match /events/{eventId} {
       allow read: if live() && request.auth.uid in resource.data.memberIds;
 
-      match /announcements/{receiptSeq} {
-        allow read: if live() && isMember(eventId)
-          && membership(eventId).role in ['organiser', 'announcer'];
+      match /book/news {
+        allow get: if live() && membership(eventId).status == 'active';
       }
     }
 
-    match /memberships/{id} {
-      allow read: if live() && (isMe(resource.data.userId) || isOrganiser(resource.data.eventId));
-    }
-
     match /contributions/{id} {
-      // A phone looks before it creates, so that a lost reply cannot pass for a refusal.
-      allow get: if live() && resource == null;
-      allow read: if live()
-        && (isMe(resource.data.recordedById) || collectedOrOrganises(resource.data));
       // A former member's entry is still cash in a hand. The server makes it a conflict.
       allow create: if live() && isUuid(id) && isNewEntry(request.resource.data)
         && isMe(request.resource.data.recordedById)
         && membership(request.resource.data.eventId).wasActive == true;
     }
 
-    match /smsLogs/{id} {
-      allow read: if live() && collectedOrOrganises(resource.data);
-    }
-
     match /notifications/{id} {
       allow read: if live() && isMe(resource.data.userId);
-      allow update: if live() && isMe(resource.data.userId) && changesOnly('read')
-        && request.resource.data.read is bool;
-    }
-
-    match /handovers/{id} {
-      allow read: if live() && (isMe(resource.data.collectorId) || isOrganiser(resource.data.eventId));
-    }
-
-    match /expenses/{id} {
-      allow read: if live() && isOrganiser(resource.data.eventId);
     }
   }
 }

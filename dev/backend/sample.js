@@ -14,6 +14,7 @@ async function seedSample(world, cast = samplePeople) {
     honoree: 'Opanin Kwaku Boateng',
     venue: 'Ejisu Methodist School park',
     recipients,
+    daysOld: 7,
     team: people.map((person, at) => [person, cast[at].role]).slice(1),
   });
   const call = (name, data) => organiser.call(name, { eventId, id: randomUUID(), ...data });

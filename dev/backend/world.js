@@ -3,15 +3,17 @@
 
 const { randomInt, randomUUID } = require('node:crypto');
 const { deleteApp, initializeApp } = require('firebase-admin/app');
-const { FORMAT } = require('../../functions/domain/entry');
+const { withTimestamps } = require('../../functions/domain/documents');
 const { parse } = require('../../functions/domain/fields');
+const { FORMATS } = require('../../functions/domain/formats');
 const { toE164 } = require('../../functions/domain/phone');
 const { schemas } = require('../../functions/domain/schemas');
-const { toDay } = require('../../functions/domain/time');
+const { DAY_MS, toDay } = require('../../functions/domain/time');
+const { totalsFor } = require('../../functions/domain/totals');
 const { openSession } = require('../../functions/src/accounts/sessions');
 const { createContext } = require('../../functions/src/common/context');
 const { matching, read, readAll, serverTime } = require('../../functions/src/common/store');
-const { runCallable } = require('../../functions/src/handlers');
+const { runCallable } = require('../../functions/src/dispatch');
 const { PROJECT } = require('../addresses');
 const { createFakeGateway } = require('../standIns/gateway');
 const { devSettings } = require('./settings');
@@ -36,12 +38,16 @@ const giftValues = (person, gift) =>
 /** What a phone uploads for a gift, less the server's time. */
 const pendingEntry = (eventId, person, gift = {}) => ({
   ...giftValues(person, gift),
-  format: FORMAT,
+  format: FORMATS.database,
   eventId,
   recordedById: person.uid,
   status: 'pending_sync',
   held: gift.held ?? false,
-  createdAt: new Date(gift.createdAt ?? Date.now()),
+  ...withTimestamps({
+    createdAt: gift.createdAt ?? Date.now(),
+    givenAt: gift.givenAt ?? null,
+    sentAt: gift.sentAt ?? null,
+  }),
   deviceSeq: 0,
 });
 
@@ -52,7 +58,16 @@ function createWorld({ projectId = PROJECT, settings, now } = {}) {
   const app = initializeApp({ projectId }, randomUUID());
   const sent = [];
   const gateway = createFakeGateway((message) => sent.push(message));
-  const ctx = createContext({ app, gateway, settings: { ...devSettings(), ...settings }, now });
+  const faults = [];
+  const reportError = (error) => faults.push(error);
+  const ctx = createContext({
+    app,
+    gateway,
+    settings: { ...devSettings(), ...settings },
+    reportError,
+    now,
+  });
+  const readPath = (path) => read(ctx.db.doc(path));
 
   const callAs = (auth) => (name, data) => runCallable(ctx, name, { auth, data, address: 'here' });
 
@@ -91,10 +106,11 @@ function createWorld({ projectId = PROJECT, settings, now } = {}) {
     ctx,
     projectId,
     sent,
+    faults,
     holderOf,
     upload,
     call: callAs(undefined),
-    read: (path) => read(ctx.db.doc(path)),
+    read: readPath,
     list: (path, fields = {}) => readAll(matching(ctx, path, fields)),
     close: () => ctx.db.terminate().then(() => deleteApp(app)),
 
@@ -107,8 +123,16 @@ function createWorld({ projectId = PROJECT, settings, now } = {}) {
       };
     },
 
-    /** Creates an event and gives its id. `team` is a list of `[person, role]`. */
-    async event(owner, { team = [], recipients = [], ...details } = {}) {
+    /** An event with its `nextSeq`, and its totals as an organiser has them under `summary`. */
+    async eventWithTotals(eventId) {
+      const [event, { nextSeq, summary }] = await Promise.all(
+        ['', '/book/ledger'].map((end) => readPath(`events/${eventId}${end}`)),
+      );
+      return { ...event, nextSeq, summary: totalsFor(summary, true) };
+    },
+
+    /** Creates an event, `daysOld` if it needs a past, and gives its id. `team` lists `[person, role]`. */
+    async event(owner, { team = [], recipients = [], daysOld, ...details } = {}) {
       const usual = {
         id: randomUUID(),
         name: 'Funeral of Ama',
@@ -116,6 +140,11 @@ function createWorld({ projectId = PROJECT, settings, now } = {}) {
         date: toDay(Date.now()),
       };
       const eventId = (await owner.call('createEvent', { ...usual, ...details })).event.id;
+      if (daysOld) {
+        await ctx.db
+          .doc(`events/${eventId}`)
+          .update({ createdAt: new Date(Date.now() - daysOld * DAY_MS) });
+      }
       for (const name of recipients) await owner.call('addRecipient', { eventId, name });
       for (const [member, role] of team) {
         await owner.call('inviteMember', { eventId, phone: member.phone, role });

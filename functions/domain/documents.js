@@ -11,4 +11,13 @@ function fromSnapshot(snapshot) {
   return data;
 }
 
-module.exports = { fromSnapshot };
+/** Fields as they are stored: a time, which is named `at` or `…At`, becomes a timestamp. */
+const withTimestamps = (fields) =>
+  Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => [
+      name,
+      /^at$|At$/.test(name) && typeof value === 'number' ? new Date(value) : value,
+    ]),
+  );
+
+module.exports = { fromSnapshot, withTimestamps };

@@ -72,6 +72,28 @@ function readId(value) {
   return value;
 }
 
+function readWhole(value) {
+  ensure(Number.isSafeInteger(value) && value >= 0, 'malformed');
+  return value;
+}
+
+const readList = (readEach, most) => (value) => {
+  ensure(Array.isArray(value) && value.length <= most, 'malformed');
+  return value.map((each) => readEach(each));
+};
+
+/** JSON with each object's keys in order, since Firestore does not keep theirs. */
+const canonical = (value) =>
+  JSON.stringify(value ?? null, (_, each) =>
+    each && typeof each === 'object' && !Array.isArray(each) ? Object.entries(each).sort() : each,
+  );
+
+/** Refuses a second sending of a record with other values, so a lost reply never hides which stand. */
+function ensureSameValues(saved, values) {
+  const same = ([key, value]) => canonical(saved[key]) === canonical(value);
+  ensure(Object.entries(values).every(same), 'already-saved');
+}
+
 /** The schema's clean values, with no other keys. Throws the first Refusal. */
 function parse(schema, input) {
   const keys = Object.keys(schema.fields);
@@ -84,13 +106,16 @@ function parse(schema, input) {
 
 module.exports = {
   always,
+  ensureSameValues,
   field,
   optional,
   parse,
   readChoice,
   readDay,
   readId,
+  readList,
   readName,
   readPesewas,
   readText,
+  readWhole,
 };

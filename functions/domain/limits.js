@@ -22,7 +22,12 @@ const LIMITS = {
   confirmPesewas: 1_000_000,
   duplicateMs: 2 * 60 * 1000,
   members: 100,
+  membersEver: 500,
   events: 200,
+  // One request to the server: its actions, the ids in a list, and the records in a page of a book.
+  actionsAtOnce: 50,
+  idsAtOnce: 500,
+  pageRecords: 4000,
 };
 
 module.exports = { LIMITS };

@@ -1,11 +1,15 @@
 // The one description of a receipt. The screen, image, PDF, slip and SMS all draw from it.
 
-const { METHOD_NAMES, STATUS_NAMES, describeGift, linkedNumber, numberOf } = require('./entry');
+const { TIME_NOTES } = require('./clock');
+const { STATUS_NAMES, describeGift, linkedNumber, numberOf } = require('./entry');
 const { memberName } = require('./event');
+const { GIFT_FIELDS, shownValue } = require('./giftFields');
 const { pesewasInWords } = require('./money');
 const { formatDateTime } = require('./time');
 
 const GIFT_CAPTIONS = { in_kind: 'Gift in kind', foreign: 'Foreign notes, not converted' };
+
+const DETAILS = GIFT_FIELDS.filter(({ onReceipt }) => onReceipt);
 
 /** The Verify page's address for an entry. Printed slips carry it, so its form never changes. */
 function verifyLink(publicUrl, entry) {
@@ -17,19 +21,17 @@ function verifyLink(publicUrl, entry) {
 
 /**
  * @param {{ entry: object, event: object, publicUrl: string, reprint?: boolean }} source
- * @returns `marks` are stamped unmistakably on every copy; `lines` follow the gift, in order.
+ * @returns `marks` are the words stamped on every copy, for `isVoid`, `isProvisional` and
+ *   `isReprint`. `lines` follow the gift, in order.
  */
 function describeReceipt({ entry, event, publicUrl, reprint = false }) {
   const isVoid = entry.status === 'void';
   const provisional = !entry.receiptNo && !isVoid;
   const lines = [
-    ['From', entry.from],
-    ['Given to', entry.givenTo],
-    ['Method', METHOD_NAMES[entry.method]],
-    ['Reference', entry.reference],
-    ['Note', entry.note],
+    ...DETAILS.map((field) => [field.label, shownValue(field, entry)]),
     ['Collector', memberName(event, entry.collectorId)],
-    ['Time', formatDateTime(entry.createdAt)],
+    ['Time', formatDateTime(entry.givenAt)],
+    ['Clock', TIME_NOTES[entry.timeSource]],
     ['Status', STATUS_NAMES[entry.status]],
     ['Void reason', isVoid && entry.voidReason],
     ['Replaces', linkedNumber(entry.replacesId, entry.replacesNo)],
@@ -37,6 +39,9 @@ function describeReceipt({ entry, event, publicUrl, reprint = false }) {
   ];
   return {
     number: numberOf(entry),
+    isVoid,
+    isProvisional: provisional,
+    isReprint: reprint,
     marks: [isVoid && 'VOID', provisional && 'PROVISIONAL', reprint && 'REPRINT'].filter(Boolean),
     eventName: event.name,
     contributor: entry.contributorName,

@@ -27,7 +27,7 @@ function roleOf(event, userId) {
 /** Whether a user may do something, named as in PERMISSIONS, in an event. */
 const can = (event, userId, action) => PERMISSIONS[action].includes(roleOf(event, userId));
 
-/** Whether an entry is a user's to read, reprint or query. firestore.rules says the same. */
+/** Whether an entry is a user's to read, reprint or query. */
 const canHandle = (event, userId, entry) =>
   can(event, userId, 'readAll') ||
   entry.recordedById === userId ||

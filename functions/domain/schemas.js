@@ -2,10 +2,8 @@
 
 const { object } = require('yup');
 const { DENOMINATIONS } = require('./cash');
-const { ANNOUNCE_CHOICES, CURRENCIES, KINDS, METHODS } = require('./entry');
 const { EVENT_TYPES } = require('./event');
 const {
-  always,
   field,
   optional,
   readChoice,
@@ -15,9 +13,9 @@ const {
   readPesewas,
   readText,
 } = require('./fields');
+const { giftSchema } = require('./giftFields');
 const { LIMITS } = require('./limits');
-const { checkAmount, toHundredths } = require('./money');
-const { toE164, toGhanaMobile } = require('./phone');
+const { toGhanaMobile } = require('./phone');
 const { ensure } = require('./refusal');
 const { ROLES } = require('./roles');
 const { readSenderName } = require('./senderName');
@@ -27,6 +25,7 @@ const DELETE_WORD = 'DELETE';
 
 const name = field(readName(LIMITS.name));
 const mobile = field(toGhanaMobile);
+const reason = field(readText(LIMITS.reason, LIMITS.reasonMin));
 
 const code = field((value) => {
   const digits = cleanText(value).normalize('NFKC').replace(/[ -]/g, '');
@@ -52,10 +51,6 @@ function readCounted(rows) {
   });
 }
 
-/** A field that only some kinds of gift have. */
-const onlyFor = (kinds, schema, otherwise = null) =>
-  always(otherwise).when('kind', ([kind], unused) => (kinds.includes(kind) ? schema : unused));
-
 const schemas = {
   phone: object({ phone: mobile }),
   code: object({ phone: mobile, code }),
@@ -77,33 +72,12 @@ const schemas = {
     venue: optional(readText(LIMITS.name)),
   }),
   sender: object({ smsSenderName: optional(readSenderName) }),
-  autoSms: object({ autoSms: field(readChoice([true, false])) }),
   recipient: object({ name: field(readName(LIMITS.recipient)) }),
   invitation: object({ phone: mobile, role: field(readChoice(ROLES)) }),
-  entry: object({
-    contributorName: name,
-    kind: field(readChoice(KINDS)),
-    amountPesewas: onlyFor(['cedis'], field(readPesewas(LIMITS.pesewas)), 0),
-    item: onlyFor(['in_kind'], field(readText(LIMITS.name))),
-    foreignCurrency: onlyFor(['foreign'], field(readChoice(CURRENCIES))),
-    foreignAmount: onlyFor(
-      ['foreign'],
-      field((value) => (typeof value === 'number' ? checkAmount(value) : toHundredths(value))),
-    ),
-    contributorPhone: optional(toE164),
-    note: optional(readText(LIMITS.note)),
-    collectorId: field(readId),
-    givenTo: optional(readText(LIMITS.recipient)),
-    method: onlyFor(['cedis'], field(readChoice(METHODS))),
-    reference: always(null).when('method', ([method], unused) =>
-      method && method !== 'cash' ? optional(readText(LIMITS.reference)) : unused,
-    ),
-    from: optional(readText(LIMITS.name)),
-    announce: field(readChoice(ANNOUNCE_CHOICES)),
-    replacesId: optional(readId),
-  }),
+  entry: giftSchema,
+  correction: giftSchema.shape({ correctionReason: reason }),
   search: object({ query: field(readText(LIMITS.name)) }),
-  reason: object({ reason: field(readText(LIMITS.reason, LIMITS.reasonMin)) }),
+  reason: object({ reason }),
   handover: object({
     collectorId: field(readId),
     amountPesewas: field(readPesewas(LIMITS.bulkPesewas)),

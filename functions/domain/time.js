@@ -10,9 +10,10 @@ const inGhana = (pattern) => (when) => format(new UTCDateMini(when), pattern);
 
 const formatDate = inGhana('d MMM yyyy');
 const formatTime = inGhana('HH:mm');
+const formatDayAndTime = inGhana('d MMM, HH:mm');
 const formatDateTime = inGhana('d MMM yyyy, HH:mm');
 
 /** `2027-01-07` for a moment in milliseconds. */
 const toDay = (ms) => new Date(ms).toISOString().slice(0, 10);
 
-module.exports = { DAY_MS, formatDate, formatDateTime, formatTime, toDay };
+module.exports = { DAY_MS, formatDate, formatDateTime, formatDayAndTime, formatTime, toDay };

@@ -1,44 +1,30 @@
-// An event's summary: kept up entry by entry on the server, or recounted from all the entries.
+// An event's totals: kept up entry by entry on the server, or recounted from all the entries.
+// They hold one row a member and one a currency, so no run of gifts can make them outgrow their
+// document.
 
-const { teamView } = require('./entry');
+const { hasOpenRequest, isPrivate, teamView } = require('./entry');
 const { searchKey } = require('./names');
-const { toDay } = require('./time');
 
 const RECENT = 10;
 
-/**
- * Each set of subtotals, and the key that it files an entry under. A set is a list of
- * `{ key, count, pesewas }` in key order; `''` stands for "none". Lists keep users' text out of
- * Firestore's field names.
- */
-const SUBTOTALS = {
-  byCollector: (entry) => entry.collectorId,
-  byMethod: (entry) => entry.method ?? '',
-  byCollectorMethod: (entry) => `${entry.collectorId}/${entry.method ?? ''}`,
-  byGivenTo: (entry) => entry.givenTo ?? '',
-  byDay: (entry) => toDay(entry.createdAt),
-};
-
-const emptySummary = () => ({
+const emptyTotals = () => ({
   totalPesewas: 0,
   contributionCount: 0,
-  contributorCount: 0,
   inKindCount: 0,
+  // Gifts that are in the count and in no sum, because their givers withheld them from this reader.
+  privateCount: 0,
   voidCount: 0,
   conflictCount: 0,
   conflictPesewas: 0,
+  requestCount: 0,
   // `{ key: currency, count, amount }`, in hundredths and unconverted.
   foreign: [],
-  ...Object.fromEntries(Object.keys(SUBTOTALS).map((set) => [set, []])),
-  recent: [],
+  // `{ key: collectorId, count, pesewas }`
+  byCollector: [],
 });
 
-// A malformed entry is kept as a conflict, and may hold anything.
-const pesewasOf = ({ amountPesewas }) =>
-  Number.isSafeInteger(amountPesewas) && amountPesewas > 0 ? amountPesewas : 0;
-
 /** The sum of `amountPesewas` over entries, handovers or expenses. */
-const sumPesewas = (rows) => rows.reduce((sum, row) => sum + pesewasOf(row), 0);
+const sumPesewas = (rows) => rows.reduce((sum, row) => sum + row.amountPesewas, 0);
 
 function file(rows, key, sign, field, amount) {
   let at = rows.findIndex((row) => row.key >= key);
@@ -49,25 +35,38 @@ function file(rows, key, sign, field, amount) {
   if (!rows[at].count) rows.splice(at, 1);
 }
 
-/**
- * Adds an entry to a summary (sign 1) or takes it out (sign -1), in place. The contributor count
- * and the last ten depend on the other entries too: see `giverTallies` and `recentOf`.
- */
-function tally(summary, entry, sign) {
-  const pesewas = pesewasOf(entry);
-  if (entry.status === 'void') summary.voidCount += sign;
+/** Adds an entry to some totals (sign 1) or takes it out (sign -1), in place. */
+function tally(totals, entry, sign) {
+  const pesewas = entry.amountPesewas;
+  if (hasOpenRequest(entry)) totals.requestCount += sign;
+  if (entry.status === 'void') totals.voidCount += sign;
   if (entry.status === 'conflict') {
-    summary.conflictCount += sign;
-    summary.conflictPesewas += sign * pesewas;
+    totals.conflictCount += sign;
+    totals.conflictPesewas += sign * pesewas;
   }
   if (entry.status !== 'recorded') return;
-  summary.totalPesewas += sign * pesewas;
-  summary.contributionCount += sign;
-  if (entry.kind === 'in_kind') summary.inKindCount += sign;
+  totals.totalPesewas += sign * pesewas;
+  totals.contributionCount += sign;
+  if (entry.kind === 'private') totals.privateCount += sign;
+  if (entry.kind === 'in_kind') totals.inKindCount += sign;
   if (entry.kind === 'foreign') {
-    file(summary.foreign, entry.foreignCurrency, sign, 'amount', entry.foreignAmount);
+    file(totals.foreign, entry.foreignCurrency, sign, 'amount', entry.foreignAmount);
   }
-  for (const set in SUBTOTALS) file(summary[set], SUBTOTALS[set](entry), sign, 'pesewas', pesewas);
+  file(totals.byCollector, entry.collectorId, sign, 'pesewas', pesewas);
+}
+
+/** Like `tally`, for totals from which no withheld gift can be worked out. */
+function tallyForTeam(totals, entry, sign) {
+  if (entry.status !== 'recorded') return;
+  const hidden = isPrivate(entry) && { kind: 'private', amountPesewas: 0 };
+  tally(totals, { ...entry, voidRequest: null, ...hidden }, sign);
+}
+
+/** The totals of exactly these entries. `add` is `tally` or `tallyForTeam`. */
+function totalsOf(entries, add = tally) {
+  const totals = emptyTotals();
+  for (const entry of entries) add(totals, entry, 1);
+  return totals;
 }
 
 /**
@@ -86,49 +85,61 @@ function giverTallies({ contributorName, contributorPhone }) {
 /** Whether a counter, `{ own, withPhone }`, stands for one contributor. */
 const isContributor = ({ own, withPhone }) => own > 0 && !withPhone;
 
+const recorded = (entries) => entries.filter((entry) => entry.status === 'recorded');
+
+function countContributors(entries) {
+  const givers = new Map();
+  for (const [key, side] of recorded(entries).flatMap(giverTallies)) {
+    if (!givers.has(key)) givers.set(key, { own: 0, withPhone: 0 });
+    givers.get(key)[side] += 1;
+  }
+  return [...givers.values()].filter(isContributor).length;
+}
+
 /** The team's view of the last ten recorded entries among these, newest first. */
 const recentOf = (entries) =>
-  entries
-    .filter((entry) => entry.status === 'recorded')
+  recorded(entries)
     .sort((a, b) => b.receiptSeq - a.receiptSeq)
     .slice(0, RECENT)
     .map(teamView);
 
-/** The summary of exactly these entries. */
-function recount(entries) {
-  const summary = emptySummary();
-  const givers = new Map();
-  for (const entry of entries) {
-    tally(summary, entry, 1);
-    if (entry.status !== 'recorded') continue;
-    for (const [key, side] of giverTallies(entry)) {
-      if (!givers.has(key)) givers.set(key, { own: 0, withPhone: 0 });
-      givers.get(key)[side] += 1;
-    }
-  }
-  summary.contributorCount = [...givers.values()].filter(isContributor).length;
-  summary.recent = recentOf(entries);
-  return summary;
-}
+/**
+ * What the server keeps about all of an event's entries.
+ * @returns {{ all: object, team: object, contributorCount: number, recent: object[] }} `all` are the
+ *   organisers' totals, and `team` everyone else's
+ */
+const summaryOf = (entries) => ({
+  all: totalsOf(entries),
+  team: totalsOf(entries, tallyForTeam),
+  contributorCount: countContributors(entries),
+  recent: recentOf(entries),
+});
 
-/** Whether these entries are all of those that the summary counts. */
-function isWhole(entries, summary) {
-  const counted = emptySummary();
-  for (const entry of entries) tally(counted, entry, 1);
+/** One reader's totals from a summary, with its `contributorCount` and `recent`. */
+const totalsFor = ({ all, team, ...shared }, readsAll) => ({
+  ...(readsAll ? all : team),
+  ...shared,
+});
+
+/** Whether these entries are all of those that an organiser's totals count. */
+function isWhole(entries, totals) {
+  const counted = totalsOf(entries);
   return ['totalPesewas', 'contributionCount', 'voidCount', 'conflictCount'].every(
-    (figure) => counted[figure] === summary[figure],
+    (figure) => counted[figure] === totals[figure],
   );
 }
 
 module.exports = {
   RECENT,
-  SUBTOTALS,
-  emptySummary,
+  countContributors,
   giverTallies,
   isContributor,
   isWhole,
   recentOf,
-  recount,
   sumPesewas,
+  summaryOf,
   tally,
+  tallyForTeam,
+  totalsFor,
+  totalsOf,
 };

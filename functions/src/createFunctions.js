@@ -1,15 +1,15 @@
 // Wraps the handlers as Cloud Functions.
 
 const { initializeApp } = require('firebase-admin/app');
-const { onDocumentCreated, onDocumentUpdated } = require('firebase-functions/firestore');
+const { onDocumentCreated } = require('firebase-functions/firestore');
 const { HttpsError, onCall, onRequest } = require('firebase-functions/https');
+const logger = require('firebase-functions/logger');
 const { Refusal } = require('../domain/refusal');
 const { REGION } = require('../domain/region');
 const { TIMEOUT_SECONDS, createContext } = require('./common/context');
-const { CALLABLE_NAMES, PAGES, TRIGGERS, runCallable } = require('./handlers');
+const { CALLABLE_NAMES, runCallable } = require('./dispatch');
+const { PAGES, TRIGGERS } = require('./handlers');
 const { PAGE_HEADERS } = require('./pages/layout');
-
-const ON = { created: onDocumentCreated, updated: onDocumentUpdated };
 
 const STATUSES = {
   'signed-out': 'unauthenticated',
@@ -33,7 +33,7 @@ function toHttpsError(error) {
 function createFunctions({ setUp, secrets = [] }) {
   const app = initializeApp();
   let made;
-  const ctx = () => (made ??= createContext({ app, ...setUp() }));
+  const ctx = () => (made ??= createContext({ app, reportError: logger.error, ...setUp() }));
   // Few instances keep drains of one event from fighting over its document.
   const options = {
     region: REGION,
@@ -49,9 +49,9 @@ function createFunctions({ setUp, secrets = [] }) {
       runCallable(ctx(), name, { auth, data, address: addressOf(rawRequest) }).catch(toHttpsError),
     );
   }
-  for (const [name, { on, collection, run }] of Object.entries(TRIGGERS)) {
+  for (const [name, { collection, run }] of Object.entries(TRIGGERS)) {
     const trigger = { ...options, document: `${collection}/{id}`, retry: true };
-    functions[name] = ON[on](trigger, ({ params }) => run(ctx(), params.id));
+    functions[name] = onDocumentCreated(trigger, ({ params }) => run(ctx(), params.id));
   }
   for (const [name, page] of Object.entries(PAGES)) {
     functions[name] = onRequest(options, async (request, response) => {
@@ -63,4 +63,4 @@ function createFunctions({ setUp, secrets = [] }) {
   return functions;
 }
 
-module.exports = { createFunctions };
+module.exports = { createFunctions, toHttpsError };

@@ -2,62 +2,51 @@
 
 const { requestCode, verifyCode } = require('./accounts/codes');
 const { deleteAccount, finishDeletion } = require('./accounts/deletion');
-const { resetPassword, setPassword, signInWithPassword } = require('./accounts/passwords');
-const { spreadName } = require('./accounts/profile');
-const { identify } = require('./accounts/sessions');
-const expenses = require('./cash/expenses');
-const handovers = require('./cash/handovers');
+const passwords = require('./accounts/passwords');
+const { setName } = require('./accounts/profile');
+const { readBook } = require('./book/readBook');
+const { drainEvent, numberContribution } = require('./entries/drain');
+const { searchEvents } = require('./entries/search');
 const events = require('./events/events');
-const { admitContribution } = require('./ledger/admit');
-const { markAnnounced } = require('./ledger/announcements');
-const { drainEvent, numberContribution } = require('./ledger/drain');
-const { countReprint } = require('./ledger/reprints');
-const { searchEvents } = require('./ledger/search');
-const voids = require('./ledger/voids');
+const { markRead } = require('./inbox/post');
 const { deletionPage } = require('./pages/deletion');
 const { privacyPage } = require('./pages/privacy');
 const { verifyPage } = require('./pages/verify');
 const { checkDelivery, receiveReport } = require('./sms/delivery');
 const { textReceipt } = require('./sms/resend');
 const { sendQueued } = require('./sms/send');
-const { sendThanks, thanksProgress } = require('./sms/thanks');
+const thanks = require('./sms/thanks');
 const invitations = require('./team/invitations');
 const members = require('./team/members');
+const { reportSynced } = require('./team/synced');
 
-/** `(ctx, { data, address })` */
-const OPEN_CALLABLES = { requestCode, verifyCode, signInWithPassword, resetPassword };
-
-/** `(ctx, { uid, data })`, reached only with a live sign-in. */
-const USER_CALLABLES = {
-  // Being reached at all is its answer.
-  checkSession: () => null,
-  setPassword,
+/** For each action in domain/actions.js that has no effect: `(ctx, request)`, as dispatch.js makes it. */
+const HANDLERS = {
+  requestCode,
+  verifyCode,
+  // The dispatch has already refused a sign-in that has ended.
+  checkSession() {},
+  setName,
+  ...passwords,
   deleteAccount,
+  searchEvents,
+  markRead,
   ...events,
   ...invitations,
   ...members,
+  readBook,
   drainEvent,
-  admitContribution,
-  ...voids,
-  countReprint,
-  markAnnounced,
-  searchEvents,
+  reportSynced,
   textReceipt,
   checkDelivery,
-  thanksProgress,
-  sendThanks,
-  ...handovers,
-  ...expenses,
+  ...thanks,
 };
 
-const CALLABLE_NAMES = Object.keys({ ...OPEN_CALLABLES, ...USER_CALLABLES });
-
-/** `run(ctx, documentId)`. Each is safe to deliver late, twice or all at once. */
+/** `run(ctx, documentId)`, when one is created. Each is safe to deliver late, twice or all at once. */
 const TRIGGERS = {
-  numberContribution: { on: 'created', collection: 'contributions', run: numberContribution },
-  sendReceiptSms: { on: 'created', collection: 'smsLogs', run: sendQueued },
-  finishDeletion: { on: 'created', collection: 'deletions', run: finishDeletion },
-  spreadName: { on: 'updated', collection: 'users', run: spreadName },
+  numberContribution: { collection: 'contributions', run: numberContribution },
+  sendReceiptSms: { collection: 'smsLogs', run: sendQueued },
+  finishDeletion: { collection: 'deletions', run: finishDeletion },
 };
 
 /** `(ctx, { method, query, body, address })`, giving `{ status, html }`. */
@@ -68,11 +57,4 @@ const PAGES = {
   smsDelivery: receiveReport,
 };
 
-/** Runs a callable for whoever holds `auth`, the verified token as Firebase gives it. */
-async function runCallable(ctx, name, { auth, data, address }) {
-  const request = { data: data ?? {}, address };
-  if (OPEN_CALLABLES[name]) return OPEN_CALLABLES[name](ctx, request);
-  return USER_CALLABLES[name](ctx, { ...request, uid: await identify(ctx, auth) });
-}
-
-module.exports = { CALLABLE_NAMES, PAGES, TRIGGERS, runCallable };
+module.exports = { HANDLERS, PAGES, TRIGGERS };

@@ -1,10 +1,8 @@
 // Sign-in codes: random, single-use, stored only as a keyed hash.
 
 const { randomInt } = require('node:crypto');
-const { parse } = require('../../domain/fields');
 const { LIMITS } = require('../../domain/limits');
 const { Refusal, ensure } = require('../../domain/refusal');
-const { schemas } = require('../../domain/schemas');
 const { spendDaily, transactInTurn } = require('../common/counters');
 const { sameSecret, sign, uidOf } = require('../common/secrets');
 const { read, ref, transact } = require('../common/store');
@@ -66,12 +64,9 @@ async function spendCode(ctx, purpose, phone, code) {
   if (refusal) throw refusal;
 }
 
-function requestCode(ctx, { data, address }) {
-  return sendCode(ctx, 'signIn', parse(schemas.phone, data).phone, address);
-}
+const requestCode = (ctx, { data, address }) => sendCode(ctx, 'signIn', data.phone, address);
 
-async function verifyCode(ctx, { data }) {
-  const { phone, code } = parse(schemas.code, data);
+async function verifyCode(ctx, { data: { phone, code } }) {
   await spendCode(ctx, 'signIn', phone, code);
   return openSession(ctx, phone);
 }

@@ -3,9 +3,7 @@
 const { randomUUID } = require('node:crypto');
 const { setTimeout: sleep } = require('node:timers/promises');
 const { deletionPlan } = require('../../domain/event');
-const { parse } = require('../../domain/fields');
 const { ensure } = require('../../domain/refusal');
-const { schemas } = require('../../domain/schemas');
 const { TIMEOUT_SECONDS } = require('../common/context');
 const { deleteAll, eventsOf, matching, read, readAll, ref, transact } = require('../common/store');
 const { forgetMember } = require('./forget');
@@ -63,9 +61,6 @@ async function finishDeletion(ctx, uid) {
   }
 }
 
-async function deleteAccount(ctx, { uid, data }) {
-  parse(schemas.deletion, data);
-  await removeAccount(ctx, uid);
-}
+const deleteAccount = (ctx, { uid }) => removeAccount(ctx, uid);
 
 module.exports = { deleteAccount, finishDeletion, removeAccount };

@@ -3,84 +3,69 @@
 const { FORMER_MEMBER } = require('../../domain/event');
 const { searchKey } = require('../../domain/names');
 const { roleOf } = require('../../domain/roles');
-const {
-  deleteAll,
-  inPages,
-  matching,
-  read,
-  readAll,
-  readEach,
-  ref,
-  writeEach,
-  transact,
-} = require('../common/store');
-const { changeLedger } = require('../ledger/change');
-const { drain } = require('../ledger/drain');
+const { changeBook } = require('../book/change');
+const { COLLECTIONS, eventRef } = require('../book/parts');
+const { deleteAll, inPages, matching, readAll, writeEach } = require('../common/store');
+const { drain } = require('../entries/drain');
 const { saveMembers, saveRoster } = require('../team/roster');
 
-// Where a member's id stands, outside the ledger.
+// Where a member's id stands in each part of the book.
 const MENTIONS = {
-  smsLogs: ['collectorId'],
-  notifications: ['collectorId'],
+  entries: ['collectorId', 'recordedById', 'voidedBy', 'voidRequest.by'],
   handovers: ['collectorId', 'recordedById', 'voidedBy'],
   expenses: ['recordedById', 'voidedBy'],
+  messages: ['collectorId'],
 };
-const ENTRY_MENTIONS = ['collectorId', 'recordedById', 'voidedBy'];
 
 /** Leaves the team, or deletes the event if nobody else is on it. True if the event lives on. */
 function leave(ctx, eventId, uid, formerId) {
-  return transact(ctx, async (tx) => {
-    const event = await read(ref(ctx, 'events', eventId), tx);
+  return changeBook(ctx, eventId, (book) => {
+    const { event } = book;
     const heir = event?.memberIds.find((id) => id !== uid);
     if (!heir) {
-      tx.delete(ref(ctx, 'events', eventId));
+      book.delete(eventRef(ctx, eventId));
       return false;
     }
-    const former = { name: FORMER_MEMBER, role: 'agent', status: 'deleted' };
-    const withFormer = { ...event, roster: { ...event.roster, [formerId]: former } };
+    saveRoster(book, { [formerId]: { name: FORMER_MEMBER, role: 'agent', status: 'deleted' } });
     const changes = roleOf(event, uid) ? { [uid]: { status: 'removed' } } : {};
     // Still the owner only if an invitation was accepted after the deletion began.
     const ownerId = event.ownerId === uid ? heir : event.ownerId;
-    saveMembers(ctx, tx, withFormer, { ...changes, [ownerId]: { role: 'organiser' } }, ownerId);
+    saveMembers(ctx, book, { ...changes, [ownerId]: { role: 'organiser' } }, ownerId);
     return true;
   });
 }
 
-function renamed(entry, uid, formerId) {
-  const fields = ENTRY_MENTIONS.filter((field) => entry[field] === uid);
-  return {
-    ...Object.fromEntries(fields.map((field) => [field, formerId])),
-    ...(entry.voidRequest?.by === uid && { voidRequest: { ...entry.voidRequest, by: formerId } }),
-  };
+/** The fields that put `formerId` at a path such as `voidRequest.by`. */
+function renamed(record, path, formerId) {
+  const [field, inner] = path.split('.');
+  return { [field]: inner ? { ...record[field], [inner]: formerId } : formerId };
+}
+
+async function changeEach(book, part, records, fieldsOf) {
+  const ids = records.map(({ id }) => id);
+  await book.load(part, ids);
+  for (const id of ids) book.put(part, id, fieldsOf(book.get(part, id)));
 }
 
 async function anonymise(ctx, eventId, uid, formerId) {
-  for (const field of [...ENTRY_MENTIONS, 'voidRequest.by']) {
-    await inPages(matching(ctx, 'contributions', { eventId, [field]: uid }), (refs) =>
-      changeLedger(ctx, eventId, async (ledger) => {
-        for (const entry of await readEach(refs, ledger.tx)) {
-          ledger.change(entry, renamed(entry, uid, formerId));
-        }
-      }),
-    );
-  }
-  for (const [collection, fields] of Object.entries(MENTIONS)) {
-    for (const field of fields) {
-      await writeEach(ctx, matching(ctx, collection, { eventId, [field]: uid }), (batch, each) =>
-        batch.update(each, { [field]: formerId }),
+  for (const [part, paths] of Object.entries(MENTIONS)) {
+    for (const path of paths) {
+      await inPages(matching(ctx, COLLECTIONS[part], { eventId, [path]: uid }), (refs) =>
+        changeBook(ctx, eventId, (book) =>
+          changeEach(book, part, refs, (record) => renamed(record, path, formerId)),
+        ),
       );
     }
   }
-  await transact(ctx, async (tx) => {
-    const event = await read(ref(ctx, 'events', eventId), tx);
+  const notices = matching(ctx, 'notifications', { eventId, collectorId: uid });
+  await writeEach(ctx, notices, (batch, each) => batch.update(each, { collectorId: formerId }));
+  await changeBook(ctx, eventId, async (book) => {
     // "Paid by" is free text, which the form fills in with the member's own name.
-    const name = searchKey(event.roster[uid]?.name);
-    for (const { id, paidBy } of await readAll(matching(ctx, 'expenses', { eventId }))) {
-      if (searchKey(paidBy) === name)
-        tx.update(ref(ctx, 'expenses', id), { paidBy: FORMER_MEMBER });
-    }
-    delete event.roster[uid];
-    saveRoster(ctx, tx, event, {});
+    const name = searchKey(book.event.roster[uid]?.name);
+    const expenses = await readAll(matching(ctx, COLLECTIONS.expenses, { eventId }));
+    const theirs = expenses.filter(({ paidBy }) => searchKey(paidBy) === name);
+    await changeEach(book, 'expenses', theirs, () => ({ paidBy: FORMER_MEMBER }));
+    saveRoster(book, { [uid]: null });
   });
 }
 
@@ -89,10 +74,10 @@ async function purge(ctx, eventId, uid) {
   await writeEach(ctx, matching(ctx, 'memberships', { eventId }), (batch, each) => {
     if (!each.id.endsWith(uid)) batch.delete(each);
   });
-  for (const collection of ['contributions', ...Object.keys(MENTIONS)]) {
+  for (const collection of [...Object.values(COLLECTIONS), 'notifications']) {
     await deleteAll(ctx, matching(ctx, collection, { eventId }));
   }
-  for (const collection of await ref(ctx, 'events', eventId).listCollections()) {
+  for (const collection of await eventRef(ctx, eventId).listCollections()) {
     await deleteAll(ctx, collection);
   }
 }

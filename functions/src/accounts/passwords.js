@@ -2,9 +2,7 @@
 
 const { randomBytes, scrypt } = require('node:crypto');
 const { promisify } = require('node:util');
-const { parse } = require('../../domain/fields');
 const { ensure } = require('../../domain/refusal');
-const { schemas } = require('../../domain/schemas');
 const { DAY_MS } = require('../../domain/time');
 const { counterRef } = require('../common/counters');
 const { sameSecret, uidOf } = require('../common/secrets');
@@ -61,22 +59,19 @@ async function checkPassword(ctx, uid, password, code) {
   await failuresRef(ctx, uid).delete();
 }
 
-async function signInWithPassword(ctx, { data }) {
-  const { phone, password } = parse(schemas.passwordSignIn, data);
+async function signInWithPassword(ctx, { data: { phone, password } }) {
   await checkPassword(ctx, uidOf(ctx, phone), password, 'password-wrong');
   return openSession(ctx, phone);
 }
 
-async function resetPassword(ctx, { data }) {
-  const { phone, code, password } = parse(schemas.passwordReset, data);
+async function resetPassword(ctx, { data: { phone, code, password } }) {
   refuseCommon(password, phone);
   await spendCode(ctx, 'signIn', phone, code);
   await failuresRef(ctx, uidOf(ctx, phone)).delete();
   return openSession(ctx, phone, await hash(password));
 }
 
-async function setPassword(ctx, { uid, data }) {
-  const { password, currentPassword } = parse(schemas.passwordChange, data);
+async function setPassword(ctx, { uid, data: { password, currentPassword } }) {
   const { phone, hasPassword } = await read(ref(ctx, 'users', uid));
   refuseCommon(password, phone);
   if (hasPassword) await checkPassword(ctx, uid, currentPassword ?? '', 'current-password-wrong');

@@ -1,18 +1,21 @@
-// Carries a user's display name into the rosters of their events.
+// A user's display name, which is also in the roster of each of their events.
 
-const { cleanText } = require('../../domain/text');
-const { eventsOf, readEach, ref, refsOf, transact } = require('../common/store');
+const { changeBook } = require('../book/change');
+const { eventsOf, read, ref, refsOf } = require('../common/store');
 const { saveRoster } = require('../team/roster');
 
-async function spreadName(ctx, uid) {
-  for (const eventRef of await refsOf(eventsOf(ctx, uid))) {
-    await transact(ctx, async (tx) => {
-      const [event, user] = await readEach([eventRef, ref(ctx, 'users', uid)], tx);
-      const member = event?.roster[uid];
-      const name = cleanText(user?.displayName);
-      if (member && name && member.name !== name) saveRoster(ctx, tx, event, { [uid]: { name } });
-    });
-  }
+/** If it is cut short the user is told so, and saving again finishes it. */
+async function setName(ctx, { uid, data: { displayName } }) {
+  const userRef = ref(ctx, 'users', uid);
+  await userRef.update({ displayName });
+  const rename = async (book) => {
+    // Read again, in case another phone has changed it since.
+    const name = (await read(userRef, book.tx))?.displayName;
+    const member = book.event?.roster[uid];
+    if (member && name && member.name !== name) saveRoster(book, { [uid]: { name } });
+  };
+  const events = await refsOf(eventsOf(ctx, uid));
+  await Promise.all(events.map(({ id }) => changeBook(ctx, id, rename)));
 }
 
-module.exports = { spreadName };
+module.exports = { setName };

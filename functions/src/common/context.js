@@ -6,12 +6,14 @@ const { getFirestore } = require('firebase-admin/firestore');
 /** No handler runs for longer. */
 const TIMEOUT_SECONDS = 300;
 
-function createContext({ app, gateway, settings, now = Date.now }) {
+/** `reportError(error)` tells the operator of a fault that did not stop the request. */
+function createContext({ app, gateway, settings, reportError, now = Date.now }) {
   return {
     db: getFirestore(app),
     auth: getAuth(app),
     gateway,
     settings,
+    reportError,
     now,
     // Work under way on this instance, by event and by counter.
     drains: new Map(),

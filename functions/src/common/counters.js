@@ -4,6 +4,7 @@ const { Refusal } = require('../../domain/refusal');
 const { DAY_MS } = require('../../domain/time');
 const { sign } = require('./secrets');
 const { readEach, ref, transact } = require('./store');
+const { inTurn } = require('./turns');
 
 /** The name is hashed, so that a counter gives away no address or user. */
 const counterRef = (ctx, name) => ref(ctx, 'counters', sign(ctx, 'counter', name).toString('hex'));
@@ -29,11 +30,6 @@ async function spendDaily(ctx, tx, caps) {
   );
 }
 
-/** A transaction that waits its turn on this instance: many at once on one counter would stall. */
-function transactInTurn(ctx, line, work) {
-  const turn = Promise.allSettled([ctx.turns.get(line)]).then(() => transact(ctx, work));
-  ctx.turns.set(line, turn);
-  return turn;
-}
+const transactInTurn = (ctx, line, work) => inTurn(ctx, line, () => transact(ctx, work));
 
 module.exports = { counterRef, currentCounter, spendDaily, transactInTurn };

@@ -12,7 +12,10 @@ const sign = (ctx, purpose, text) => hmac(ctx.settings.codeSecret, `${purpose}:$
 
 const digest = (text) => createHash('sha256').update(text).digest();
 
+/** A document's id for any text. */
+const shortDigest = (text) => digest(text).toString('hex').slice(0, 32);
+
 /** Compares in constant time. */
 const sameSecret = (a, b) => timingSafeEqual(digest(a), digest(b));
 
-module.exports = { digest, sameSecret, sign, uidOf };
+module.exports = { sameSecret, shortDigest, sign, uidOf };

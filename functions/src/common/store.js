@@ -71,11 +71,19 @@ async function transact(ctx, work, options) {
 
 const serverTime = () => FieldValue.serverTimestamp();
 
+// gRPC's DEADLINE_EXCEEDED, RESOURCE_EXHAUSTED, ABORTED and UNAVAILABLE.
+const OUTAGES = [4, 8, 10, 14];
+
+/** Whether Firestore failed for a reason of its own, whatever it had been asked. */
+const isOutage = (error) => OUTAGES.includes(error.code);
+
 module.exports = {
+  PAGE,
   countOf,
   deleteAll,
   eventsOf,
   inPages,
+  isOutage,
   matching,
   membershipRef,
   read,

@@ -1,58 +1,60 @@
 // Creating an event, changing its settings, closing and reopening it.
 
-const { FORMAT } = require('../../domain/entry');
-const { parse, readId } = require('../../domain/fields');
+const { ensureSameValues } = require('../../domain/fields');
+const { FORMATS } = require('../../domain/formats');
 const { LIMITS } = require('../../domain/limits');
 const { searchKey } = require('../../domain/names');
 const { ensure } = require('../../domain/refusal');
-const { schemas } = require('../../domain/schemas');
-const { emptySummary } = require('../../domain/totals');
-const { inEvent, savedEarlier } = require('../common/access');
+const { summaryOf } = require('../../domain/totals');
+const { changeBookFor } = require('../book/change');
+const { readEvent } = require('../book/open');
+const { eventRef, writeLedger } = require('../book/parts');
 const { sign } = require('../common/secrets');
 const {
+  countOf,
   eventsOf,
+  matching,
   membershipRef,
   read,
   readAll,
-  ref,
   serverTime,
   transact,
 } = require('../common/store');
+const { changeDrained } = require('../entries/drain');
 const { notices } = require('../inbox/notices');
 const { post, withdraw } = require('../inbox/post');
-const { inDrainedEvent } = require('../ledger/drain');
 const { newMember } = require('../team/roster');
 const { choosePrefix } = require('./prefix');
 
-async function createEvent(ctx, { uid, data }) {
-  const details = parse(schemas.event, data);
+async function createEvent(ctx, { uid, data: { id, ...details } }) {
   // Derived, so that nobody can choose the id of a deleted event and receive its late entries.
-  const eventId = sign(ctx, 'event', `${uid}:${readId(data.id)}`)
-    .toString('hex')
-    .slice(0, 24);
-  const target = ref(ctx, 'events', eventId);
+  const eventId = sign(ctx, 'event', `${uid}:${id}`).toString('hex').slice(0, 24);
   await transact(ctx, async (tx) => {
-    if (await savedEarlier(tx, target, details)) return;
+    const saved = await read(eventRef(ctx, eventId), tx);
+    if (saved) {
+      ensureSameValues(saved, details);
+      return;
+    }
     const { phone, member } = await newMember(ctx, tx, uid, 'organiser');
     const others = await readAll(eventsOf(ctx, uid).select('receiptPrefix'));
     const taken = others.map(({ receiptPrefix }) => receiptPrefix);
-    tx.create(target, {
+    tx.create(eventRef(ctx, eventId), {
       ...details,
-      format: FORMAT,
+      format: FORMATS.database,
       status: 'active',
       ownerId: uid,
       smsSenderName: null,
       autoSms: true,
       receiptPrefix: choosePrefix(details, taken),
-      nextSeq: 1,
       createdAt: serverTime(),
+      closedAt: null,
       recipients: [],
       recipientsEver: [],
       memberIds: [uid],
       roster: { [uid]: member },
-      summary: emptySummary(),
       revision: 0,
     });
+    writeLedger(ctx, tx, eventId, { nextSeq: 1, revision: 0, latest: {}, summary: summaryOf([]) });
     tx.create(membershipRef(ctx, eventId, uid), {
       eventId,
       userId: uid,
@@ -63,24 +65,37 @@ async function createEvent(ctx, { uid, data }) {
       createdAt: serverTime(),
     });
   });
-  return { event: await read(target) };
+  return { event: await readEvent(ctx, eventId) };
 }
 
-/** A callable that saves a form's values on the event. */
+/** A handler that saves a form's values on the event. */
 const setting =
-  (schema, toFields = (values) => values) =>
-  (ctx, request) =>
-    inEvent(ctx, request, 'manageEvent', (tx, event) => {
-      tx.update(ref(ctx, 'events', event.id), toFields(parse(schema, request.data), event));
-    });
+  (toFields = (values) => values) =>
+  (ctx, request) => {
+    const { eventId, ...values } = request.data;
+    return changeBookFor(ctx, request, async (book) =>
+      book.changeEvent(await toFields(values, book.event, ctx)),
+    );
+  };
 
 const sameName = (a) => (b) => searchKey(a) === searchKey(b);
 
-function withRecipient(values, event) {
-  if (event.recipients.some(sameName(values.name))) return { recipients: event.recipients };
-  // A name that already has gifts keeps its spelling, so that they stay under one heading.
-  const given = event.summary.byGivenTo.map(({ key }) => key);
-  const name = given.find(sameName(values.name)) ?? values.name;
+/** A name that already has gifts keeps its spelling, so that they stay under one heading. */
+async function spellingOf(ctx, event, name) {
+  for (const givenTo of event.recipientsEver.filter(sameName(name))) {
+    const gifts = matching(ctx, 'contributions', {
+      eventId: event.id,
+      givenTo,
+      status: 'recorded',
+    });
+    if (await countOf(gifts.limit(1))) return givenTo;
+  }
+  return name;
+}
+
+async function withRecipient(values, event, ctx) {
+  if (event.recipients.some(sameName(values.name))) return {};
+  const name = await spellingOf(ctx, event, values.name);
   const lists = {
     recipients: [...event.recipients, name],
     recipientsEver: [...new Set([...event.recipientsEver, name])],
@@ -96,19 +111,20 @@ const withoutRecipient = ({ name }, event) => ({
 });
 
 const setStatus = (status, tell) => (ctx, request) =>
-  inDrainedEvent(ctx, request, 'manageEvent', (tx, event) => {
+  changeDrained(ctx, request, (book) => {
+    const { event } = book;
     if (event.status === status) return;
-    tx.update(ref(ctx, 'events', event.id), { status });
-    tell(ctx, tx, event, event.memberIds, notices.closed());
+    book.changeEvent({ status, closedAt: status === 'closed' ? ctx.now() : null });
+    tell(ctx, book, event, event.memberIds, notices.closed());
   });
 
 module.exports = {
   createEvent,
-  updateEvent: setting(schemas.event),
-  setSenderName: setting(schemas.sender),
-  setAutoSms: setting(schemas.autoSms),
-  addRecipient: setting(schemas.recipient, withRecipient),
-  removeRecipient: setting(schemas.recipient, withoutRecipient),
+  updateEvent: setting(),
+  setSenderName: setting(),
+  setAutoSms: setting(),
+  addRecipient: setting(withRecipient),
+  removeRecipient: setting(withoutRecipient),
   closeEvent: setStatus('closed', post),
   reopenEvent: setStatus('active', withdraw),
 };

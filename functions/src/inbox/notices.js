@@ -1,70 +1,53 @@
-// Inbox items and their wording. None names a member, so a deleted account leaves no name behind.
+// Inbox items, each as a kind, the name of its message and that message's values. None names a
+// member, so a deleted account leaves no name behind.
 
-const { describeGift, numberOf } = require('../../domain/entry');
-const { formatMoney } = require('../../domain/money');
+const { giftOf, numberOf } = require('../../domain/entry');
+const { GENERAL_SMS_FAULTS } = require('../../domain/noticeText');
 const { toDay } = require('../../domain/time');
 
-const aboutEntry = (kind, entry, text) => ({
+const aboutEntry = (kind, message, entry, values) => ({
   kind,
+  message,
   topic: entry.id,
   contributionId: entry.id,
-  text,
+  values: { number: numberOf(entry), name: entry.contributorName, gift: giftOf(entry), ...values },
 });
 
-const aboutHandover = (handover, words) => ({
+const aboutHandover = (message, { id, collectorId, amountPesewas }, reason = null) => ({
   kind: 'handover',
-  topic: handover.id,
-  collectorId: handover.collectorId,
-  text: `A handover of ${formatMoney(handover.amountPesewas)} ${words}`,
+  message,
+  topic: id,
+  collectorId,
+  values: { pesewas: amountPesewas, reason },
 });
-
-const receipt = (entry) => `${numberOf(entry)} (${entry.contributorName}, ${describeGift(entry)})`;
-
-// Faults that stop every message alike get one item a day, not one a receipt.
-const GENERAL_SMS_FAULTS = {
-  'no-funds': 'the SMS account has run out of credit',
-  'daily-cap': "today's limit on messages was reached",
-  'gateway-error': 'the SMS service has a fault',
-  'sender-refused': 'the SMS service refused the sender name',
-  unknown: 'the SMS service did not answer',
-};
 
 /** A later notice of one kind and topic replaces the earlier one in a user's inbox. */
 const notices = {
-  invite: (role) => ({ kind: 'invite', text: `You are invited to join as an ${role}.` }),
-  closed: () => ({ kind: 'closed', text: 'The event was closed. It takes no new contributions.' }),
-  conflict: () => ({
-    kind: 'conflict',
-    text: 'Some entries could not go into the books. They are kept for an organiser to admit or void.',
-  }),
-  voided: (entry) =>
-    aboutEntry('void', entry, `Receipt ${receipt(entry)} was voided: ${entry.voidReason}`),
-  voidRequest: (entry) =>
-    aboutEntry(
-      'void_request',
-      entry,
-      `Void ${receipt(entry)}? Reason: ${entry.voidRequest.reason}`,
-    ),
-  voidDeclined: (entry) =>
-    aboutEntry('void_declined', entry, `Your request to void ${receipt(entry)} was declined.`),
-  smsFailed(entry, error, now) {
-    const cause = GENERAL_SMS_FAULTS[error];
-    if (!cause) {
-      const text = `The SMS about ${receipt(entry)} did not reach the giver.`;
-      return aboutEntry('sms_failed', entry, text);
-    }
-    const text = `Text messages are failing because ${cause}. The latest was for ${numberOf(entry)}. The receipts are not affected.`;
-    return { ...aboutEntry('sms_failed', entry, text), topic: `${error} ${toDay(now)}` };
-  },
+  invite: (role) => ({ kind: 'invite', message: 'invite', values: { role } }),
+  closed: () => ({ kind: 'closed', message: 'closed' }),
+  conflict: () => ({ kind: 'conflict', message: 'conflict' }),
+  voided: (entry) => aboutEntry('void', 'voided', entry, { reason: entry.voidReason }),
+  corrected: (entry, { receiptNo }) =>
+    aboutEntry('void', 'corrected', entry, { reason: entry.voidReason, replacedBy: receiptNo }),
+  voidDeclined: (entry) => aboutEntry('void_declined', 'voidDeclined', entry),
+  // Faults that stop every message alike get one item a day, not one a receipt.
+  smsFailed: (entry, error, now) =>
+    error in GENERAL_SMS_FAULTS
+      ? {
+          ...aboutEntry('sms_failed', 'smsFailing', entry, { error }),
+          topic: `${error} ${toDay(now)}`,
+        }
+      : aboutEntry('sms_failed', 'smsFailed', entry),
   senderRefused: (name, fallback) => ({
     kind: 'sms_failed',
+    message: 'senderRefused',
     topic: `sender ${name}`,
-    text: `The sender name ${name} was refused, so messages come from ${fallback}. Networks accept only names registered with them beforehand.`,
+    values: { name, fallback },
   }),
-  handoverRecorded: (handover) =>
-    aboutHandover(handover, 'from you was recorded. Confirm or dispute it.'),
-  handoverDisputed: (handover, reason) => aboutHandover(handover, `is disputed: ${reason}`),
-  handoverVoided: (handover, reason) => aboutHandover(handover, `from you was voided: ${reason}`),
+  handoverRecorded: (handover) => aboutHandover('handoverRecorded', handover),
+  handoverDisputed: (handover) =>
+    aboutHandover('handoverDisputed', handover, handover.disputeReason),
+  handoverVoided: (handover) => aboutHandover('handoverVoided', handover, handover.voidReason),
 };
 
 module.exports = { notices };

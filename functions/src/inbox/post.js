@@ -1,13 +1,13 @@
-// Puts notices in inboxes, and takes them out. A `writer` is a transaction, a batch or a ledger.
+// Puts notices in inboxes, and takes them out. A `writer` is a transaction, a batch or a book.
 
 const { activeMembersOf } = require('../../domain/event');
+const { noticeText } = require('../../domain/noticeText');
 const { roleOf } = require('../../domain/roles');
-const { digest } = require('../common/secrets');
-const { ref, serverTime } = require('../common/store');
+const { shortDigest } = require('../common/secrets');
+const { readEach, ref, serverTime, transact } = require('../common/store');
 
 function noticeRef(ctx, eventId, userId, { kind, topic = '' }) {
-  const id = digest([eventId, userId, kind, topic].join('/')).toString('hex').slice(0, 32);
-  return ref(ctx, 'notifications', id);
+  return ref(ctx, 'notifications', shortDigest([eventId, userId, kind, topic].join('/')));
 }
 
 const organisersOf = (event) =>
@@ -23,7 +23,7 @@ const readersOf = (event, entry) => [
 ];
 
 function post(ctx, writer, event, userIds, notice) {
-  const { kind, text, contributionId = null, collectorId = null } = notice;
+  const { kind, message, values = {}, contributionId = null, collectorId = null } = notice;
   for (const userId of new Set(userIds)) {
     if (!userId || event.roster[userId]?.status === 'deleted') continue;
     writer.set(noticeRef(ctx, event.id, userId, notice), {
@@ -33,7 +33,9 @@ function post(ctx, writer, event, userIds, notice) {
       eventName: event.name,
       contributionId,
       collectorId,
-      text,
+      message,
+      values,
+      text: noticeText({ message, values }),
       read: false,
       at: serverTime(),
     });
@@ -45,4 +47,13 @@ function withdraw(ctx, writer, event, userIds, notice) {
   for (const userId of userIds) writer.delete(noticeRef(ctx, event.id, userId, notice));
 }
 
-module.exports = { noticeRef, organisersOf, post, readersOf, withdraw };
+/** An item may have been withdrawn since it was read, and that is no failure. */
+const markRead = (ctx, { uid, data }) =>
+  transact(ctx, async (tx) => {
+    const refs = data.ids.map((id) => ref(ctx, 'notifications', id));
+    (await readEach(refs, tx)).forEach((item, at) => {
+      if (item?.userId === uid) tx.update(refs[at], { read: true });
+    });
+  });
+
+module.exports = { markRead, noticeRef, organisersOf, post, readersOf, withdraw };

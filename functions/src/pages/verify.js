@@ -1,9 +1,11 @@
 // The public Verify page. It shows nothing of the giver.
 
 const { FieldValue } = require('firebase-admin/firestore');
+const { TIME_NOTES } = require('../../domain/clock');
 const { describeGift, numberOf } = require('../../domain/entry');
 const { markup } = require('../../domain/html');
 const { formatDate } = require('../../domain/time');
+const { readEvent } = require('../book/open');
 const { currentCounter } = require('../common/counters');
 const { matching, read, readAll, ref } = require('../common/store');
 const {
@@ -24,6 +26,11 @@ const VERDICTS = {
     'waiting',
     'Waiting for the organiser',
     'This gift has been received. An organiser must admit it before it gets a number.',
+  ],
+  proposed: [
+    'waiting',
+    'Waiting for the organiser',
+    'This correction has been received. The earlier receipt counts until an organiser grants it.',
   ],
 };
 const NOT_RECEIVED = [
@@ -52,14 +59,18 @@ ${input('code', 'Verification code', code, markup`placeholder="6 letters and dig
   return page(TITLE, body, status);
 }
 
-async function result(ctx, entry) {
-  const event = VERDICTS[entry?.status] && (await read(ref(ctx, 'events', entry.eventId)));
+async function result(ctx, found) {
+  const event = VERDICTS[found?.status] && (await readEvent(ctx, found.eventId));
+  // Opening the event may have migrated the entry.
+  const entry = event && (await read(ref(ctx, 'contributions', found.id)));
+  const timeNote = TIME_NOTES[entry?.timeSource];
   const facts =
     event &&
     markup`<dl><dt>Event</dt><dd>${event.name}</dd>
 <dt>${entry.kind === 'in_kind' ? 'Gift' : 'Amount'}</dt><dd>${describeGift(entry)}</dd>
-<dt>Date</dt><dd>${formatDate(entry.createdAt)}</dd>
-<dt>Receipt number</dt><dd>${numberOf(entry)}</dd></dl>`;
+<dt>Date</dt><dd>${formatDate(entry.givenAt)}</dd>${timeNote && markup`<dd><small>${timeNote}</small></dd>`}
+<dt>Receipt number</dt><dd>${numberOf(entry)}</dd>
+${entry.replacedByNo && markup`<dt>Replaced by</dt><dd>${entry.replacedByNo}</dd>`}</dl>`;
   const verdict = note(...(event ? VERDICTS[entry.status] : NOT_RECEIVED));
   return page(TITLE, markup`${verdict}${facts}<a href="verify">Check another receipt</a>`);
 }

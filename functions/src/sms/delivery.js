@@ -1,18 +1,20 @@
 // Follows a sent message through to delivered: by asking the gateway, or by its report.
 
-const { openEntry, openEvent } = require('../common/access');
+const { ensure } = require('../../domain/refusal');
+const { canHandle } = require('../../domain/roles');
+const { recordRef } = require('../book/parts');
 const { sameSecret } = require('../common/secrets');
-const { matching, readAll } = require('../common/store');
+const { matching, read, readAll } = require('../common/store');
 const { recordOutcome } = require('./outcome');
-const { logsOf } = require('./receipts');
 const { sendQueued } = require('./send');
 
 const recordDelivery = (ctx, log, status) =>
   recordOutcome(ctx, log, { status, error: status === 'failed' ? 'undelivered' : null });
 
-async function checkDelivery(ctx, request) {
-  const entry = await openEntry(ctx, request, await openEvent(ctx, request, 'record'));
-  for (const log of await logsOf(ctx, entry)) {
+async function checkDelivery(ctx, { uid, event, data: { eventId, contributionId } }) {
+  const entry = await read(recordRef(ctx, 'entries', contributionId));
+  ensure(entry?.eventId === eventId && canHandle(event, uid, entry), 'not-allowed');
+  for (const log of await readAll(matching(ctx, 'smsLogs', { contributionId }))) {
     // Picks up a message whose trigger was lost, or whose sender died.
     if (log.status === 'queued') await sendQueued(ctx, log.id);
     const status = log.status === 'sent' && (await ctx.gateway.askDelivery?.(log.providerId));

@@ -1,20 +1,17 @@
-// The SMS log. Writing a queued entry is how anything asks for a message; its trigger sends it.
-
-const { ref, serverTime } = require('../common/store');
+// The SMS log. Putting a queued message in the book is how anything asks for one; its trigger sends it.
 
 /** The id says what the message is for, so that asking twice cannot make two. */
-function queueSms(ctx, writer, event, id, fields) {
-  writer.set(ref(ctx, 'smsLogs', id), {
-    eventId: event.id,
+function queueSms(ctx, book, id, fields) {
+  book.put('messages', id, {
     contributionId: null,
     collectorId: null,
     ...fields,
-    sender: event.smsSenderName ?? ctx.settings.defaultSender,
+    sender: book.event.smsSenderName ?? ctx.settings.defaultSender,
     status: 'queued',
     claimedAt: null,
     providerId: null,
     error: null,
-    at: serverTime(),
+    at: ctx.now(),
   });
 }
 

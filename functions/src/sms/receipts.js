@@ -1,40 +1,55 @@
 // Decides when a giver is texted about a receipt.
 
+const { versionsOf } = require('../../domain/effects/corrections');
 const { isQueried } = require('../../domain/entry');
 const { isGhanaMobile } = require('../../domain/phone');
-const { readEach, ref } = require('../common/store');
 const { mayHaveGone, queueSms } = require('./log');
 
-// An entry lists its messages, so that a transaction can read them all without a query.
-const logsOf = (ctx, entry, tx = ctx.db) =>
-  readEach(
-    (entry.smsIds ?? []).map((id) => ref(ctx, 'smsLogs', id)),
-    tx,
-  );
+/** An entry lists its messages, so that a transaction can read them all without a query. */
+async function logsOf(book, entries) {
+  const ids = entries.flatMap(({ smsIds }) => smsIds ?? []);
+  await book.load('messages', ids);
+  return ids.map((id) => book.get('messages', id));
+}
+
+/** The last message that may have reached this entry's phone, about any version of its gift. */
+async function lastHeardBy(book, entry) {
+  const logs = await logsOf(book, versionsOf(book, entry));
+  return logs
+    .filter((log) => log.to === entry.contributorPhone && mayHaveGone(log))
+    .sort((a, b) => a.at - b.at)
+    .at(-1);
+}
 
 const receiptLogId = (entry, request) => `${entry.id}_receipt_${request}`;
 
-function queueFor(ctx, ledger, entry, id, fields) {
-  if (entry.smsIds.includes(id)) return;
-  ledger.change(entry, { smsIds: [...entry.smsIds, id] });
-  const { id: contributionId, collectorId, contributorPhone: to } = entry;
-  queueSms(ctx, ledger, ledger.event, id, { ...fields, contributionId, collectorId, to });
+function queueFor(ctx, book, { id: contributionId }, id, fields) {
+  const { smsIds, collectorId, contributorPhone: to } = book.get('entries', contributionId);
+  if (smsIds.includes(id)) return;
+  book.put('entries', contributionId, { smsIds: [...smsIds, id] });
+  queueSms(ctx, book, id, { ...fields, contributionId, collectorId, to });
 }
 
-const queueReceipt = (ctx, ledger, entry, request, reprint = false) =>
-  queueFor(ctx, ledger, entry, receiptLogId(entry, request), { purpose: 'receipt', reprint });
+const queueReceipt = (ctx, book, entry, request, fields) =>
+  queueFor(ctx, book, entry, receiptLogId(entry, request), { purpose: 'receipt', ...fields });
 
-/** Queues the automatic receipt, once, when an entry is numbered and nobody doubts it. */
-function textAutomatically(ctx, ledger, entry) {
-  const wanted = ledger.event.autoSms && isGhanaMobile(entry.contributorPhone);
-  if (!wanted || entry.status !== 'recorded' || isQueried(entry)) return;
-  queueReceipt(ctx, ledger, entry, 'auto');
+/**
+ * Queues an entry's own message, once, when it is numbered and nobody doubts it. A giver who has an
+ * earlier version is sent the correction even if automatic messages are off.
+ */
+async function textAutomatically(ctx, book, entry) {
+  if (entry.status !== 'recorded' || isQueried(entry)) return;
+  if (!isGhanaMobile(entry.contributorPhone)) return;
+  const heard = entry.replacesId && (await lastHeardBy(book, entry));
+  const earlier = heard && heard.contributionId !== entry.id && heard.contributionId;
+  const corrects = book.get('entries', earlier)?.receiptNo ?? null;
+  if (corrects || book.event.autoSms) queueReceipt(ctx, book, entry, 'auto', { corrects });
 }
 
-/** Tells a giver who was sent the receipt. One still waiting to be sent is stopped by its trigger. */
-async function textVoid(ctx, ledger, entry) {
-  const logs = await logsOf(ctx, entry, ledger.tx);
-  if (logs.some(mayHaveGone)) queueFor(ctx, ledger, entry, `${entry.id}_void`, { purpose: 'void' });
+/** Tells a giver who was sent a receipt. One still waiting to be sent is stopped by its trigger. */
+async function textVoid(ctx, book, entry) {
+  const heard = entry.receiptNo && (await lastHeardBy(book, entry));
+  if (heard) queueFor(ctx, book, entry, `${entry.id}_void`, { purpose: 'void' });
 }
 
 module.exports = { logsOf, queueReceipt, receiptLogId, textAutomatically, textVoid };

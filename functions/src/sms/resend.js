@@ -1,26 +1,32 @@
 // "Send SMS" on a receipt.
 
+const { openEntry } = require('../../domain/effects/entries');
 const { isQueried } = require('../../domain/entry');
-const { readId } = require('../../domain/fields');
 const { isGhanaMobile } = require('../../domain/phone');
 const { ensure } = require('../../domain/refusal');
-const { changeEntry } = require('../ledger/entryChange');
+const { changeSettled } = require('../book/applyEffect');
 const { mayHaveGone } = require('./log');
 const { logsOf, queueReceipt, receiptLogId } = require('./receipts');
 
+// A failure does not count towards the cap, but the entry lists each one, and that list has an end.
+const MOST_TRIES = 50;
+
 function textReceipt(ctx, request) {
-  return changeEntry(ctx, request, 'record', async (ledger, entry) => {
-    const asked = `asked-${readId(request.data.requestId)}`;
+  const { contributionId, requestId, reprint } = request.data;
+  const asked = `asked-${requestId}`;
+  return changeSettled(ctx, request, async (book) => {
+    const entry = openEntry(book, contributionId, request);
     if (entry.smsIds.includes(receiptLogId(entry, asked))) return;
     ensure(entry.status === 'recorded', 'not-recorded');
     ensure(!isQueried(entry), 'void-requested');
     ensure(isGhanaMobile(entry.contributorPhone), 'sms-not-ghana-mobile');
     const most = ctx.settings.caps.smsPerReceipt;
-    const logs = await logsOf(ctx, entry, ledger.tx);
+    const logs = await logsOf(book, [entry]);
     const sends = logs.filter((log) => log.status === 'queued' || mayHaveGone(log));
     ensure(sends.length < most, 'sms-receipt-cap', { most });
+    ensure(logs.length < MOST_TRIES, 'sms-receipt-cap', { most: MOST_TRIES });
     // A second message must not pass for a second gift.
-    queueReceipt(ctx, ledger, entry, asked, sends.length > 0 || request.data.reprint === true);
+    queueReceipt(ctx, book, entry, asked, { reprint: reprint || sends.length > 0 });
   });
 }
 

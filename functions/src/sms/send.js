@@ -2,23 +2,26 @@
 
 const { describeReceipt } = require('../../domain/receipt');
 const { Refusal, ensure } = require('../../domain/refusal');
+const { earnsThanks } = require('../../domain/thanks');
+const { readEvent } = require('../book/open');
 const { TIMEOUT_SECONDS } = require('../common/context');
 const { spendDaily, transactInTurn } = require('../common/counters');
-const { read, ref, transact } = require('../common/store');
-const { giverRef } = require('../ledger/givers');
-const { receiptMessage, thanksMessage } = require('./messages');
+const { matching, read, readAll, ref, transact } = require('../common/store');
+const { receiptMessage, thanksMessage } = require('../../domain/messages');
 const { recordOutcome, reportRefusedSender } = require('./outcome');
 
 /** Read after the claim: a void before it stops the receipt, and one after it is texted too. */
 async function compose(ctx, event, log) {
   if (log.purpose === 'thanks') {
-    ensure((await read(giverRef(ctx, event.id, log.giverId))).textable, 'voided');
+    const gifts = matching(ctx, 'contributions', { eventId: event.id, contributorPhone: log.to });
+    ensure((await readAll(gifts)).some(earnsThanks), 'voided');
     return thanksMessage(event, log.wording);
   }
   const entry = await read(ref(ctx, 'contributions', log.contributionId));
   ensure(log.purpose === 'void' || entry.status === 'recorded', 'voided');
   const { publicUrl } = ctx.settings;
-  return receiptMessage(describeReceipt({ entry, event, publicUrl, reprint: log.reprint }));
+  const receipt = describeReceipt({ entry, event, publicUrl, reprint: log.reprint });
+  return receiptMessage(receipt, log.corrects);
 }
 
 function spendBudget(ctx, event) {
@@ -62,7 +65,7 @@ async function transmit(ctx, event, log, text) {
 async function sendQueued(ctx, id) {
   const target = ref(ctx, 'smsLogs', id);
   const waiting = await read(target);
-  const event = waiting?.status === 'queued' && (await read(ref(ctx, 'events', waiting.eventId)));
+  const event = waiting?.status === 'queued' && (await readEvent(ctx, waiting.eventId));
   if (!event) return;
   const log = await transact(ctx, async (tx) => {
     const found = await read(target, tx);

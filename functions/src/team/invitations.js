@@ -1,40 +1,37 @@
 // Invitations. A uid comes from the phone alone, so a number with no account yet can be invited.
 
-const { parse, readChoice } = require('../../domain/fields');
 const { LIMITS } = require('../../domain/limits');
 const { ensure } = require('../../domain/refusal');
 const { roleOf } = require('../../domain/roles');
-const { schemas } = require('../../domain/schemas');
-const { inEvent } = require('../common/access');
+const { changeBook, changeBookFor } = require('../book/change');
 const { uidOf } = require('../common/secrets');
-const {
-  countOf,
-  matching,
-  membershipRef,
-  read,
-  readEach,
-  ref,
-  serverTime,
-  transact,
-} = require('../common/store');
+const { countOf, matching, membershipRef, read, serverTime } = require('../common/store');
 const { notices } = require('../inbox/notices');
 const { post, withdraw } = require('../inbox/post');
 const { newMember, saveRoster } = require('./roster');
 
+async function ensureRoom(ctx, event, userId) {
+  const invited = await countOf(
+    matching(ctx, 'memberships', { eventId: event.id, status: 'invited' }),
+  );
+  const { members, membersEver } = LIMITS;
+  ensure(event.memberIds.length + invited < members, 'too-many-members', { most: members });
+  const hasLine =
+    userId in event.roster || Object.keys(event.roster).length + invited < membersEver;
+  ensure(hasLine, 'too-many-members-ever', { most: membersEver });
+}
+
 function inviteMember(ctx, request) {
-  return inEvent(ctx, request, 'manageTeam', async (tx, event) => {
-    const { phone, role } = parse(schemas.invitation, request.data);
-    const userId = uidOf(ctx, phone);
+  const { phone, role } = request.data;
+  const userId = uidOf(ctx, phone);
+  return changeBookFor(ctx, request, async (book) => {
+    const { event } = book;
     ensure(!roleOf(event, userId), 'already-member');
-    const waiting = matching(ctx, 'memberships', { eventId: event.id, status: 'invited' });
-    const earlier = await read(membershipRef(ctx, event.id, userId), tx);
-    const again = earlier?.status === 'invited';
-    if (again && earlier.role === role) return;
-    const most = LIMITS.members;
-    ensure(again || event.memberIds.length + (await countOf(waiting)) < most, 'too-many-members', {
-      most,
-    });
-    tx.set(membershipRef(ctx, event.id, userId), {
+    const target = membershipRef(ctx, event.id, userId);
+    const earlier = await read(target, book.tx);
+    if (earlier?.status !== 'invited') await ensureRoom(ctx, event, userId);
+    else if (earlier.role === role) return;
+    const invitation = {
       eventId: event.id,
       userId,
       invitedPhone: phone,
@@ -42,44 +39,48 @@ function inviteMember(ctx, request) {
       status: 'invited',
       wasActive: userId in event.roster,
       createdAt: serverTime(),
-    });
-    post(ctx, tx, event, [userId], notices.invite(role));
+    };
+    book.set(target, invitation, { merge: true });
+    book.changeEvent();
+    post(ctx, book, event, [userId], notices.invite(role));
   });
 }
 
-function dropInvitation(ctx, tx, event, { userId, role, wasActive }) {
-  const target = membershipRef(ctx, event.id, userId);
+function dropInvitation(ctx, book, { userId, role, wasActive }) {
+  const target = membershipRef(ctx, book.event.id, userId);
   // A former member's phone may still hold entries, which rules accept only with the membership.
-  if (wasActive) tx.update(target, { status: 'removed' });
-  else tx.delete(target);
-  withdraw(ctx, tx, event, [userId], notices.invite(role));
+  if (wasActive) book.update(target, { status: 'removed' });
+  else book.delete(target);
+  book.changeEvent();
+  withdraw(ctx, book, book.event, [userId], notices.invite(role));
 }
 
-function answerInvitation(ctx, { uid, data }) {
-  const accept = readChoice([true, false])(data.accept);
-  const target = membershipRef(ctx, data.eventId, uid);
-  return transact(ctx, async (tx) => {
-    const [event, membership] = await readEach([ref(ctx, 'events', data.eventId), target], tx);
+function answerInvitation(ctx, { uid, data: { eventId, accept } }) {
+  const target = membershipRef(ctx, eventId, uid);
+  return changeBook(ctx, eventId, async (book) => {
+    const { event, tx } = book;
+    const membership = await read(target, tx);
     if (!event || membership?.status !== 'invited') {
       ensure(!accept || roleOf(event, uid), 'invitation-gone');
       return;
     }
     if (!accept) {
-      dropInvitation(ctx, tx, event, membership);
+      dropInvitation(ctx, book, membership);
       return;
     }
     const { member } = await newMember(ctx, tx, uid, membership.role);
-    saveRoster(ctx, tx, event, { [uid]: member });
-    tx.update(target, { status: 'active', wasActive: true });
-    withdraw(ctx, tx, event, [uid], notices.invite(membership.role));
+    saveRoster(book, { [uid]: member });
+    book.update(target, { status: 'active', wasActive: true });
+    withdraw(ctx, book, event, [uid], notices.invite(membership.role));
   });
 }
 
 function cancelInvitation(ctx, request) {
-  return inEvent(ctx, request, 'manageTeam', async (tx, event) => {
-    const membership = await read(membershipRef(ctx, event.id, request.data.userId), tx);
+  const { eventId, userId } = request.data;
+  return changeBookFor(ctx, request, async (book) => {
+    const membership = await read(membershipRef(ctx, eventId, userId), book.tx);
     ensure(membership?.status !== 'active', 'already-member');
-    if (membership?.status === 'invited') dropInvitation(ctx, tx, event, membership);
+    if (membership?.status === 'invited') dropInvitation(ctx, book, membership);
   });
 }
 

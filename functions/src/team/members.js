@@ -1,49 +1,49 @@
 // Changes to the people on a team: roles, removal, leaving and handing the event over.
 
-const { readChoice, readId } = require('../../domain/fields');
 const { ensure } = require('../../domain/refusal');
-const { ROLES, roleOf } = require('../../domain/roles');
-const { inEvent } = require('../common/access');
-const { inDrainedEvent } = require('../ledger/drain');
-const { saveMembers } = require('./roster');
-
-const REMOVED = { status: 'removed' };
+const { roleOf } = require('../../domain/roles');
+const { changeBookFor } = require('../book/change');
+const { changeDrained } = require('../entries/drain');
+const { removal, saveMembers } = require('./roster');
 
 /** An organiser who removes or demotes the owner becomes the owner. */
 const ownerWithout = (event, userId, callerId) =>
   event.ownerId === userId ? callerId : event.ownerId;
 
 function changeRole(ctx, request) {
-  return inDrainedEvent(ctx, request, 'manageTeam', (tx, event) => {
-    const userId = readId(request.data.userId);
-    const role = readChoice(ROLES)(request.data.role);
+  const { userId, role } = request.data;
+  return changeDrained(ctx, request, (book) => {
+    const { event } = book;
     ensure(roleOf(event, userId), 'not-a-member');
     if (roleOf(event, userId) === role) return;
-    saveMembers(ctx, tx, event, { [userId]: { role } }, ownerWithout(event, userId, request.uid));
+    saveMembers(ctx, book, { [userId]: { role } }, ownerWithout(event, userId, request.uid));
   });
 }
 
 function removeMember(ctx, request) {
-  return inDrainedEvent(ctx, request, 'manageTeam', (tx, event) => {
-    const userId = readId(request.data.userId);
-    if (!roleOf(event, userId)) return;
-    saveMembers(ctx, tx, event, { [userId]: REMOVED }, ownerWithout(event, userId, request.uid));
+  const { userId } = request.data;
+  return changeDrained(ctx, request, (book) => {
+    if (!roleOf(book.event, userId)) return;
+    const ownerId = ownerWithout(book.event, userId, request.uid);
+    saveMembers(ctx, book, { [userId]: removal(ctx) }, ownerId);
   });
 }
 
 function leaveEvent(ctx, request) {
-  return inDrainedEvent(ctx, request, null, (tx, event) => {
-    if (roleOf(event, request.uid)) saveMembers(ctx, tx, event, { [request.uid]: REMOVED });
+  const { uid } = request;
+  return changeDrained(ctx, request, (book) => {
+    if (roleOf(book.event, uid)) saveMembers(ctx, book, { [uid]: removal(ctx) });
   });
 }
 
 function handOverEvent(ctx, request) {
-  return inEvent(ctx, request, 'manageTeam', (tx, event) => {
-    const userId = readId(request.data.userId);
+  const { userId } = request.data;
+  return changeBookFor(ctx, request, (book) => {
+    const { event } = book;
     if (event.ownerId === userId) return;
     ensure(event.ownerId === request.uid, 'not-allowed');
     ensure(roleOf(event, userId), 'not-a-member');
-    saveMembers(ctx, tx, event, { [userId]: { role: 'organiser' } }, userId);
+    saveMembers(ctx, book, { [userId]: { role: 'organiser' } }, userId);
   });
 }
 

@@ -6,22 +6,29 @@ const { roleOf } = require('../../domain/roles');
 const { cleanText } = require('../../domain/text');
 const { countOf, eventsOf, membershipRef, read, ref } = require('../common/store');
 
-/** Applies `{ [uid]: { name?, role?, status? } }` to the event's roster. */
-function saveRoster(ctx, tx, event, changes, ownerId = event.ownerId) {
-  const roster = { ...event.roster };
-  for (const [id, change] of Object.entries(changes)) roster[id] = { ...roster[id], ...change };
-  ensure(roleOf({ roster }, ownerId) === 'organiser', 'hand-over-first', { events: event.name });
+/** Applies `{ [uid]: { name?, role?, status?, leftAt? } }` to the roster. Null takes a line out. */
+function saveRoster(book, changes, ownerId = book.event.ownerId) {
+  const roster = { ...book.event.roster, ...book.eventChanges?.roster };
+  for (const [id, change] of Object.entries(changes)) {
+    if (change) roster[id] = { ...roster[id], ...change };
+    else delete roster[id];
+  }
+  const events = book.event.name;
+  ensure(roleOf({ roster }, ownerId) === 'organiser', 'hand-over-first', { events });
   const memberIds = Object.keys(roster).filter((id) => roleOf({ roster }, id));
-  tx.update(ref(ctx, 'events', event.id), { roster, memberIds, ownerId });
+  book.changeEvent({ roster, memberIds, ownerId });
 }
 
-/** Applies `{ [uid]: { role?, status? } }` to the roster and to the memberships that rules read. */
-function saveMembers(ctx, tx, event, changes, ownerId) {
-  saveRoster(ctx, tx, event, changes, ownerId);
-  for (const [id, change] of Object.entries(changes)) {
-    tx.update(membershipRef(ctx, event.id, id), change);
+/** `saveRoster`, with the same change to the memberships that rules read. */
+function saveMembers(ctx, book, changes, ownerId) {
+  saveRoster(book, changes, ownerId);
+  for (const [id, { leftAt, ...change }] of Object.entries(changes)) {
+    book.update(membershipRef(ctx, book.event.id, id), change);
   }
 }
+
+/** The change that takes someone off a team. */
+const removal = (ctx) => ({ status: 'removed', leftAt: ctx.now() });
 
 /** The roster entry for a user who is about to join one more event. */
 async function newMember(ctx, tx, uid, role) {
@@ -31,7 +38,7 @@ async function newMember(ctx, tx, uid, role) {
   ensure(name, 'name-empty');
   const most = LIMITS.events;
   ensure((await countOf(eventsOf(ctx, uid))) < most, 'too-many-events', { most });
-  return { phone: user.phone, member: { name, role, status: 'active' } };
+  return { phone: user.phone, member: { name, role, status: 'active', leftAt: null } };
 }
 
-module.exports = { newMember, saveMembers, saveRoster };
+module.exports = { newMember, removal, saveMembers, saveRoster };

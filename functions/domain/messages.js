@@ -1,6 +1,6 @@
 // The wording of text messages: fixed templates in GSM-7, two segments at most.
 
-const { toPlainLetters } = require('../../domain/names');
+const { toPlainLetters } = require('./names');
 
 const TWO_SEGMENTS = 306;
 
@@ -21,11 +21,18 @@ function fit(template, texts) {
   return template(...texts.map(shorten));
 }
 
-/** The message for a receipt, as `describeReceipt` gives it. Its marks come first. */
-function receiptMessage({ number, marks, gift, contributor, eventName, code, link }) {
-  const [opening, closing] = marks.includes('VOID')
+/**
+ * The message for a receipt, as `describeReceipt` gives it. Its marks come first.
+ * @param {?string} [corrects] the number of the receipt that the giver has, if this one replaces it
+ */
+function receiptMessage(receipt, corrects) {
+  const { number, marks, gift, contributor, eventName, code, link } = receipt;
+  const title = corrects
+    ? `Corrected receipt ${number} replaces ${corrects}:`
+    : `Receipt ${number}:`;
+  const [opening, closing] = receipt.isVoid
     ? [`VOID: receipt ${number} is cancelled.`, 'no longer counts.']
-    : [[...marks, `Receipt ${number}:`].join('. '), 'is received with thanks.'];
+    : [[...marks, title].join('. '), 'is received with thanks.'];
   return fit(
     (what, who, event) =>
       `${opening} ${what} from ${who} for ${event} ${closing} Code ${code}. ${link}`,
@@ -49,4 +56,8 @@ const THANKS_WORDINGS = Object.keys(THANKS);
 
 const thanksMessage = (event, wording) => fit(THANKS[wording], [harmless(event.name) || 'Nkae']);
 
-module.exports = { THANKS_WORDINGS, receiptMessage, thanksMessage };
+/** `[{ key, text }]`: each wording as this event would send it. */
+const thanksWordingsOf = (event) =>
+  THANKS_WORDINGS.map((key) => ({ key, text: thanksMessage(event, key) }));
+
+module.exports = { THANKS_WORDINGS, receiptMessage, thanksMessage, thanksWordingsOf };

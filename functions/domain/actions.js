@@ -1,0 +1,176 @@
+// Everything that a user can ask of the server, as one table. The phone's queue, the server's
+// dispatch and the access tests all read it.
+
+const { object } = require('yup');
+const entries = require('./effects/entries');
+const money = require('./effects/money');
+const { always, field, optional, readChoice, readId, readList, readWhole } = require('./fields');
+const { LIMITS } = require('./limits');
+const { THANKS_WORDINGS } = require('./messages');
+const { ensure } = require('./refusal');
+const { PERMISSIONS, ROLES, can } = require('./roles');
+const { schemas } = require('./schemas');
+
+// Who may act, besides those with one of a role's PERMISSIONS in the event.
+const ANYONE = 'anyone';
+const SIGNED_IN = 'signedIn';
+// A former member's phone may still hold cash, and what they did about it.
+const EVER_A_MEMBER = 'everAMember';
+
+const id = field(readId);
+const yesOrNo = field(readChoice([true, false]));
+const { reason } = schemas.reason.fields;
+
+/** An action that is about no event, or one whose caller is not yet on its team. */
+const general = (who, input = {}) => ({ who, input: object(input) });
+
+/** An action in an event that needs signal. */
+const online = (who, input) => ({ who, inEvent: true, input: object({ eventId: id, ...input }) });
+
+/**
+ * An action that is saved on the phone and sent when there is signal.
+ * @param {string} part the part of the book that it changes
+ * @param {string[]} keys the inputs that name the records that it concerns
+ */
+const queued = (who, input, effect, part, keys) => ({
+  ...online(who, input),
+  effect,
+  concerns: (data) => keys.filter((key) => data[key]).map((key) => [part, String(data[key])]),
+});
+
+const onEntry = (who, input, effect, ...otherKeys) =>
+  queued(who, { contributionId: id, ...input }, effect, 'entries', [
+    'contributionId',
+    ...otherKeys,
+  ]);
+
+const onHandover = (who, input, effect) =>
+  queued(who, { handoverId: id, ...input }, effect, 'handovers', ['handoverId']);
+
+const minor = (row) => ({ ...row, minor: true });
+
+const newRecord = (part, schema, effect) =>
+  queued('keepAccounts', { id, ...schema.fields }, effect, part, ['id']);
+
+/**
+ * A row has `who` may ask, and the schema of its `input`. One that works with no signal also has an
+ * `effect` on the book, and `concerns(data)`: its records, as `[part, key]`. Of those, one that moves
+ * no money is `minor`, and `otherwise` names what it becomes if its user loses the right to it.
+ */
+const ACTIONS = {
+  requestCode: general(ANYONE, schemas.phone.fields),
+  verifyCode: general(ANYONE, schemas.code.fields),
+  signInWithPassword: general(ANYONE, schemas.passwordSignIn.fields),
+  resetPassword: general(ANYONE, schemas.passwordReset.fields),
+  checkSession: general(SIGNED_IN),
+  setName: general(SIGNED_IN, schemas.profile.fields),
+  setPassword: general(SIGNED_IN, schemas.passwordChange.fields),
+  deleteAccount: general(SIGNED_IN, schemas.deletion.fields),
+  searchEvents: general(SIGNED_IN, schemas.search.fields),
+  markRead: minor(general(SIGNED_IN, { ids: field(readList(readId, LIMITS.idsAtOnce)) })),
+
+  createEvent: general(SIGNED_IN, { id, ...schemas.event.fields }),
+  updateEvent: online('manageEvent', schemas.event.fields),
+  setSenderName: online('manageEvent', schemas.sender.fields),
+  setAutoSms: online('manageEvent', { autoSms: yesOrNo }),
+  addRecipient: online('manageEvent', schemas.recipient.fields),
+  removeRecipient: online('manageEvent', schemas.recipient.fields),
+  closeEvent: online('manageEvent'),
+  reopenEvent: online('manageEvent'),
+
+  inviteMember: online('manageTeam', schemas.invitation.fields),
+  answerInvitation: general(SIGNED_IN, { eventId: id, accept: yesOrNo }),
+  cancelInvitation: online('manageTeam', { userId: id }),
+  changeRole: online('manageTeam', { userId: id, role: field(readChoice(ROLES)) }),
+  removeMember: online('manageTeam', { userId: id }),
+  handOverEvent: online('manageTeam', { userId: id }),
+  leaveEvent: online(EVER_A_MEMBER),
+
+  readBook: online(EVER_A_MEMBER, {
+    role: optional(readChoice(ROLES)),
+    after: optional(readWhole),
+    seen: optional(readWhole),
+    syncedAfter: optional(readWhole),
+    limit: optional(readWhole),
+    also: optional(readList(readList(readId, 2), LIMITS.idsAtOnce)),
+  }),
+  drainEvent: online(EVER_A_MEMBER),
+  reportSynced: online(EVER_A_MEMBER),
+
+  textReceipt: online('record', {
+    contributionId: id,
+    requestId: id,
+    reprint: field((value) => value === true),
+  }),
+  checkDelivery: online('record', { contributionId: id }),
+  thanksProgress: online('thank'),
+  sendThanks: online('thank', { wording: field(readChoice(THANKS_WORDINGS)) }),
+
+  // The phone writes an entry's document itself, so the callable does not take this one.
+  recordContribution: {
+    ...queued(
+      EVER_A_MEMBER,
+      { id, ...schemas.entry.fields },
+      entries.recordContribution,
+      'entries',
+      ['id', 'replacesId'],
+    ),
+    uploaded: true,
+  },
+  voidContribution: {
+    ...onEntry('void', { reason }, entries.voidContribution),
+    otherwise: 'requestVoid',
+  },
+  requestVoid: onEntry(EVER_A_MEMBER, { reason, requestId: id }, entries.requestVoid),
+  answerVoidRequest: onEntry(
+    'void',
+    { grant: yesOrNo, voidRequestId: optional(readId) },
+    entries.answerVoidRequest,
+    // A correction's request has the id of the entry that it proposes.
+    'voidRequestId',
+  ),
+  admitContribution: onEntry('admit', {}, entries.admitContribution),
+  keepSeparate: onEntry('admit', {}, entries.keepSeparate),
+  countReprint: minor(onEntry(EVER_A_MEMBER, { requestId: id }, entries.countReprint)),
+  markAnnounced: minor(
+    onEntry(
+      EVER_A_MEMBER,
+      { contributionId: optional(readId), receiptSeq: optional(readWhole), announced: yesOrNo },
+      entries.markAnnounced,
+      'receiptSeq',
+    ),
+  ),
+  dismissMessage: minor(
+    queued('readAll', { messageId: id }, entries.dismissMessage, 'messages', ['messageId']),
+  ),
+
+  recordHandover: newRecord('handovers', schemas.handover, money.recordHandover),
+  answerHandover: onHandover(
+    EVER_A_MEMBER,
+    { confirm: yesOrNo, reason: reason.when('confirm', { is: true, then: () => always(null) }) },
+    money.answerHandover,
+  ),
+  voidHandover: onHandover('keepAccounts', { reason }, money.voidHandover),
+  recordExpense: newRecord('expenses', schemas.expense, money.recordExpense),
+  voidExpense: queued('keepAccounts', { expenseId: id, reason }, money.voidExpense, 'expenses', [
+    'expenseId',
+  ]),
+};
+
+/**
+ * Refuses unless a user may act in an event. A stranger and a missing event get one answer.
+ * @param {string} who as in a row of ACTIONS
+ */
+function ensureAllowed(event, uid, who) {
+  ensure(event && Object.hasOwn(event.roster, uid), 'event-gone');
+  ensure(!(who in PERMISSIONS) || can(event, uid, who), 'not-allowed');
+}
+
+/** The records that an action concerns, as `<part>/<key>`. Actions on one record keep their order. */
+const recordsOf = (name, data) =>
+  (ACTIONS[name]?.concerns?.(data) ?? []).map((key) => key.join('/'));
+
+/** These are functions of their own. All other actions share `act`, which takes a list. */
+const OWN_CALLABLES = ['requestCode', 'verifyCode'];
+
+module.exports = { ACTIONS, ANYONE, OWN_CALLABLES, ensureAllowed, recordsOf };

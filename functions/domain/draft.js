@@ -1,0 +1,35 @@
+// A book with changes laid over it. An action's effect is written once against a draft: the phone
+// runs it to show what its queue will do, and the server runs it to do it.
+
+/**
+ * @param {object} event
+ * @param {(part: string, key: string) => ?object} find a stored record, by its id or, for an entry,
+ *   by its place in the run of receipts
+ * @returns a draft whose `changes` map holds `{ part, before, after }` for each record that changed
+ */
+function createDraft(event, find) {
+  const changes = new Map();
+  return {
+    event,
+    changes,
+
+    /** A record as it stands after the changes so far, or null. */
+    get(part, key) {
+      const stored = key ? find(part, key) : null;
+      return changes.get(`${part}/${stored?.id ?? key}`)?.after ?? stored ?? null;
+    },
+
+    /** Sets fields of a record, which may be a new one, and returns it. */
+    put(part, id, fields) {
+      const before = find(part, id) ?? null;
+      const after = { ...(changes.get(`${part}/${id}`)?.after ?? before), ...fields, id };
+      changes.set(`${part}/${id}`, { part, before, after });
+      return after;
+    },
+
+    /** The changes to one part of the book. */
+    changesTo: (part) => [...changes.values()].filter((change) => change.part === part),
+  };
+}
+
+module.exports = { createDraft };

@@ -1,0 +1,126 @@
+// Voids, requests and corrections. All the entries that a gift has had are its "versions", and these
+// steps keep at most one of them counting, in whatever order they come.
+
+const { ANNOUNCE_CHOICES, counts, hasOpenRequest } = require('../entry');
+
+/** The ids of the versions that an entry names. */
+const linksOf = ({ replacesId, replacedById, voidRequest }) =>
+  [replacesId, replacedById, voidRequest?.replacementId].filter(Boolean);
+
+/** Every version of an entry's gift that can be reached from it, itself included. */
+function versionsOf(book, entry) {
+  const versions = new Map([[entry.id, entry]]);
+  for (const version of versions.values()) {
+    for (const other of linksOf(version).map((id) => book.get('entries', id))) {
+      if (other) versions.set(other.id, other);
+    }
+  }
+  return [...versions.values()];
+}
+
+/** The version that now stands for an entry's gift. It is void if the gift itself was voided. */
+function latestVersion(book, entry) {
+  const path = new Map([[entry.id, entry]]);
+  for (const version of path.values()) {
+    if (counts(version) || version.status === 'conflict') break;
+    const earlier = book.get('entries', version.replacesId);
+    const neverGranted = earlier && !version.receiptNo && earlier.replacedById !== version.id;
+    const next = neverGranted ? earlier : book.get('entries', version.replacedById);
+    if (next) path.set(next.id, next);
+  }
+  return [...path.values()].at(-1);
+}
+
+/** The other version of an entry's gift that counts, if one does. */
+const rivalOf = (book, { id }) =>
+  versionsOf(book, book.get('entries', id)).find((each) => each.id !== id && counts(each));
+
+/** Lets an entry count, or keeps it as a conflict. The server numbers what is left `pending_sync`. */
+function enter(book, entry, objection) {
+  const conflictReason = objection || (rivalOf(book, entry) && 'already-replaced');
+  const verdict = conflictReason
+    ? { status: 'conflict', conflictReason }
+    : { status: 'pending_sync' };
+  book.put('entries', entry.id, verdict);
+}
+
+/** Ends an entry's open request. Returns the proposed entry that waited on it, if one did. */
+function closeRequest(book, entry, status) {
+  if (!hasOpenRequest(entry)) return null;
+  book.put('entries', entry.id, { voidRequest: { ...entry.voidRequest, status } });
+  return book.get('entries', entry.voidRequest.replacementId);
+}
+
+/** Voids an entry, which ends its request. Returns the proposed entry that waited on that, if any. */
+function strike(book, entry, voidReason, { uid, at }) {
+  const earlier = book.get('entries', entry.replacesId);
+  if (earlier?.voidRequest?.replacementId === entry.id) closeRequest(book, earlier, 'declined');
+  const proposal = closeRequest(book, entry, 'granted');
+  book.put('entries', entry.id, { status: 'void', voidReason, voidedBy: uid, voidedAt: at });
+  return proposal;
+}
+
+function declineRequest(book, entry, by, reason = 'The correction was declined') {
+  const proposal = closeRequest(book, entry, 'declined');
+  if (proposal) strike(book, proposal, reason, by);
+}
+
+/** Puts an entry in the place of a voided one. A gift that was read out is not read out again. */
+function replace(book, old, fresh, conflictReason) {
+  book.put('entries', old.id, { replacedById: fresh.id });
+  book.put('entries', fresh.id, {
+    replacesNo: old.receiptNo ?? null,
+    announced: Boolean(old.announced),
+    markedAt: old.markedAt ?? null,
+  });
+  enter(book, fresh, conflictReason);
+}
+
+/** Asks the organisers to void an entry, with a `proposal` to take its place if it is a correction. */
+function openRequest(book, entry, { id, reason, proposal }, by) {
+  declineRequest(book, entry, by, 'A later request took its place');
+  const replacementId = proposal?.id ?? null;
+  const voidRequest = { id, by: by.uid, reason, status: 'open', replacementId };
+  book.put('entries', entry.id, { voidRequest });
+  if (!proposal) return;
+  book.put('entries', proposal.id, { status: 'proposed' });
+  // A giver's wish for privacy cannot wait for an organiser: the announcer is reading now.
+  const announce = ANNOUNCE_CHOICES.findLast((each) =>
+    [entry.announce, proposal.announce].includes(each),
+  );
+  book.put('entries', entry.id, { announce });
+}
+
+function grantRequest(book, entry, by) {
+  const proposal = strike(book, entry, entry.voidRequest.reason, by);
+  // A closed event takes no new gift, but one that already counts there can be put right.
+  const mustWait = !counts(entry) && book.event.status !== 'active';
+  if (proposal) replace(book, entry, proposal, mustWait && 'event-closed');
+}
+
+function voidEntry(book, entry, reason, by) {
+  const proposal = strike(book, entry, reason, by);
+  // Whoever voids an entry may not have seen its correction, whose money is real all the same.
+  if (proposal) replace(book, entry, proposal, 'already-void');
+}
+
+/** An organiser's correction: the old entry is voided and the new one counts, in one step. */
+function correctEntry(book, entry, fresh, reason, by) {
+  const proposal = strike(book, entry, reason, by);
+  if (proposal) strike(book, proposal, 'An organiser corrected it instead', by);
+  replace(book, entry, fresh);
+}
+
+module.exports = {
+  correctEntry,
+  declineRequest,
+  enter,
+  grantRequest,
+  latestVersion,
+  linksOf,
+  openRequest,
+  replace,
+  rivalOf,
+  versionsOf,
+  voidEntry,
+};

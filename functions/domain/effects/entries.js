@@ -1,0 +1,117 @@
+// What each action on an entry does to the book. An effect is `(book, input, { uid, at })`. It
+// refuses before it changes anything, and running it a second time changes nothing more.
+
+const { counts, hasOpenRequest, numberOf } = require('../entry');
+const { Refusal, ensure } = require('../refusal');
+const { can, canHandle } = require('../roles');
+const corrections = require('./corrections');
+const { addEntry } = require('./newEntry');
+
+/** An entry that the user may handle. */
+function openEntry(book, id, { uid }) {
+  const entry = book.get('entries', id);
+  ensure(entry, 'not-found');
+  ensure(canHandle(book.event, uid, entry), 'not-allowed');
+  return entry;
+}
+
+function recordContribution(book, entry, by) {
+  if (!book.get('entries', entry.id)) addEntry(book, entry, by);
+}
+
+/** A void entry may have been corrected. Its gift then still counts, which the caller must be told. */
+function ensureNotCorrected(book, entry) {
+  const latest = corrections.latestVersion(book, entry);
+  ensure(!entry.replacedById || !counts(latest), 'already-corrected', { number: numberOf(latest) });
+}
+
+function voidContribution(book, { contributionId, reason }, by) {
+  const entry = openEntry(book, contributionId, by);
+  const isRepeat = entry.voidedBy === by.uid && entry.voidReason === reason;
+  if (entry.status !== 'void') corrections.voidEntry(book, entry, reason, by);
+  else if (!isRepeat) ensureNotCorrected(book, entry);
+}
+
+function requestVoid(book, { contributionId, reason, requestId: id }, by) {
+  const entry = openEntry(book, contributionId, by);
+  if (entry.voidRequest?.id === id) return;
+  if (entry.status !== 'void') corrections.openRequest(book, entry, { id, reason }, by);
+  else ensureNotCorrected(book, entry);
+}
+
+function answerVoidRequest(book, { contributionId, grant, voidRequestId }, by) {
+  const entry = openEntry(book, contributionId, by);
+  const { id, status } = entry.voidRequest ?? {};
+  // An answer given with no signal is for the request that was seen, never for a later one.
+  ensure(!voidRequestId || voidRequestId === id, 'request-changed');
+  if (!hasOpenRequest(entry))
+    ensure(status === (grant ? 'granted' : 'declined'), 'already-answered');
+  else if (grant) corrections.grantRequest(book, entry, by);
+  else corrections.declineRequest(book, entry, by);
+}
+
+function admitContribution(book, { contributionId }, by) {
+  const entry = openEntry(book, contributionId, by);
+  if (counts(entry)) return;
+  ensure(entry.status !== 'proposed', 'void-requested');
+  ensure(entry.status === 'conflict', 'already-void');
+  ensure(entry.conflictReason !== 'malformed', 'malformed');
+  ensure(book.event.status === 'active', 'reopen-first');
+  const rival = corrections.rivalOf(book, entry);
+  if (rival) throw new Refusal('replacement-stands', { number: numberOf(rival) });
+  corrections.enter(book, entry);
+}
+
+/** Says that an entry which re-entered another is a gift of its own, so that both rightly count. */
+function keepSeparate(book, { contributionId }, by) {
+  const { id, replacesId } = openEntry(book, contributionId, by);
+  if (book.get('entries', replacesId)?.replacedById === id) {
+    book.put('entries', replacesId, { replacedById: null, replacedByNo: null });
+  }
+  if (replacesId) book.put('entries', id, { replacesId: null, replacesNo: null });
+}
+
+/** Enough of an entry's latest reprints for a phone to know its own among them. */
+const REPRINTS_REMEMBERED = 10;
+
+function countReprint(book, { contributionId, requestId }, by) {
+  const { id, reprintCount, reprintIds } = openEntry(book, contributionId, by);
+  if (reprintIds?.includes(requestId)) return;
+  book.put('entries', id, {
+    reprintCount: (reprintCount ?? 0) + 1,
+    reprintIds: [...(reprintIds ?? []), requestId].slice(-REPRINTS_REMEMBERED),
+  });
+}
+
+/** An announcer knows other people's gifts only by `receiptSeq`; an unsynced one has only its id. */
+function markAnnounced(book, { contributionId, receiptSeq, announced }, { uid, at }) {
+  const key = contributionId ?? String(receiptSeq);
+  const entry = book.get('entries', key);
+  const isOwn = entry && canHandle(book.event, uid, entry);
+  ensure(isOwn || can(book.event, uid, 'announce'), 'not-allowed');
+  const part = entry ? 'entries' : 'announcements';
+  // The gift may have been corrected since it was read out.
+  const row = entry ? corrections.latestVersion(book, entry) : book.get(part, key);
+  if (row && Boolean(row.announced) !== announced) {
+    book.put(part, row.id, { announced, markedAt: at });
+  }
+}
+
+/** Takes a failed message off the organisers' list. */
+function dismissMessage(book, { messageId }) {
+  ensure(book.get('messages', messageId), 'not-found');
+  book.put('messages', messageId, { dismissed: true });
+}
+
+module.exports = {
+  admitContribution,
+  answerVoidRequest,
+  countReprint,
+  dismissMessage,
+  keepSeparate,
+  markAnnounced,
+  openEntry,
+  recordContribution,
+  requestVoid,
+  voidContribution,
+};

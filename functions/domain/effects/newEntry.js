@@ -1,0 +1,62 @@
+// What a new entry does to the book: it counts, becomes a conflict, or corrects an earlier one.
+
+const { can, roleOf } = require('../roles');
+const { correctEntry, enter, latestVersion, openRequest, replace } = require('./corrections');
+
+const mayName = (event, { recordedById, collectorId }) =>
+  can(event, recordedById, 'recordForOthers') && roleOf(event, collectorId);
+
+function objectionToRecorder(event, { recordedById }) {
+  if (!can(event, recordedById, 'record')) return 'member-removed';
+  return event.status === 'active' ? null : 'event-closed';
+}
+
+function addGift(book, entry) {
+  const { event } = book;
+  const { id, collectorId, recordedById } = entry;
+  const named = collectorId === recordedById || mayName(event, entry);
+  // Cash is never filed under someone whom the team does not know, such as a deleted account.
+  const known = Object.hasOwn(event.roster, collectorId);
+  book.put('entries', id, { ...entry, collectorId: known ? collectorId : recordedById });
+  enter(book, entry, objectionToRecorder(event, entry) ?? (!named && 'collector-not-allowed'));
+}
+
+function addCorrection(book, entry, named, by) {
+  const { event } = book;
+  const old = latestVersion(book, named);
+  const fresh = book.put('entries', entry.id, {
+    ...entry,
+    replacesId: old.id,
+    replacesNo: old.receiptNo ?? null,
+    // It is the same gift, given at the same time, and its cash is still in the same hands.
+    collectorId: mayName(event, entry) ? entry.collectorId : old.collectorId,
+    givenAt: old.givenAt,
+    timeSource: old.timeSource ?? null,
+  });
+  const objection = objectionToRecorder(event, entry);
+  if (old.status === 'void') {
+    // A reason shows that its recorder took the old entry to be standing.
+    replace(book, old, fresh, entry.correctionReason ? 'already-void' : objection);
+    return;
+  }
+  const reason = entry.correctionReason ?? old.voidRequest?.reason ?? 'Entered again';
+  // Two people can each correct a gift before either hears of the other. The second has to ask.
+  const sawIt = old.id === named.id;
+  if (sawIt && !objection && can(event, by.uid, 'void')) correctEntry(book, old, fresh, reason, by);
+  else openRequest(book, old, { id: fresh.id, reason, proposal: fresh }, by);
+}
+
+/**
+ * @param {object} book a draft
+ * @param {object} entry a gift's clean values, with its `id`, `recordedById` and times
+ * @param {{ uid: string, at: number }} by who recorded it, and when
+ */
+function addEntry(book, entry, by) {
+  const named = book.get('entries', entry.replacesId);
+  if (named) addCorrection(book, entry, named, by);
+  // A phone may lack the old entry. Until it hears otherwise, that one is taken to count.
+  else if (entry.replacesId) book.put('entries', entry.id, { ...entry, status: 'proposed' });
+  else addGift(book, entry);
+}
+
+module.exports = { addEntry };

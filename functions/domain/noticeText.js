@@ -1,0 +1,43 @@
+// The wording of inbox items. An item is stored as the name of its `message` and its `values`.
+
+const { describeGift } = require('./entry');
+const { formatMoney } = require('./money');
+
+/** Faults that stop every message alike. */
+const GENERAL_SMS_FAULTS = {
+  'no-funds': 'the SMS account has run out of credit',
+  'daily-cap': "today's limit on messages was reached",
+  'gateway-error': 'the SMS service has a fault',
+  'sender-refused': 'the SMS service refused the sender name',
+  unknown: 'the SMS service did not answer',
+};
+
+const receipt = ({ number, name, gift }) => `${number} (${name}, ${describeGift(gift)})`;
+const handover = ({ pesewas }) => `A handover of ${formatMoney(pesewas)}`;
+
+const WORDING = {
+  invite: ({ role }) => `You are invited to join as an ${role}.`,
+  closed: () => 'The event was closed. It takes no new contributions.',
+  conflict: () =>
+    'Some entries could not go into the books. They are kept for an organiser to admit or void.',
+  voided: (values) => `Receipt ${receipt(values)} was voided: ${values.reason}`,
+  corrected: (values) =>
+    `Receipt ${receipt(values)} was replaced by ${values.replacedBy}: ${values.reason}`,
+  voidDeclined: (values) => `Your request about ${receipt(values)} was declined.`,
+  smsFailed: (values) => `The SMS about ${receipt(values)} did not reach the giver.`,
+  smsFailing: ({ error, number }) =>
+    `Text messages are failing because ${GENERAL_SMS_FAULTS[error]}. The latest was for ${number}. The receipts are not affected.`,
+  senderRefused: ({ name, fallback }) =>
+    `The sender name ${name} was refused, so messages come from ${fallback}. Networks accept only names registered with them beforehand.`,
+  handoverRecorded: (values) => `${handover(values)} from you was recorded. Confirm or dispute it.`,
+  handoverDisputed: (values) => `${handover(values)} is disputed: ${values.reason}`,
+  handoverVoided: (values) => `${handover(values)} from you was voided: ${values.reason}`,
+};
+
+/**
+ * An item's sentence. One whose message this code does not know is shown by its stored `text`.
+ * @param {{ message?: string, values?: object, text?: string }} item
+ */
+const noticeText = ({ message, values, text }) => WORDING[message]?.(values) ?? text;
+
+module.exports = { GENERAL_SMS_FAULTS, noticeText };

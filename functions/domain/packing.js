@@ -1,0 +1,25 @@
+// Lists with their field names given once rather than in every row: about half the size, on the
+// wire and on the phone's disk.
+
+/**
+ * @param {object[]} rows
+ * @returns {any[][]} the names of the fields that have a value in some row, then each row's values
+ */
+function pack(rows) {
+  const used = new Set();
+  for (const row of rows) for (const field in row) if (row[field] != null) used.add(field);
+  const fields = [...used];
+  return [fields, ...rows.map((row) => fields.map((field) => row[field] ?? null))];
+}
+
+/** The rows that `pack` was given. A field that was null in all of them is left out. */
+function unpack([fields, ...rows]) {
+  const blank = Object.fromEntries(fields.map((field) => [field, null]));
+  return rows.map((values) => {
+    const row = { ...blank };
+    for (let at = 0; at < fields.length; at += 1) row[fields[at]] = values[at];
+    return row;
+  });
+}
+
+module.exports = { pack, unpack };

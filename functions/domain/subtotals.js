@@ -1,0 +1,42 @@
+// Where the money came from: the gifts that count, added up in several ways.
+
+const { counts } = require('./entry');
+const { DAY_MS, toDay } = require('./time');
+
+/** Each set of subtotals, and the key that it files an entry under. `''` stands for "none". */
+const SUBTOTALS = {
+  byCollector: (entry) => entry.collectorId,
+  byMethod: (entry) => entry.method ?? '',
+  byGivenTo: (entry) => entry.givenTo ?? '',
+};
+
+function addUp(entries, keyOf) {
+  const rows = new Map();
+  for (const entry of entries) {
+    const key = keyOf(entry);
+    const row = rows.get(key) ?? rows.set(key, { key, count: 0, pesewas: 0 }).get(key);
+    row.count += 1;
+    row.pesewas += entry.amountPesewas;
+  }
+  return [...rows.values()];
+}
+
+const largestFirst = (rows) => [...rows].sort((a, b) => b.pesewas - a.pesewas);
+
+/**
+ * @returns {{ byCollector, byMethod, byGivenTo, byDay }} each a list of `{ key, count, pesewas }`:
+ *   days in order, the others largest first
+ */
+function subtotalsOf(entries) {
+  const counted = entries.filter(counts);
+  const sets = Object.entries(SUBTOTALS).map(([set, keyOf]) => [
+    set,
+    largestFirst(addUp(counted, keyOf)),
+  ]);
+  const byDay = addUp(counted, ({ givenAt }) => Math.floor(givenAt / DAY_MS))
+    .sort((a, b) => a.key - b.key)
+    .map((row) => ({ ...row, key: toDay(row.key * DAY_MS) }));
+  return { ...Object.fromEntries(sets), byDay };
+}
+
+module.exports = { SUBTOTALS, largestFirst, subtotalsOf };

@@ -1,0 +1,59 @@
+// Who is to be thanked, and how far each one's message has got.
+
+const { counts, isQueried } = require('./entry');
+const { isGhanaMobile } = require('./phone');
+
+/** A gift in doubt earns no thanks until it is settled: its number may be the mistake. */
+const earnsThanks = (entry) =>
+  counts(entry) && !isQueried(entry) && isGhanaMobile(entry.contributorPhone);
+
+const STATE_AFTER = { 'daily-cap': 'capped', unknown: 'unknown', voided: 'unsent' };
+
+function stateOf(message) {
+  if (!message) return 'unsent';
+  if (message.status === 'failed') return STATE_AFTER[message.error] ?? 'failed';
+  return message.status === 'queued' ? 'queued' : 'sent';
+}
+
+/** Whether a giver surely has no thanks, so that sending again cannot make two. */
+const isUnthanked = ({ state }) => ['unsent', 'capped', 'failed'].includes(state);
+
+/**
+ * One row for each Ghanaian mobile that gave.
+ * @param {{ entries: object[], messages: object[] }} book
+ * @returns {{ to: string, contributorName: string, tries: number, state: string, error: ?string }[]}
+ */
+function giversToThank({ entries, messages }) {
+  const givers = new Map();
+  for (const { contributorPhone: to, contributorName } of entries.filter(earnsThanks)) {
+    givers.set(to, { to, contributorName, sent: [] });
+  }
+  for (const message of messages) {
+    if (message.purpose === 'thanks') givers.get(message.to)?.sent.push(message);
+  }
+  return [...givers.values()].map(({ sent, ...giver }) => {
+    const last = sent.sort((a, b) => a.at - b.at).at(-1);
+    return { ...giver, tries: sent.length, state: stateOf(last), error: last?.error ?? null };
+  });
+}
+
+/**
+ * @returns {{ reach, unsent, queued, sent, failed, capped,
+ *   failures: { to: string, contributorName: string, error: string }[] }} counts of givers
+ */
+function thanksProgressOf(book) {
+  const givers = giversToThank(book);
+  const inState = (...states) => givers.filter(({ state }) => states.includes(state));
+  const failures = inState('failed', 'unknown');
+  return {
+    reach: givers.length,
+    unsent: givers.filter(isUnthanked).length,
+    queued: inState('queued').length,
+    sent: inState('sent').length,
+    failed: failures.length,
+    capped: inState('capped').length,
+    failures: failures.map(({ to, contributorName, error }) => ({ to, contributorName, error })),
+  };
+}
+
+module.exports = { earnsThanks, giversToThank, isUnthanked, thanksProgressOf };

@@ -1,0 +1,106 @@
+// The one way that an event or its records change on the server. Each changed record takes the next
+// revision, and the totals change in the same transaction, so that they never disagree.
+
+const { withTimestamps } = require('../../domain/documents');
+const { createDraft } = require('../../domain/draft');
+const { linksOf } = require('../../domain/effects/corrections');
+const { inTurn } = require('../common/turns');
+const { readEach, serverTime } = require('../common/store');
+const { updateSummary } = require('../entries/summary');
+const { inBook } = require('./open');
+const { eventRef, numberedRef, recordRef, writeLedger } = require('./parts');
+
+/** A draft of the book, with what only the server needs. Its writes wait until all reading is done. */
+function openDraft(ctx, { tx, event, ledger }) {
+  const loaded = new Map();
+  const keep = (part, key, record) =>
+    loaded.set(`${part}/${key}`, record?.eventId === event.id ? record : null);
+
+  const book = {
+    ...createDraft(event, (part, key) => loaded.get(`${part}/${key}`)),
+    tx,
+    ledger,
+    eventChanges: null,
+    writes: [],
+
+    /** Reads records so that `get` finds them. An entry brings its gift's other versions with it. */
+    async load(part, ids) {
+      const wanted = [...new Set(ids)].filter((id) => !loaded.has(`${part}/${id}`));
+      const refs = wanted.map((id) => recordRef(ctx, part, id));
+      (await readEach(refs, tx)).forEach((record, at) => keep(part, wanted[at], record));
+      const settled = wanted
+        .map((id) => loaded.get(`entries/${id}`))
+        .filter((entry) => entry && entry.status !== 'pending_sync');
+      if (settled.length) await book.load(part, settled.flatMap(linksOf));
+    },
+
+    async loadNumbered(receiptSeq) {
+      const entry = await numberedRef(ctx, event.id, receiptSeq);
+      if (!entry) return;
+      await book.load('entries', [entry.id]);
+      keep('entries', receiptSeq, book.get('entries', entry.id));
+    },
+
+    /** Changes the event's settings or team. With no fields it only tells phones to read them again. */
+    changeEvent(fields = {}) {
+      book.eventChanges = { ...book.eventChanges, ...fields };
+    },
+
+    // For documents outside the book.
+    set: (...write) => book.writes.push(() => tx.set(...write)),
+    update: (...write) => book.writes.push(() => tx.update(...write)),
+    delete: (target) => book.writes.push(() => tx.delete(target)),
+  };
+  return book;
+}
+
+function writeRecord(ctx, { tx, event, ledger }, { part, before, after: { id, ...after } }) {
+  ledger.revision += 1;
+  ledger.latest[part] = ledger.revision;
+  const changed = Object.entries(after).filter(([field, value]) => value !== before?.[field]);
+  const fields = {
+    ...withTimestamps(Object.fromEntries(changed)),
+    revision: ledger.revision,
+    updatedAt: serverTime(),
+  };
+  if (before) tx.update(recordRef(ctx, part, id), fields);
+  else tx.create(recordRef(ctx, part, id), { ...fields, eventId: event.id });
+}
+
+async function save(ctx, book) {
+  const { tx, event, ledger, changes, eventChanges } = book;
+  if (changes.size) await updateSummary(ctx, book);
+  for (const change of changes.values()) writeRecord(ctx, book, change);
+  if (eventChanges) {
+    ledger.revision += 1;
+    tx.update(eventRef(ctx, event.id), {
+      ...withTimestamps(eventChanges),
+      revision: ledger.revision,
+    });
+  }
+  if (changes.size || eventChanges) writeLedger(ctx, tx, event.id, ledger);
+  book.writes.forEach((write) => write());
+}
+
+/**
+ * Runs `decide(book)` and saves what it changed. `book.event` is null if the event is gone.
+ * @returns what `decide` returned
+ */
+const changeBook = (ctx, eventId, decide) =>
+  inTurn(ctx, `book ${eventId}`, () =>
+    inBook(ctx, eventId, async (opened) => {
+      const book = openDraft(ctx, opened);
+      const result = await decide(book);
+      await save(ctx, book);
+      return result;
+    }),
+  );
+
+/** `changeBook` for a caller, whose role is checked again now that the transaction holds it still. */
+const changeBookFor = (ctx, { data, ensureAllowed }, decide) =>
+  changeBook(ctx, data.eventId, (book) => {
+    ensureAllowed(book.event);
+    return decide(book);
+  });
+
+module.exports = { changeBook, changeBookFor };

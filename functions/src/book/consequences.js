@@ -1,0 +1,57 @@
+// What follows on the server from an effect: inbox items and text messages. It goes by what changed,
+// so it does not matter which action changed it.
+
+const { notices } = require('../inbox/notices');
+const { organisersOf, post, readersOf } = require('../inbox/post');
+const { textAutomatically, textVoid } = require('../sms/receipts');
+
+const became = ({ before, after }, status) => after.status === status && before?.status !== status;
+
+async function followEntry(ctx, book, change) {
+  const { before, after: entry } = change;
+  const { event } = book;
+  const request = entry.voidRequest;
+  if (became(change, 'recorded')) await textAutomatically(ctx, book, entry);
+  if (request?.status === 'declined' && request !== before.voidRequest) {
+    post(ctx, book, event, [request.by], notices.voidDeclined(entry));
+    // The receipt stands after all, so an SMS that was held back can go.
+    await textAutomatically(ctx, book, entry);
+  }
+  const wasProposal = !entry.receiptNo && !entry.conflictReason;
+  if (became(change, 'void') && !wasProposal) {
+    const successor = book.get('entries', entry.replacedById);
+    const isCorrected = successor?.status === 'recorded';
+    const notice = isCorrected ? notices.corrected(entry, successor) : notices.voided(entry);
+    post(ctx, book, event, readersOf(event, entry), notice);
+    // The successor's own message says what it replaces, unless it was numbered before this void.
+    if (!isCorrected || before.replacedById) await textVoid(ctx, book, entry);
+  }
+}
+
+function followHandover(ctx, book, change) {
+  const { after: handover } = change;
+  const { event } = book;
+  const { collectorId, voidedBy } = handover;
+  if (became(change, 'waiting')) {
+    post(ctx, book, event, [collectorId], notices.handoverRecorded(handover));
+  } else if (became(change, 'disputed')) {
+    post(ctx, book, event, organisersOf(event), notices.handoverDisputed(handover));
+  } else if (became(change, 'void') && collectorId !== voidedBy) {
+    post(ctx, book, event, [collectorId], notices.handoverVoided(handover));
+  }
+}
+
+/** To be called once, after all of a transaction's effects. */
+async function followChanges(ctx, book) {
+  const entries = book.changesTo('entries');
+  for (const change of entries) await followEntry(ctx, book, change);
+  for (const change of book.changesTo('handovers')) followHandover(ctx, book, change);
+  const recorders = entries
+    .filter((change) => became(change, 'conflict'))
+    .map(({ after }) => after.recordedById);
+  if (recorders.length) {
+    post(ctx, book, book.event, [...organisersOf(book.event), ...recorders], notices.conflict());
+  }
+}
+
+module.exports = { followChanges };

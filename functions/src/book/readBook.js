@@ -1,0 +1,108 @@
+// Gives a phone what changed in an event's book since a revision, a page at a time.
+
+const { linksOf } = require('../../domain/effects/corrections');
+const { LIMITS } = require('../../domain/limits');
+const { pack } = require('../../domain/packing');
+const { can, roleOf } = require('../../domain/roles');
+const { totalsFor } = require('../../domain/totals');
+const { matching, readAll, readEach } = require('../common/store');
+const { teamOf } = require('../team/synced');
+const { inBook } = require('./open');
+const { COLLECTIONS, numberedRef, recordRef } = require('./parts');
+const { scopesOf, viewOf } = require('./views');
+
+/** `{ cursor, records }`: all that the reader may find from `after` up to `cursor`. */
+async function readChanges(ctx, { tx, event, ledger }, uid, after, limit) {
+  let cursor = limit ? ledger.revision : after;
+  let records = [];
+  for (const [part, scopes] of Object.entries(scopesOf(event, uid))) {
+    for (const scope of ledger.latest[part] > after && cursor > after ? scopes : []) {
+      const query = matching(ctx, COLLECTIONS[part], { eventId: event.id, ...scope })
+        .where('revision', '>', after)
+        .where('revision', '<=', cursor)
+        .orderBy('revision')
+        .limit(limit);
+      const found = await readAll(query, tx);
+      records = [...records, ...found.map((record) => [part, record])];
+      if (records.length < limit) continue;
+      records = records.sort(([, a], [, b]) => a.revision - b.revision).slice(0, limit);
+      cursor = records.at(-1)[1].revision;
+    }
+  }
+  return { cursor, records };
+}
+
+async function readNamed(ctx, { tx, event }, names) {
+  const known = names.filter(([part, id]) => id && Object.hasOwn(COLLECTIONS, part));
+  const refOf = async ([part, key]) =>
+    (part === 'entries' && /^\d+$/.test(key) && (await numberedRef(ctx, event.id, Number(key)))) ||
+    recordRef(ctx, part, key);
+  const refs = await Promise.all(known.map(refOf));
+  return (await readEach(refs, tx))
+    .map((record, at) => [known[at][0], record])
+    .filter(([, record]) => record?.eventId === event.id);
+}
+
+/** A page never ends between a correction's two entries, or a phone would count both. */
+async function withOtherVersions(ctx, book, records) {
+  const all = [...records];
+  const asked = new Set(records.map(([, { id }]) => id));
+  for (let last = records; last.length; all.push(...last)) {
+    const ids = new Set(last.flatMap(([, each]) => linksOf(each)).filter((id) => !asked.has(id)));
+    ids.forEach((id) => asked.add(id));
+    const names = [...ids].map((id) => ['entries', id]);
+    last = await readNamed(ctx, book, names);
+  }
+  return all;
+}
+
+function packed(event, uid, records) {
+  const parts = {};
+  for (const [part, row] of records.map((each) => viewOf(event, uid, ...each)).filter(Boolean)) {
+    (parts[part] ??= new Map()).set(row.id, row);
+  }
+  return Object.fromEntries(
+    Object.entries(parts).map(([part, rows]) => [part, pack([...rows.values()])]),
+  );
+}
+
+function packedTotals({ event, ledger }, uid) {
+  const totals = totalsFor(ledger.summary, can(event, uid, 'readAll'));
+  const lists = { byCollector: pack(totals.byCollector), recent: pack(totals.recent) };
+  return { ...totals, ...lists, nextSeq: ledger.nextSeq };
+}
+
+/** See "Reading a book" in docs/data.md. All of an answer is from one moment. */
+function readBook(ctx, { uid, data, ensureAllowed }) {
+  async function answer(book) {
+    const { event, ledger } = book;
+    ensureAllowed(event);
+    const role = roleOf(event, uid);
+    // What the phone holds under another role is of no use to this one.
+    const held = data.role === role ? data : {};
+    const isNews = (revision = 0) => revision > (held.seen ?? -1);
+    const limit = Math.min(data.limit ?? Infinity, LIMITS.pageRecords);
+    const [{ cursor, records }, named, team] = await Promise.all([
+      readChanges(ctx, book, uid, held.after ?? 0, limit),
+      readNamed(ctx, book, data.also ?? []),
+      can(event, uid, 'manageTeam') &&
+        teamOf(ctx, book, isNews(event.revision) ? null : (held.syncedAfter ?? 0)),
+    ]);
+    const isPending = ([, record]) => record.status === 'pending_sync';
+    const found = [...records, ...named.filter((each) => !isPending(each))];
+    const whole = cursor < ledger.revision ? await withOtherVersions(ctx, book, found) : found;
+    return {
+      role,
+      revision: ledger.revision,
+      cursor,
+      rows: packed(event, uid, whole),
+      pending: named.filter(isPending).map(([, { id }]) => id),
+      ...(isNews(event.revision) && { eventName: event.name, ...(role && { event }) }),
+      ...(role && isNews(ledger.latest.totals) && { totals: packedTotals(book, uid) }),
+      ...team,
+    };
+  }
+  return inBook(ctx, data.eventId, answer, { readOnly: true });
+}
+
+module.exports = { readBook };

@@ -1,0 +1,55 @@
+// What each role may read of a book. Phones reach its records through nothing else.
+
+const { announcementOf } = require('../../domain/entry');
+const { can, canHandle } = require('../../domain/roles');
+
+const EVERY_RECORD = [{}];
+
+/**
+ * For each part, the filters of the queries that together find a reader's records. A former member
+ * keeps sight of what they recorded and of the handovers that they must answer for.
+ */
+function scopesOf(event, uid) {
+  if (can(event, uid, 'readAll')) {
+    const all = EVERY_RECORD;
+    return { entries: all, handovers: all, expenses: all, messages: all };
+  }
+  const theirs = [{ collectorId: uid }];
+  const whileMember = can(event, uid, 'record') ? theirs : [];
+  return {
+    entries: can(event, uid, 'announce') ? EVERY_RECORD : [{ recordedById: uid }, ...whileMember],
+    handovers: theirs,
+    expenses: [],
+    messages: whileMember,
+  };
+}
+
+const SERVER_ONLY = new Set(
+  `eventId format deviceSeq sentAt receivedAt syncedAt updatedAt searchTerms smsIds providerId
+   claimedAt giverId`.split(/\s+/),
+);
+
+/** A record without the fields that only the server uses. */
+function forPhone(record) {
+  const row = {};
+  for (const field in record) if (!SERVER_ONLY.has(field)) row[field] = record[field];
+  return row;
+}
+
+/**
+ * A record as a reader may have it.
+ * @returns {?[part: string, row: object]} null if they may have none of it
+ */
+function viewOf(event, uid, part, record) {
+  const within = (scope) =>
+    Object.entries(scope).every(([field, value]) => record[field] === value);
+  const isTheirs =
+    part === 'entries' ? canHandle(event, uid, record) : scopesOf(event, uid)[part].some(within);
+  if (isTheirs) return [part, forPhone(record)];
+  if (part !== 'entries' || !record.receiptSeq || !can(event, uid, 'announce')) return null;
+  // Not the entry's own id, which opens its Verify page. A row with nothing more withdraws the gift.
+  const row = { id: String(record.receiptSeq), revision: record.revision };
+  return ['announcements', { ...row, ...announcementOf(record) }];
+}
+
+module.exports = { forPhone, scopesOf, viewOf };

@@ -1,0 +1,81 @@
+// Runs actions by their rows in domain/actions.js: it checks who is asking and what they sent, and
+// then calls the handler.
+
+const { ACTIONS, ANYONE, OWN_CALLABLES, ensureAllowed, recordsOf } = require('../domain/actions');
+const { timeMade } = require('../domain/clock');
+const { parse, readId, readList } = require('../domain/fields');
+const { OLDEST_APP_FORMAT } = require('../domain/formats');
+const { LIMITS } = require('../domain/limits');
+const { Refusal, ensure } = require('../domain/refusal');
+const { identify } = require('./accounts/sessions');
+const { applyEffect } = require('./book/applyEffect');
+const { readEvent } = require('./book/open');
+const { HANDLERS } = require('./handlers');
+
+// A phone gives up after 20 s. Queued actions not begun by this time are left for its next request.
+const LIST_BUDGET_MS = 8000;
+
+/** `caller` is `{ address, uid() }`. */
+async function runAction(ctx, caller, { name, data, madeAt }) {
+  ensure(Object.hasOwn(ACTIONS, name) && !ACTIONS[name].uploaded, 'unknown-action');
+  const action = ACTIONS[name];
+  const uid = action.who === ANYONE ? null : await caller.uid();
+  const request = {
+    action,
+    uid,
+    address: caller.address,
+    ensureAllowed: (event) => ensureAllowed(event, uid, action.who),
+    timeMade: (event) => timeMade(event, madeAt, ctx.now()),
+  };
+  if (action.inEvent) {
+    request.event = await readEvent(ctx, readId(data?.eventId));
+    request.ensureAllowed(request.event);
+  }
+  request.data = parse(action.input, data);
+  return (action.effect ? applyEffect : HANDLERS[name])(ctx, request);
+}
+
+/**
+ * Runs a list of actions in order. Each has its own outcome, so one that fails stops only those
+ * behind it on the same record.
+ * @returns {{ now: number, outcomes: ({ result } | { refusal } | { failed } | { skipped })[] }}
+ */
+async function runList(ctx, caller, { format, actions }) {
+  ensure(format >= OLDEST_APP_FORMAT, 'update-app');
+  const deadline = Date.now() + LIST_BUDGET_MS;
+  const stopped = new Set();
+
+  async function outcomeOf(call) {
+    const records = recordsOf(call.name, call.data ?? {});
+    const stop = (outcome) => {
+      records.forEach((record) => stopped.add(record));
+      return outcome;
+    };
+    const isLate = Date.now() > deadline;
+    if (records.some((record) => isLate || stopped.has(record))) return stop({ skipped: true });
+    try {
+      return { result: (await runAction(ctx, caller, call)) ?? null };
+    } catch (error) {
+      if (error.code === 'signed-out') throw error;
+      if (error instanceof Refusal) return { refusal: { code: error.code, params: error.params } };
+      ctx.reportError(error);
+      return stop({ failed: true });
+    }
+  }
+
+  const outcomes = [];
+  const calls = readList((call) => call ?? {}, LIMITS.actionsAtOnce)(actions);
+  for (const call of calls) outcomes.push(await outcomeOf(call));
+  return { now: ctx.now(), outcomes };
+}
+
+const CALLABLE_NAMES = [...OWN_CALLABLES, 'act'];
+
+/** Runs a callable for whoever holds `auth`, the verified token as Firebase gives it. */
+function runCallable(ctx, name, { auth, data, address }) {
+  let identified;
+  const caller = { address, uid: () => (identified ??= identify(ctx, auth)) };
+  return name === 'act' ? runList(ctx, caller, data ?? {}) : runAction(ctx, caller, { name, data });
+}
+
+module.exports = { CALLABLE_NAMES, runCallable };
