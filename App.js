@@ -1,7 +1,6 @@
 // The providers and the navigator. The entry point hands in the services.
 
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -9,12 +8,13 @@ import CrashGuard from './src/components/common/CrashGuard';
 import Icon from './src/components/common/Icon';
 import { PAPER_THEME } from './src/constants/paperTheme';
 import Root from './src/navigation/Root';
+import { abortingLateRequests } from './src/services/requests';
 import { createStore } from './src/store';
+import { sendInBackground } from './src/store/running/backgroundTask';
 
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 
-export default function App({ services }) {
-  const [store] = useState(() => createStore(services));
+function App({ store }) {
   return (
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -27,4 +27,17 @@ export default function App({ services }) {
       </SafeAreaProvider>
     </Provider>
   );
+}
+
+/**
+ * Returns the root component. The system can start the app for its background task alone, with no
+ * screen, so the store and the task are set up here rather than in a component.
+ */
+export function createApp(services) {
+  globalThis.fetch = abortingLateRequests(globalThis.fetch);
+  const store = createStore(services);
+  services.backgroundTask.define(() => store.dispatch(sendInBackground()));
+  return function Nkae() {
+    return <App store={store} />;
+  };
 }

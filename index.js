@@ -2,8 +2,8 @@
 
 import { registerRootComponent } from 'expo';
 import { getReactNativePersistence } from 'firebase/auth';
-import App from './App';
-import { startFirebase } from './src/config/firebase';
+import { createApp } from './App';
+import { functionsUrlOf, startFirebase } from './src/config/firebase';
 import { readSettings } from './src/config/settings';
 import { createServices } from './src/services';
 import { startCrashReports } from './src/services/crashReports';
@@ -17,8 +17,9 @@ const services = createServices({
   ...platform,
   connect: () => startFirebase(firebase, getReactNativePersistence(platform.storage)),
   device,
+  functionsUrl: functionsUrlOf(firebase),
   publicUrl,
   reportError,
 });
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(createApp(services));

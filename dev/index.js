@@ -4,8 +4,7 @@ import { registerRootComponent } from 'expo';
 import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
-import { connectFunctionsEmulator } from 'firebase/functions';
-import App from '../App';
+import { createApp } from '../App';
 import { startFirebase } from '../src/config/firebase';
 import { createServices } from '../src/services';
 import { platform } from '../src/services/platform';
@@ -23,7 +22,6 @@ function connect() {
   connectAuthEmulator(firebase.auth, `http://${hostOf('auth')}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.db, emulators.firestore.host, emulators.firestore.port);
   connectLiteEmulator(firebase.liteDb, emulators.firestore.host, emulators.firestore.port);
-  connectFunctionsEmulator(firebase.functions, emulators.functions.host, emulators.functions.port);
   return firebase;
 }
 
@@ -31,6 +29,7 @@ const services = createServices({
   ...platform,
   connect,
   device,
+  functionsUrl: FUNCTIONS_URL,
   publicUrl: FUNCTIONS_URL,
   // The browser's own report of an uncaught error, which also fails a browser test.
   reportError: (error) => window.reportError(error),
@@ -41,8 +40,10 @@ window.desk = desk;
 // The benchmark times matching apart from drawing.
 window.searchEntries = (entries, query) => searchEntries(entries, query);
 
+const App = createApp(services);
+
 registerRootComponent(() => (
   <Workbench>
-    <App services={services} />
+    <App />
   </Workbench>
 ));

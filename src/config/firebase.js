@@ -1,10 +1,9 @@
-// Starts the three Firebase services that Nkae uses.
+// Starts the Firebase services that Nkae uses.
 
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFirestore as getLite } from 'firebase/firestore/lite';
-import { getFunctions } from 'firebase/functions';
 import { REGION } from '../../functions/domain/region';
 
 /**
@@ -17,6 +16,9 @@ export function startFirebase(options, persistence) {
     auth: initializeAuth(app, { persistence }),
     db: getFirestore(app),
     liteDb: getLite(app),
-    functions: getFunctions(app, REGION),
   };
 }
+
+/** Where Firebase serves a project's functions. */
+export const functionsUrlOf = ({ projectId }) =>
+  `https://${REGION}-${projectId}.cloudfunctions.net`;

@@ -1,16 +1,10 @@
 // An event's ledger as a CSV file that a spreadsheet opens without changing what it says.
 
 import { BYTE_ORDER_MARK, unparse } from 'papaparse';
-import {
-  KIND_NAMES,
-  METHOD_NAMES,
-  STATUS_NAMES,
-  linkedNumber,
-  numberOf,
-} from '../../functions/domain/entry';
+import { STATUS_NAMES, linkedNumber, numberOf } from '../../functions/domain/entry';
 import { memberName } from '../../functions/domain/event';
+import { GIFT_FIELDS, shownValue } from '../../functions/domain/giftFields';
 import { formatFigures } from '../../functions/domain/money';
-import { formatPhone } from '../../functions/domain/phone';
 import { cleanText } from '../../functions/domain/text';
 import { formatTime, toDay } from '../../functions/domain/time';
 import { exportRows } from './exportRows';
@@ -42,24 +36,27 @@ const isCounted = (entry) => entry.status === 'recorded';
 const text = (header, read) => ({ header, read, quoted: true });
 const value = (header, read) => ({ header, read, quoted: false });
 
+// Amounts are cells that a spreadsheet can add up. Every other field of a gift is text.
+const FIGURE_COLUMNS = {
+  amountPesewas: (label) => [
+    value(label, (entry) => figure(isCounted(entry) && entry.amountPesewas)),
+    value('Not counted (GHS)', (entry) => figure(!isCounted(entry) && entry.amountPesewas)),
+  ],
+  foreignAmount: (label) => [value(label, (entry) => figure(entry.foreignAmount))],
+};
+
+function columnsOf(field) {
+  const { name, label, shown } = field;
+  const read = (entry) => (shown ? shownValue(field, entry) : typed(entry[name]));
+  return FIGURE_COLUMNS[name]?.(label) ?? [text(label, read)];
+}
+
 const COLUMNS = [
   text('Receipt', numberOf),
   text('Status', (entry) => STATUS_NAMES[entry.status]),
-  value('Date', (entry) => toDay(entry.createdAt)),
-  value('Time', (entry) => formatTime(entry.createdAt)),
-  text('Contributor', (entry) => typed(entry.contributorName)),
-  text('Phone', (entry) => entry.contributorPhone && formatPhone(entry.contributorPhone)),
-  value('Amount (GHS)', (entry) => figure(isCounted(entry) && entry.amountPesewas)),
-  value('Not counted (GHS)', (entry) => figure(!isCounted(entry) && entry.amountPesewas)),
-  text('Given to', (entry) => typed(entry.givenTo)),
-  text('Method', (entry) => METHOD_NAMES[entry.method]),
-  text('Reference', (entry) => typed(entry.reference)),
-  text('From', (entry) => typed(entry.from)),
-  text('Kind', (entry) => KIND_NAMES[entry.kind]),
-  text('Item', (entry) => typed(entry.item)),
-  text('Foreign currency', (entry) => entry.foreignCurrency),
-  value('Foreign amount', (entry) => figure(entry.foreignAmount)),
-  text('Note', (entry) => typed(entry.note)),
+  value('Date', (entry) => toDay(entry.givenAt)),
+  value('Time', (entry) => formatTime(entry.givenAt)),
+  ...GIFT_FIELDS.filter(({ label }) => label).flatMap(columnsOf),
   text('Collector', (entry, event) => typed(memberName(event, entry.collectorId))),
   text('Recorded by', (entry, event) => typed(memberName(event, entry.recordedById))),
   text('Replaces', (entry) => linkedNumber(entry.replacesId, entry.replacesNo)),

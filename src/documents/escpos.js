@@ -1,4 +1,4 @@
-// A receipt, or a test slip, as the ESC/POS bytes that a thermal printer takes.
+// A receipt, a closing slip or a test slip, as the ESC/POS bytes that a thermal printer takes.
 
 import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
 import { toPlainLetters } from '../../functions/domain/names';
@@ -7,6 +7,7 @@ import { toPlainLetters } from '../../functions/domain/names';
 export const PAPER_COLUMNS = { 58: 32, 80: 48 };
 
 const LABEL_COLUMNS = 12;
+const MONEY_COLUMNS = 15;
 const UNPRINTABLE = '(cannot be printed)';
 const QR = { model: 2, size: 6, errorlevel: 'm' };
 
@@ -69,6 +70,33 @@ export function receiptBytes(receipt, paperMm) {
   stamp(slip, receipt.marks);
   if (receipt.code) strong(slip.line(labels.code), receipt.code, { width: 2 });
   return slip.newline().qrcode(receipt.link, QR).line(labels.scan).cut('partial').encode();
+}
+
+/**
+ * @param {object} closing from `describeClosing`
+ * @param {58 | 80} paperMm
+ * @returns {Uint8Array}
+ */
+export function closingSlipBytes(closing, paperMm) {
+  const slip = startSlip(paperMm);
+  const pairs = (width, rows) =>
+    slip.table([{ width }, { width: slip.columns - width, align: 'right' }], rows);
+
+  stamp(slip, [closing.title.toUpperCase(), ...closing.marks]);
+  strong(slip, printable(closing.collector));
+  rule(slip.line(printable(closing.eventName)));
+
+  pairs(slip.columns - MONEY_COLUMNS, closing.lines);
+  if (closing.inHand) strong(rule(slip).line(closing.inHand[0]), closing.inHand[1], { height: 2 });
+  rule(slip);
+  closing.notes.forEach((note) => slip.line(note));
+  rule(slip);
+
+  strong(slip, closing.unsyncedTitle).raw(LEFT);
+  for (const { number, gift, detail } of closing.unsynced) {
+    pairs(LABEL_COLUMNS, [[number, printable(gift)]]).line(printable(detail));
+  }
+  return slip.cut('partial').encode();
 }
 
 /** A short slip that shows whether the paper width is right and the printer can draw a QR code. */

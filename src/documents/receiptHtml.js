@@ -63,7 +63,7 @@ export function receiptHtml(receipt) {
       markup`<tr><th scope="row">${label}</th><td>${cleanText(value)}</td></tr>`,
   );
   const body = markup`
-<main class="${marks.includes('VOID') && 'void'} ${wording.join('').length > CROWDED && 'crowded'}">
+<main class="${receipt.isVoid && 'void'} ${wording.join('').length > CROWDED && 'crowded'}">
   ${marks.map((mark) => markup`<p class="mark">${mark}</p>`)}
   <header>
     <h1>${cleanText(receipt.eventName)}</h1>

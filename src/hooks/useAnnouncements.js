@@ -1,27 +1,16 @@
-// The announcer's two lists, with this phone's unsent marks applied. Keeps the screen awake.
+// The announcer's two lists, and the way to mark a gift. Keeps the screen awake.
 
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useSelector } from 'react-redux';
-import { UNREAD_LENGTH } from '../services/queries';
-import { withMark } from '../store/outbox/effects';
-import { queueAction } from '../store/outbox/queue';
-import { selectWaiting } from '../store/outbox/slice';
+import { selectAnnouncerLists } from '../store/book/reckonings';
+import { markAnnounced } from '../store/entries/operations';
 import { useAction } from './useAction';
-import { useFeed } from './useFeed';
+import { useBookStatus, useReckoning } from './useBook';
 import { useServices } from './useServices';
 
 export function useAnnouncements(eventId) {
   const { keepAwake } = useServices();
-  const feed = useFeed('unread', { eventId });
-  const read = useFeed('announced', { eventId });
   const action = useAction();
-  const lists = useSelector(selectWaiting)
-    .filter((item) => item.type === 'markAnnounced' && item.eventId === eventId)
-    .reduce((shown, { data }) => withMark(shown, data), {
-      unread: feed.rows ?? [],
-      announced: read.rows ?? [],
-    });
 
   useFocusEffect(
     useCallback(() => {
@@ -31,11 +20,9 @@ export function useAnnouncements(eventId) {
   );
 
   return {
-    ...lists,
-    feed,
-    more: feed.rows?.length >= UNREAD_LENGTH,
+    ...useReckoning(selectAnnouncerLists, eventId),
+    ...useBookStatus(eventId, ['entries', 'announcements']),
     error: action.error,
-    mark: ({ receiptSeq }, announced) =>
-      action.run(queueAction('markAnnounced', { eventId, receiptSeq, announced })),
+    mark: ({ key }, announced) => action.run(markAnnounced({ eventId, ...key, announced })),
   };
 }

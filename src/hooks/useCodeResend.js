@@ -1,7 +1,7 @@
 // Sending a sign-in code again, once its wait is over.
 
 import { useEffect, useState } from 'react';
-import { sendCode } from '../store/session/thunks';
+import { sendCode } from '../store/session/operations';
 import { useServices } from './useServices';
 
 /** `resend` is a thunk. `resendAt` is when the wait after the first code ends. */

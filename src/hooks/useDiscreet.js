@@ -1,7 +1,8 @@
 // Hides amounts from onlookers while the phone is set to.
 
 import { useDispatch, useSelector } from 'react-redux';
-import { savePreferences, selectPreferences } from '../store/phone';
+import { savePreferences } from '../store/phone/operations';
+import { selectPreferences } from '../store/phone/slice';
 
 export function useDiscreet() {
   const dispatch = useDispatch();

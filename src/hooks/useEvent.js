@@ -2,7 +2,7 @@
 
 import { useSelector } from 'react-redux';
 import { can } from '../../functions/domain/roles';
-import { selectEvent } from '../store/feeds/selectors';
+import { selectEvent } from '../store/events/selectors';
 import { selectUid } from '../store/session/slice';
 
 export function useEvent(eventId) {

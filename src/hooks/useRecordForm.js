@@ -1,72 +1,41 @@
 // The Record form: checks, the questions that come before saving, and the save itself.
 
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
-import { CURRENCIES, looksLikeDuplicate } from '../../functions/domain/entry';
+import { looksLikeDuplicate } from '../../functions/domain/entry';
 import { parse } from '../../functions/domain/fields';
+import { formValuesOf } from '../../functions/domain/giftFields';
 import { LIMITS } from '../../functions/domain/limits';
-import { formatFigures } from '../../functions/domain/money';
-import { formatPhone } from '../../functions/domain/phone';
-import { can, roleOf } from '../../functions/domain/roles';
 import { schemas } from '../../functions/domain/schemas';
-import { selectLatestGifts } from '../store/ledger/selectors';
-import { loadSettled } from '../store/ledger/thunks';
-import { recordEntry } from '../store/outbox/queue';
+import { selectLatestGifts } from '../store/book/reckonings';
+import { recordContribution } from '../store/entries/operations';
+import { readClock } from '../store/phone/operations';
 import { useFields } from './useSchemaForm';
 import { useServices } from './useServices';
 
-const blank = (collectorId) => ({
-  contributorName: '',
-  kind: 'cedis',
-  amountPesewas: '',
-  item: '',
-  foreignCurrency: CURRENCIES[0],
-  foreignAmount: '',
-  contributorPhone: '',
-  note: '',
-  collectorId,
-  givenTo: '',
-  method: 'cash',
-  reference: '',
-  from: '',
-  announce: 'full',
-  replacesId: null,
-});
-
-/** The form filled in from an entry that is being corrected. */
-function refilled(entry, event, uid) {
-  const values = blank(uid);
-  for (const name in values) values[name] = entry[name] || values[name];
-  const keepsCollector = can(event, uid, 'recordForOthers') && roleOf(event, entry.collectorId);
-  return {
-    ...values,
-    amountPesewas: values.amountPesewas && formatFigures(values.amountPesewas),
-    foreignAmount: values.foreignAmount && formatFigures(values.foreignAmount),
-    contributorPhone: values.contributorPhone && formatPhone(values.contributorPhone),
-    collectorId: keepsCollector ? entry.collectorId : uid,
-    givenTo: event.recipientsEver.includes(entry.givenTo) ? entry.givenTo : '',
-    replacesId: entry.id,
-  };
-}
-
-/** `question` is `{ kind: 'large' | 'duplicate', values }` while one waits for its answer. */
-export function useRecordForm({ event, uid, replacing, id }) {
+/**
+ * @param {{ eventId: string, uid: string, id: string, replacing?: object }} subject `replacing` is the
+ *   entry that is being corrected. Nothing happens to it until this form is saved.
+ * @returns `question` is `{ kind: 'large' | 'duplicate', values }` while one waits for its answer
+ */
+export function useRecordForm({ eventId, uid, replacing, id }) {
   const dispatch = useDispatch();
   const store = useStore();
-  const { haptics, now } = useServices();
-  const form = useFields('entry', replacing ? refilled(replacing, event, uid) : blank(uid));
+  const { haptics } = useServices();
+  const needsReason = Boolean(replacing) && replacing.status !== 'void';
+  const schema = needsReason ? 'correction' : 'entry';
+  const known = replacing
+    ? { ...replacing, replacesId: replacing.id, correctionReason: null }
+    : { collectorId: uid };
+  const form = useFields(schema, formValuesOf(known));
   const [asking, setAsking] = useState(null);
   const [error, setError] = useState(null);
   const taken = useRef(false);
 
-  useEffect(() => {
-    dispatch(loadSettled(event.id));
-  }, [dispatch, event.id]);
-
   async function save(values) {
     taken.current = true;
     try {
-      await dispatch(recordEntry(id, event.id, values));
+      await dispatch(recordContribution({ ...values, id, eventId }));
       haptics.saved();
     } catch (failure) {
       taken.current = false;
@@ -81,12 +50,11 @@ export function useRecordForm({ event, uid, replacing, id }) {
   }
 
   function check(values) {
-    const entry = { ...values, createdAt: now() };
-    const earlier = selectLatestGifts(store.getState(), event.id);
-    const repeats = (each) => each.id !== values.replacesId && looksLikeDuplicate(entry, each);
+    const entry = { ...values, givenAt: dispatch(readClock()).time };
+    const earlier = replacing ? [] : selectLatestGifts(store.getState(), eventId);
     const kinds = [
       values.amountPesewas >= LIMITS.confirmPesewas && 'large',
-      earlier.some(repeats) && 'duplicate',
+      earlier.some((each) => looksLikeDuplicate(entry, each)) && 'duplicate',
     ];
     proceed(values, kinds.filter(Boolean));
   }
@@ -95,7 +63,7 @@ export function useRecordForm({ event, uid, replacing, id }) {
   function submit() {
     let values;
     try {
-      values = parse(schemas.entry, form.getValues());
+      values = parse(schemas[schema], form.getValues());
     } catch {
       form.handleSubmit(check)();
       return;
@@ -105,6 +73,7 @@ export function useRecordForm({ event, uid, replacing, id }) {
 
   return {
     form,
+    needsReason,
     error,
     submit,
     question: asking && { kind: asking.kinds[0], values: asking.values },

@@ -4,13 +4,12 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import UnlockScreen from '../screens/auth/UnlockScreen';
-import { useServices } from '../hooks/useServices';
-import { runInBackground } from '../store/background';
-import { selectCovered } from '../store/lock';
+import { keepRunning } from '../store/running';
+import { selectCovered } from '../store/session/lock';
 import { selectProfile, selectUid } from '../store/session/slice';
-import { start } from '../store/session/thunks';
+import { start } from '../store/session/operations';
 import RootStack from './RootStack';
 import { MAIN_SCREENS, NEW_USER_SCREENS, SIGN_IN_SCREENS } from './screens';
 
@@ -34,17 +33,16 @@ function LockGate({ children }) {
 }
 
 export default function Root() {
-  const store = useStore();
-  const services = useServices();
+  const dispatch = useDispatch();
   const { showBoundary } = useErrorBoundary();
   const started = useSelector((state) => state.session.started);
   const uid = useSelector(selectUid);
   const hasName = useSelector((state) => Boolean(selectProfile(state)?.displayName));
 
   useEffect(() => {
-    store.dispatch(start()).catch(showBoundary);
-    return runInBackground(store, services);
-  }, [store, services, showBoundary]);
+    dispatch(start()).catch(showBoundary);
+    return dispatch(keepRunning());
+  }, [dispatch, showBoundary]);
 
   if (!started) return null;
   if (!uid) return <RootStack screens={SIGN_IN_SCREENS} />;

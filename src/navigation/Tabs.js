@@ -9,7 +9,7 @@ import CrashGuard from '../components/common/CrashGuard';
 import Icon from '../components/common/Icon';
 import { PALETTE, TYPE } from '../constants/theme';
 import { t } from '../i18n';
-import { selectUnreadCount } from '../store/inbox';
+import { selectUnreadCount } from '../store/inbox/selectors';
 
 const Tab = createBottomTabNavigator();
 

@@ -8,8 +8,8 @@ const screen = (load, needs) => ({
   getComponent: () => load().default,
   layout: ({ navigation, route, children }) => (
     <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-      {needs ? (
-        <EventGate eventId={route.params.eventId} needs={needs}>
+      {route.params?.eventId ? (
+        <EventGate eventId={route.params.eventId} entryKey={route.params.id} needs={needs}>
           {children}
         </EventGate>
       ) : (
@@ -36,6 +36,7 @@ export const MAIN_SCREENS = {
   Tabs: screen(() => require('./Tabs')),
   EventForm: screen(() => require('../screens/main/events/EventFormScreen')),
   Search: screen(() => require('../screens/main/events/SearchScreen')),
+  Queue: screen(() => require('../screens/main/QueueScreen')),
   Dashboard: screen(() => require('../screens/main/events/DashboardScreen'), 'record'),
   Team: screen(() => require('../screens/main/events/TeamScreen'), 'record'),
   EventSettings: screen(() => require('../screens/main/events/EventSettingsScreen'), 'manageEvent'),
@@ -46,7 +47,8 @@ export const MAIN_SCREENS = {
     'record',
   ),
   Conflicts: screen(() => require('../screens/main/contributions/ConflictsScreen')),
-  Announce: screen(() => require('../screens/main/contributions/AnnounceScreen'), 'announce'),
+  Announce: screen(() => require('../screens/main/contributions/AnnounceScreen'), 'record'),
+  Attention: screen(() => require('../screens/main/events/AttentionScreen'), 'readAll'),
   Accounts: screen(() => require('../screens/main/accounts/AccountsScreen'), 'keepAccounts'),
   Collector: screen(() => require('../screens/main/accounts/CollectorScreen')),
   HandoverForm: screen(

@@ -2,7 +2,7 @@
 
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { ensure } from '../../functions/domain/refusal';
-import { reach } from './reach';
+import { reach } from './requests';
 
 export function createAuthService(firebase) {
   return {
@@ -11,14 +11,14 @@ export function createAuthService(firebase) {
     signOut: () => signOut(firebase().auth),
 
     /**
-     * Resolves once requests will carry this user's token. Without this the SDK sends them with no
-     * token when it cannot refresh one, and a bad link would pass for an ended sign-in.
+     * This user's token. Firestore's requests wait for it too: the SDK would send them with none if
+     * it could not refresh one, and a bad link would pass for a refusal.
      */
-    async ready(uid, { renew = false } = {}) {
+    async tokenOf(uid, { renew = false } = {}) {
       const { auth } = firebase();
       await reach(auth.authStateReady());
       ensure(auth.currentUser?.uid === uid, 'signed-out');
-      await reach(auth.currentUser.getIdToken(renew));
+      return reach(auth.currentUser.getIdToken(renew));
     },
   };
 }

@@ -1,103 +1,116 @@
-// Copies of the server's data, for use with no signal. A copy can always be fetched again, so one
-// that cannot be written or read is simply dropped, and the queue's needs come first.
+// Copies of the server's data, for use with no signal. A copy is some `notes` and some named `lists`
+// of rows. It can always be fetched again, so one that cannot be written or read is dropped, and the
+// queue's needs come first.
 
-import { FORMAT } from '../../functions/domain/entry';
+import pLimit from 'p-limit';
+import { FORMATS } from '../../functions/domain/formats';
+import { pack, unpack } from '../../functions/domain/packing';
 
-const ROOT = 'nkae/copy/';
-const LEDGER = /\/ledger(#\d+)?$/;
+const ROOT = `nkae/copies-${FORMATS.copies}/`;
 // Without the list of events nothing can be recorded offline, so it is never given up.
-const EVENTS = /\/events(#\d+)?$/;
-const LEDGERS_KEPT = 5;
-const MOST_ROWS = 30_000;
+const EVENTS = /\/events(#|$)/;
 
-// Android cannot read back a value over about 2 MB. An entry is small; an event can be 50 kB.
-const chunkSizeOf = (key) => (LEDGER.test(key) ? 250 : 20);
+// Android cannot read back a value over about 2 MB. A record is small; an event can be 100 kB.
+const chunkSizeOf = (key) => (EVENTS.test(key) ? 10 : 250);
 
-/** Field names once per chunk rather than once per row: half the size, and quicker to read. */
-function pack(rows) {
-  const fields = [...new Set(rows.flatMap(Object.keys))];
-  return JSON.stringify([fields, ...rows.map((row) => fields.map((field) => row[field]))]);
+const chunkKeysOf = (key, { chunks }) =>
+  Object.values(chunks ?? {}).flatMap((numbers) => numbers.map((number) => `${key}#${number}`));
+
+function parseHead(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
 }
 
-function unpack(text) {
-  const [fields, ...rows] = JSON.parse(text);
-  const blank = Object.fromEntries(fields.map((field) => [field, null]));
-  return rows.map((values) => {
-    const row = { ...blank };
-    for (let at = 0; at < fields.length; at += 1) row[fields[at]] = values[at];
-    return row;
-  });
-}
-
-/** A copy's name is `<uid>/<scope>/<what>`. */
+/**
+ * A copy's head names its chunks. A changed chunk is written under a new number before the head is,
+ * so an app that is killed at any point finds the old copy or the new one, and never a mixture.
+ */
 export function createCopyStorage(storage) {
-  // The rows as last stored, by key, so that only changed chunks are written.
-  const stored = new Map();
-  let last = Promise.resolve();
+  // By key: the head as it is on the disk, and its lists if they have been read or written.
+  const known = new Map();
+  const turn = pLimit(1);
+  const inTurn = (work, onFailure = null) => turn(work).catch(() => onFailure);
 
-  const inTurn = (work) => {
-    last = last.then(work).catch(() => null);
-    return last;
-  };
+  const allKeys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(ROOT));
 
   async function removeWhere(test) {
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(ROOT) && test(key));
-    keys.forEach((key) => stored.delete(key));
+    const keys = (await allKeys()).filter(test);
+    keys.forEach((key) => known.delete(key));
     if (keys.length) await storage.multiRemove(keys);
   }
 
-  const removeCopies = (keys) => removeWhere((key) => keys.includes(key.split('#')[0]));
+  const remove = (key) => removeWhere((each) => each.split('#')[0] === key);
 
-  async function keepNewestLedgers() {
-    const keys = (await storage.getAllKeys()).filter((key) => key.endsWith('/ledger'));
-    if (keys.length <= LEDGERS_KEPT) return;
-    const newestFirst = (await storage.multiGet(keys))
-      .sort(([, a], [, b]) => JSON.parse(b).savedAt - JSON.parse(a).savedAt)
-      .map(([key]) => key);
-    await removeCopies(newestFirst.slice(LEDGERS_KEPT));
+  async function readHeads(prefix) {
+    const keys = (await allKeys()).filter((key) => key.startsWith(prefix) && !key.includes('#'));
+    const heads = (keys.length ? await storage.multiGet(keys) : [])
+      .map(([key, text]) => [key, parseHead(text)])
+      .filter(([, head]) => head);
+    // Anything else is another user's, or was left by a write that was cut short.
+    const inUse = new Set(heads.flatMap(([key, head]) => [key, ...chunkKeysOf(key, head)]));
+    await removeWhere((key) => !inUse.has(key));
+    heads.forEach(([key, head]) => known.set(key, { head }));
+    return Object.fromEntries(heads.map(([key, head]) => [key.slice(prefix.length), head.notes]));
   }
 
-  async function read(key) {
-    const { format, chunks, ...notes } = JSON.parse(await storage.getItem(key)) ?? {};
-    if (format !== FORMAT) return null;
-    const keys = Array.from({ length: chunks }, (_, at) => `${key}#${at}`);
-    const rows = chunks ? (await storage.multiGet(keys)).flatMap(([, text]) => unpack(text)) : [];
-    stored.set(key, rows);
-    return { ...notes, rows };
-  }
-
-  async function write(key, rows, notes) {
-    const size = chunkSizeOf(key);
-    const before = stored.get(key);
-    const changed = [];
-    for (let from = 0; from < rows.length; from += size) {
-      const [now, then] = [rows, before ?? []].map((all) => all.slice(from, from + size));
-      const same = now.length === then.length && now.every((row, at) => row === then[at]);
-      if (!same) changed.push([`${key}#${from / size}`, pack(now)]);
+  async function readLists(key) {
+    const { head } = known.get(key);
+    const keys = chunkKeysOf(key, head);
+    const texts = new Map(keys.length ? await storage.multiGet(keys) : []);
+    const lists = {};
+    for (const [name, numbers] of Object.entries(head.chunks)) {
+      lists[name] = numbers.flatMap((number) => unpack(JSON.parse(texts.get(`${key}#${number}`))));
+      if (lists[name].length !== head.lengths[name]) return null;
     }
-    // The notes go last: they must never claim more than the chunks hold.
+    known.set(key, { head, lists });
+    return lists;
+  }
+
+  async function write(key, notes, lists) {
+    const before = known.get(key) ?? { head: { next: 0 } };
+    const head = { ...before.head, notes, ...(lists && { chunks: {}, lengths: {} }) };
+    const size = chunkSizeOf(key);
+    const changed = [];
+    for (const [name, rows] of Object.entries(lists ?? {})) {
+      const earlier = before.lists?.[name] ?? [];
+      head.lengths[name] = rows.length;
+      head.chunks[name] = Array.from({ length: Math.ceil(rows.length / size) }, (_, at) => {
+        const [now, then] = [rows, earlier].map((all) => all.slice(at * size, (at + 1) * size));
+        const isSame = now.length === then.length && now.every((row, place) => row === then[place]);
+        if (isSame) return before.head.chunks[name][at];
+        changed.push([`${key}#${head.next}`, JSON.stringify(pack(now))]);
+        return head.next++;
+      });
+    }
     if (changed.length) await storage.multiSet(changed);
-    const chunks = Math.ceil(rows.length / size);
-    await storage.setItem(key, JSON.stringify({ ...notes, format: FORMAT, chunks }));
-    stored.set(key, rows);
-    if (!before && LEDGER.test(key)) await keepNewestLedgers();
+    await storage.setItem(key, JSON.stringify(head));
+    known.set(key, { head, lists: lists ?? before.lists });
+    const inUse = new Set(chunkKeysOf(key, head));
+    const outdated = chunkKeysOf(key, before.head).filter((each) => !inUse.has(each));
+    if (outdated.length) await storage.multiRemove(outdated);
   }
 
   return {
-    /** `{ rows, ...notes }`, or null if there is no whole copy. */
-    load: (name) => inTurn(() => read(ROOT + name)),
+    /** The notes of each of a user's copies, by its name. Every other user's copies are removed. */
+    open: (uid) => inTurn(() => readHeads(`${ROOT}${uid}/`), {}),
 
-    save: (name, rows, notes) =>
-      inTurn(async () => {
-        if (rows.length > MOST_ROWS) return;
-        await write(ROOT + name, rows, notes).catch(
-          () => EVENTS.test(name) || removeCopies([ROOT + name]),
-        );
-      }),
+    /** The lists of a copy that `open` found, or null unless they are whole. */
+    load: (uid, name) => inTurn(() => readLists(`${ROOT}${uid}/${name}`)),
 
-    /** Removes every copy whose name starts with none of these. */
-    keepOnly: (prefixes) =>
-      inTurn(() => removeWhere((key) => !prefixes.some((each) => key.startsWith(ROOT + each)))),
+    /** Resolves to whether it was stored. With no `lists` the stored ones stay. */
+    save(uid, name, notes, lists) {
+      const key = `${ROOT}${uid}/${name}`;
+      // An old book must not outlive a failed write: it lacks what is about to leave the queue.
+      const giveUp = async () => Boolean(!EVENTS.test(key) && (await remove(key)));
+      return inTurn(() => write(key, notes, lists).then(() => true, giveUp), false);
+    },
+
+    remove: (uid, name) => inTurn(() => remove(`${ROOT}${uid}/${name}`)),
+
+    clear: () => inTurn(() => removeWhere(() => true)),
 
     makeRoom: () => inTurn(() => removeWhere((key) => !EVENTS.test(key))),
   };

@@ -4,19 +4,23 @@ import { Refusal } from '../../functions/domain/refusal';
 import { createAuthService } from './authService';
 import { createCopyStorage } from './copyStorage';
 import { createDatabaseService } from './databaseService';
-import { createOutboxStorage } from './outboxStorage';
+import { migrateCopies } from './migrations/copies';
 import { createPrinterService } from './printerService';
+import { createQueueStorage } from './queueStorage';
 import { createServerService } from './serverService';
 import { createValueStorage } from './valueStorage';
 
 /**
  * @param {object} parts
- * @param {() => { auth, db, functions }} parts.connect starts Firebase; called on first use, so
- *   that the first screen is drawn from the phone without waiting for it
+ * @param {() => { auth, db, liteDb }} parts.connect starts Firebase; called on first use, so that
+ *   the first screen is drawn from the phone without waiting for it
+ * @param {Function} parts.fetch
+ * @param {string} parts.functionsUrl where the callables are
  * @param {object} parts.storage AsyncStorage
  * @param {object} parts.device the adapters in ./device, or stand-ins for them
  */
-export function createServices({ connect, storage, device, reportError, ...others }) {
+export function createServices(parts) {
+  const { connect, fetch, functionsUrl, storage, device, reportError, ...others } = parts;
   let connection;
   const firebase = () => (connection ??= connect());
   const copies = createCopyStorage(storage);
@@ -27,10 +31,10 @@ export function createServices({ connect, storage, device, reportError, ...other
     // A Refusal is an answer, not a fault.
     reportError: (error) => void (error instanceof Refusal || reportError(error)),
     auth,
-    server: createServerService(firebase, auth),
+    server: createServerService({ auth, fetch, functionsUrl }),
     database: createDatabaseService(firebase),
-    copies,
-    outbox: createOutboxStorage(storage, copies.makeRoom),
+    copies: { ...copies, migrate: (uid) => migrateCopies(storage, copies, uid) },
+    queue: createQueueStorage(storage, copies.makeRoom),
     values: createValueStorage(storage),
     printer: createPrinterService(device.bluetooth),
   };

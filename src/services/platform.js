@@ -9,6 +9,7 @@ import { v4 as uuid } from 'uuid';
 
 export const platform = {
   storage: AsyncStorage,
+  fetch: (url, options) => fetch(url, options),
   now: () => Date.now(),
   newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
 

@@ -1,12 +1,16 @@
-// Small values on the phone: who is signed in, and the phone's own preferences.
+// Small values on the phone: who is signed in, the phone's preferences, and how wrong its clock is.
 
-import { FORMAT } from '../../functions/domain/entry';
+const FORMAT = 1;
 
 const keyOf = (name) => `nkae/${name}`;
 
 export function createValueStorage(storage) {
   return {
-    load: async (name) => JSON.parse(await storage.getItem(keyOf(name)))?.value ?? null,
+    /** The value, or null if there is none. Rejects if it is damaged. */
+    async load(name) {
+      const text = await storage.getItem(keyOf(name));
+      return text === null ? null : JSON.parse(text).value;
+    },
     save: (name, value) => storage.setItem(keyOf(name), JSON.stringify({ format: FORMAT, value })),
     remove: (name) => storage.removeItem(keyOf(name)),
   };

@@ -1,25 +1,25 @@
 // The Redux store. Services reach thunks as their extra argument.
 
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
+import { booksSlice } from './book/slice';
 import { feedsSlice } from './feeds/slice';
-import { ledgerSlice } from './ledger/slice';
-import { lockSlice } from './lock';
-import { outboxSlice } from './outbox/slice';
-import { phoneSlice } from './phone';
-import { printingSlice } from './printing';
+import { phoneSlice } from './phone/slice';
+import { printingSlice } from './printing/slice';
+import { queueSlice } from './queue/slice';
+import { lockSlice } from './session/lock';
 import { selectUid, sessionSlice, signedOut } from './session/slice';
+import { syncSlice } from './sync/slice';
 
-const slices = [
+const combined = combineSlices(
   sessionSlice,
   phoneSlice,
   lockSlice,
-  outboxSlice,
+  queueSlice,
   feedsSlice,
-  ledgerSlice,
+  booksSlice,
+  syncSlice,
   printingSlice,
-];
-const combined = combineReducers(
-  Object.fromEntries(slices.map(({ name, reducer }) => [name, reducer])),
 );
 
 function reducer(state, action) {
@@ -29,14 +29,15 @@ function reducer(state, action) {
   return combined(signedOut.match(action) ? { phone: state.phone } : state, action);
 }
 
+/** Thunks are also given `inTurn(work)`, which lets one piece of work at a time use the queue. */
 export const createStore = (services) =>
   configureStore({
     reducer,
     // Both checks walk the whole state on every action, which may hold 10,000 entries.
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument: { ...services, inTurn: pLimit(1) } },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).prepend(createListenerMiddleware({ onError: services.reportError }).middleware),
   });

@@ -1,10 +1,11 @@
 // Requests that need the network now. They say so when there is none, and notice an ended sign-in.
 
 import { ensure } from '../../functions/domain/refusal';
-import { selectHoldsMoney } from './outbox/slice';
-import { linkChanged, selectOnline } from './phone';
+import { linkChanged, selectOnline } from './phone/slice';
+import { selectHasUnsynced } from './queue/slice';
 import { signOut } from './session/signOut';
 import { selectUid } from './session/slice';
+import { refreshWanted } from './sync/slice';
 
 /** Runs `request(services, uid)`. */
 export const online = (request) => async (dispatch, getState, services) => {
@@ -26,14 +27,23 @@ export const online = (request) => async (dispatch, getState, services) => {
   }
 };
 
-export const callServer = (name, data) => online(({ server }, uid) => server.call(name, data, uid));
+/**
+ * Makes the operation for an action that needs signal: a function from its input to a thunk. The
+ * book of the event that it names is then brought up to date.
+ */
+export const serverAction = (name) => (data) => async (dispatch, getState) => {
+  const uid = selectUid(getState());
+  const result = await dispatch(online(({ server }) => server.call(name, data, uid)));
+  if (data?.eventId) dispatch(refreshWanted({ uid, eventIds: [data.eventId] }));
+  return result;
+};
 
-/** For a step after which this phone's own waiting entries would come back as conflicts. */
-export const callOnceSynced = (name, data) => (dispatch, getState) => {
-  ensure(!selectHoldsMoney(getState(), data.eventId), 'sync-first');
-  return dispatch(callServer(name, data));
+/** The same, for a step after which this phone's own waiting entries would come back as conflicts. */
+export const serverActionOnceSynced = (name) => (data) => async (dispatch, getState) => {
+  ensure(!selectHasUnsynced(getState(), data.eventId), 'sync-first');
+  return dispatch(serverAction(name)(data));
 };
 
 /** Rules do not say why they refuse. This finds out whether it is because the sign-in has ended. */
 export const checkSession = () => (dispatch) =>
-  dispatch(callServer('checkSession')).catch(() => {});
+  dispatch(serverAction('checkSession')()).catch(() => {});

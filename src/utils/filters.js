@@ -1,7 +1,8 @@
 // Narrows, orders and adds up a list of entries.
 
+import { SUBTOTALS } from '../../functions/domain/subtotals';
 import { DAY_MS } from '../../functions/domain/time';
-import { SUBTOTALS, sumPesewas } from '../../functions/domain/totals';
+import { sumPesewas } from '../../functions/domain/totals';
 
 const is = (keyOf) => (wanted) => (entry) => keyOf(entry) === wanted;
 
@@ -14,11 +15,11 @@ const FILTERS = {
   kind: is((entry) => entry.kind),
   firstDay(day) {
     const start = Date.parse(day);
-    return (entry) => entry.createdAt >= start;
+    return (entry) => entry.givenAt >= start;
   },
   lastDay(day) {
     const end = Date.parse(day) + DAY_MS;
-    return (entry) => entry.createdAt < end;
+    return (entry) => entry.givenAt < end;
   },
 };
 
@@ -32,7 +33,7 @@ export const filterEntries = (entries, filters) =>
 const placeOf = ({ receiptSeq, status }) => receiptSeq ?? (status === 'void' ? 0 : 1e9);
 
 export const newestFirst = (entries) =>
-  [...entries].sort((a, b) => placeOf(b) - placeOf(a) || b.createdAt - a.createdAt);
+  [...entries].sort((a, b) => placeOf(b) - placeOf(a) || b.givenAt - a.givenAt);
 
 /** `{ [status]: pesewas }` for the statuses that occur, so that voids never swell a sum. */
 export function sumsByStatus(entries) {
@@ -42,5 +43,3 @@ export function sumsByStatus(entries) {
     Object.entries(groups).map(([status, rows]) => [status, sumPesewas(rows)]),
   );
 }
-
-export const largestFirst = (subtotals) => [...subtotals].sort((a, b) => b.pesewas - a.pesewas);

@@ -1,9 +1,12 @@
 // Finds entries on the phone as the user types: by name, town, receipt number or phone.
 
 import { provisionalNumber } from '../../functions/domain/entry';
+import { GIFT_FIELDS } from '../../functions/domain/giftFields';
 import { searchKey } from '../../functions/domain/names';
 import { readReceiptNumber, squeeze } from '../../functions/domain/receiptNumbers';
 import { cleanText } from '../../functions/domain/text';
+
+const SEARCHED = GIFT_FIELDS.filter(({ searched }) => searched);
 
 const FIGURES = /^[\d\s+().#-]+$/;
 // Fewer digits than this would match nearly every phone.
@@ -17,7 +20,7 @@ function remembered(work) {
 
 /** What an entry is found by: its words, and its numbers as `<receipt> +<phone> P-<id>`. */
 export const keysOf = remembered((entry) => ({
-  words: [entry.contributorName, entry.from, entry.item, entry.reference]
+  words: SEARCHED.map(({ name }) => entry[name])
     .filter(Boolean)
     .map(searchKey)
     .join(' '),

@@ -1,29 +1,29 @@
-// The balance: the total raised, less expenses.
+// The balance: the total raised and what this phone has yet to add to it, less expenses.
 
-import { balanceOf } from '../../../functions/domain/cash';
 import { formatMoney } from '../../../functions/domain/money';
-import { useFeed } from '../../hooks/useFeed';
+import { useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
+import { selectBalance, selectTotals } from '../../store/book/reckonings';
 import Card from '../common/Card';
 import Figure from '../common/Figure';
 import Line from '../common/Line';
 import Tag from '../common/Tag';
-import Waiting from '../common/Waiting';
 import OtherGifts from '../events/OtherGifts';
 
-export default function BalanceCard({ event: { id: eventId, summary } }) {
-  const { rows, problem } = useFeed('expenses', { eventId });
-  // Without the expenses the total would pass for the balance.
-  if (!rows) return <Waiting problem={problem} />;
-  const { raised, spent, balance } = balanceOf(summary, rows);
-  const conflicts = { count: summary.conflictCount, amount: formatMoney(summary.conflictPesewas) };
+export default function BalanceCard({ eventId }) {
+  const totals = useReckoning(selectTotals, eventId);
+  const { unsynced, spent, balance } = useReckoning(selectBalance, eventId);
+  const conflicts = { count: totals.conflictCount, amount: formatMoney(totals.conflictPesewas) };
   return (
     <Card dense>
       <Figure label={t('accounts.balance')} value={formatMoney(balance)} testID="balance" />
       {balance < 0 ? <Tag tone="bad" label={t('accounts.overspent')} /> : null}
-      <Line label={t('dashboard.total')} value={formatMoney(raised)} testID="raised" />
+      <Line label={t('dashboard.total')} value={formatMoney(totals.totalPesewas)} testID="raised" />
+      {unsynced ? (
+        <Line label={t('book.unsynced')} value={formatMoney(unsynced)} testID="unsynced" />
+      ) : null}
       <Line label={t('accounts.lessExpenses')} value={formatMoney(spent)} testID="spent" />
-      <OtherGifts summary={summary} />
+      <OtherGifts totals={totals} />
       {conflicts.count ? <Tag tone="waiting" label={t('conflicts.sum', conflicts)} /> : null}
     </Card>
   );

@@ -1,29 +1,33 @@
 // Who holds the cash, collector by collector.
 
 import { StyleSheet } from 'react-native';
-import { cashPositions } from '../../../functions/domain/cash';
 import { memberName } from '../../../functions/domain/event';
 import { formatMoney } from '../../../functions/domain/money';
 import { GAP } from '../../constants/theme';
-import { useFeed } from '../../hooks/useFeed';
+import { useBookStatus, useReckoning } from '../../hooks/useBook';
+import { useEvent } from '../../hooks/useEvent';
+import { useNotHeardFrom } from '../../hooks/useNotHeardFrom';
 import { t } from '../../i18n';
+import { selectPositions } from '../../store/book/reckonings';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
+import PartialTag from '../common/PartialTag';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
 import TitleAndDetail from '../common/TitleAndDetail';
-import Waiting from '../common/Waiting';
 import HeldTags from './HeldTags';
 
 export default function CashCard({ event, onOpen }) {
-  const { rows, problem } = useFeed('handovers', { eventId: event.id });
-  if (!rows) return <Waiting problem={problem} />;
-  // A member whose entries are all still on their phone may have cash to hand over too.
-  const positions = cashPositions(event.summary, rows, event.memberIds).sort(
-    (a, b) => Math.abs(b.held) - Math.abs(a.held) || b.handedOver - a.handedOver,
+  const positions = [...useReckoning(selectPositions, event.id)].sort(
+    (a, b) => Math.abs(b.inHand) - Math.abs(a.inHand) || b.handedOver - a.handedOver,
   );
+  const { uid } = useEvent(event.id);
+  const { whole, problem } = useBookStatus(event.id, ['entries', 'handovers']);
+  const unheard = useNotHeardFrom(event).map(({ id }) => id);
+  const isUnheard = (id) => (problem ? id !== uid : unheard.includes(id));
   return (
     <Card title={t('accounts.cash')}>
+      <PartialTag whole={whole} problem={problem} />
       {positions.map((position) => (
         <Tap
           key={position.collectorId}
@@ -34,14 +38,19 @@ export default function CashCard({ event, onOpen }) {
           <Stack row>
             <TitleAndDetail
               title={memberName(event, position.collectorId)}
-              detail={t('accounts.position', {
-                cash: formatMoney(position.collected.cash),
-                handed: formatMoney(position.handedOver),
-              })}
+              detail={
+                whole &&
+                t('accounts.position', {
+                  cash: formatMoney(position.collected.cash.pesewas),
+                  handed: formatMoney(position.handedOver),
+                })
+              }
             />
             <Icon name="chevron-right" />
           </Stack>
-          <HeldTags position={position} />
+          {whole ? (
+            <HeldTags position={position} unheard={isUnheard(position.collectorId)} />
+          ) : null}
         </Tap>
       ))}
     </Card>

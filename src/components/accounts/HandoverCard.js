@@ -6,7 +6,7 @@ import { formatDateTime } from '../../../functions/domain/time';
 import { useAction } from '../../hooks/useAction';
 import { useEvent } from '../../hooks/useEvent';
 import { t } from '../../i18n';
-import { callServer } from '../../store/server';
+import { answerHandover, voidHandover } from '../../store/money/operations';
 import { denominationName } from '../../utils/denominations';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -20,12 +20,12 @@ import VoidButton from '../forms/VoidButton';
 
 const TONES = { waiting: 'waiting', confirmed: 'good', disputed: 'bad', void: 'bad' };
 
-export default function HandoverCard({ handover }) {
-  const { id: handoverId, eventId, status, counted } = handover;
+export default function HandoverCard({ eventId, handover }) {
+  const { id: handoverId, status, counted } = handover;
   const { uid, may } = useEvent(eventId);
   const { run, busy, error } = useAction();
   const [disputing, setDisputing] = useState(false);
-  const answer = (values) => callServer('answerHandover', { eventId, handoverId, ...values });
+  const answer = (values) => answerHandover({ eventId, handoverId, ...values });
   const toAnswer = handover.collectorId === uid && ['waiting', 'disputed'].includes(status);
   const reason = handover.voidReason ?? handover.disputeReason;
 
@@ -47,10 +47,11 @@ export default function HandoverCard({ handover }) {
         {may('keepAccounts') && status !== 'void' ? (
           <VoidButton
             words="handover.void"
-            save={(values) => callServer('voidHandover', { eventId, handoverId, ...values })}
+            save={(values) => voidHandover({ eventId, handoverId, ...values })}
           />
         ) : null}
       </Stack>
+      {handover.unsynced ? <Tag tone="waiting" label={t('book.unsynced')} /> : null}
       <Notice error={error} />
       {toAnswer ? (
         <Stack row wrap>

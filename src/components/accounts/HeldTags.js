@@ -5,16 +5,18 @@ import { t } from '../../i18n';
 import Stack from '../common/Stack';
 import Tag from '../common/Tag';
 
-export default function HeldTags({ position: { held, waiting, disputed } }) {
+/** Someone who is `unheard` may hold gifts that are still on their own phone. */
+export default function HeldTags({ position: { inHand, waiting, disputed }, unheard }) {
+  const [squareTone, square] = unheard ? ['plain', 'nothingKnown'] : ['good', 'square'];
   const tag = (words, tone, pesewas) =>
     pesewas > 0 ? (
       <Tag tone={tone} label={t(`collector.tags.${words}`, { amount: formatMoney(pesewas) })} />
     ) : null;
   return (
     <Stack row wrap gap="xs">
-      {held === 0 ? <Tag tone="good" label={t('collector.tags.square')} /> : null}
-      {tag('held', 'waiting', held)}
-      {tag('surplus', 'bad', -held)}
+      {inHand === 0 ? <Tag tone={squareTone} label={t(`collector.tags.${square}`)} /> : null}
+      {tag('inHand', 'waiting', inHand)}
+      {tag('surplus', 'bad', -inHand)}
       {tag('waiting', 'plain', waiting)}
       {tag('disputed', 'bad', disputed)}
     </Stack>

@@ -1,49 +1,61 @@
-// A collector's cash, with what never passed through their hands and what is not yet counted apart.
+// A collector's cash, with what never passed through their hands and what does not count apart.
 
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
-import { cashPosition } from '../../../functions/domain/cash';
 import { METHOD_NAMES } from '../../../functions/domain/entry';
 import { formatMoney } from '../../../functions/domain/money';
-import { sumPesewas } from '../../../functions/domain/totals';
-import { useFeed } from '../../hooks/useFeed';
+import { useBookStatus, useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
-import { isToCome, selectUncounted } from '../../store/ledger/selectors';
+import { selectCollections } from '../../store/book/reckonings';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Figure from '../common/Figure';
-import Heading from '../common/Heading';
 import Line from '../common/Line';
 import Notice from '../common/Notice';
 import Tag from '../common/Tag';
+import OtherGifts from '../events/OtherGifts';
 import HeldTags from './HeldTags';
 
-export default function PositionCard({ event: { id: eventId, summary }, collectorId, handovers }) {
+function Cash({ collections: { collected, handedOver, inHand, waiting, disputed } }) {
+  return (
+    <>
+      <Figure
+        label={t(inHand < 0 ? 'collector.surplus' : 'collector.inHand')}
+        value={formatMoney(Math.abs(inHand))}
+        testID="held"
+      />
+      <Line label={t('collector.cash')} value={formatMoney(collected.cash.pesewas)} />
+      <Line label={t('collector.handedOver')} value={formatMoney(handedOver)} />
+      <HeldTags position={{ waiting, disputed }} />
+    </>
+  );
+}
+
+export default function PositionCard({ eventId, collectorId }) {
   const navigation = useNavigation();
-  const theirs = (entries) => entries.filter((entry) => entry.collectorId === collectorId);
-  const unsynced = theirs(useSelector((state) => selectUncounted(state, eventId))).filter(isToCome);
-  const conflicts = theirs(useFeed('conflicts', { eventId }).rows ?? []);
-  const position = cashPosition(summary, handovers, collectorId);
-  const { cash, ...others } = position.collected;
-  const apart = Object.entries(others).filter(([, pesewas]) => pesewas);
-  const sumOf = (entries) => ({ count: entries.length, amount: formatMoney(sumPesewas(entries)) });
+  const collections = useReckoning(selectCollections, eventId, collectorId);
+  const hasHandovers = useBookStatus(eventId, ['handovers']).whole;
+  const { collected, conflicts, totals, unsynced } = collections;
+  const { cash, ...others } = collected;
+  const apart = Object.entries(others).filter(([, { count }]) => count);
+  const outside = { count: conflicts.count, amount: formatMoney(conflicts.pesewas) };
 
   return (
     <>
       <Card dense>
-        <Figure
-          label={t(position.held < 0 ? 'collector.surplus' : 'collector.held')}
-          value={formatMoney(Math.abs(position.held))}
-          testID="held"
-        />
-        <Line label={t('collector.cash')} value={formatMoney(cash)} />
-        <Line label={t('collector.handedOver')} value={formatMoney(position.handedOver)} />
-        <HeldTags position={{ waiting: position.waiting, disputed: position.disputed }} />
+        {hasHandovers ? (
+          <Cash collections={collections} />
+        ) : (
+          <Figure label={t('collector.cash')} value={formatMoney(cash.pesewas)} />
+        )}
+        <OtherGifts totals={totals} />
         {unsynced.length ? (
-          <Tag tone="waiting" label={t('dashboard.unsynced', sumOf(unsynced))} />
+          <Tag tone="waiting" label={t('collector.unsynced', { count: unsynced.length })} />
+        ) : null}
+        {totals.requestCount ? (
+          <Tag tone="waiting" label={t('collector.requests', { count: totals.requestCount })} />
         ) : null}
       </Card>
-      <Notice tone="waiting" text={conflicts.length > 0 && t('conflicts.sum', sumOf(conflicts))}>
+      <Notice tone="waiting" text={conflicts.count > 0 && t('conflicts.sum', outside)}>
         <Button
           look="outline"
           label={t('conflicts.review')}
@@ -51,13 +63,12 @@ export default function PositionCard({ event: { id: eventId, summary }, collecto
         />
       </Notice>
       {apart.length ? (
-        <Card dense title={t('collector.apart')}>
-          {apart.map(([method, pesewas]) => (
+        <Card dense title={t('collector.apart')} testID="not-cash">
+          {apart.map(([method, { pesewas }]) => (
             <Line key={method} label={METHOD_NAMES[method]} value={formatMoney(pesewas)} />
           ))}
         </Card>
       ) : null}
-      {handovers.length ? <Heading>{t('collector.handovers')}</Heading> : null}
     </>
   );
 }

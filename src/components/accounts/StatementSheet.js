@@ -2,8 +2,10 @@
 
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
+import { useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
-import { exportStatement } from '../../store/exports';
+import { selectSubtotals } from '../../store/book/reckonings';
+import { exportStatement } from '../../store/sharing/operations';
 import AppText from '../common/AppText';
 import Chips from '../common/Chips';
 import Notice from '../common/Notice';
@@ -13,7 +15,9 @@ import { plain } from '../forms/options';
 export default function StatementSheet({ event, onClose }) {
   const { run, busy, error } = useAction();
   const [recipient, setRecipient] = useState(null);
-  const names = event.summary.byGivenTo.map(({ key }) => key).filter(Boolean);
+  const names = useReckoning(selectSubtotals, event.id)
+    .byGivenTo.map(({ key }) => key)
+    .filter(Boolean);
   const onPress = async () => (await run(exportStatement(event.id, recipient))) && onClose();
   return (
     <Sheet

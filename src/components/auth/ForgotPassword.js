@@ -2,7 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { t } from '../../i18n';
-import { sendCode } from '../../store/session/thunks';
+import { sendCode } from '../../store/session/operations';
 import Button from '../common/Button';
 
 export default function ForgotPassword({ form, phone }) {

@@ -1,7 +1,7 @@
 // Asks before signing out, and warns of what is not synced.
 
 import { useSelector } from 'react-redux';
-import { selectUnsyncedCount } from '../../store/outbox/slice';
+import { selectUnsyncedCount } from '../../store/queue/slice';
 import { signOut } from '../../store/session/signOut';
 import ConfirmSheet from '../common/ConfirmSheet';
 

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { setLock } from '../../store/lock';
+import { setLock } from '../../store/session/lock';
 import Notice from '../common/Notice';
 import SwitchRow from '../common/SwitchRow';
 

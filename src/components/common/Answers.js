@@ -1,12 +1,12 @@
-// A no and a yes, side by side, that go to the server.
+// A no and a yes, side by side.
 
 import { useAction } from '../../hooks/useAction';
 import Button from './Button';
 import Notice from './Notice';
 import Stack from './Stack';
 
-/** `answer(true | false)` makes the thunk to run. */
-export default function Answers({ no, yes, answer, onYes }) {
+/** `answer(true | false)` makes the thunk to run. While `resting`, taps are ignored. */
+export default function Answers({ no, yes, answer, resting, onYes }) {
   const { run, busy, error } = useAction();
   return (
     <Stack>
@@ -16,12 +16,14 @@ export default function Answers({ no, yes, answer, onYes }) {
           grow
           look="outline"
           label={no}
+          resting={resting}
           busy={busy === 'no'}
           onPress={() => run(answer(false), 'no')}
         />
         <Button
           grow
           label={yes}
+          resting={resting}
           busy={busy === 'yes'}
           onPress={async () => (await run(answer(true), 'yes')) && onYes?.()}
         />

@@ -13,7 +13,7 @@ export default function CardList({ rows, renderRow, empty, ...rest }) {
     <FlashList
       data={rows}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => renderRow(item)}
+      renderItem={({ item, index }) => renderRow(item, index)}
       ItemSeparatorComponent={Gap}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={STAY_AT_TOP}

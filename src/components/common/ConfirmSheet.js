@@ -7,7 +7,7 @@ import Notice from './Notice';
 import Sheet from './Sheet';
 
 /** `words` names the wording: a title, a text and the button's label. */
-export default function ConfirmSheet({ words, params, thunk, onClose }) {
+export default function ConfirmSheet({ words, params, thunk, onClose, children }) {
   const { run, busy, error } = useAction();
   const onPress = async () => (await run(thunk)) && onClose();
   return (
@@ -17,6 +17,7 @@ export default function ConfirmSheet({ words, params, thunk, onClose }) {
       action={{ label: t(`${words}.confirm`), busy, onPress }}
     >
       <AppText>{t(`${words}.text`, params)}</AppText>
+      {children}
       <Notice error={error} />
     </Sheet>
   );

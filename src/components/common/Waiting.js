@@ -2,17 +2,26 @@
 
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { GAP, PALETTE } from '../../constants/theme';
-import { t } from '../../i18n';
+import { errorText, t } from '../../i18n';
 import Card from './Card';
 import EmptyState from './EmptyState';
 
 export default function Waiting({ problem }) {
-  if (problem === 'not-allowed') {
+  if (problem === 'not-allowed' || problem === 'event-gone') {
     return (
       <EmptyState icon="lock-outline" title={t('waiting.deniedTitle')} text={t('waiting.denied')} />
     );
   }
-  if (problem) {
+  if (problem === 'server-fault' || problem === 'update-app') {
+    return (
+      <EmptyState
+        icon="cloud-alert-outline"
+        title={t('waiting.faultTitle')}
+        text={errorText({ code: problem })}
+      />
+    );
+  }
+  if (problem && problem !== 'busy') {
     return (
       <EmptyState
         icon="cloud-off-outline"

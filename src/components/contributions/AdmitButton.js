@@ -1,19 +1,22 @@
 // Lets a conflict into the books. A malformed one can only be voided.
 
 import { useAction } from '../../hooks/useAction';
+import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
-import { callServer } from '../../store/server';
+import { admitContribution } from '../../store/entries/operations';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 
-export default function AdmitButton({ entry: { id, eventId, conflictReason } }) {
+/** `place` is the entry's place in a list. */
+export default function AdmitButton({ eventId, entry: { id, conflictReason }, place = 0 }) {
   const { run, busy, error } = useAction();
+  const steady = useSteady(place);
   if (conflictReason === 'malformed') return null;
-  const admit = callServer('admitContribution', { eventId, contributionId: id });
+  const admit = () => run(admitContribution({ eventId, contributionId: id }));
   return (
     <>
       <Notice error={error} />
-      <Button label={t('conflicts.admit')} busy={busy} onPress={() => run(admit)} />
+      <Button label={t('conflicts.admit')} busy={busy} resting={!steady} onPress={admit} />
     </>
   );
 }

@@ -2,7 +2,12 @@
 
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { STATUS_NAMES, describeGift, numberOf } from '../../../functions/domain/entry';
+import {
+  STATUS_NAMES,
+  describeGift,
+  hasOpenRequest,
+  numberOf,
+} from '../../../functions/domain/entry';
 import { memberName } from '../../../functions/domain/event';
 import { formatDateTime } from '../../../functions/domain/time';
 import { PALETTE } from '../../constants/theme';
@@ -12,7 +17,7 @@ import Card from '../common/Card';
 import Stack from '../common/Stack';
 import Tag from '../common/Tag';
 
-const TONES = { pending_sync: 'waiting', conflict: 'waiting', void: 'bad' };
+const TONES = { pending_sync: 'waiting', conflict: 'waiting', proposed: 'waiting', void: 'bad' };
 
 /** In the team's view of an entry, the name and the gift are absent if the giver withheld them. */
 function EntryCard({ entry, roster, eventName, veil = String, onOpen, children }) {
@@ -34,12 +39,15 @@ function EntryCard({ entry, roster, eventName, veil = String, onOpen, children }
         </AppText>
       </Stack>
       <AppText type="small" numberOfLines={3}>
-        {`${numberOf(entry)} · ${formatDateTime(entry.createdAt)}`}
+        {`${numberOf(entry)} · ${formatDateTime(entry.givenAt)}`}
         {eventName || collector ? `\n${eventName ?? collector}` : ''}
       </AppText>
       {tone ? <Tag tone={tone} label={STATUS_NAMES[entry.status]} /> : null}
-      {entry.voidRequest?.status === 'open' && entry.status !== 'void' ? (
-        <Tag tone="waiting" label={t('corrections.asked')} />
+      {hasOpenRequest(entry) ? (
+        <Tag
+          tone="waiting"
+          label={t(`requests.asked.${entry.voidRequest.replacementId ? 'correction' : 'void'}`)}
+        />
       ) : null}
       {children}
     </Card>

@@ -13,7 +13,7 @@ export default function DashboardActions({ may, uid, open }) {
     <Tiles
       tiles={[
         tile('contributions.title', 'format-list-bulleted', 'Contributions'),
-        may('announce') && tile('announce.title', 'bullhorn-outline', 'Announce'),
+        tile('announce.title', 'bullhorn-outline', 'Announce'),
         may('keepAccounts')
           ? tile('accounts.title', 'scale-balance', 'Accounts')
           : tile('collector.mine', 'wallet-outline', 'Collector', { collectorId: uid }),

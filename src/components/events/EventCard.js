@@ -1,9 +1,11 @@
 // One event in the list.
 
+import { useSelector } from 'react-redux';
 import { formatMoney } from '../../../functions/domain/money';
 import { PALETTE } from '../../constants/theme';
 import { useDiscreet } from '../../hooks/useDiscreet';
 import { t } from '../../i18n';
+import { selectTotals } from '../../store/book/reckonings';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Stack from '../common/Stack';
@@ -14,7 +16,7 @@ const TAGS = { active: { tone: 'good' }, closed: { icon: 'lock-outline' } };
 
 export default function EventCard({ event, onPress }) {
   const { veil } = useDiscreet();
-  const { totalPesewas, contributionCount } = event.summary;
+  const totals = useSelector((state) => selectTotals(state, event.id));
   return (
     <Card dense onPress={onPress}>
       <AppText type="title">{event.name}</AppText>
@@ -22,12 +24,21 @@ export default function EventCard({ event, onPress }) {
         <AppText type="small">{eventLine(event)}</AppText>
         <Tag label={t(`eventStatus.${event.status}`)} {...TAGS[event.status]} />
       </Stack>
-      <Stack row spread wrap>
-        <AppText type="title" color={PALETTE.brand}>
-          {veil(formatMoney(totalPesewas))}
-        </AppText>
-        <AppText type="small">{t('counts.contributions', { count: contributionCount })}</AppText>
-      </Stack>
+      {totals ? (
+        <Stack row spread wrap>
+          <AppText type="title" color={PALETTE.brand}>
+            {veil(formatMoney(totals.totalPesewas))}
+          </AppText>
+          <AppText type="small">
+            {t('counts.contributions', { count: totals.contributionCount })}
+          </AppText>
+        </Stack>
+      ) : (
+        <AppText type="small">{t('book.noTotal')}</AppText>
+      )}
+      {totals?.privateCount ? (
+        <AppText type="small">{t('dashboard.private', { count: totals.privateCount })}</AppText>
+      ) : null}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
-// Draws a screen of an event only while the user's role allows it, also if that changes meanwhile.
+// Opens an event's book for a screen, and draws the screen only while the user's role allows it.
 
 import { useNavigation } from '@react-navigation/native';
+import { useOpenBook } from '../../hooks/useBook';
 import { useEvent } from '../../hooks/useEvent';
 import { useFeed } from '../../hooks/useFeed';
 import { t } from '../../i18n';
@@ -10,7 +11,7 @@ import Waiting from '../common/Waiting';
 
 function Barred() {
   const navigation = useNavigation();
-  const { rows, problem } = useFeed('events', { watch: false });
+  const { rows, problem } = useFeed('events');
   return (
     <Screen title={t('app')}>
       <Waiting problem={rows ? 'not-allowed' : problem} />
@@ -19,6 +20,8 @@ function Barred() {
   );
 }
 
-export default function EventGate({ eventId, needs, children }) {
-  return useEvent(eventId).may(needs) ? children : <Barred />;
+export default function EventGate({ eventId, entryKey, needs, children }) {
+  useOpenBook(eventId, entryKey);
+  const { may } = useEvent(eventId);
+  return !needs || may(needs) ? children : <Barred />;
 }

@@ -4,10 +4,13 @@ import { formatMoney } from '../../../functions/domain/money';
 import { t } from '../../i18n';
 import AppText from '../common/AppText';
 
-export default function OtherGifts({ summary: { foreign, inKindCount }, veil = String }) {
-  const parts = foreign.map(({ key, amount }) => veil(formatMoney(amount, key)));
-  if (inKindCount) parts.push(t('counts.inKind', { count: inKindCount }));
-  return parts.length ? (
-    <AppText type="small">{t('dashboard.also', { gifts: parts.join(' · ') })}</AppText>
-  ) : null;
+/** Those gifts in words, as a list. `veil` hides an amount. */
+export const otherGiftsOf = ({ foreign, inKindCount }, veil) => [
+  ...foreign.map(({ key, amount }) => veil(formatMoney(amount, key))),
+  ...(inKindCount ? [t('counts.inKind', { count: inKindCount })] : []),
+];
+
+export default function OtherGifts({ totals, veil = String }) {
+  const gifts = otherGiftsOf(totals, veil).join(' · ');
+  return gifts ? <AppText type="small">{t('dashboard.also', { gifts })}</AppText> : null;
 }

@@ -1,31 +1,27 @@
-// The last ten contributions as the whole team sees them, under this phone's unsynced ones.
+// The last ten contributions as the whole team sees them, this phone's unsynced ones first.
 
 import { canHandle } from '../../../functions/domain/roles';
-import { RECENT } from '../../../functions/domain/totals';
+import { useReckoning } from '../../hooks/useBook';
 import { useDiscreet } from '../../hooks/useDiscreet';
 import { t } from '../../i18n';
+import { selectLatest } from '../../store/book/reckonings';
 import EmptyState from '../common/EmptyState';
 import Heading from '../common/Heading';
 import Stack from '../common/Stack';
 import EntryCard from '../contributions/EntryCard';
 
-export default function RecentEntries({ event, uid, unsynced, onOpen }) {
+/** `isEmpty` says that the event is known to have no contributions. */
+export default function RecentEntries({ event, uid, isEmpty, onOpen }) {
   const { veil } = useDiscreet();
-  const recorded = event.summary.recent.map(({ gift, ...row }) => ({
-    ...row,
-    ...gift,
-    id: row.receiptNo,
-    status: 'recorded',
-  }));
-  const entries = [...unsynced.slice(-RECENT).reverse(), ...recorded];
+  const entries = useReckoning(selectLatest, event.id);
   if (!entries.length) {
-    return (
+    return isEmpty ? (
       <EmptyState
         icon="book-open-outline"
         title={t('dashboard.emptyTitle')}
         text={t(`dashboard.empty.${event.status}`)}
       />
-    );
+    ) : null;
   }
   return (
     <Stack>

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { callServer } from '../../store/server';
+import { addRecipient, removeRecipient } from '../../store/events/operations';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -25,7 +25,7 @@ export default function RecipientsCard({ event: { id: eventId, recipients } }) {
             icon="close"
             label={t('settings.removeRecipient', { name })}
             busy={busy === name}
-            onPress={() => run(callServer('removeRecipient', { eventId, name }), name)}
+            onPress={() => run(removeRecipient({ eventId, name }), name)}
           />
         </Stack>
       ))}
@@ -47,7 +47,7 @@ export default function RecipientsCard({ event: { id: eventId, recipients } }) {
             label: t('fields.name'),
             placeholder: t('settings.recipientExample'),
           }}
-          save={(values) => callServer('addRecipient', { eventId, ...values })}
+          save={(values) => addRecipient({ eventId, ...values })}
           onClose={() => setAdding(false)}
         />
       ) : null}

@@ -2,7 +2,7 @@
 
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n';
-import { callServer } from '../../store/server';
+import { setAutoSms, setSenderName } from '../../store/events/operations';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
 import SwitchRow from '../common/SwitchRow';
@@ -11,7 +11,7 @@ import TextField from '../forms/TextField';
 
 export default function SmsSettingsCard({ event: { id: eventId, smsSenderName, autoSms } }) {
   const form = useSchemaForm('sender', { smsSenderName: smsSenderName ?? '' }, (values) =>
-    callServer('setSenderName', { eventId, ...values }),
+    setSenderName({ eventId, ...values }),
   );
   return (
     <Card title={t('settings.sms')}>
@@ -20,7 +20,7 @@ export default function SmsSettingsCard({ event: { id: eventId, smsSenderName, a
         detail={t('settings.autoSmsDetail')}
         value={autoSms}
         disabled={form.busy === 'auto'}
-        onChange={(on) => form.run(callServer('setAutoSms', { eventId, autoSms: on }), 'auto')}
+        onChange={(on) => form.run(setAutoSms({ eventId, autoSms: on }), 'auto')}
       />
       <TextField
         control={form.control}

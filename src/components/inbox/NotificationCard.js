@@ -2,10 +2,11 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { noticeText } from '../../../functions/domain/noticeText';
 import { formatDateTime } from '../../../functions/domain/time';
 import { GAP, PALETTE } from '../../constants/theme';
 import { t } from '../../i18n';
-import { callServer } from '../../store/server';
+import { answerInvitation } from '../../store/team/operations';
 import Answers from '../common/Answers';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -14,7 +15,6 @@ import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
 import TitleAndDetail from '../common/TitleAndDetail';
-import VoidAnswer from '../receipt/VoidAnswer';
 
 const ICONS = {
   invite: 'account-plus-outline',
@@ -22,7 +22,6 @@ const ICONS = {
   sms_failed: 'message-alert-outline',
   conflict: 'alert-outline',
   closed: 'lock-outline',
-  void_request: 'help-circle-outline',
   void_declined: 'close-circle-outline',
   handover: 'hand-coin-outline',
 };
@@ -52,7 +51,7 @@ export default function NotificationCard({ item, onRead }) {
           <Icon name={ICONS[kind]} color={read ? PALETTE.muted : PALETTE.brand} />
           <TitleAndDetail title={t(`inbox.kinds.${kind}`)} detail={item.eventName} />
         </Stack>
-        <AppText>{item.text}</AppText>
+        <AppText>{noticeText(item)}</AppText>
       </Tap>
       <Stack row spread wrap>
         <AppText type="small">{formatDateTime(item.at)}</AppText>
@@ -64,12 +63,9 @@ export default function NotificationCard({ item, onRead }) {
         <Answers
           no={t('inbox.decline')}
           yes={t('inbox.accept')}
-          answer={(accept) => callServer('answerInvitation', { eventId, accept })}
+          answer={(accept) => answerInvitation({ eventId, accept })}
           onYes={() => navigation.navigate('Events')}
         />
-      ) : null}
-      {kind === 'void_request' ? (
-        <VoidAnswer eventId={eventId} contributionId={contributionId} />
       ) : null}
     </Card>
   );

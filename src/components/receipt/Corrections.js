@@ -1,30 +1,28 @@
-// Putting a wrong entry right: an organiser voids it, anyone else asks. Both work offline.
+// Putting a wrong entry right: an organiser voids or corrects it, anyone else asks. All work offline.
 
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { hasOpenRequest } from '../../../functions/domain/entry';
 import { useEvent } from '../../hooks/useEvent';
 import { t } from '../../i18n';
-import { queueAction } from '../../store/outbox/queue';
+import { requestVoid, voidContribution } from '../../store/entries/operations';
 import Button from '../common/Button';
 import Stack from '../common/Stack';
 import ReasonSheet from '../forms/ReasonSheet';
 
-export default function Corrections({ entry }) {
+export default function Corrections({ eventId, entry }) {
   const navigation = useNavigation();
-  const { id: contributionId, eventId } = entry;
   const { may, takesEntries } = useEvent(eventId);
-  const [asking, setAsking] = useState(null);
-  const [words, type] = may('void') ? ['void', 'voidContribution'] : ['ask', 'requestVoid'];
-  const stands = entry.status !== 'void' && entry.voidRequest?.status !== 'open';
+  const [asking, setAsking] = useState(false);
+  const [words, operation] = may('void') ? ['void', voidContribution] : ['ask', requestVoid];
+  const { status, receiptNo, conflictReason, replacedById, voidRequest } = entry;
+  const stands = !['void', 'proposed'].includes(status) && !hasOpenRequest(entry);
+  // A declined correction is void too, but its gift still counts under the old number.
+  const wasInBooks = receiptNo || conflictReason || !entry.replacesId;
+  const canReenter =
+    status === 'void' ? wasInBooks && !replacedById : status === 'proposed' && !may('void');
 
   const reenter = () => navigation.popTo('Record', { eventId, replacing: entry });
-  const save =
-    ({ reason }) =>
-    async (dispatch) => {
-      await dispatch(queueAction(type, { eventId, contributionId, reason }));
-      if (asking === 'reenter') reenter();
-    };
-
   const button = (label, onPress) => (
     <Button grow look="outline" label={t(`corrections.${label}`)} onPress={onPress} />
   );
@@ -33,13 +31,17 @@ export default function Corrections({ entry }) {
 
   return (
     <Stack row wrap>
-      {stands ? button(`${words}.only`, () => setAsking('only')) : null}
-      {stands && takesEntries ? button(`${words}.reenter`, () => setAsking('reenter')) : null}
-      {!stands && takesEntries && !entry.replacedById ? button('reenter', reenter) : null}
+      {stands ? button(`${words}.only`, () => setAsking(true)) : null}
+      {stands && takesEntries ? button(`${words}.reenter`, reenter) : null}
+      {canReenter && takesEntries ? button('reenter', reenter) : null}
       {link('openOld', entry.replacesId)}
-      {link('openNew', entry.replacedById)}
+      {link('openNew', replacedById ?? (hasOpenRequest(entry) && voidRequest.replacementId))}
       {asking ? (
-        <ReasonSheet words={`corrections.${words}`} save={save} onClose={() => setAsking(null)} />
+        <ReasonSheet
+          words={`corrections.${words}`}
+          save={({ reason }) => operation({ eventId, contributionId: entry.id, reason })}
+          onClose={() => setAsking(false)}
+        />
       ) : null}
     </Stack>
   );

@@ -1,31 +1,33 @@
-// What hangs over an entry: a conflict, a request for a void, or a void that is not yet sent.
+// What hangs over an entry: a conflict, a request, or a change that is not yet sent.
 
+import { useSelector } from 'react-redux';
+import { CONFLICT_REASONS, hasOpenRequest } from '../../../functions/domain/entry';
 import { useEvent } from '../../hooks/useEvent';
 import { t } from '../../i18n';
+import { selectEntry, selectHasUnsyncedChange } from '../../store/book/selectors';
+import { selectEventOrTrace } from '../../store/events/selectors';
+import RequestDetails from '../attention/RequestDetails';
 import Notice from '../common/Notice';
 import AdmitButton from '../contributions/AdmitButton';
-import VoidAnswer from './VoidAnswer';
 
-export default function EntryNotices({ entry }) {
-  const { may } = useEvent(entry.eventId);
-  const request = entry.status !== 'void' && entry.voidRequest;
+export default function EntryNotices({ eventId, entry }) {
+  const { may } = useEvent(eventId);
+  const { id, status, voidRequest } = entry;
+  const event = useSelector((state) => selectEventOrTrace(state, eventId));
+  const isUnsynced = useSelector((state) => selectHasUnsyncedChange(state, eventId, id));
+  const proposal = useSelector((state) => selectEntry(state, eventId, voidRequest?.replacementId));
+  const isDeclined = voidRequest?.status === 'declined' && status !== 'void';
   return (
     <>
-      <Notice tone="waiting" text={entry.voidUnsynced && t('corrections.voidUnsynced')} />
-      <Notice
-        tone="waiting"
-        text={entry.status === 'conflict' && t(`conflicts.reasons.${entry.conflictReason}`)}
-      >
-        {may('admit') ? <AdmitButton entry={entry} /> : null}
+      <Notice tone="waiting" text={isUnsynced && t('corrections.unsynced')} />
+      <Notice tone="waiting" text={status === 'conflict' && CONFLICT_REASONS[entry.conflictReason]}>
+        {may('admit') ? <AdmitButton eventId={eventId} entry={entry} /> : null}
       </Notice>
-      <Notice
-        tone="waiting"
-        text={request && t(`corrections.request.${request.status}`, { reason: request.reason })}
-      >
-        {request?.status === 'open' && may('void') ? (
-          <VoidAnswer eventId={entry.eventId} contributionId={entry.id} />
-        ) : null}
+      <Notice tone="waiting" text={status === 'proposed' && t('corrections.proposed')} />
+      <Notice tone="waiting" text={hasOpenRequest(entry) && t('requests.open')}>
+        {voidRequest ? <RequestDetails event={event} entry={entry} proposal={proposal} /> : null}
       </Notice>
+      <Notice text={isDeclined && t('requests.declined', { reason: voidRequest.reason })} />
     </>
   );
 }

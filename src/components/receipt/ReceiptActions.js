@@ -1,6 +1,5 @@
 // Getting a receipt to its giver: print, reprint, share and SMS.
 
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { isGhanaMobile } from '../../../functions/domain/phone';
@@ -8,45 +7,39 @@ import { ensure } from '../../../functions/domain/refusal';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { queueAction } from '../../store/outbox/queue';
-import { selectPreferences } from '../../store/phone';
-import { printReceipt } from '../../store/receipts';
-import { callServer } from '../../store/server';
-import Button from '../common/Button';
+import { countReprint } from '../../store/entries/operations';
+import { textReceipt } from '../../store/messages/operations';
+import { selectPreferences } from '../../store/phone/slice';
+import { printReceipt } from '../../store/printing/operations';
 import Notice from '../common/Notice';
-import Stack from '../common/Stack';
 import Tiles from '../common/Tiles';
+import PrintFailure, { isPrinterFailure } from './PrintFailure';
 import ShareSheet from './ShareSheet';
 
-/**
- * `name` is the id or number that the receipt was opened by. `onReprint` marks the copy on the
- * screen; it is absent for someone who may not reprint.
- */
-export default function ReceiptActions({ name, entry, receipt, card, justSaved, onReprint }) {
-  const navigation = useNavigation();
+/** `onReprint` marks the copy on the screen; it is absent for someone who may not reprint. */
+export default function ReceiptActions({ eventId, entry, receipt, card, justSaved, onReprint }) {
   const { newId, printer } = useServices();
   const preferences = useSelector(selectPreferences);
   const { run, busy, done, error } = useAction();
   const [sharing, setSharing] = useState(false);
   // Kept until the server answers, so that trying again after a lost reply sends one message.
   const [requestId, setRequestId] = useState(newId);
-  const subject = { eventId: entry.eventId, contributionId: entry.id };
-  const isReprint = receipt.marks.includes('REPRINT');
-  const printerFailed = String(error?.code).startsWith('printer-');
+  const subject = { eventId, contributionId: entry.id };
+  const { isReprint } = receipt;
   const canPrint = Boolean(preferences.printer) || !printer.supported;
 
-  const print = () => run(printReceipt(entry.eventId, name, isReprint), 'print');
+  const print = () => run(printReceipt(eventId, entry.id, isReprint), 'print');
 
   async function reprint(dispatch) {
     // Trying again after the printer failed is still the same copy.
-    if (!(isReprint && printerFailed)) await dispatch(queueAction('countReprint', subject));
+    if (!(isReprint && isPrinterFailure(error))) await dispatch(countReprint(subject));
     onReprint();
-    if (canPrint) await dispatch(printReceipt(entry.eventId, name, true));
+    if (canPrint) await dispatch(printReceipt(eventId, entry.id, true));
   }
 
   async function sendSms(dispatch) {
     ensure(entry.status === 'recorded', 'not-recorded');
-    await dispatch(callServer('textReceipt', { ...subject, requestId, reprint: isReprint }));
+    await dispatch(textReceipt({ ...subject, requestId, reprint: isReprint }));
     setRequestId(newId());
   }
 
@@ -67,24 +60,7 @@ export default function ReceiptActions({ name, entry, receipt, card, justSaved, 
     <>
       <Notice tone="good" text={done === 'print' && printer.supported && t('receipt.printed')} />
       <Notice tone="good" text={done === 'sendSms' && t('receipt.smsQueued')} />
-      <Notice error={error}>
-        {printerFailed ? (
-          <Stack row wrap>
-            <Button
-              grow
-              look="outline"
-              label={t('receipt.shareInstead')}
-              onPress={() => setSharing(true)}
-            />
-            <Button
-              grow
-              look="outline"
-              label={t('receipt.choosePrinter')}
-              onPress={() => navigation.navigate('Printer')}
-            />
-          </Stack>
-        ) : null}
-      </Notice>
+      <PrintFailure error={error} onShare={() => setSharing(true)} />
       <Tiles
         tiles={[
           tile('print', 'printer-outline', print, printer.supported && 'printPos'),

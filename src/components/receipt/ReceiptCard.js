@@ -45,7 +45,7 @@ export default function ReceiptCard({ receipt, withQr, ref }) {
             type="display"
             color={PALETTE.brand}
             centred
-            style={marks.includes('VOID') && styles.struck}
+            style={receipt.isVoid && styles.struck}
           >
             {receipt.gift}
           </AppText>

@@ -3,6 +3,7 @@
 import { useDeferredValue, useRef, useState } from 'react';
 import { canHandle } from '../../../functions/domain/roles';
 import { DOUBLE_TAP_MS } from '../../constants/theme';
+import { useBookStatus } from '../../hooks/useBook';
 import { useDelayed } from '../../hooks/useDelayed';
 import { useEvent } from '../../hooks/useEvent';
 import { useReceipt } from '../../hooks/useReceipt';
@@ -16,11 +17,16 @@ import ReceiptActions from './ReceiptActions';
 import ReceiptCard from './ReceiptCard';
 import SmsCard from './SmsCard';
 
+const ARRIVAL_MS = 5000;
+
 /** `onNext` is given for an entry that has just been saved. */
 export default function ReceiptView({ eventId, id, onNext }) {
   const { event, uid, takesEntries } = useEvent(eventId);
   const [reprint, setReprint] = useState(false);
-  const { entry, receipt, feed, reprints } = useReceipt(eventId, id, reprint);
+  const { entry, receipt } = useReceipt(eventId, id, reprint);
+  const { whole, problem } = useBookStatus(eventId, ['entries']);
+  // A receipt can be opened from the inbox a moment before the book has it.
+  const isAbsent = useDelayed(ARRIVAL_MS, whole && !entry);
   const card = useRef(null);
   // "Next contribution" appears under the thumb that tapped Save, and must not take a second tap.
   const settled = useDelayed(DOUBLE_TAP_MS);
@@ -30,7 +36,7 @@ export default function ReceiptView({ eventId, id, onNext }) {
   if (!entry) {
     return (
       <Screen title={t('receipt.title')}>
-        <Waiting problem={feed.rows ? 'not-allowed' : feed.problem} />
+        <Waiting problem={problem ?? (isAbsent && 'not-allowed')} />
       </Screen>
     );
   }
@@ -39,12 +45,12 @@ export default function ReceiptView({ eventId, id, onNext }) {
   return (
     <Screen
       title={t('receipt.title')}
-      subtitle={reprints ? t('receipt.reprints', { count: reprints }) : null}
+      subtitle={entry.reprintCount ? t('receipt.reprints', { count: entry.reprintCount }) : null}
       footer={
         drawn && (
           <>
             <ReceiptActions
-              name={id}
+              eventId={eventId}
               entry={entry}
               receipt={receipt}
               card={card}
@@ -58,10 +64,10 @@ export default function ReceiptView({ eventId, id, onNext }) {
         )
       }
     >
-      <EntryNotices entry={entry} />
+      <EntryNotices eventId={eventId} entry={entry} />
       <ReceiptCard ref={card} receipt={receipt} withQr={drawn} />
-      {handles && entry.contributorPhone ? <SmsCard entry={entry} /> : null}
-      {handles ? <Corrections entry={entry} /> : null}
+      {handles && entry.contributorPhone ? <SmsCard eventId={eventId} entry={entry} /> : null}
+      {handles ? <Corrections eventId={eventId} entry={entry} /> : null}
     </Screen>
   );
 }

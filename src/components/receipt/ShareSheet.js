@@ -1,7 +1,7 @@
 // Offers a receipt as an image or a PDF.
 
 import { t } from '../../i18n';
-import { shareReceiptImage, shareReceiptPdf } from '../../store/exports';
+import { shareReceiptImage, shareReceiptPdf } from '../../store/sharing/operations';
 import MenuRow from '../common/MenuRow';
 import Sheet from '../common/Sheet';
 

@@ -4,9 +4,10 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { formatPhone, isGhanaMobile } from '../../../functions/domain/phone';
 import { formatDateTime } from '../../../functions/domain/time';
-import { useFeed } from '../../hooks/useFeed';
+import { useBookStatus, useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
-import { callServer } from '../../store/server';
+import { selectMessagesAbout } from '../../store/book/reckonings';
+import { checkDelivery } from '../../store/messages/operations';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Stack from '../common/Stack';
@@ -15,21 +16,16 @@ import Tag from '../common/Tag';
 const TONES = { queued: 'waiting', sent: 'plain', delivered: 'good', failed: 'bad' };
 const ASK_AFTER_MS = [2000, 10_000, 30_000];
 
-export default function SmsCard({ entry: { id, eventId, contributorPhone, receiptNo } }) {
+export default function SmsCard({ eventId, entry: { id, contributorPhone, receiptNo } }) {
   const dispatch = useDispatch();
   const textable = isGhanaMobile(contributorPhone);
-  const { rows, problem } = useFeed('smsLogs', {
-    eventId,
-    id,
-    watch: textable && Boolean(receiptNo),
-  });
-  const logs = [...(rows ?? [])].sort((a, b) => a.at - b.at);
+  const logs = useReckoning(selectMessagesAbout, eventId, id);
+  const { whole, problem } = useBookStatus(eventId, ['messages']);
   const underWay = logs.filter(({ status }) => ['queued', 'sent'].includes(status)).length;
 
   // Some gateways tell of delivery only when asked.
   useEffect(() => {
-    const ask = () =>
-      dispatch(callServer('checkDelivery', { eventId, contributionId: id })).catch(() => {});
+    const ask = () => dispatch(checkDelivery({ eventId, contributionId: id })).catch(() => {});
     const timers = underWay ? ASK_AFTER_MS.map((ms) => setTimeout(ask, ms)) : [];
     return () => timers.forEach(clearTimeout);
   }, [dispatch, eventId, id, underWay]);
@@ -37,7 +33,7 @@ export default function SmsCard({ entry: { id, eventId, contributorPhone, receip
   const nothing =
     (!textable && 'ghanaOnly') ||
     (!receiptNo && 'afterSync') ||
-    (rows ? 'none' : problem && 'unknown');
+    (whole ? 'none' : problem && 'unknown');
 
   return (
     <Card dense title={t('sms.title', { phone: formatPhone(contributorPhone) })} testID="sms">

@@ -3,12 +3,12 @@
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { numberOf } from '../../../functions/domain/entry';
-import { activeMembersOf } from '../../../functions/domain/event';
+import { membersOf } from '../../../functions/domain/event';
 import { useEvent } from '../../hooks/useEvent';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { errorText, t } from '../../i18n';
-import { selectLatestGifts } from '../../store/ledger/selectors';
-import { selectUnprinted } from '../../store/printing';
+import { selectLatestGifts } from '../../store/book/reckonings';
+import { selectUnprinted } from '../../store/printing/slice';
 import { usualAmounts } from '../../utils/usualAmounts';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -23,8 +23,8 @@ import QuestionSheet from './QuestionSheet';
 export default function RecordForm({ eventId, id, replacing }) {
   const store = useStore();
   const { event, uid, may, takesEntries } = useEvent(eventId);
-  const { form, error, submit, question, confirm, cancel } = useRecordForm({
-    event,
+  const { form, needsReason, error, submit, question, confirm, cancel } = useRecordForm({
+    eventId,
     uid,
     replacing,
     id,
@@ -33,7 +33,11 @@ export default function RecordForm({ eventId, id, replacing }) {
   // Worked out once per form, so that the chips never move under a thumb.
   const [amounts] = useState(() => usualAmounts(selectLatestGifts(store.getState(), eventId)));
   const unprinted = useSelector(selectUnprinted);
-  const collectors = may('recordForOthers') ? activeMembersOf(event) : [];
+  // A corrected gift stays with its collector, even one who has left.
+  const isCollector = (member) =>
+    member.status === 'active' || member.id === replacing?.collectorId;
+  const collectors = may('recordForOthers') ? membersOf(event).filter(isCollector) : [];
+  const outcome = needsReason && (may('void') ? 'correcting' : 'asking');
 
   return (
     <Screen
@@ -47,7 +51,9 @@ export default function RecordForm({ eventId, id, replacing }) {
       }
     >
       <Notice tone="waiting" text={!takesEntries && t('record.closed')} />
-      <Notice text={replacing && t('record.replacing', { number: numberOf(replacing) })} />
+      <Notice
+        text={replacing && t(`record.${outcome || 'replacing'}`, { number: numberOf(replacing) })}
+      />
       <Notice
         tone="bad"
         text={
@@ -55,12 +61,21 @@ export default function RecordForm({ eventId, id, replacing }) {
         }
       />
       <Card>
+        {needsReason ? (
+          <TextField
+            control={control}
+            name="correctionReason"
+            label={t('fields.reason')}
+            placeholder={t('record.reasonExample')}
+            autoFocus
+          />
+        ) : null}
         <TextField
           control={control}
           name="contributorName"
           kind="name"
           label={t('fields.contributorName')}
-          autoFocus
+          autoFocus={!needsReason}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmit={() => form.setFocus('amountPesewas')}

@@ -3,26 +3,26 @@
 import { formatPhone } from '../../../functions/domain/phone';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { callServer } from '../../store/server';
+import { cancelInvitation } from '../../store/team/operations';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
 import Notice from '../common/Notice';
 import Stack from '../common/Stack';
 import TitleAndDetail from '../common/TitleAndDetail';
 
-export default function InvitationsCard({ invitations }) {
+export default function InvitationsCard({ eventId, invitations }) {
   const { run, busy, error } = useAction();
   if (!invitations.length) return null;
   return (
     <Card dense title={t('team.waiting')}>
-      {invitations.map(({ eventId, userId, invitedPhone, role }) => (
+      {invitations.map(({ userId, invitedPhone, role }) => (
         <Stack key={userId} row>
           <TitleAndDetail title={formatPhone(invitedPhone)} detail={t(`roles.${role}`)} />
           <IconButton
             icon="close"
             label={t('team.cancelInvitation', { phone: formatPhone(invitedPhone) })}
             busy={busy === userId}
-            onPress={() => run(callServer('cancelInvitation', { eventId, userId }), userId)}
+            onPress={() => run(cancelInvitation({ eventId, userId }), userId)}
           />
         </Stack>
       ))}

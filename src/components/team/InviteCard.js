@@ -3,7 +3,7 @@
 import { ROLES } from '../../../functions/domain/roles';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n';
-import { callServer } from '../../store/server';
+import { inviteMember } from '../../store/team/operations';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
 import ChoiceField from '../forms/ChoiceField';
@@ -16,7 +16,7 @@ export default function InviteCard({ eventId }) {
     'invitation',
     { phone: '', role: 'agent' },
     (values, fields) => async (dispatch) => {
-      await dispatch(callServer('inviteMember', { eventId, ...values }));
+      await dispatch(inviteMember({ eventId, ...values }));
       fields.reset();
     },
   );

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ROLES } from '../../../functions/domain/roles';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { callServer } from '../../store/server';
+import { changeRole, handOverEvent, removeMember } from '../../store/team/operations';
 import Chips from '../common/Chips';
 import ConfirmSheet from '../common/ConfirmSheet';
 import MenuRow from '../common/MenuRow';
@@ -12,6 +12,8 @@ import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
 import FieldFrame from '../forms/FieldFrame';
 import { worded } from '../forms/options';
+
+const CONFIRMED = { handOverEvent, removeMember };
 
 export default function MemberSheet({ eventId, member, isOwner, onClose }) {
   const { run, error } = useAction();
@@ -23,7 +25,7 @@ export default function MemberSheet({ eventId, member, isOwner, onClose }) {
       <ConfirmSheet
         words={`team.${asking}`}
         params={{ name: member.name }}
-        thunk={callServer(asking, subject)}
+        thunk={CONFIRMED[asking](subject)}
         onClose={onClose}
       />
     );
@@ -35,7 +37,7 @@ export default function MemberSheet({ eventId, member, isOwner, onClose }) {
           label={t('fields.role')}
           options={worded('roles', ROLES)}
           value={member.role}
-          onChange={(role) => run(callServer('changeRole', { ...subject, role }))}
+          onChange={(role) => run(changeRole({ ...subject, role }))}
         />
       </FieldFrame>
       <Notice error={error} />

@@ -13,37 +13,38 @@ const SUBTOTALS = {
   byDay: ['By day', 'Day', (key) => formatDate(key)],
 };
 
-/** One of a summary's sets of subtotals: days in order, the others largest first. */
-export function subtotalTable(event, summary, set) {
+/** One of the sets that `subtotalsOf` gives. */
+export function subtotalTable(event, subtotals, set) {
   const [title, head, nameOf] = SUBTOTALS[set];
   const columns = [
     words(head, 49, (row) => nameOf(row.key, event)),
     count('Gifts', 16, (row) => row.count),
     money('GHS', 35, (row) => row.pesewas),
   ];
-  const rows =
-    set === 'byDay' ? summary[set] : [...summary[set]].sort((a, b) => b.pesewas - a.pesewas);
-  return { title, columns, rows };
+  return { title, columns, rows: subtotals[set] };
 }
 
 /** Each collector's subtotal by method, and what became of the cash. Those not square come first. */
 export function collectorTable(event, positions) {
   const rows = positions
     .map((position) => ({ ...position, name: memberName(event, position.collectorId) }))
-    .sort((a, b) => !a.held - !b.held || a.name.localeCompare(b.name));
-  const collected = (row) => METHODS.reduce((sum, method) => sum + row.collected[method], 0);
+    .sort((a, b) => !a.inHand - !b.inHand || a.name.localeCompare(b.name));
+  const collectedBy =
+    (...methods) =>
+    (row) =>
+      methods.reduce((sum, method) => sum + row.collected[method].pesewas, 0);
   const columns = [
     words('Collector', 24, (row) => row.name),
-    money('Collected', 12, collected),
-    money('Mobile money', 14, (row) => row.collected.mobile_money),
-    money('Cheque, bank', 13, (row) => row.collected.cheque + row.collected.bank),
-    money('Cash', 12, (row) => row.collected.cash),
+    money('Collected', 12, collectedBy(...METHODS)),
+    money('Mobile money', 14, collectedBy('mobile_money')),
+    money('Cheque, bank', 13, collectedBy('cheque', 'bank')),
+    money('Cash', 12, collectedBy('cash')),
     money('Handed over', 13, (row) => row.handedOver),
     money(
       'Still held',
       12,
-      (row) => row.held,
-      (row) => (row.held < 0 ? 'Surplus' : null),
+      (row) => row.inHand,
+      (row) => (row.inHand < 0 ? 'Surplus' : null),
     ),
   ];
   return { title: 'By collector, in GHS', columns, rows };

@@ -1,9 +1,11 @@
-// The statement's lists of entries. Every entry is in exactly one of them.
+// The statement's lists of entries. Every gift is in exactly one, and again in the last if it is queried.
 
 import {
+  CONFLICT_REASONS,
   METHOD_NAMES,
   STATUS_NAMES,
   describeGift,
+  hasOpenRequest,
   numberOf,
 } from '../../../functions/domain/entry';
 import { memberName } from '../../../functions/domain/event';
@@ -11,41 +13,53 @@ import { formatDate } from '../../../functions/domain/time';
 import { figures, money, oneLine, words } from './table';
 import { dotted, voidNote } from './wording';
 
-const CONFLICT_REASONS = {
-  'event-closed': 'Arrived after the event closed',
-  'member-removed': 'Arrived after a member was removed',
-  'collector-not-allowed': 'Names a collector who was not allowed',
-  'already-replaced': 'Re-enters a gift that was already re-entered',
-  malformed: 'Could not be read in full',
-};
-
-/** @param {object[]} entries in the order in which to list them */
-export function entryTables(event, entries) {
+/**
+ * @param {object[]} entries in the order in which to list them
+ * @param {{ entry: object, proposal: ?object }[]} requests those that are open
+ */
+export function entryTables(event, entries, requests) {
   const recorded = (kind) =>
     entries.filter((entry) => entry.status === 'recorded' && entry.kind === kind);
-  const withStatus = (...statuses) => entries.filter((entry) => statuses.includes(entry.status));
+  const withStatus = (status) => entries.filter((entry) => entry.status === status);
 
   const replaces = (entry) => entry.replacesNo && `Replaces ${entry.replacesNo}`;
   const replacedBy = (entry) => entry.replacedByNo && `Replaced by ${entry.replacedByNo}`;
-  const whyWaiting = (entry) =>
-    CONFLICT_REASONS[entry.conflictReason] ?? STATUS_NAMES[entry.status];
+  const queried = (entry) => hasOpenRequest(entry) && 'REQUEST OPEN';
+  const proposals = new Map(requests.map(({ entry, proposal }) => [entry, proposal]));
+  const askedFor = (entry) => {
+    const fresh = proposals.get(entry);
+    if (!fresh) return 'Void';
+    const name = fresh.contributorName !== entry.contributorName && fresh.contributorName;
+    const recipient =
+      (fresh.givenTo ?? '') !== (entry.givenTo ?? '') && `to ${fresh.givenTo ?? 'nobody named'}`;
+    return dotted(`Change to ${describeGift(fresh)}`, name, recipient);
+  };
+  const whoAsked = ({ voidRequest }) =>
+    `${memberName(event, voidRequest.by)}: ${voidRequest.reason}`;
+  const whyWaiting = (entry) => CONFLICT_REASONS[entry.conflictReason] ?? STATUS_NAMES.pending_sync;
   const list = (title, rows, ...columns) => ({
     title,
     rows,
     columns: [
       oneLine('Receipt', 15, numberOf),
-      oneLine('Date', 11, (entry) => formatDate(entry.createdAt)),
+      oneLine('Date', 11, (entry) => formatDate(entry.givenAt)),
       words(
         'Contributor',
         24,
         (entry) => entry.contributorName,
-        (entry) => dotted(entry.from, replaces(entry)),
+        (entry) => dotted(entry.from, replaces(entry), queried(entry)),
       ),
       words('Collector', 17, (entry) => memberName(event, entry.collectorId)),
       ...columns,
     ],
   });
   const givenTo = words('Given to', 11, (entry) => entry.givenTo);
+  const openRequests = list(
+    'Open requests: each entry counts as it is until an organiser answers',
+    [...proposals.keys()],
+    words('Gift', 13, describeGift),
+    words('Asked for', 20, askedFor, whoAsked),
+  );
 
   return [
     list(
@@ -75,9 +89,10 @@ export function entryTables(event, entries) {
     ),
     list(
       'Open conflicts, not in the total',
-      withStatus('conflict', 'pending_sync'),
+      withStatus('conflict'),
       words('Gift', 13, describeGift),
       words('Why', 20, whyWaiting),
     ),
+    ...(requests.length ? [openRequests] : []),
   ];
 }

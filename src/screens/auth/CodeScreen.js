@@ -5,12 +5,10 @@ import Screen from '../../components/common/Screen';
 import Submit from '../../components/forms/Submit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n';
-import { openSession } from '../../store/session/thunks';
+import { signInWithCode } from '../../store/session/operations';
 
 export default function CodeScreen({ route: { params: sent } }) {
-  const form = useSchemaForm('code', { phone: sent.phone, code: '' }, (values) =>
-    openSession('verifyCode', values),
-  );
+  const form = useSchemaForm('code', { phone: sent.phone, code: '' }, signInWithCode);
   return (
     <Screen title={t('code.title')}>
       <CodeCard form={form} sent={sent}>

@@ -9,7 +9,7 @@ import TextField from '../../components/forms/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n';
 import { signOut } from '../../store/session/signOut';
-import { saveName } from '../../store/session/thunks';
+import { saveName } from '../../store/session/operations';
 
 export default function NameScreen() {
   const form = useSchemaForm('profile', { displayName: '' }, saveName);

@@ -8,13 +8,11 @@ import Submit from '../../components/forms/Submit';
 import TextField from '../../components/forms/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n';
-import { openSession } from '../../store/session/thunks';
+import { signInWithPassword } from '../../store/session/operations';
 
 export default function PasswordScreen({ route }) {
   const { phone } = route.params;
-  const form = useSchemaForm('passwordSignIn', { phone, password: '' }, (values) =>
-    openSession('signInWithPassword', values),
-  );
+  const form = useSchemaForm('passwordSignIn', { phone, password: '' }, signInWithPassword);
   return (
     <Screen title={t('password.signInTitle')} subtitle={formatPhone(phone)}>
       <Card>

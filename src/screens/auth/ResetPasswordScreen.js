@@ -7,7 +7,7 @@ import Screen from '../../components/common/Screen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n';
 import { selectUid } from '../../store/session/slice';
-import { openSession } from '../../store/session/thunks';
+import { resetPassword } from '../../store/session/operations';
 
 export default function ResetPasswordScreen({ navigation, route: { params: sent } }) {
   const uid = useSelector(selectUid);
@@ -15,7 +15,7 @@ export default function ResetPasswordScreen({ navigation, route: { params: sent 
     'passwordReset',
     { phone: sent.phone, code: '', password: '' },
     (values) => async (dispatch) => {
-      await dispatch(openSession('resetPassword', values));
+      await dispatch(resetPassword(values));
       if (uid) navigation.popTo('Tabs', { screen: 'Account', params: { passwordSaved: true } });
     },
   );

@@ -11,7 +11,7 @@ import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { unlock } from '../../store/lock';
+import { unlock } from '../../store/session/lock';
 
 export default function UnlockScreen() {
   const locked = useSelector((state) => state.lock.locked);

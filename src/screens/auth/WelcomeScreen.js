@@ -11,10 +11,12 @@ import Submit from '../../components/forms/Submit';
 import TextField from '../../components/forms/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n';
-import { sendCode } from '../../store/session/thunks';
+import { selectIsUnreadable } from '../../store/phone/slice';
+import { sendCode } from '../../store/session/operations';
 
 export default function WelcomeScreen({ navigation }) {
   const ended = useSelector((state) => state.session.ended);
+  const isLost = useSelector((state) => selectIsUnreadable(state, 'session'));
   const form = useSchemaForm('phone', { phone: '' }, ({ phone }) => async (dispatch) => {
     navigation.navigate('Code', await dispatch(sendCode(phone)));
   });
@@ -24,6 +26,7 @@ export default function WelcomeScreen({ navigation }) {
     <Screen hero={<Hero text={t('welcome.tagline')} />}>
       <Card>
         <Notice tone="waiting" text={ended && t('welcome.ended', { count: ended.unsynced })} />
+        <Notice tone="waiting" text={isLost && t('unreadable.session')} />
         <TextField
           control={form.control}
           name="phone"

@@ -1,7 +1,8 @@
 // The Inbox tab.
 
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
+import Requests from '../../components/attention/Requests';
 import CardList from '../../components/common/CardList';
 import EmptyState from '../../components/common/EmptyState';
 import Notice from '../../components/common/Notice';
@@ -9,25 +10,33 @@ import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
 import Waiting from '../../components/common/Waiting';
 import NotificationCard from '../../components/inbox/NotificationCard';
-import RefusalCard from '../../components/inbox/RefusalCard';
+import Troubles from '../../components/queue/Troubles';
 import { GAP } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useFeed } from '../../hooks/useFeed';
 import { t } from '../../i18n';
-import { markRead, selectNotifications, selectRefusals } from '../../store/inbox';
+import { selectRequestCountIn } from '../../store/book/reckonings';
+import { selectEvents } from '../../store/events/selectors';
+import { markRead } from '../../store/inbox/operations';
+import { selectNeedsAnswerCount, selectNotifications } from '../../store/inbox/selectors';
+
+const selectEventsWithRequests = (state) =>
+  (selectEvents(state) ?? []).filter(({ id }) => selectRequestCountIn(state, id));
 
 export default function InboxScreen() {
-  const { rows, problem } = useFeed('inbox', { watch: false });
+  const { rows, problem } = useFeed('inbox');
   const notifications = useSelector(selectNotifications);
-  const refusals = useSelector(selectRefusals);
+  const asking = useSelector(selectEventsWithRequests, shallowEqual);
+  const needsAnswer = useSelector(selectNeedsAnswerCount) > 0;
   const { run, error } = useAction();
   const hasUnread = notifications.some(({ read }) => !read);
 
   const top = (
     <Stack style={styles.top}>
       <Notice error={error} />
-      {refusals.map((items) => (
-        <RefusalCard key={items[0].id} items={items} />
+      <Troubles />
+      {asking.map((event) => (
+        <Requests key={event.id} event={event} named />
       ))}
     </Stack>
   );
@@ -55,8 +64,8 @@ export default function InboxScreen() {
         renderRow={(item) => (
           <NotificationCard key={item.id} item={item} onRead={() => run(markRead([item]))} />
         )}
-        ListHeaderComponent={error || refusals.length ? top : null}
-        empty={refusals.length ? null : nothing}
+        ListHeaderComponent={error || needsAnswer ? top : null}
+        empty={needsAnswer ? null : nothing}
       />
     </Screen>
   );

@@ -1,28 +1,26 @@
-// Feeds: lists that the server keeps up to date, shown from the phone's copy until it answers.
+// Feeds: the user's own lists, which Firestore keeps up to date. Until it answers they come from the
+// phone's copy.
 
 import { createSlice } from '@reduxjs/toolkit';
+import { selectOnline } from '../phone/slice';
 
 /** `rows` is null until there is an answer or a copy. `problem` is a refusal's code. */
-export const NO_FEED = { rows: null, problem: null };
-
-// Immer does not look inside what is frozen, which spares it a walk through every row.
-const sealed = Object.freeze;
+const NO_FEED = { rows: null, problem: null };
 
 export const feedsSlice = createSlice({
   name: 'feeds',
   initialState: {},
   reducers: {
-    copyLoaded(feeds, { payload: { key, rows } }) {
-      if (!feeds[key]?.rows) feeds[key] = sealed({ ...NO_FEED, ...feeds[key], rows });
-    },
-    rowsArrived(feeds, { payload: { key, rows } }) {
-      feeds[key] = sealed({ rows, problem: null });
-    },
-    feedFailed(feeds, { payload: { key, problem } }) {
-      feeds[key] ??= { ...NO_FEED };
-      feeds[key].problem = problem;
-    },
+    // Immer does not look inside what is frozen, which spares it a walk through every row.
+    feedChanged: (feeds, { payload: { name, feed } }) => void (feeds[name] = Object.freeze(feed)),
   },
 });
 
-export const { copyLoaded, feedFailed, rowsArrived } = feedsSlice.actions;
+export const { feedChanged } = feedsSlice.actions;
+
+/** @param {'profile' | 'events' | 'inbox' | 'invitations'} name */
+export const selectFeed = (state, name) => state.feeds[name] ?? NO_FEED;
+
+/** Whether the server is answering, rather than whether the phone has a link. */
+export const selectHasSignal = (state) =>
+  selectOnline(state) && !selectFeed(state, 'events').problem;

@@ -1,7 +1,7 @@
 // Ends the sign-in on this phone. The user's queue stays for their return; nothing else of theirs does.
 
-import { forgetLock } from '../lock';
-import { selectUnsyncedCount } from '../outbox/slice';
+import { forgetLock } from './lock';
+import { selectUnsyncedCount } from '../queue/slice';
 import { selectUid, signedOut } from './slice';
 
 export const signOut =
@@ -14,7 +14,7 @@ export const signOut =
     auth.signOut().catch(reportError);
     const steps = [
       values.remove('session'),
-      copies.keepOnly([]),
+      copies.clear(),
       dispatch(forgetLock(uid)),
       notifier.clear(),
       sharing.clear(),

@@ -31,3 +31,7 @@ export const { profileChanged, renewalBegan, renewalEnded, signedIn, signedOut }
 
 export const selectProfile = (state) => state.session.profile;
 export const selectUid = (state) => state.session.profile?.id;
+
+/** Changes with each token that a signed-in user is given. */
+export const selectToken = (state) =>
+  selectUid(state) && `${selectUid(state)} ${state.session.epoch}`;

@@ -1,30 +1,29 @@
 // The accounts: the balance, who holds the cash, and where the money came from.
 
 import { useState } from 'react';
-import { METHOD_NAMES } from '../../../../functions/domain/entry';
-import { memberName } from '../../../../functions/domain/event';
-import { formatDate } from '../../../../functions/domain/time';
 import BalanceCard from '../../../components/accounts/BalanceCard';
-import Bars from '../../../components/accounts/Bars';
 import CashCard from '../../../components/accounts/CashCard';
 import StatementSheet from '../../../components/accounts/StatementSheet';
+import Subtotals from '../../../components/accounts/Subtotals';
 import Screen from '../../../components/common/Screen';
 import Tiles from '../../../components/common/Tiles';
+import WhenWhole from '../../../components/common/WhenWhole';
+import { useBookStatus } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
 import { t } from '../../../i18n';
-import { largestFirst } from '../../../utils/filters';
 
 export default function AccountsScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event } = useEvent(eventId);
+  const { whole } = useBookStatus(eventId, ['entries']);
   const [making, setMaking] = useState(false);
-  const { summary } = event;
   const open = (screen, params) => navigation.navigate(screen, { eventId, ...params });
-  const list = (filters) => open('Contributions', { filters: { status: 'recorded', ...filters } });
 
   return (
     <Screen title={t('accounts.title')} subtitle={event.name}>
-      <BalanceCard event={event} />
+      <WhenWhole eventId={eventId} parts={['entries', 'expenses']}>
+        <BalanceCard eventId={eventId} />
+      </WhenWhole>
       <Tiles
         tiles={[
           { icon: 'cart-outline', label: t('expenses.title'), onPress: () => open('Expenses') },
@@ -33,30 +32,9 @@ export default function AccountsScreen({ navigation, route }) {
         ]}
       />
       <CashCard event={event} onOpen={(collectorId) => open('Collector', { collectorId })} />
-      <Bars
-        title={t('accounts.byCollector')}
-        rows={largestFirst(summary.byCollector)}
-        nameOf={(id) => memberName(event, id)}
-        onOpen={(collector) => list({ collector })}
-      />
-      <Bars
-        title={t('accounts.byGivenTo')}
-        rows={largestFirst(summary.byGivenTo)}
-        nameOf={(name) => name || t('common.notStated')}
-        onOpen={(givenTo) => list({ givenTo })}
-      />
-      <Bars
-        title={t('accounts.byMethod')}
-        rows={largestFirst(summary.byMethod.filter(({ key }) => key))}
-        nameOf={(method) => METHOD_NAMES[method]}
-        onOpen={(method) => list({ method })}
-      />
-      <Bars
-        title={t('accounts.byDay')}
-        rows={summary.byDay}
-        nameOf={formatDate}
-        onOpen={(day) => list({ firstDay: day, lastDay: day })}
-      />
+      {whole ? (
+        <Subtotals event={event} onOpen={(filters) => open('Contributions', { filters })} />
+      ) : null}
       {making ? <StatementSheet event={event} onClose={() => setMaking(false)} /> : null}
     </Screen>
   );

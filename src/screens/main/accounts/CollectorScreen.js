@@ -2,33 +2,37 @@
 
 import { useSelector } from 'react-redux';
 import { memberName } from '../../../../functions/domain/event';
+import ClosingSlipCard from '../../../components/accounts/ClosingSlipCard';
 import HandoverCard from '../../../components/accounts/HandoverCard';
 import PositionCard from '../../../components/accounts/PositionCard';
 import Button from '../../../components/common/Button';
 import EmptyState from '../../../components/common/EmptyState';
+import Heading from '../../../components/common/Heading';
 import Screen from '../../../components/common/Screen';
 import Waiting from '../../../components/common/Waiting';
+import WhenWhole from '../../../components/common/WhenWhole';
+import { useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
-import { useFeed } from '../../../hooks/useFeed';
 import { t } from '../../../i18n';
-import { selectEventName } from '../../../store/receipts';
+import { selectBook } from '../../../store/book/selectors';
+import { selectEventName } from '../../../store/events/selectors';
 
 export default function CollectorScreen({ navigation, route }) {
   const { eventId, collectorId } = route.params;
   // Someone removed from the team has no event, and can still answer for their handovers.
   const { event, uid, may } = useEvent(eventId);
   const eventName = useSelector((state) => selectEventName(state, eventId));
-  const { rows, problem } = useFeed('handovers', { eventId });
+  const book = useReckoning(selectBook, eventId);
   const own = collectorId === uid;
   const keeps = may('keepAccounts');
-  const handovers = (rows ?? [])
+  const handovers = book.handovers
     .filter((handover) => handover.collectorId === collectorId)
     .sort((a, b) => b.createdAt - a.createdAt);
 
-  if (!rows || !(own || keeps)) {
+  if (!own && !keeps) {
     return (
-      <Screen title={t(own ? 'collector.mine' : 'accounts.cash')} subtitle={eventName}>
-        <Waiting problem={rows ? 'not-allowed' : problem} />
+      <Screen title={t('accounts.cash')} subtitle={eventName}>
+        <Waiting problem="not-allowed" />
       </Screen>
     );
   }
@@ -47,17 +51,25 @@ export default function CollectorScreen({ navigation, route }) {
       }
     >
       {event ? (
-        <PositionCard event={event} collectorId={collectorId} handovers={handovers} />
+        <>
+          <WhenWhole eventId={eventId} parts={['entries']}>
+            <PositionCard eventId={eventId} collectorId={collectorId} />
+          </WhenWhole>
+          {own ? <ClosingSlipCard eventId={eventId} collectorId={collectorId} /> : null}
+        </>
       ) : null}
+      {handovers.length && event ? <Heading>{t('collector.handovers')}</Heading> : null}
       {handovers.map((handover) => (
-        <HandoverCard key={handover.id} handover={handover} />
+        <HandoverCard key={handover.id} eventId={eventId} handover={handover} />
       ))}
       {handovers.length ? null : (
-        <EmptyState
-          icon="hand-coin-outline"
-          title={t('handover.noneTitle')}
-          text={t('handover.none')}
-        />
+        <WhenWhole eventId={eventId} parts={['handovers']}>
+          <EmptyState
+            icon="hand-coin-outline"
+            title={t('handover.noneTitle')}
+            text={t('handover.none')}
+          />
+        </WhenWhole>
       )}
     </Screen>
   );

@@ -9,21 +9,21 @@ import DayField from '../../../components/forms/DayField';
 import LeaveGuard from '../../../components/forms/LeaveGuard';
 import Submit from '../../../components/forms/Submit';
 import TextField from '../../../components/forms/TextField';
+import { useClock } from '../../../hooks/useClock';
 import { useEvent } from '../../../hooks/useEvent';
 import { useFormId } from '../../../hooks/useFormId';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
-import { callServer } from '../../../store/server';
+import { recordExpense } from '../../../store/money/operations';
 
 export default function ExpenseFormScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, uid } = useEvent(eventId);
-  const { now } = useServices();
+  const { time } = useClock();
   const id = useFormId();
-  const blank = { what: '', amountPesewas: '', date: toDay(now()), paidBy: memberName(event, uid) };
+  const blank = { what: '', amountPesewas: '', date: toDay(time), paidBy: memberName(event, uid) };
   const form = useSchemaForm('expense', blank, (values) => async (dispatch) => {
-    await dispatch(callServer('recordExpense', { id, eventId, ...values }));
+    await dispatch(recordExpense({ id, eventId, ...values }));
     navigation.popTo('Expenses', { eventId });
   });
   const { control } = form;

@@ -1,6 +1,5 @@
 // What was spent on the event.
 
-import { balanceOf } from '../../../../functions/domain/cash';
 import { formatMoney } from '../../../../functions/domain/money';
 import { formatDate } from '../../../../functions/domain/time';
 import AddButton from '../../../components/common/AddButton';
@@ -14,16 +13,19 @@ import Stack from '../../../components/common/Stack';
 import Tag from '../../../components/common/Tag';
 import Waiting from '../../../components/common/Waiting';
 import VoidButton from '../../../components/forms/VoidButton';
+import { useBookStatus, useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
-import { useFeed } from '../../../hooks/useFeed';
 import { t } from '../../../i18n';
-import { callServer } from '../../../store/server';
+import { selectBalance } from '../../../store/book/reckonings';
+import { selectBook } from '../../../store/book/selectors';
+import { voidExpense } from '../../../store/money/operations';
 
 export default function ExpensesScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event } = useEvent(eventId);
-  const { rows, problem } = useFeed('expenses', { eventId });
-  const expenses = [...(rows ?? [])].sort(
+  const { whole, problem } = useBookStatus(eventId, ['expenses']);
+  const { spent } = useReckoning(selectBalance, eventId);
+  const expenses = [...useReckoning(selectBook, eventId).expenses].sort(
     (a, b) => b.date.localeCompare(a.date) || b.createdAt - a.createdAt,
   );
 
@@ -38,37 +40,37 @@ export default function ExpensesScreen({ navigation, route }) {
         />
       }
     >
-      {rows ? null : <Waiting problem={problem} />}
-      {rows?.length === 0 ? (
+      {whole ? null : <Waiting problem={problem} />}
+      {whole && !expenses.length ? (
         <EmptyState icon="cart-outline" title={t('expenses.noneTitle')} text={t('expenses.none')} />
       ) : null}
-      {expenses.length ? (
+      {whole && expenses.length ? (
         <Card dense>
-          <Figure
-            label={t('expenses.spent')}
-            value={formatMoney(balanceOf(event.summary, expenses).spent)}
-          />
+          <Figure label={t('expenses.spent')} value={formatMoney(spent)} />
         </Card>
       ) : null}
-      {expenses.map(({ id: expenseId, what, amountPesewas, date, paidBy, status, voidReason }) => (
-        <Card dense key={expenseId} testID="expense">
-          <Line label={what} value={formatMoney(amountPesewas)} />
-          <Stack row spread>
-            <AppText type="small">
-              {t('expenses.paid', { date: formatDate(date), name: paidBy })}
-            </AppText>
-            {status === 'void' ? null : (
-              <VoidButton
-                words="expenses.void"
-                save={(values) => callServer('voidExpense', { eventId, expenseId, ...values })}
-              />
-            )}
-          </Stack>
-          {status === 'void' ? (
-            <Tag tone="bad" label={t('handover.status.void', { reason: voidReason })} />
-          ) : null}
-        </Card>
-      ))}
+      {expenses.map(
+        ({ id: expenseId, what, amountPesewas, date, paidBy, status, voidReason, unsynced }) => (
+          <Card dense key={expenseId} testID="expense">
+            <Line label={what} value={formatMoney(amountPesewas)} />
+            <Stack row spread>
+              <AppText type="small">
+                {t('expenses.paid', { date: formatDate(date), name: paidBy })}
+              </AppText>
+              {status === 'void' ? null : (
+                <VoidButton
+                  words="expenses.void"
+                  save={(values) => voidExpense({ eventId, expenseId, ...values })}
+                />
+              )}
+            </Stack>
+            {status === 'void' ? (
+              <Tag tone="bad" label={t('handover.status.void', { reason: voidReason })} />
+            ) : null}
+            {unsynced ? <Tag tone="waiting" label={t('book.unsynced')} /> : null}
+          </Card>
+        ),
+      )}
     </Screen>
   );
 }

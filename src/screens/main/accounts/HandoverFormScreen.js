@@ -19,7 +19,7 @@ import { useEvent } from '../../../hooks/useEvent';
 import { useFormId } from '../../../hooks/useFormId';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { t } from '../../../i18n';
-import { callServer } from '../../../store/server';
+import { recordHandover } from '../../../store/money/operations';
 import { countedOf } from '../../../utils/denominations';
 
 export default function HandoverFormScreen({ navigation, route }) {
@@ -31,9 +31,7 @@ export default function HandoverFormScreen({ navigation, route }) {
   const counted = countedOf(counts);
 
   const save = (values) => async (dispatch) => {
-    await dispatch(
-      callServer('recordHandover', { id, eventId, ...parse(schemas.handover, values) }),
-    );
+    await dispatch(recordHandover({ id, eventId, ...parse(schemas.handover, values) }));
     navigation.popTo('Collector', route.params);
   };
   const form = useSchemaForm('handover', { collectorId, amountPesewas: '' }, save);

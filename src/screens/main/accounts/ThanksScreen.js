@@ -1,6 +1,8 @@
 // Sends each giver one thank-you SMS, and shows how it went.
 
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { thanksWordingsOf } from '../../../../functions/domain/messages';
 import { formatPhone } from '../../../../functions/domain/phone';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
@@ -16,22 +18,36 @@ import Tag from '../../../components/common/Tag';
 import TitleAndDetail from '../../../components/common/TitleAndDetail';
 import Waiting from '../../../components/common/Waiting';
 import { useAction } from '../../../hooks/useAction';
+import { useBookStatus, useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
-import { useThanks } from '../../../hooks/useThanks';
 import { t } from '../../../i18n';
+import { selectThanksProgress } from '../../../store/book/reckonings';
+import { checkThanks, sendThanks } from '../../../store/messages/operations';
+
+const STUCK_MS = 30_000;
 
 export default function ThanksScreen({ route }) {
   const { eventId } = route.params;
+  const dispatch = useDispatch();
   const { event } = useEvent(eventId);
-  const { progress, problem, send } = useThanks(eventId);
+  const { whole, problem } = useBookStatus(eventId, ['entries', 'messages']);
+  const progress = useReckoning(selectThanksProgress, eventId);
+  const { reach, unsent, queued, sent, capped, failed, failures } = progress;
   const { run, busy, error } = useAction();
   const [picked, setPicked] = useState(null);
   const header = { title: t('thanks.title'), subtitle: event.name };
 
-  if (!progress?.reach) {
+  // If the count stands still, a message's trigger may have been lost.
+  useEffect(() => {
+    const check = () => dispatch(checkThanks({ eventId })).catch(() => {});
+    const timer = queued && setInterval(check, STUCK_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, eventId, queued]);
+
+  if (!whole || !reach) {
     return (
       <Screen {...header}>
-        {progress ? (
+        {whole ? (
           <EmptyState
             icon="hand-heart-outline"
             title={t('thanks.noneTitle')}
@@ -44,7 +60,7 @@ export default function ThanksScreen({ route }) {
     );
   }
 
-  const { wordings, reach, unsent, queued, sent, capped, failed, failures } = progress;
+  const wordings = thanksWordingsOf(event);
   const wording = picked ?? wordings[0].key;
   const footer = unsent > 0 && (
     <>
@@ -53,7 +69,7 @@ export default function ThanksScreen({ route }) {
         icon="send-outline"
         label={t('thanks.send', { count: unsent })}
         busy={busy}
-        onPress={() => run(send(wording))}
+        onPress={() => run(sendThanks({ eventId, wording }))}
       />
     </>
   );

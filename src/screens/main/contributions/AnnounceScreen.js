@@ -10,6 +10,7 @@ import CardList from '../../../components/common/CardList';
 import Chips from '../../../components/common/Chips';
 import EmptyState from '../../../components/common/EmptyState';
 import Notice from '../../../components/common/Notice';
+import PartialTag from '../../../components/common/PartialTag';
 import Screen from '../../../components/common/Screen';
 import Stack from '../../../components/common/Stack';
 import Waiting from '../../../components/common/Waiting';
@@ -20,8 +21,8 @@ import { t } from '../../../i18n';
 
 export default function AnnounceScreen({ route }) {
   const { eventId } = route.params;
-  const { event } = useEvent(eventId);
-  const { unread, announced, feed, more, error, mark } = useAnnouncements(eventId);
+  const { event, may } = useEvent(eventId);
+  const { unread, announced, whole, problem, error, mark } = useAnnouncements(eventId);
   const [list, setList] = useState('unread');
   const [last, setLast] = useState(null);
   // The next card slides under the thumb, and a double tap must not mark it before it is read.
@@ -35,10 +36,13 @@ export default function AnnounceScreen({ route }) {
     mark(row, isAnnounced);
   }
 
+  const scope = (!may('announce') && 'own') || (problem && 'noSignal');
+  // With no signal there may be gifts that this phone has not heard of.
+  const emptiness = problem && !done ? 'noSignal' : list;
   const options = [
     {
       value: 'unread',
-      label: t('announce.unread', { waiting: `${unread.length}${more ? '+' : ''}` }),
+      label: t('announce.unread', { waiting: `${unread.length}${whole ? '' : '+'}` }),
     },
     { value: 'announced', label: t('announce.announced') },
   ];
@@ -59,6 +63,8 @@ export default function AnnounceScreen({ route }) {
     <Screen fixed title={t('announce.title')} subtitle={event.name} footer={undo}>
       <Card dense style={styles.switcher}>
         <Chips fill label={t('announce.title')} options={options} value={list} onChange={setList} />
+        {scope ? <AppText type="small">{t(`announce.scope.${scope}`)}</AppText> : null}
+        <PartialTag whole={whole} problem={problem} />
         <Notice error={error} />
       </Card>
       <CardList
@@ -68,14 +74,14 @@ export default function AnnounceScreen({ route }) {
           <AnnouncementCard row={row} done={done} resting={resting} onMark={onMark} />
         )}
         empty={
-          feed.rows ? (
+          whole ? (
             <EmptyState
               icon="bullhorn-outline"
-              title={t(`announce.empty.${list}.title`)}
-              text={t(`announce.empty.${list}.text`)}
+              title={t(`announce.empty.${emptiness}.title`)}
+              text={t(`announce.empty.${emptiness}.text`)}
             />
           ) : (
-            <Waiting problem={feed.problem} />
+            <Waiting problem={problem} />
           )
         }
       />

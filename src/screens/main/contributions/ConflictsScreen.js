@@ -2,6 +2,7 @@
 
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { CONFLICT_REASONS } from '../../../../functions/domain/entry';
 import { formatMoney } from '../../../../functions/domain/money';
 import { sumPesewas } from '../../../../functions/domain/totals';
 import AppText from '../../../components/common/AppText';
@@ -11,6 +12,7 @@ import CardList from '../../../components/common/CardList';
 import EmptyState from '../../../components/common/EmptyState';
 import Figure from '../../../components/common/Figure';
 import Notice from '../../../components/common/Notice';
+import PartialTag from '../../../components/common/PartialTag';
 import Screen from '../../../components/common/Screen';
 import Stack from '../../../components/common/Stack';
 import Waiting from '../../../components/common/Waiting';
@@ -19,25 +21,21 @@ import EntryCard from '../../../components/contributions/EntryCard';
 import VoidButton from '../../../components/forms/VoidButton';
 import { GAP } from '../../../constants/theme';
 import { useAction } from '../../../hooks/useAction';
+import { useBookStatus, useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
-import { useFeed } from '../../../hooks/useFeed';
 import { t } from '../../../i18n';
-import { withQueued } from '../../../store/outbox/effects';
-import { queueAction } from '../../../store/outbox/queue';
-import { selectWaiting } from '../../../store/outbox/slice';
-import { selectEventName } from '../../../store/receipts';
-import { callServer } from '../../../store/server';
+import { selectAttention } from '../../../store/book/reckonings';
+import { voidContribution } from '../../../store/entries/operations';
+import { reopenEvent } from '../../../store/events/operations';
+import { selectEventName } from '../../../store/events/selectors';
 
 export default function ConflictsScreen({ route }) {
   const { eventId } = route.params;
   const { event, may } = useEvent(eventId);
   const eventName = useSelector((state) => selectEventName(state, eventId));
-  const queue = useSelector(selectWaiting);
-  const { rows, problem } = useFeed('conflicts', { eventId });
+  const { whole, problem } = useBookStatus(eventId, ['entries']);
+  const { conflicts } = useReckoning(selectAttention, eventId);
   const reopening = useAction();
-  const conflicts = (rows ?? [])
-    .filter((entry) => withQueued(entry, queue).status === 'conflict')
-    .sort((a, b) => a.revision - b.revision);
   const mustReopen = may('admit') && event.status === 'closed';
 
   const top = (
@@ -47,6 +45,7 @@ export default function ConflictsScreen({ route }) {
         value={formatMoney(sumPesewas(conflicts))}
         testID="conflict-sum"
       />
+      <PartialTag whole={whole} problem={problem} />
       <AppText type="small">
         {t(
           mustReopen
@@ -61,23 +60,23 @@ export default function ConflictsScreen({ route }) {
         <Button
           label={t('settings.reopenEvent.confirm')}
           busy={reopening.busy}
-          onPress={() => reopening.run(callServer('reopenEvent', { eventId }))}
+          onPress={() => reopening.run(reopenEvent({ eventId }))}
         />
       ) : null}
     </Card>
   );
 
-  const renderRow = (entry) => (
+  const renderRow = (entry, place) => (
     <EntryCard key={entry.id} entry={entry} roster={event?.roster}>
       <Stack>
-        <AppText type="small">{t(`conflicts.reasons.${entry.conflictReason}`)}</AppText>
-        {may('admit') && !mustReopen ? <AdmitButton entry={entry} /> : null}
+        <AppText type="small">{CONFLICT_REASONS[entry.conflictReason]}</AppText>
+        {may('admit') && !mustReopen ? (
+          <AdmitButton eventId={eventId} entry={entry} place={place} />
+        ) : null}
         {may('void') ? (
           <VoidButton
             words="corrections.void"
-            save={({ reason }) =>
-              queueAction('voidContribution', { eventId, contributionId: entry.id, reason })
-            }
+            save={({ reason }) => voidContribution({ eventId, contributionId: entry.id, reason })}
           />
         ) : null}
       </Stack>
@@ -91,7 +90,7 @@ export default function ConflictsScreen({ route }) {
         renderRow={renderRow}
         ListHeaderComponent={conflicts.length ? top : null}
         empty={
-          rows ? (
+          whole ? (
             <EmptyState
               icon="check-circle-outline"
               title={t('conflicts.noneTitle')}

@@ -8,8 +8,8 @@ import CardList from '../../../components/common/CardList';
 import EmptyState from '../../../components/common/EmptyState';
 import IconButton from '../../../components/common/IconButton';
 import Notice from '../../../components/common/Notice';
+import PartialTag from '../../../components/common/PartialTag';
 import Screen from '../../../components/common/Screen';
-import Tag from '../../../components/common/Tag';
 import Waiting from '../../../components/common/Waiting';
 import EntryCard from '../../../components/contributions/EntryCard';
 import FilterSheet from '../../../components/contributions/FilterSheet';
@@ -17,17 +17,21 @@ import ListTotals from '../../../components/contributions/ListTotals';
 import Input from '../../../components/forms/Input';
 import { GAP } from '../../../constants/theme';
 import { useAction } from '../../../hooks/useAction';
+import { useBookStatus, useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
-import { useLedger } from '../../../hooks/useLedger';
+import { useWarmSearch } from '../../../hooks/useWarmSearch';
 import { t } from '../../../i18n';
-import { exportLedger } from '../../../store/exports';
+import { selectEntries } from '../../../store/book/reckonings';
+import { exportLedger } from '../../../store/sharing/operations';
 import { activeFilters, filterEntries } from '../../../utils/filters';
 import { searchEntries } from '../../../utils/search';
 
 export default function ContributionsScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, may } = useEvent(eventId);
-  const { entries, loaded, behind, problem } = useLedger(event);
+  const entries = useReckoning(selectEntries, eventId);
+  const { whole, problem } = useBookStatus(eventId, ['entries']);
+  useWarmSearch(entries);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(route.params.filters ?? {});
   const [filtering, setFiltering] = useState(false);
@@ -49,16 +53,15 @@ export default function ContributionsScreen({ navigation, route }) {
   }, [query, filters]);
 
   const nothing = entries.length ? 'noMatches' : 'none';
-  const empty =
-    !entries.length && behind ? (
-      <Waiting problem={problem?.code} />
-    ) : (
-      <EmptyState
-        icon="magnify"
-        title={t(`contributions.${nothing}`)}
-        text={t(`contributions.${nothing}Text`)}
-      />
-    );
+  const empty = !whole ? (
+    <Waiting problem={problem} />
+  ) : (
+    <EmptyState
+      icon="magnify"
+      title={t(`contributions.${nothing}`)}
+      text={t(`contributions.${nothing}Text`)}
+    />
+  );
 
   return (
     <Screen
@@ -89,7 +92,7 @@ export default function ContributionsScreen({ navigation, route }) {
             />
           }
         />
-        {loaded && entries.length ? <ListTotals entries={shown} status={filters.status} /> : null}
+        {entries.length ? <ListTotals entries={shown} status={filters.status} /> : null}
         {filterCount ? (
           <Button
             look="quiet"
@@ -98,12 +101,7 @@ export default function ContributionsScreen({ navigation, route }) {
             onPress={() => setFilters({})}
           />
         ) : null}
-        {loaded && behind && entries.length ? (
-          <Tag
-            tone="waiting"
-            label={t(problem ? 'contributions.partial' : 'contributions.fetching')}
-          />
-        ) : null}
+        {entries.length ? <PartialTag whole={whole} problem={problem} /> : null}
         <Notice error={csv.error} />
       </Card>
       <CardList

@@ -15,7 +15,7 @@ import { useFormId } from '../../../hooks/useFormId';
 function Giver({ eventId, replacing, onNext }) {
   const id = useFormId();
   const { takesEntries } = useEvent(eventId);
-  const queued = useSelector((state) => state.outbox.items.some((item) => item.id === id));
+  const queued = useSelector((state) => state.queue.items.some((item) => item.id === id));
   const [saved, setSaved] = useState(false);
   if (queued && !saved) setSaved(true);
 

@@ -1,12 +1,13 @@
 // An event's dashboard: its total, what needs attention, the latest gifts and who collected what.
 
-import { useIsFocused } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
 import { memberName } from '../../../../functions/domain/event';
 import { formatMoney } from '../../../../functions/domain/money';
+import { largestFirst } from '../../../../functions/domain/subtotals';
+import AttentionCard from '../../../components/attention/AttentionCard';
 import AddButton from '../../../components/common/AddButton';
-import Button from '../../../components/common/Button';
+import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
+import ClockNotice from '../../../components/common/ClockNotice';
 import Line from '../../../components/common/Line';
 import Notice from '../../../components/common/Notice';
 import Screen from '../../../components/common/Screen';
@@ -14,30 +15,23 @@ import DashboardActions from '../../../components/events/DashboardActions';
 import { eventLine } from '../../../components/events/eventLine';
 import RecentEntries from '../../../components/events/RecentEntries';
 import TotalCard from '../../../components/events/TotalCard';
+import { useAction } from '../../../hooks/useAction';
+import { useReckoning } from '../../../hooks/useBook';
 import { useDiscreet } from '../../../hooks/useDiscreet';
 import { useEvent } from '../../../hooks/useEvent';
-import { useEventRefresh } from '../../../hooks/useEventRefresh';
 import { t } from '../../../i18n';
-import { isToCome, selectUncounted } from '../../../store/ledger/selectors';
-import { largestFirst } from '../../../utils/filters';
+import { selectTotals } from '../../../store/book/reckonings';
+import { refreshBook } from '../../../store/sync/operations';
 
 export default function DashboardScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, uid, may, takesEntries } = useEvent(eventId);
-  const refresh = useEventRefresh(eventId);
+  const totals = useReckoning(selectTotals, eventId);
   const { veil } = useDiscreet();
-  // While another screen covers this one, a save there need not wait for this to be drawn again.
-  const covered = !useIsFocused();
-  const unsynced = useSelector(
-    (state) => selectUncounted(state, eventId),
-    (a, b) => covered || a === b,
-  );
-  const { summary } = event;
+  // If it fails, the banner says why.
+  const { run, busy } = useAction();
+  const refresh = { refreshing: Boolean(busy), onRefresh: () => run(refreshBook(eventId)) };
   const open = (screen, params) => navigation.navigate(screen, { eventId, ...params });
-  const conflicts = {
-    count: summary.conflictCount,
-    amount: veil(formatMoney(summary.conflictPesewas)),
-  };
 
   return (
     <Screen
@@ -56,26 +50,25 @@ export default function DashboardScreen({ navigation, route }) {
         takesEntries && <AddButton label={t('dashboard.record')} onPress={() => open('Record')} />
       }
     >
-      <TotalCard summary={summary} unsynced={unsynced.filter(isToCome)} />
+      <TotalCard eventId={eventId} totals={totals} />
       <Notice text={event.status === 'closed' && t('dashboard.closed')} />
-      <Notice
-        tone="waiting"
-        text={may('admit') && conflicts.count > 0 && t('conflicts.sum', conflicts)}
-      >
-        <Button look="outline" label={t('conflicts.review')} onPress={() => open('Conflicts')} />
-      </Notice>
+      <ClockNotice />
+      {may('readAll') ? <AttentionCard eventId={eventId} open={open} /> : null}
       <DashboardActions may={may} uid={uid} open={open} />
       <RecentEntries
         event={event}
         uid={uid}
-        unsynced={unsynced}
+        isEmpty={totals?.contributionCount === 0}
         onOpen={({ id }) => open('Receipt', { id })}
       />
-      {summary.byCollector.length ? (
+      {totals?.byCollector.length ? (
         <Card title={t('accounts.byCollector')} testID="by-collector">
-          {largestFirst(summary.byCollector).map(({ key, pesewas }) => (
+          {largestFirst(totals.byCollector).map(({ key, pesewas }) => (
             <Line key={key} label={memberName(event, key)} value={veil(formatMoney(pesewas))} />
           ))}
+          {totals.privateCount ? (
+            <AppText type="small">{t('dashboard.withoutPrivate')}</AppText>
+          ) : null}
         </Card>
       ) : null}
       {event.honoree || event.venue ? (

@@ -10,13 +10,12 @@ import LeaveGuard from '../../../components/forms/LeaveGuard';
 import { worded } from '../../../components/forms/options';
 import Submit from '../../../components/forms/Submit';
 import TextField from '../../../components/forms/TextField';
+import { useClock } from '../../../hooks/useClock';
 import { useEvent } from '../../../hooks/useEvent';
 import { useFormId } from '../../../hooks/useFormId';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
-import { createEvent } from '../../../store/feeds/thunks';
-import { callServer } from '../../../store/server';
+import { createEvent, updateEvent } from '../../../store/events/operations';
 
 const detailsOf = ({ name = '', type = 'funeral', honoree, date, venue }) => ({
   name,
@@ -29,15 +28,15 @@ const detailsOf = ({ name = '', type = 'funeral', honoree, date, venue }) => ({
 export default function EventFormScreen({ navigation, route }) {
   const { eventId } = route.params ?? {};
   const { event } = useEvent(eventId);
-  const { now } = useServices();
+  const { time } = useClock();
   const id = useFormId();
 
   const form = useSchemaForm(
     'event',
-    detailsOf(event ?? { date: toDay(now()) }),
+    detailsOf(event ?? { date: toDay(time) }),
     (values) => async (dispatch) => {
       if (eventId) {
-        await dispatch(callServer('updateEvent', { eventId, ...values }));
+        await dispatch(updateEvent({ eventId, ...values }));
         navigation.popTo('EventSettings', { eventId });
       } else {
         const made = await dispatch(createEvent({ id, ...values }));

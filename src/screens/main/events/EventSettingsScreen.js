@@ -5,11 +5,12 @@ import Card from '../../../components/common/Card';
 import ConfirmSheet from '../../../components/common/ConfirmSheet';
 import MenuRow from '../../../components/common/MenuRow';
 import Screen from '../../../components/common/Screen';
+import CloseSheet from '../../../components/events/CloseSheet';
 import RecipientsCard from '../../../components/events/RecipientsCard';
 import SmsSettingsCard from '../../../components/events/SmsSettingsCard';
 import { useEvent } from '../../../hooks/useEvent';
 import { t } from '../../../i18n';
-import { callOnceSynced, callServer } from '../../../store/server';
+import { reopenEvent } from '../../../store/events/operations';
 
 export default function EventSettingsScreen({ navigation, route }) {
   const { eventId } = route.params;
@@ -38,10 +39,13 @@ export default function EventSettingsScreen({ navigation, route }) {
       </Card>
       <SmsSettingsCard event={event} />
       <RecipientsCard event={event} />
-      {asking ? (
+      {asking === 'closeEvent' ? (
+        <CloseSheet event={event} onClose={() => setAsking(null)} />
+      ) : null}
+      {asking === 'reopenEvent' ? (
         <ConfirmSheet
-          words={`settings.${asking}`}
-          thunk={(asking === 'closeEvent' ? callOnceSynced : callServer)(asking, { eventId })}
+          words="settings.reopenEvent"
+          thunk={reopenEvent({ eventId })}
           onClose={() => setAsking(null)}
         />
       ) : null}

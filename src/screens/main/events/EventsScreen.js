@@ -6,6 +6,7 @@ import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Chips from '../../../components/common/Chips';
 import EmptyState from '../../../components/common/EmptyState';
+import LostPreferences from '../../../components/common/LostPreferences';
 import Screen from '../../../components/common/Screen';
 import Waiting from '../../../components/common/Waiting';
 import EventCard from '../../../components/events/EventCard';
@@ -14,13 +15,14 @@ import { useFeed } from '../../../hooks/useFeed';
 import { t } from '../../../i18n';
 
 export default function EventsScreen({ navigation }) {
-  const { rows, problem } = useFeed('events', { watch: false });
+  const { rows, problem } = useFeed('events');
   const [status, setStatus] = useState('active');
   const create = () => navigation.navigate('EventForm');
 
   if (!rows?.length) {
     return (
       <Screen top title={t('events.title')}>
+        <LostPreferences />
         {rows ? (
           <EmptyState
             icon="book-open-outline"
@@ -48,6 +50,7 @@ export default function EventsScreen({ navigation }) {
       ]}
       floating={<AddButton label={t('events.new')} onPress={create} />}
     >
+      <LostPreferences />
       <Card dense>
         <Chips
           fill

@@ -11,15 +11,15 @@ import Submit from '../../../components/forms/Submit';
 import TextField from '../../../components/forms/TextField';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { t } from '../../../i18n';
-import { selectEvents } from '../../../store/feeds/selectors';
-import { callServer } from '../../../store/server';
+import { searchEvents } from '../../../store/events/operations';
+import { selectEvents } from '../../../store/events/selectors';
 
 export default function SearchScreen({ navigation }) {
   const events = useSelector(selectEvents) ?? [];
   const [found, setFound] = useState(null);
   const form = useSchemaForm('search', { query: '' }, (values) => async (dispatch) => {
     setFound(null);
-    setFound(await dispatch(callServer('searchEvents', values)));
+    setFound(await dispatch(searchEvents(values)));
   });
   const open = ({ eventId, id }) => navigation.navigate('Receipt', { eventId, id });
 

@@ -3,6 +3,7 @@
 import { useState } from 'react';
 import { activeMembersOf } from '../../../../functions/domain/event';
 import { formatPhone } from '../../../../functions/domain/phone';
+import { formatDateTime } from '../../../../functions/domain/time';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -15,16 +16,17 @@ import TitleAndDetail from '../../../components/common/TitleAndDetail';
 import InvitationsCard from '../../../components/team/InvitationsCard';
 import InviteCard from '../../../components/team/InviteCard';
 import MemberSheet from '../../../components/team/MemberSheet';
+import { useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
-import { useFeed } from '../../../hooks/useFeed';
 import { t } from '../../../i18n';
-import { callOnceSynced } from '../../../store/server';
+import { selectStoredBook } from '../../../store/book/selectors';
+import { leaveEvent } from '../../../store/team/operations';
 
 export default function TeamScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, uid, may } = useEvent(eventId);
   const manages = may('manageTeam');
-  const memberships = useFeed('memberships', { eventId, watch: manages }).rows ?? [];
+  const { memberships, syncedAt } = useReckoning(selectStoredBook, eventId);
   const [chosenId, setChosenId] = useState(null);
   const [leaving, setLeaving] = useState(false);
   const members = activeMembersOf(event);
@@ -38,11 +40,14 @@ export default function TeamScreen({ navigation, route }) {
       id === event.ownerId && t('team.owner'),
       id === uid ? t('team.you') : phone && formatPhone(phone),
     ];
-    return parts.filter(Boolean).join(' · ');
+    const heard = syncedAt[id]
+      ? t('team.synced', { time: formatDateTime(syncedAt[id]) })
+      : t('team.neverSynced');
+    return parts.filter(Boolean).join(' · ') + (manages && id !== uid ? `\n${heard}` : '');
   }
 
   async function leave(dispatch) {
-    await dispatch(callOnceSynced('leaveEvent', { eventId }));
+    await dispatch(leaveEvent({ eventId }));
     navigation.popToTop();
   }
 
@@ -66,7 +71,10 @@ export default function TeamScreen({ navigation, route }) {
           ),
         )}
       </Card>
-      <InvitationsCard invitations={memberships.filter(({ status }) => status === 'invited')} />
+      <InvitationsCard
+        eventId={eventId}
+        invitations={memberships.filter(({ status }) => status === 'invited')}
+      />
       {manages ? <InviteCard eventId={eventId} /> : null}
       {isOwner ? (
         <AppText type="small" centred>

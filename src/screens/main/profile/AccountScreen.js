@@ -13,9 +13,9 @@ import Screen from '../../../components/common/Screen';
 import FormSheet from '../../../components/forms/FormSheet';
 import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
-import { selectPreferences } from '../../../store/phone';
+import { selectPreferences } from '../../../store/phone/slice';
 import { selectProfile } from '../../../store/session/slice';
-import { saveName } from '../../../store/session/thunks';
+import { saveName } from '../../../store/session/operations';
 
 export default function AccountScreen({ navigation, route }) {
   const { displayName, phone, hasPassword } = useSelector(selectProfile);

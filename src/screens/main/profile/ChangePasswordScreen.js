@@ -10,7 +10,7 @@ import TextField from '../../../components/forms/TextField';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { t } from '../../../i18n';
 import { selectProfile } from '../../../store/session/slice';
-import { openSession } from '../../../store/session/thunks';
+import { setPassword } from '../../../store/session/operations';
 
 export default function ChangePasswordScreen({ navigation }) {
   // As it was on opening: the profile changes just before the screen closes.
@@ -19,7 +19,7 @@ export default function ChangePasswordScreen({ navigation }) {
     'passwordChange',
     { currentPassword: '', password: '' },
     (values) => async (dispatch) => {
-      await dispatch(openSession('setPassword', values));
+      await dispatch(setPassword(values));
       navigation.popTo('Tabs', { screen: 'Account', params: { passwordSaved: true } });
     },
   );

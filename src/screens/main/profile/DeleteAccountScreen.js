@@ -15,13 +15,13 @@ import { useAction } from '../../../hooks/useAction';
 import { useFeed } from '../../../hooks/useFeed';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { t } from '../../../i18n';
-import { exportLedger } from '../../../store/exports';
+import { exportLedger } from '../../../store/sharing/operations';
 import { selectUid } from '../../../store/session/slice';
-import { deleteAccount } from '../../../store/session/thunks';
+import { deleteAccount } from '../../../store/session/operations';
 
 export default function DeleteAccountScreen({ navigation }) {
   const uid = useSelector(selectUid);
-  const { rows, problem } = useFeed('events', { watch: false });
+  const { rows, problem } = useFeed('events');
   const form = useSchemaForm('deletion', { confirmation: '' }, deleteAccount);
   const csv = useAction();
   const { toHandOver, toDelete } = deletionPlan(rows ?? [], uid);

@@ -12,8 +12,9 @@ import PrinterList from '../../../components/receipt/PrinterList';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
-import { savePreferences, selectPreferences } from '../../../store/phone';
-import { printTestSlip } from '../../../store/receipts';
+import { savePreferences } from '../../../store/phone/operations';
+import { selectPreferences } from '../../../store/phone/slice';
+import { printTestSlip } from '../../../store/printing/operations';
 
 const PAPERS = [58, 80].map((mm) => ({ value: mm, label: `${mm} mm` }));
 

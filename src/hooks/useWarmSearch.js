@@ -1,0 +1,18 @@
+// Works out entries' search keys between frames, so that the first key press need not.
+
+import { useEffect } from 'react';
+import { keysOf } from '../utils/search';
+
+const WARM_AT_ONCE = 250;
+
+export function useWarmSearch(entries) {
+  useEffect(() => {
+    let timer;
+    const warm = (from) => {
+      entries.slice(from, from + WARM_AT_ONCE).forEach(keysOf);
+      if (from < entries.length) timer = setTimeout(warm, 0, from + WARM_AT_ONCE);
+    };
+    timer = setTimeout(warm, 100, 0);
+    return () => clearTimeout(timer);
+  }, [entries]);
+}

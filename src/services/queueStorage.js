@@ -1,0 +1,63 @@
+// The queue on the phone: one key per item, per user, so that no write can damage another item.
+
+import { ACTIONS } from '../../functions/domain/actions';
+import { FORMATS } from '../../functions/domain/formats';
+import { Refusal } from '../../functions/domain/refusal';
+import { migrateItem } from './migrations/queue';
+
+const prefixOf = (uid) => `nkae/outbox/${uid}/`;
+
+function parseItem(text) {
+  try {
+    const { format, ...item } = migrateItem(JSON.parse(text));
+    return format === FORMATS.queue && ACTIONS[item.type] && item.data ? item : null;
+  } catch {
+    return null;
+  }
+}
+
+/** The first whole value of a field in damaged JSON. A figure with no end may have lost digits. */
+function remnantOf(text, field) {
+  const [, value] = new RegExp(`"${field}":("(?:[^"\\\\]|\\\\")*"|\\d+)[,}]`).exec(text) ?? [];
+  return value?.startsWith('"') ? value.slice(1, -1) : value && Number(value);
+}
+
+const REMNANTS = ['type', 'eventId', 'eventName', 'contributorName', 'amountPesewas'];
+
+/** @param {() => Promise} makeRoom frees storage that only holds copies of the server's data */
+export function createQueueStorage(storage, makeRoom) {
+  return {
+    /**
+     * @returns {Promise<{ items: object[], unreadable: object[] }>} a user's items, oldest first. One
+     *   that is damaged is left as it is, and given as its `id` with whatever else can be made out.
+     */
+    async load(uid) {
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefixOf(uid)));
+      const items = [];
+      const unreadable = [];
+      for (const [key, text] of keys.length ? await storage.multiGet(keys) : []) {
+        const item = parseItem(text);
+        if (item) {
+          items.push(item);
+          continue;
+        }
+        const remnants = REMNANTS.map((field) => [field, remnantOf(text, field)]);
+        unreadable.push({ id: key.slice(prefixOf(uid).length), ...Object.fromEntries(remnants) });
+      }
+      return { items: items.sort((a, b) => a.seq - b.seq), unreadable };
+    },
+
+    /** Refuses with `storage-full` if the item could not be written. */
+    async save(uid, item) {
+      const text = JSON.stringify({ format: FORMATS.queue, ...item });
+      const write = () => storage.setItem(prefixOf(uid) + item.id, text);
+      try {
+        await write().catch(() => makeRoom().then(write));
+      } catch {
+        throw new Refusal('storage-full');
+      }
+    },
+
+    remove: (uid, ids) => storage.multiRemove(ids.map((id) => prefixOf(uid) + id)),
+  };
+}

@@ -1,0 +1,98 @@
+// Every figure that a screen shows, from the book with the queue's effects applied. Each selector
+// takes the state and an event's id.
+
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { attentionOf } from '../../../functions/domain/attention';
+import { balanceOf, cashPositions } from '../../../functions/domain/cash';
+import { counts, hasOpenRequest } from '../../../functions/domain/entry';
+import * as reckoning from '../../../functions/domain/reckoning';
+import { can } from '../../../functions/domain/roles';
+import { subtotalsOf } from '../../../functions/domain/subtotals';
+import { thanksProgressOf } from '../../../functions/domain/thanks';
+import { newestFirst } from '../../utils/filters';
+import { selectEvent, selectEvents } from '../events/selectors';
+import { selectUid } from '../session/slice';
+import { selectBook, selectDraft, selectStoredBook } from './selectors';
+
+const NONE = [];
+const LATEST_GIFTS = 100;
+
+/** The server's totals, as the user's role is given them. Null until they have been fetched. */
+export const selectTotals = (state, eventId) => selectStoredBook(state, eventId).totals;
+
+const selectEntryChanges = createSelector(selectDraft, (draft) => draft.changesTo('entries'));
+const selectReadsAll = (state, eventId) =>
+  can(selectEvent(state, eventId), selectUid(state), 'readAll');
+
+export const selectUnsynced = createSelector(
+  [selectEntryChanges, selectReadsAll],
+  reckoning.unsyncedOf,
+);
+
+export const selectLatest = createSelector(
+  [(state, eventId) => selectTotals(state, eventId)?.recent ?? NONE, selectEntryChanges],
+  reckoning.latestOf,
+);
+
+const sorted = weakMapMemoize(newestFirst);
+export const selectEntries = (state, eventId) => sorted(selectBook(state, eventId).entries);
+
+export const selectAttention = createSelector(selectBook, attentionOf);
+export const selectAnnouncerLists = createSelector(selectBook, reckoning.announcerListsOf);
+export const selectSubtotals = createSelector(selectBook, ({ entries }) => subtotalsOf(entries));
+export const selectThanksProgress = createSelector(selectBook, thanksProgressOf);
+
+/** `balanceOf`'s figures, and how much of what was raised is `unsynced`. */
+export const selectBalance = createSelector(
+  [selectBook, selectUnsynced],
+  (book, { added, removed }) => ({
+    ...balanceOf(book),
+    unsynced: added.totalPesewas - removed.totalPesewas,
+  }),
+);
+
+/** A member whose entries are all still on their own phone may have cash to hand over too. */
+export const selectPositions = createSelector(
+  [selectBook, (state, eventId) => selectEvent(state, eventId)?.memberIds],
+  cashPositions,
+);
+
+/** Also takes a collector's id. */
+export const selectCollections = createSelector(
+  [selectBook, (state, eventId, collectorId) => collectorId],
+  reckoning.collectionsOf,
+);
+
+/** The messages about one entry, oldest first. Also takes its id. */
+export const selectMessagesAbout = createSelector(
+  [
+    (state, eventId) => selectStoredBook(state, eventId).rows?.messages ?? NONE,
+    (state, eventId, id) => id,
+  ],
+  (messages, id) =>
+    messages.filter((each) => each.contributionId === id).sort((a, b) => a.at - b.at),
+);
+
+/** The latest gifts that the phone knows of, for the duplicate warning and the usual amounts. */
+export function selectLatestGifts(state, eventId) {
+  const { get } = selectDraft(state, eventId);
+  const stored = (selectStoredBook(state, eventId).rows?.entries ?? NONE).slice(-LATEST_GIFTS);
+  const queued = selectEntryChanges(state, eventId).filter(({ before }) => !before);
+  return [
+    ...stored.map(({ id }) => get('entries', id)),
+    ...queued.slice(-LATEST_GIFTS).map(({ after }) => after),
+    ...selectLatest(state, eventId).filter((row) => row.kind && !get('entries', row.id)),
+  ].filter(counts);
+}
+
+/** How many requests wait for this user in one event, without reading its rows. */
+export function selectRequestCountIn(state, eventId) {
+  const open = selectReadsAll(state, eventId) && selectTotals(state, eventId)?.requestCount;
+  if (!open) return 0;
+  const isAnswered = ({ before, after }) => hasOpenRequest(before) && !hasOpenRequest(after);
+  return open - selectEntryChanges(state, eventId).filter(isAnswered).length;
+}
+
+/** The same, over all of their events. It takes only the state. */
+export const selectRequestCount = (state) =>
+  (selectEvents(state) ?? NONE).reduce((sum, { id }) => sum + selectRequestCountIn(state, id), 0);

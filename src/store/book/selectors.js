@@ -1,0 +1,101 @@
+// An event's book as it will be once this phone's queue has been sent.
+
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { ACTIONS } from '../../../functions/domain/actions';
+import { createDraft } from '../../../functions/domain/draft';
+import { Refusal } from '../../../functions/domain/refusal';
+import { roleOf } from '../../../functions/domain/roles';
+import { selectEvent, selectEventOrTrace } from '../events/selectors';
+import { selectFeed } from '../feeds/slice';
+import { selectOnline } from '../phone/slice';
+import { inputOf, isEntry, selectWaiting } from '../queue/slice';
+import { selectUid } from '../session/slice';
+import { NO_ROWS, PARTS, blankBook } from './slice';
+
+export const selectRole = (state, eventId) => roleOf(selectEvent(state, eventId), selectUid(state));
+
+const blankFor = weakMapMemoize(blankBook);
+
+/** What one role was given is never shown under another. */
+export function selectStoredBook(state, eventId) {
+  const role = selectRole(state, eventId);
+  const book = state.books[eventId];
+  return book?.role === role ? book : blankFor(role);
+}
+
+/** Whether the phone has every row of these parts, as of the last time that it had signal. */
+export function selectIsWhole(state, eventId, parts = PARTS) {
+  const { rows, lacks, cursor } = selectStoredBook(state, eventId);
+  const { news, problems } = state.sync;
+  const missedNews = news[eventId] > cursor && problems[eventId];
+  return Boolean(rows) && !missedNews && !parts.some((part) => lacks.includes(part));
+}
+
+/** Why a book, or with no event the app's lists, cannot be brought up to date: a code, or null. */
+export function selectProblem(state, eventId) {
+  if (!selectOnline(state)) return 'offline';
+  const { problems } = state.sync;
+  const outdated = Object.values(problems).find((code) => code === 'update-app');
+  return outdated ?? problems[eventId] ?? selectFeed(state, 'events').problem;
+}
+
+const indexOf = weakMapMemoize((rows) => {
+  const index = new Map();
+  for (const row of rows) {
+    index.set(row.id, row);
+    if (row.receiptSeq) index.set(String(row.receiptSeq), row);
+  }
+  return index;
+});
+
+/** Runs a queued item's effect on a draft. */
+export function applyItem(draft, item, uid) {
+  const { type, at, timeSource, data } = item;
+  const input = isEntry(item) ? { ...data, givenAt: at, timeSource } : inputOf(item);
+  ACTIONS[type].effect(draft, input, { uid, at });
+}
+
+const selectRows = (state, eventId) => selectStoredBook(state, eventId).rows ?? NO_ROWS;
+
+/** The stored book with the queue's effects laid over it. Its cost follows the queue, not the book. */
+export const selectDraft = createSelector(
+  [selectRows, selectEventOrTrace, selectWaiting, selectUid],
+  (rows, event, items, uid) => {
+    const draft = createDraft(event, (part, key) => indexOf(rows[part]).get(key));
+    for (const item of items.filter(({ eventId }) => eventId === event.id)) {
+      try {
+        applyItem(draft, item, uid);
+      } catch (error) {
+        // The book has moved on since it was saved. The server will refuse it too, and say why.
+        if (!(error instanceof Refusal)) throw error;
+      }
+    }
+    return draft;
+  },
+);
+
+function withChanges(rows, changes) {
+  if (!changes.length) return rows;
+  const changed = new Map(changes.map(({ after }) => [after.id, { ...after, unsynced: true }]));
+  const added = changes.filter(({ before }) => !before).map(({ after }) => changed.get(after.id));
+  return rows.map((row) => changed.get(row.id) ?? row).concat(added);
+}
+
+/**
+ * @returns {{ entries, announcements, handovers, expenses, messages }} lists of records. One that the
+ *   queue adds or changes is marked `unsynced`.
+ */
+export const selectBook = createSelector([selectRows, selectDraft], (rows, draft) =>
+  Object.fromEntries(PARTS.map((part) => [part, withChanges(rows[part], draft.changesTo(part))])),
+);
+
+/** One entry, by its id or its place in the run of receipts. Null if the phone lacks it. */
+export const selectEntry = (state, eventId, key) => selectDraft(state, eventId).get('entries', key);
+
+/** Whether the queue changes whether an entry that the server has counts, or is asked about. */
+export function selectHasUnsyncedChange(state, eventId, id) {
+  const { before, after } = selectDraft(state, eventId).changes.get(`entries/${id}`) ?? {};
+  return (
+    Boolean(before) && (before.status !== after.status || before.voidRequest !== after.voidRequest)
+  );
+}

@@ -1,0 +1,27 @@
+// Creating an event, and changing its settings. Inputs are those in functions/domain/actions.js.
+
+import { upsert } from '../../utils/upsert';
+import { startEmptyBook } from '../book/storage';
+import { editRows } from '../feeds/operations';
+import { serverAction, serverActionOnceSynced } from '../server';
+import { selectUid } from '../session/slice';
+
+/** Resolves to the event, which is then ready for recording even if the signal goes at once. */
+export const createEvent = (values) => async (dispatch, getState) => {
+  const uid = selectUid(getState());
+  const { event } = await dispatch(serverAction('createEvent')(values));
+  await dispatch(editRows(uid, 'events', (events) => upsert(events, [event])));
+  if (!event.revision) await dispatch(startEmptyBook(uid, event));
+  return event;
+};
+
+export const updateEvent = serverAction('updateEvent');
+export const setSenderName = serverAction('setSenderName');
+export const setAutoSms = serverAction('setAutoSms');
+export const addRecipient = serverAction('addRecipient');
+export const removeRecipient = serverAction('removeRecipient');
+export const closeEvent = serverActionOnceSynced('closeEvent');
+export const reopenEvent = serverAction('reopenEvent');
+
+/** Resolves to `{ entries, more }`. */
+export const searchEvents = serverAction('searchEvents');

@@ -1,0 +1,39 @@
+// The phone itself: its link, its clock, and the preferences that stay whoever is signed in.
+
+import { createSlice } from '@reduxjs/toolkit';
+
+export const phoneSlice = createSlice({
+  name: 'phone',
+  initialState: {
+    online: true,
+    // `{ offset, serverTime }`: how far behind the server's its clock was, and when that was.
+    clock: null,
+    preferences: { printer: null, paperMm: 58, printOnSave: false, hideAmounts: false },
+    // The names of the stored values that were damaged.
+    unreadable: [],
+  },
+  reducers: {
+    linkChanged(phone, { payload }) {
+      phone.online = payload;
+    },
+    clockChecked(phone, { payload }) {
+      phone.clock = payload;
+    },
+    preferencesChanged(phone, { payload }) {
+      Object.assign(phone.preferences, payload);
+    },
+    valueUnreadable(phone, { payload }) {
+      phone.unreadable.push(payload);
+    },
+    valueReplaced(phone, { payload }) {
+      phone.unreadable = phone.unreadable.filter((name) => name !== payload);
+    },
+  },
+});
+
+export const { clockChecked, linkChanged, preferencesChanged, valueReplaced, valueUnreadable } =
+  phoneSlice.actions;
+
+export const selectOnline = (state) => state.phone.online;
+export const selectPreferences = (state) => state.phone.preferences;
+export const selectIsUnreadable = (state, name) => state.phone.unreadable.includes(name);

@@ -1,0 +1,97 @@
+// The queue: actions that this phone has saved, and has not yet seen in the server's book.
+// An item is `{ id, seq, type, eventId, eventName, at, timeSource, data, about?, refusal? }`. Its
+// type is a row of ACTIONS, and `at` and `timeSource` are what `readClock` gave when it was made.
+
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
+import { ACTIONS } from '../../../functions/domain/actions';
+import { signedIn } from '../session/slice';
+
+export const queueSlice = createSlice({
+  name: 'queue',
+  initialState: {
+    items: [],
+    lastSeq: 0,
+    // Stored items that are damaged.
+    unreadable: [],
+    // By item: `{ count, code, at }`, for one that the server has failed to deal with.
+    failures: {},
+  },
+  reducers: {
+    seqTaken(queue) {
+      queue.lastSeq += 1;
+    },
+    itemSaved(queue, { payload: { item } }) {
+      const others = original(queue).items.filter(({ id }) => id !== item.id);
+      queue.items = [...others, item].sort((a, b) => a.seq - b.seq);
+      delete queue.failures[item.id];
+    },
+    itemsRemoved(queue, { payload: { ids } }) {
+      for (const list of ['items', 'unreadable']) {
+        const kept = original(queue)[list].filter(({ id }) => !ids.includes(id));
+        if (kept.length < original(queue)[list].length) queue[list] = kept;
+      }
+      ids.forEach((id) => delete queue.failures[id]);
+    },
+    itemsFailed(queue, { payload: { ids, code, at } }) {
+      for (const id of ids) {
+        queue.failures[id] = { count: (queue.failures[id]?.count ?? 0) + 1, code, at };
+      }
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(signedIn, (queue, { payload: { items, unreadable } }) => {
+      Object.assign(queue, { items, unreadable, lastSeq: items.at(-1)?.seq ?? 0 });
+    }),
+});
+
+export const { itemSaved, itemsFailed, itemsRemoved, seqTaken } = queueSlice.actions;
+
+const FAILURES_BEFORE_SHOWING = 3;
+
+export const isEntry = ({ type }) => Boolean(ACTIONS[type].uploaded);
+const movesMoney = ({ type }) => !ACTIONS[type].minor;
+
+/** What an item's action is given. Its own id lets the server count it once. */
+export const inputOf = ({ id, data }) => ({ ...data, requestId: id });
+
+export const selectItems = (state) => state.queue.items;
+export const selectUnreadable = (state) => state.queue.unreadable;
+
+/** Items that still stand. A refused entry is still cash in a hand; a refused action did nothing. */
+export const selectWaiting = createSelector(selectItems, (items) =>
+  items.filter((item) => isEntry(item) || !item.refusal),
+);
+
+export const selectRefused = createSelector(selectItems, (items) =>
+  items.filter((item) => item.refusal),
+);
+
+/** How many of the waiting items move money. */
+export const selectUnsyncedCount = createSelector(
+  selectWaiting,
+  (items) => items.filter(movesMoney).length,
+);
+
+/** Whether the queue is about to change an event's money. */
+export const selectHasUnsynced = (state, eventId) =>
+  selectWaiting(state).some(
+    (item) => item.eventId === eventId && movesMoney(item) && !item.refusal,
+  );
+
+/** `{ [item's id]: code }`, for each item that has failed too often to be mere bad luck. */
+export const selectFailing = createSelector(
+  (state) => state.queue.failures,
+  (failures) =>
+    Object.fromEntries(
+      Object.entries(failures)
+        .filter(([, { count }]) => count >= FAILURES_BEFORE_SHOWING)
+        .map(([id, { code }]) => [id, code]),
+    ),
+);
+
+/** How many items need the user's eye: refused, failing or damaged. */
+export const selectTroubleCount = createSelector(
+  [selectItems, selectFailing, selectUnreadable],
+  (items, failing, unreadable) =>
+    items.filter((item) => item.refusal || failing[item.id]).length + unreadable.length,
+);

@@ -1,0 +1,182 @@
+// One job's talk with the server. Its entries are written to Firestore; then one call numbers them,
+// runs its actions and brings the book's changes. An item leaves the queue only once the stored book
+// shows what became of it, so the phone's figures hold it exactly once at every moment.
+
+import { ACTIONS } from '../../../functions/domain/actions';
+import { FORMATS } from '../../../functions/domain/formats';
+import { ensure } from '../../../functions/domain/refusal';
+import { resultOf } from '../../services/serverService';
+import { selectEntry } from '../book/selectors';
+import { keepRead } from '../inbox/operations';
+import { checkClock } from '../phone/operations';
+import { removeItems, saveItem } from '../queue/operations';
+import { inputOf, isEntry, itemsFailed, selectUnreadable, selectWaiting } from '../queue/slice';
+import { online } from '../server';
+import { selectUid } from '../session/slice';
+import { forgetEvent, selectPageRequest, takePage } from './pages';
+import { exchangeBegan, exchangeEnded, pageTimed, refreshWanted } from './slice';
+
+const REPORT_EVERY_MS = 2 * 60 * 1000;
+
+function documentOf(state, { id, eventId, seq, at, timeSource, data }, now) {
+  const { status, voidRequest } = selectEntry(state, eventId, id) ?? {};
+  return {
+    ...data,
+    format: FORMATS.database,
+    status: 'pending_sync',
+    deviceSeq: seq,
+    // A gift that the queue goes on to void or correct must not be texted in between.
+    held: status === 'void' || voidRequest?.status === 'open',
+    givenAt: timeSource === 'unknown' ? null : at,
+    sentAt: now,
+  };
+}
+
+/** Resolves to whether Firestore took them. */
+const upload = (entries) => (dispatch, getState) => {
+  const write = async ({ auth, database, now }, uid) => {
+    await auth.tokenOf(uid);
+    await database.createEntries(entries.map((item) => documentOf(getState(), item, now())));
+    return true;
+  };
+  return dispatch(online(write)).catch((error) => {
+    if (error.code === 'not-allowed' || error.code === 'malformed') return false;
+    throw error;
+  });
+};
+
+/** Calls a list of actions, leaving out any that is false, and gives each one's outcome by itself. */
+const callAll = (uid, list) => async (dispatch, getState) => {
+  const calls = list.filter(Boolean);
+  ensure(uid === selectUid(getState()), 'signed-out');
+  const { now, outcomes } = await dispatch(online(({ server }) => server.callList(calls, uid)));
+  ensure(uid === selectUid(getState()), 'signed-out');
+  await dispatch(checkClock(now));
+  return { serverTime: now, outcomeOf: (call) => outcomes[calls.indexOf(call)] };
+};
+
+const callOf = (item) => ({
+  name: item.type,
+  data: inputOf(item),
+  madeAt: item.timeSource === 'unknown' ? null : item.at,
+});
+
+/** `outcomes` are `[item, outcome]`, where an outcome is as the server gives one for an action. */
+const settleItems =
+  (uid, outcomes) =>
+  async (dispatch, getState, { now }) => {
+    const idsOf = (test) => outcomes.filter(([, outcome]) => test(outcome)).map(([{ id }]) => id);
+    for (const [item, { refusal }] of outcomes) {
+      if (!refusal || refusal.code === item.refusal?.code) continue;
+      const otherwise = refusal.code === 'not-allowed' && ACTIONS[item.type].otherwise;
+      const change = otherwise ? { type: otherwise } : { refusal };
+      await dispatch(saveItem(uid, { ...item, ...change }));
+    }
+    for (const [{ id }, { failed, cause = 'server-fault' }] of outcomes) {
+      if (failed) dispatch(itemsFailed({ uid, ids: [id], code: cause, at: now() }));
+    }
+    await dispatch(
+      removeItems(
+        uid,
+        idsOf((outcome) => 'result' in outcome),
+      ),
+    );
+  };
+
+/** Rules give no reason for a refusal, so what became of an entry is read from the page. */
+function entryOutcomes(entries, taken, page, arrived) {
+  const isSettled = ({ id }) => arrived.entries.some((entry) => entry.id === id);
+  const isThere = (item) => isSettled(item) || page.pending.includes(item.id);
+  const someWereThere = entries.some(isThere);
+  return entries.map((item) => {
+    if (isSettled(item)) return [item, { result: null }];
+    if (taken || isThere(item)) return [item, { failed: true }];
+    // One that was there already fails its whole batch, through no fault of the others.
+    if (someWereThere) return [item, { skipped: true }];
+    const refusal = entries.length === 1 ? { code: 'entry-refused' } : null;
+    return [item, { failed: true, cause: 'entry-refused', refusal }];
+  });
+}
+
+/** Whether to tell the organisers that, once these entries are in, nothing is left on this phone. */
+function shouldReport(state, eventId, uploaded, now) {
+  const isLeft = (item) => item.eventId === eventId && !uploaded.includes(item);
+  const mayBeLeft = (item) => (item.eventId ?? eventId) === eventId;
+  if (selectWaiting(state).some(isLeft) || selectUnreadable(state).some(mayBeLeft)) return false;
+  return uploaded.length > 0 || !(Math.abs(now - state.sync.reportedAt[eventId]) < REPORT_EVERY_MS);
+}
+
+const exchangeInEvent =
+  (uid, job) =>
+  async (dispatch, getState, { now }) => {
+    const { eventId, items } = job;
+    const entries = items.filter(isEntry);
+    const actions = items.filter((item) => !isEntry(item)).map((item) => [item, callOf(item)]);
+    const taken = entries.length > 0 && (await dispatch(upload(entries)));
+
+    dispatch(exchangeBegan({ uid, eventId }));
+    const began = now();
+    const reports = shouldReport(getState(), eventId, taken ? entries : [], began);
+    const read = { name: 'readBook', data: selectPageRequest(getState(), job) };
+    const { serverTime, outcomeOf } = await dispatch(
+      callAll(uid, [
+        entries.length > 0 && { name: 'drainEvent', data: { eventId } },
+        ...actions.map(([, call]) => call),
+        reports && { name: 'reportSynced', data: { eventId } },
+        read,
+      ]),
+    );
+    const ms = now() - began;
+
+    const { refusal } = outcomeOf(read);
+    if (refusal?.code === 'event-gone') {
+      const stranded = selectWaiting(getState()).filter((item) => item.eventId === eventId);
+      await dispatch(
+        settleItems(
+          uid,
+          stranded.map((item) => [item, { refusal }]),
+        ),
+      );
+      await dispatch(forgetEvent(uid, eventId));
+    }
+    const page = resultOf(outcomeOf(read));
+    const arrived = await dispatch(takePage(uid, read.data, page, serverTime));
+    // A damaged item that had been sent before it was damaged is safe after all.
+    const found = selectUnreadable(getState()).filter(({ id }) =>
+      selectEntry(getState(), eventId, id),
+    );
+    await dispatch(
+      settleItems(uid, [
+        ...entryOutcomes(entries, taken, page, arrived),
+        ...actions.map(([item, call]) => [item, outcomeOf(call)]),
+        ...found.map((item) => [item, { result: null }]),
+      ]),
+    );
+
+    if (!items.length && read.data.limit && page.cursor < page.revision)
+      dispatch(pageTimed({ uid, ms }));
+    // After sending, or when the event has been closed or its team changed, a report is due again.
+    const isDue = !reports && (items.length > 0 || Boolean(page.eventName));
+    const lastReport = isDue ? null : getState().sync.reportedAt[eventId];
+    dispatch(exchangeEnded({ uid, eventId, reportedAt: reports ? now() : lastReport }));
+    if (isDue && shouldReport(getState(), eventId, [], now())) {
+      dispatch(refreshWanted({ uid, eventIds: [eventId] }));
+    }
+  };
+
+/** Marks in the inbox belong to no event. */
+const exchangeInbox = (uid, items) => async (dispatch) => {
+  const calls = items.map(callOf);
+  const { outcomeOf } = await dispatch(callAll(uid, calls));
+  for (const item of items) await dispatch(keepRead(uid, item));
+  await dispatch(
+    settleItems(
+      uid,
+      items.map((item, at) => [item, outcomeOf(calls[at])]),
+    ),
+  );
+};
+
+/** Rejects if the link or the server fails. Any part of it can be sent again, and counts once. */
+export const exchange = (uid, job) =>
+  job.eventId ? exchangeInEvent(uid, job) : exchangeInbox(uid, job.items);

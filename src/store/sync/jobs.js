@@ -1,0 +1,96 @@
+// Chooses what to ask of the server next. A job is `{ eventId, items }`: some of one event's queue,
+// or none when its book only needs bringing up to date.
+
+import { recordsOf } from '../../../functions/domain/actions';
+import { selectStoredBook } from '../book/selectors';
+import { selectEvent, selectEvents } from '../events/selectors';
+import { isEntry, selectWaiting } from '../queue/slice';
+
+// Small enough to go up within the time-out at 50 kbit/s.
+const BATCH = 25;
+const LONGEST_REST_MS = 60_000;
+
+/**
+ * Whether the phone keeps all of an event's book up to date, rather than only its totals. Closing
+ * does not stop that, since the accounts come afterwards.
+ */
+export function selectIsFollowed(state, eventId) {
+  if (state.sync.open.some((screen) => screen.eventId === eventId)) return true;
+  const event = selectEvent(state, eventId);
+  const { cursor, totals } = selectStoredBook(state, eventId);
+  return Boolean(event) && (event.status === 'active' || cursor > 0 || totals?.requestCount > 0);
+}
+
+/** Those on the screen first. */
+const selectEventIds = (state) => [
+  ...new Set([
+    ...state.sync.open.map(({ eventId }) => eventId).reverse(),
+    ...(selectEvents(state) ?? []).map(({ id }) => id),
+    ...Object.keys(state.sync.wanted),
+  ]),
+];
+
+export const selectFollowedIds = (state) =>
+  selectEventIds(state).filter((eventId) => selectIsFollowed(state, eventId));
+
+function isBehind(state, eventId) {
+  const { wanted, news, problems } = state.sync;
+  if (wanted[eventId]) return true;
+  if (problems[eventId] === 'event-gone') return false;
+  const { cursor, revision } = selectStoredBook(state, eventId);
+  if (revision === null || selectEvent(state, eventId)?.revision > revision) return true;
+  return selectIsFollowed(state, eventId) && Math.max(revision, news[eventId] ?? 0) > cursor;
+}
+
+/** An entry that the rules refused is tried again, but nothing brings a deleted event back. */
+export const isSendable = ({ refusal }) => refusal?.code !== 'event-gone';
+
+export const selectHasWork = (state) =>
+  selectWaiting(state).some(isSendable) || selectEventIds(state).some((id) => isBehind(state, id));
+
+/** Whether an item has failed too lately to be tried again. The wait doubles with each failure. */
+export function isResting(state, { id }, now) {
+  const { count, at } = state.queue.failures[id] ?? {};
+  return Math.abs(now - at) < Math.min(500 * 2 ** count, LONGEST_REST_MS);
+}
+
+/**
+ * The oldest items that can go together. Order holds per record: an item waits only for earlier ones
+ * on a record that it concerns. One that has failed goes alone, after the rest, so that it cannot
+ * take others down with it.
+ */
+function nextItems(state, mayGo) {
+  const { failures } = state.queue;
+  const batch = [];
+  const suspects = [];
+  // Records with an earlier item that stays behind, and those with an earlier action in this batch.
+  const held = new Set();
+  const actedOn = new Set();
+  for (const item of selectWaiting(state)) {
+    if (batch.length === BATCH) break;
+    const records = recordsOf(item.type, item.data).map((record) => `${item.eventId}/${record}`);
+    // A batch's entries are written before its actions are called.
+    const waits = (record) => held.has(record) || (isEntry(item) && actedOn.has(record));
+    const isReady = isSendable(item) && mayGo(item) && !records.some(waits);
+    const isSuspect = item.refusal || failures[item.id];
+    const joins = isReady && !isSuspect && item.eventId === (batch[0] ?? item).eventId;
+    if (joins) batch.push(item);
+    else if (isReady && isSuspect) suspects.push(item);
+    if (!joins || !isEntry(item)) records.forEach((record) => (joins ? actedOn : held).add(record));
+  }
+  const tries = ({ id }) => failures[id]?.count ?? 0;
+  return batch.length ? batch : suspects.sort((a, b) => tries(a) - tries(b)).slice(0, 1);
+}
+
+/**
+ * Sending comes first, so a long download never holds up a gift.
+ * @param {(item: object) => boolean} mayGo
+ * @param {(eventId: string) => boolean} mayFetch
+ * @returns the job, or null if there is none
+ */
+export function nextJob(state, mayGo, mayFetch) {
+  const items = nextItems(state, mayGo);
+  if (items.length) return { eventId: items[0].eventId, items };
+  const eventId = selectEventIds(state).find((id) => mayFetch(id) && isBehind(state, id));
+  return eventId ? { eventId, items } : null;
+}

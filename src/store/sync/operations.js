@@ -1,0 +1,118 @@
+// A pass: sends what can be sent of the queue, and then brings the books up to date.
+
+import { Refusal, ensure } from '../../../functions/domain/refusal';
+import { isWhole } from '../../../functions/domain/totals';
+import { isLinkFailure } from '../../services/requests';
+import { selectBook, selectIsWhole, selectStoredBook } from '../book/selectors';
+import { keepBook, loadRows } from '../book/storage';
+import { selectEvent } from '../events/selectors';
+import { itemsFailed, selectHasUnsynced } from '../queue/slice';
+import { selectUid } from '../session/slice';
+import { exchange } from './exchange';
+import { isResting, nextJob } from './jobs';
+import { exchangeFailed, refreshWanted, screenClosed, screenOpened } from './slice';
+
+/** Whether a failure says nothing about the items that were being sent. */
+const isBlameless = (error) =>
+  isLinkFailure(error) || ['busy', 'signed-out', 'update-app', 'storage-full'].includes(error.code);
+
+/**
+ * Each item is tried once, and an event whose exchange fails is left for the next pass.
+ * Rejects with the first failure, after doing all that it could.
+ * @param {object} [options]
+ * @param {boolean} [options.atOnce] also tries items that are resting after a failure
+ * @param {boolean} [options.brief] fetches at most a page of a book, and only where it sent something
+ * @param {string} [options.only] the one event to deal with
+ */
+export const syncPass =
+  ({ atOnce, brief, only } = {}) =>
+  async (dispatch, getState, { inTurn, now }) => {
+    const uid = selectUid(getState());
+    const tried = new Set();
+    const sentTo = new Set();
+    const failedIn = new Set();
+    const fetched = new Set();
+    let failure;
+
+    const isOpen = (eventId) => !failedIn.has(eventId) && (!only || eventId === only);
+    const mayGo = (item) =>
+      isOpen(item.eventId) && !tried.has(item) && (atOnce || !isResting(getState(), item, now()));
+    const mayFetch = (id) => isOpen(id) && !fetched.has(id) && (!brief || sentTo.has(id));
+
+    async function runNextJob() {
+      const job = uid && uid === selectUid(getState()) && nextJob(getState(), mayGo, mayFetch);
+      if (!job) return false;
+      const { eventId, items } = job;
+      items.forEach((item) => tried.add(item));
+      try {
+        await dispatch(exchange(uid, job));
+        const { cursor, revision } = selectStoredBook(getState(), eventId);
+        // After a failure, trying that again matters more than the rest of a long download.
+        if (items.length) sentTo.add(eventId);
+        else if (cursor === revision || failure || brief) fetched.add(eventId);
+      } catch (error) {
+        failure ??= error;
+        failedIn.add(eventId);
+        const code = error instanceof Refusal ? error.code : 'server-fault';
+        dispatch(exchangeFailed({ uid, eventId, problem: code }));
+        const ids = isBlameless(error) ? [] : items.map(({ id }) => id);
+        dispatch(itemsFailed({ uid, ids, code, at: now() }));
+      }
+      return true;
+    }
+
+    while (await inTurn(runNextJob));
+    if (failure) throw failure;
+  };
+
+/** "Send now". */
+export const sendNow = () => syncPass({ atOnce: true, brief: true });
+
+/**
+ * Keeps all of a book on the phone and up to date, for as long as a screen shows it.
+ * @param {string} [entryKey] an entry to fetch before the others
+ * @returns the function to call when the screen closes
+ */
+export const openBook =
+  (eventId, entryKey) =>
+  (dispatch, getState, { newId, reportError }) => {
+    const key = newId();
+    const isFirst = !getState().sync.open.some((screen) => screen.eventId === eventId);
+    dispatch(screenOpened({ key, eventId, entryKey }));
+    if (isFirst) dispatch(refreshWanted({ eventIds: [eventId] }));
+    dispatch(loadRows(eventId)).catch(reportError);
+    return () => void dispatch(screenClosed({ key }));
+  };
+
+/** Brings all of one event's book up to date, after sending its part of the queue. */
+export const refreshBook = (eventId) => async (dispatch) => {
+  const close = dispatch(openBook(eventId));
+  await dispatch(loadRows(eventId));
+  dispatch(refreshWanted({ eventIds: [eventId] }));
+  await dispatch(syncPass({ only: eventId })).finally(close);
+};
+
+/**
+ * An organiser's book as the server holds it now, checked against the server's totals. Refuses
+ * rather than let part of it pass for the whole.
+ * @returns {Promise<{ event, entries, handovers, expenses, messages, syncedAt }>}
+ */
+export const fetchWholeBook = (eventId) => async (dispatch, getState) => {
+  for (let tries = 0; tries < 2; tries += 1) {
+    await dispatch(refreshBook(eventId));
+    const state = getState();
+    ensure(!selectHasUnsynced(state, eventId), 'sync-first');
+    const { role, totals, syncedAt } = selectStoredBook(state, eventId);
+    ensure(role === 'organiser', 'not-allowed');
+    const book = selectBook(state, eventId);
+    if (selectIsWhole(state, eventId) && isWhole(book.entries, totals)) {
+      return {
+        ...book,
+        event: { ...selectEvent(state, eventId), nextSeq: totals.nextSeq },
+        syncedAt,
+      };
+    }
+    await dispatch(keepBook(selectUid(state), eventId, null));
+  }
+  throw new Refusal('books-incomplete');
+};

@@ -1,0 +1,111 @@
+// Asks for a page of a book's changes, and takes it in.
+
+import { ACTIONS } from '../../../functions/domain/actions';
+import { unpack } from '../../../functions/domain/packing';
+import { ensure } from '../../../functions/domain/refusal';
+import { upsert } from '../../utils/upsert';
+import { selectRole, selectStoredBook } from '../book/selectors';
+import { PARTS } from '../book/slice';
+import { keepBook, loadRows } from '../book/storage';
+import { selectEvent } from '../events/selectors';
+import { editRows } from '../feeds/operations';
+import { selectUnreadable } from '../queue/slice';
+import { selectIsFollowed } from './jobs';
+import { FIRST_PAGE } from './slice';
+
+const UNREADABLE_ASKED = 100;
+
+/** Records that cannot wait for their page: the job's own, an open receipt, and damaged items. */
+function urgentRecords(state, { eventId, items }, { lacks }) {
+  const receipts = state.sync.open.filter((each) => each.eventId === eventId && each.entryKey);
+  return [
+    ...items.flatMap(({ type, data }) => ACTIONS[type].concerns(data)),
+    ...(lacks.includes('entries') ? receipts : []).map(({ entryKey }) => ['entries', entryKey]),
+    ...selectUnreadable(state)
+      .slice(0, UNREADABLE_ASKED)
+      .map(({ id }) => ['entries', id]),
+  ];
+}
+
+/** The input of `readBook` for a job. */
+export function selectPageRequest(state, job) {
+  const { eventId, items } = job;
+  const book = selectStoredBook(state, eventId);
+  const { pageSize } = state.sync;
+  const followedLimit = selectIsFollowed(state, eventId) ? pageSize : 0;
+  return {
+    eventId,
+    role: book.role,
+    after: book.cursor,
+    seen: book.revision,
+    syncedAfter: Math.max(0, ...Object.values(book.syncedAt)),
+    limit: items.length ? Math.min(pageSize, FIRST_PAGE) : followedLimit,
+    also: urgentRecords(state, job, book),
+  };
+}
+
+/** Takes an event off the phone, with its book. */
+export const forgetEvent = (uid, eventId) => async (dispatch, getState) => {
+  const others = (events) => events.filter(({ id }) => id !== eventId);
+  if (selectEvent(getState(), eventId)) await dispatch(editRows(uid, 'events', others));
+  await dispatch(keepBook(uid, eventId, null));
+};
+
+/** A page says whether the user is still on the team, unless the listener has said something newer. */
+const takeEvent =
+  (uid, { eventId, role: roleAsked }, page) =>
+  async (dispatch, getState) => {
+    const known = selectEvent(getState(), eventId);
+    const leftMeanwhile = roleAsked && !known;
+    if (page.event && !leftMeanwhile && known?.revision !== page.event.revision) {
+      await dispatch(editRows(uid, 'events', (events) => upsert(events, [page.event])));
+    } else if (!page.role && known?.revision <= page.revision) {
+      await dispatch(forgetEvent(uid, eventId));
+    }
+  };
+
+const unpackTotals = ({ byCollector, recent, ...totals }) => ({
+  ...totals,
+  byCollector: unpack(byCollector),
+  recent: unpack(recent),
+});
+
+/**
+ * Puts a page in the store and on the disk. Refuses with `busy` if the book that it was asked for
+ * has changed hands since.
+ * @param {number} serverTime when the server answered
+ * @returns {Promise<{ [part: string]: object[] }>} the rows that it brought
+ */
+export const takePage = (uid, request, page, serverTime) => async (dispatch, getState) => {
+  const { eventId } = request;
+  const arrived = Object.fromEntries(
+    PARTS.map((part) => [part, page.rows[part] ? unpack(page.rows[part]) : []]),
+  );
+  await dispatch(takeEvent(uid, request, page));
+  if (Object.keys(page.rows).length) await dispatch(loadRows(eventId));
+
+  const book = selectStoredBook(getState(), eventId);
+  const builtOn = request.role === page.role ? request : { after: 0, seen: null };
+  ensure(selectRole(getState(), eventId) === page.role, 'busy');
+  ensure(builtOn.seen === null || book.revision === builtOn.seen, 'busy');
+  // The stored rows may have turned out to be damaged, and then the page leaves a gap.
+  const cursor = book.cursor >= builtOn.after ? page.cursor : book.cursor;
+  const isWhole = cursor === page.revision;
+  const merged = (part) => [part, upsert(book.rows[part], arrived[part])];
+  await dispatch(
+    keepBook(uid, eventId, {
+      ...book,
+      cursor,
+      revision: page.revision,
+      heardAt: serverTime,
+      lacks: isWhole ? [] : PARTS,
+      syncedAt: { ...book.syncedAt, ...page.syncedAt },
+      ...(isWhole && request.limit > 0 && { checkedAt: serverTime }),
+      ...(page.eventName && { eventName: page.eventName }),
+      ...(page.totals && { totals: unpackTotals(page.totals) }),
+      ...(page.memberships && { memberships: page.memberships }),
+      ...(Object.keys(page.rows).length && { rows: Object.fromEntries(PARTS.map(merged)) }),
+    }),
+  );
+  return arrived;
+};
