@@ -26,7 +26,10 @@ function shapeOf({ from, where, orderBy = [] }) {
   const shape = {
     collection: from[0].collectionId,
     equal: [],
-    sorted: orderBy.map(({ field, direction }) => [field.fieldPath, direction]),
+    // Every index ends with the document's name.
+    sorted: orderBy
+      .map(({ field, direction }) => [field.fieldPath, direction])
+      .filter(([name]) => name !== '__name__'),
   };
   for (const { field, op } of filtersOf(where)) {
     if (['EQUAL', 'IN', 'ARRAY_CONTAINS', 'IS_NULL'].includes(op))

@@ -1,18 +1,18 @@
-// The app without its screens: the real store, queue and Firestore code, under the real rules and
-// calling the real handlers. Any step on storage or the network can be made to fail.
+// The app without its screens: the real store, queue, storage and request code, under the real rules
+// and calling the real handlers. Any step on the disk or the network can be made to fail.
 
 import { randomUUID } from 'node:crypto';
 import { giftValues } from '../../dev/backend/world';
-import { Refusal } from '../../functions/domain/refusal';
 import { createServices } from '../../src/services';
 import { createValueStorage } from '../../src/services/valueStorage';
 import { createStore } from '../../src/store';
-import { selectFeedKey } from '../../src/store/feeds/selectors';
-import { loadCopy, refreshEvent } from '../../src/store/feeds/thunks';
-import { recordEntry } from '../../src/store/outbox/queue';
-import { selectWaiting } from '../../src/store/outbox/slice';
-import { syncOutbox } from '../../src/store/outbox/sync';
-import { start } from '../../src/store/session/thunks';
+import { selectBook } from '../../src/store/book/selectors';
+import { loadRows } from '../../src/store/book/storage';
+import { recordContribution } from '../../src/store/entries/operations';
+import { selectItems, selectWaiting } from '../../src/store/queue/slice';
+import { start } from '../../src/store/session/operations';
+import { refreshBook, syncPass } from '../../src/store/sync/operations';
+import { FUNCTIONS_URL, createLink, errorResponse } from './link';
 import { outcomeOf } from './server';
 import { memoryStorage } from './storage';
 
@@ -20,8 +20,9 @@ const never = () => new Promise(() => {});
 const nothing = async () => null;
 
 const DEVICE = {
+  backgroundTask: { setWanted: nothing },
   secureStore: { get: nothing, remove: nothing },
-  notifier: { clear: nothing },
+  notifier: { cancel: nothing, clear: nothing },
   sharing: { clear: nothing },
   bluetooth: {},
 };
@@ -29,19 +30,38 @@ const DEVICE = {
 const wrapEach = (service, wrap) =>
   Object.fromEntries(Object.entries(service).map(([name, step]) => [name, wrap(step)]));
 
+/** `commit` and how many entries, or the names of a call's actions. */
+function describeRequest({ url, options }) {
+  const body = JSON.parse(options.body);
+  if (body.writes) return `commit ${body.writes.length}`;
+  return body.data.actions?.map(({ name }) => name).join(' ') ?? url.split('/').pop();
+}
+
 /**
- * A fault is `{ kind, after }` and strikes once `after` steps have passed:
- * `kill` (the app dies), `dead` (requests go nowhere), `lost` (they arrive, their replies do not)
- * or `late` (they time out, and arrive when `deliverLate` is called).
+ * A fault is `{ kind, after }` and strikes once `after` steps have passed: `kill` (the app dies),
+ * `dead` (requests go nowhere), `lost` (they arrive, their replies do not), `late` (they fail, and
+ * arrive when `deliverLate` is called), `internal` (a call is done, and answers that it crashed) or
+ * `portal` (the network answers with a page of its own).
  */
 export async function createPhone(world, person, stored) {
   const disk = memoryStorage(stored);
-  const liteDb = world.clientOf(person);
   const late = [];
   let fault = null;
   let life;
 
   const strikes = (...kinds) => kinds.includes(fault?.kind) && fault.after-- <= 0;
+
+  async function carry(send, request) {
+    phone.requests.push(describeRequest(request));
+    if (phone.carry) return phone.carry(send, request);
+    if (!strikes('dead', 'lost', 'late', 'internal', 'portal')) return send();
+    const { kind } = fault;
+    if (kind === 'portal') return new Response('<h1>Top up your bundle</h1>');
+    if (kind === 'late') late.push(send);
+    if (kind === 'lost' || kind === 'internal') await send();
+    if (kind === 'internal') return errorResponse();
+    throw new TypeError('Network request failed');
+  }
 
   async function boot() {
     const mine = { alive: true };
@@ -60,45 +80,45 @@ export async function createPhone(world, person, stored) {
         if (!survives()) return never();
         return step(...args).finally(() => survives() || never());
       };
-    const remote = (step) =>
-      mortal(async (...args) => {
-        phone.requests.push(args[0]);
-        if (!strikes('dead', 'lost', 'late')) return step(...args);
-        const send = () => outcomeOf(step(...args));
-        if (fault.kind === 'late') late.push(send);
-        if (fault.kind === 'lost') await send();
-        throw new Refusal('unreachable');
-      });
 
-    const services = createServices({
-      connect: () => ({ liteDb }),
-      storage: wrapEach(disk.storage, mortal),
-      device: DEVICE,
-      newId: randomUUID,
-      now: () => Date.now() + phone.clockError,
-      reportError: (error) => phone.reported.push(error),
-      publicUrl: world.ctx.settings.publicUrl,
-    });
-    mine.store = createStore({
-      ...services,
-      auth: { ready: nothing, signOut: nothing },
-      server: { call: remote((name, data) => person.call(name, data)) },
-      database: wrapEach(services.database, remote),
-    });
+    // A dead app's requests fail rather than hang, so that they leave no timer running.
+    const dying = () => mine.death.then(() => Promise.reject(new TypeError('Killed')));
+    const carryWhileAlive = (...request) => Promise.race([mortal(carry)(...request), dying()]);
+    const { fetch, liteDb } = createLink(world, person, carryWhileAlive);
+    const currentUser = { uid: person.uid, getIdToken: async () => 'token' };
+    const auth = { authStateReady: nothing, signOut: nothing, currentUser };
+    mine.store = createStore(
+      createServices({
+        connect: () => ({ auth, liteDb }),
+        fetch,
+        functionsUrl: FUNCTIONS_URL,
+        storage: wrapEach(disk.storage, mortal),
+        device: DEVICE,
+        newId: randomUUID,
+        now: () => Date.now() + phone.clockError,
+        reportError: (error) => phone.reported.push(error),
+        publicUrl: world.ctx.settings.publicUrl,
+      }),
+    );
     life = mine;
-    await mine.store.dispatch(start());
-    await mine.store.dispatch(loadCopy(selectFeedKey(phone.state(), 'events')));
+    await phone.dispatch(start());
+    // A screen would do this.
+    await Promise.all(Object.keys(phone.state().books).map((id) => phone.dispatch(loadRows(id))));
   }
 
   const phone = {
     person,
     disk,
     clockError: 0,
+    /** If set, `(send, { url, options })` carries every request in place of the faults. */
+    carry: null,
     requests: [],
     reported: [],
     state: () => life.store.getState(),
     dispatch: (thunk) => life.store.dispatch(thunk),
-    queue: () => phone.state().outbox.items,
+    select: (selector, ...args) => selector(phone.state(), ...args),
+    queue: () => phone.select(selectItems),
+    book: (eventId) => phone.select(selectBook, eventId),
 
     async restart() {
       life.alive = false;
@@ -108,27 +128,26 @@ export async function createPhone(world, person, stored) {
     /** Gives 'ok', a refusal's code, or 'killed', after which the app is started again. */
     async run(thunk, planned) {
       fault = planned && { ...planned };
-      const outcome = await Promise.race([outcomeOf(phone.dispatch(thunk)), life.death]);
+      const outcome = await Promise.race([life.death, outcomeOf(phone.dispatch(thunk))]);
       fault = null;
       if (!life.alive) await boot();
       return outcome;
     },
 
-    open: (eventId) => phone.run(refreshEvent(eventId)),
+    /** Does what a listener's news of the event would. */
+    open: (eventId, planned) => phone.run(refreshBook(eventId), planned),
 
     async record(eventId, gift, planned) {
       const id = randomUUID();
-      return {
-        id,
-        outcome: await phone.run(recordEntry(id, eventId, giftValues(person, gift)), planned),
-      };
+      const save = recordContribution({ ...giftValues(person, gift), id, eventId });
+      return { id, outcome: await phone.run(save, planned) };
     },
 
-    sync: (planned) => phone.run(syncOutbox(), planned),
+    sync: (planned) => phone.run(syncPass({ atOnce: true }), planned),
 
-    /** Enough passes to empty the queue even if every trigger is lost. */
+    /** Enough passes to empty the queue. */
     async syncFully() {
-      for (let pass = 0; pass < 6 && selectWaiting(phone.state()).length; pass += 1)
+      for (let pass = 0; pass < 4 && phone.select(selectWaiting).length; pass += 1)
         await phone.sync();
     },
 

@@ -5,7 +5,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { emulators } from '../../dev/addresses';
 import { createWorld } from '../../dev/backend/world';
-import { recount } from '../../functions/domain/totals';
+import { summaryOf } from '../../functions/domain/totals';
 import { PAGES, TRIGGERS } from '../../functions/src/handlers';
 import { DEFAULT_CAPS } from '../../functions/src/settings';
 import { demandIndexes } from './indexes';
@@ -88,7 +88,7 @@ export async function setScene(world) {
     agent,
     announcer,
     as: (person, name, data) => person.call(name, { eventId, ...data }),
-    event: () => world.read(`events/${eventId}`),
+    event: () => world.eventWithTotals(eventId),
     entry: (id) => world.read(`contributions/${id}`),
     inbox: (person, kind) => world.list('notifications', { userId: person.uid, kind }),
     upload: (gifts, person = agent) => world.upload(eventId, person, gifts),
@@ -102,6 +102,8 @@ export const sceneTest = (title, body) =>
     const world = isolatedWorld();
     try {
       await body(await setScene(world));
+      // A test that expects the server to report a fault takes it off this list.
+      expect(world.faults).toEqual([]);
     } finally {
       await world.close();
     }
@@ -121,7 +123,7 @@ export const twice = (send) => Promise.all([send(), send()]);
 
 /** No entry is stuck, numbers have no gap or repeat, and the summary equals a recount. */
 export async function expectSoundBooks(world, eventId) {
-  const event = await world.read(`events/${eventId}`);
+  const event = await world.eventWithTotals(eventId);
   const entries = await world.list('contributions', { eventId });
   expect(entries.filter(({ status }) => status === 'pending_sync')).toEqual([]);
   const numbers = entries.map(({ receiptSeq }) => receiptSeq).filter(Boolean);
@@ -129,6 +131,6 @@ export async function expectSoundBooks(world, eventId) {
     Array.from({ length: event.nextSeq - 1 }, (_, at) => at + 1),
   );
   expect(new Set(entries.map(({ revision }) => revision)).size).toBe(entries.length);
-  expect(event.summary).toEqual(recount(entries));
+  expect((await world.read(`events/${eventId}/book/ledger`)).summary).toEqual(summaryOf(entries));
   return { event, entries };
 }

@@ -2,9 +2,9 @@
 
 import { isToCome, selectLatestGifts, selectUncounted } from '../../src/store/ledger/selectors';
 import { syncLedger } from '../../src/store/ledger/thunks';
-import { dismiss, queueAction } from '../../src/store/outbox/queue';
-import { selectUnsyncedCount } from '../../src/store/outbox/slice';
-import { linkChanged, selectOnline } from '../../src/store/phone';
+import { dismiss, queueAction } from '../../src/store/queue/operations';
+import { selectUnsyncedCount } from '../../src/store/queue/slice';
+import { linkChanged, selectOnline } from '../../src/store/phone/slice';
 import { createPhone } from '../support/phone';
 import { outcomeOf, sceneTest } from '../support/server';
 

@@ -3,7 +3,7 @@
 import * as fc from 'fast-check';
 import { SegmentedMessage } from 'sms-segments-calculator';
 import { describeReceipt } from '../../functions/domain/receipt';
-import { THANKS_WORDINGS, receiptMessage, thanksMessage } from '../../functions/src/sms/messages';
+import { THANKS_WORDINGS, receiptMessage, thanksMessage } from '../../functions/domain/messages';
 import { anEntry, anEvent } from '../support/books';
 
 const LONGEST_URL = `https://${'a'.repeat(80)}`;

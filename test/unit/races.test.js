@@ -3,7 +3,7 @@
 import { transact } from '../../functions/src/common/store';
 import { createStore } from '../../src/store';
 import { selectProfile, signedIn } from '../../src/store/session/slice';
-import { keepProfile } from '../../src/store/session/thunks';
+import { keepProfile } from '../../src/store/session/operations';
 
 test('a profile from before the user gave their name does not take it away', async () => {
   const store = createStore({});

@@ -1,6 +1,6 @@
 // When the queue is sent.
 
-import { createScheduler } from '../../src/store/outbox/scheduler';
+import { createScheduler } from '../../src/store/sync/scheduler';
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());

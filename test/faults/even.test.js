@@ -1,0 +1,5 @@
+// The fault simulation's even seeds.
+
+import { testSeeds } from './seeds';
+
+testSeeds(0);

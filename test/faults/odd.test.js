@@ -1,0 +1,5 @@
+// The fault simulation's odd seeds.
+
+import { testSeeds } from './seeds';
+
+testSeeds(1);
