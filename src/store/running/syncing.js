@@ -25,6 +25,10 @@ const selectListenedTo = (state) =>
     .sort()
     .join();
 
+/** Changes when a book gains or loses rows, and not with a reply that brought nothing new. */
+const selectProgress = (state) =>
+  Object.values(state.books).reduce((sum, { cursor }) => sum + cursor, 0);
+
 /** Listens for each followed event's revision. Returns the function that stops it. */
 const watchNews = () => (dispatch) => {
   const listeners = new Map();
@@ -91,7 +95,7 @@ export const keepSyncing =
       on((state) => state.sync.news, kick),
       // A failed pass asks for its books again, and must still wait its turn to try them.
       on((state) => Object.keys(state.sync.wanted).some((id) => !state.sync.problems[id]), kick),
-      on((state) => state.books, kick),
+      on(selectProgress, kick),
       on(selectEvents, () => {
         dispatch(tidyBooks()).catch(reportError);
         kick();

@@ -65,7 +65,9 @@ const callOf = (item) => ({
 const settleItems =
   (uid, outcomes) =>
   async (dispatch, getState, { now }) => {
-    const idsOf = (test) => outcomes.filter(([, outcome]) => test(outcome)).map(([{ id }]) => id);
+    const done = outcomes.filter(([, outcome]) => 'result' in outcome).map(([{ id }]) => id);
+    // First, since a full disk may not take a refusal.
+    await dispatch(removeItems(uid, done));
     for (const [item, { refusal }] of outcomes) {
       if (!refusal || refusal.code === item.refusal?.code) continue;
       const otherwise = refusal.code === 'not-allowed' && ACTIONS[item.type].otherwise;
@@ -75,12 +77,6 @@ const settleItems =
     for (const [{ id }, { failed, cause = 'server-fault' }] of outcomes) {
       if (failed) dispatch(itemsFailed({ uid, ids: [id], code: cause, at: now() }));
     }
-    await dispatch(
-      removeItems(
-        uid,
-        idsOf((outcome) => 'result' in outcome),
-      ),
-    );
   };
 
 /** Rules give no reason for a refusal, so what became of an entry is read from the page. */
@@ -98,6 +94,13 @@ function entryOutcomes(entries, taken, page, arrived) {
   });
 }
 
+/** Entries and damaged items that a page shows to have reached the server at some earlier try. */
+function foundIn(state, { entries, handovers, expenses }) {
+  const ids = new Set([...entries, ...handovers, ...expenses].map(({ id }) => id));
+  const unsure = [...selectWaiting(state).filter(isEntry), ...selectUnreadable(state)];
+  return unsure.filter(({ id }) => ids.has(id));
+}
+
 /** Whether to tell the organisers that, once these entries are in, nothing is left on this phone. */
 function shouldReport(state, eventId, uploaded, now) {
   const isLeft = (item) => item.eventId === eventId && !uploaded.includes(item);
@@ -111,8 +114,11 @@ const exchangeInEvent =
   async (dispatch, getState, { now }) => {
     const { eventId, items } = job;
     const entries = items.filter(isEntry);
-    const actions = items.filter((item) => !isEntry(item)).map((item) => [item, callOf(item)]);
-    const taken = entries.length > 0 && (await dispatch(upload(entries)));
+    const taken = !entries.length || (await dispatch(upload(entries)));
+    // An action on an entry that the server lacks would be refused for good.
+    const actions = items
+      .filter((item) => taken && !isEntry(item))
+      .map((item) => [item, callOf(item)]);
 
     dispatch(exchangeBegan({ uid, eventId }));
     const began = now();
@@ -141,15 +147,11 @@ const exchangeInEvent =
     }
     const page = resultOf(outcomeOf(read));
     const arrived = await dispatch(takePage(uid, read.data, page, serverTime));
-    // A damaged item that had been sent before it was damaged is safe after all.
-    const found = selectUnreadable(getState()).filter(({ id }) =>
-      selectEntry(getState(), eventId, id),
-    );
     await dispatch(
       settleItems(uid, [
         ...entryOutcomes(entries, taken, page, arrived),
         ...actions.map(([item, call]) => [item, outcomeOf(call)]),
-        ...found.map((item) => [item, { result: null }]),
+        ...foundIn(getState(), arrived).map((item) => [item, { result: null }]),
       ]),
     );
 

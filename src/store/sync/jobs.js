@@ -6,8 +6,6 @@ import { selectStoredBook } from '../book/selectors';
 import { selectEvent, selectEvents } from '../events/selectors';
 import { isEntry, selectWaiting } from '../queue/slice';
 
-// Small enough to go up within the time-out at 50 kbit/s.
-const BATCH = 25;
 const LONGEST_REST_MS = 60_000;
 
 /**
@@ -67,7 +65,7 @@ function nextItems(state, mayGo) {
   const held = new Set();
   const actedOn = new Set();
   for (const item of selectWaiting(state)) {
-    if (batch.length === BATCH) break;
+    if (batch.length === state.sync.batchSize) break;
     const records = recordsOf(item.type, item.data).map((record) => `${item.eventId}/${record}`);
     // A batch's entries are written before its actions are called.
     const waits = (record) => held.has(record) || (isEntry(item) && actedOn.has(record));

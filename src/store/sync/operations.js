@@ -3,21 +3,24 @@
 import { Refusal, ensure } from '../../../functions/domain/refusal';
 import { isWhole } from '../../../functions/domain/totals';
 import { isLinkFailure } from '../../services/requests';
-import { selectBook, selectIsWhole, selectStoredBook } from '../book/selectors';
+import { selectIsWhole, selectStoredBook } from '../book/selectors';
 import { keepBook, loadRows } from '../book/storage';
 import { selectEvent } from '../events/selectors';
 import { itemsFailed, selectHasUnsynced } from '../queue/slice';
 import { selectUid } from '../session/slice';
 import { exchange } from './exchange';
 import { isResting, nextJob } from './jobs';
-import { exchangeFailed, refreshWanted, screenClosed, screenOpened } from './slice';
+import { batchTimed, exchangeFailed, refreshWanted, screenClosed, screenOpened } from './slice';
 
 /** Whether a failure says nothing about the items that were being sent. */
 const isBlameless = (error) =>
-  isLinkFailure(error) || ['busy', 'signed-out', 'update-app', 'storage-full'].includes(error.code);
+  isLinkFailure(error) || ['busy', 'signed-out', 'update-app'].includes(error.code);
+
+/** Whether an item is just as it was before it was sent. */
+const isUntouched = ({ queue }, item) => queue.items.includes(item) && !queue.failures[item.id];
 
 /**
- * Each item is tried once, and an event whose exchange fails is left for the next pass.
+ * No item goes alone twice, and an event whose exchange fails is left for the next pass.
  * Rejects with the first failure, after doing all that it could.
  * @param {object} [options]
  * @param {boolean} [options.atOnce] also tries items that are resting after a failure
@@ -44,8 +47,13 @@ export const syncPass =
       if (!job) return false;
       const { eventId, items } = job;
       items.forEach((item) => tried.add(item));
+      const began = now();
       try {
         await dispatch(exchange(uid, job));
+        // What is left of a batch may only have been held up by another in it, so it goes again.
+        if (items.length > 1 && !items.every((item) => isUntouched(getState(), item))) {
+          items.forEach((item) => tried.delete(item));
+        }
         const { cursor, revision } = selectStoredBook(getState(), eventId);
         // After a failure, trying that again matters more than the rest of a long download.
         if (items.length) sentTo.add(eventId);
@@ -58,6 +66,8 @@ export const syncPass =
         const ids = isBlameless(error) ? [] : items.map(({ id }) => id);
         dispatch(itemsFailed({ uid, ids, code, at: now() }));
       }
+      const timing = { uid, ms: now() - began, failed: failedIn.has(eventId) };
+      if (items.length) dispatch(batchTimed(timing));
       return true;
     }
 
@@ -102,12 +112,11 @@ export const fetchWholeBook = (eventId) => async (dispatch, getState) => {
     await dispatch(refreshBook(eventId));
     const state = getState();
     ensure(!selectHasUnsynced(state, eventId), 'sync-first');
-    const { role, totals, syncedAt } = selectStoredBook(state, eventId);
+    const { role, totals, syncedAt, rows } = selectStoredBook(state, eventId);
     ensure(role === 'organiser', 'not-allowed');
-    const book = selectBook(state, eventId);
-    if (selectIsWhole(state, eventId) && isWhole(book.entries, totals)) {
+    if (selectIsWhole(state, eventId) && isWhole(rows.entries, totals)) {
       return {
-        ...book,
+        ...rows,
         event: { ...selectEvent(state, eventId), nextSeq: totals.nextSeq },
         syncedAt,
       };

@@ -9,21 +9,27 @@ import { PARTS } from '../book/slice';
 import { keepBook, loadRows } from '../book/storage';
 import { selectEvent } from '../events/selectors';
 import { editRows } from '../feeds/operations';
-import { selectUnreadable } from '../queue/slice';
+import { selectUnreadable, selectWaiting } from '../queue/slice';
 import { selectIsFollowed } from './jobs';
 import { FIRST_PAGE } from './slice';
 
-const UNREADABLE_ASKED = 100;
+// Of failed items, and of damaged ones. Together they stay within what one request may name.
+const MOST_ASKED = 50;
 
-/** Records that cannot wait for their page: the job's own, an open receipt, and damaged items. */
+/**
+ * Records that cannot wait for their page: the job's own, an open receipt, and those of failed or
+ * damaged items, which the page's totals may already count.
+ */
 function urgentRecords(state, { eventId, items }, { lacks }) {
   const receipts = state.sync.open.filter((each) => each.eventId === eventId && each.entryKey);
+  const hasFailed = (item) => item.eventId === eventId && state.queue.failures[item.id];
+  const failed = selectWaiting(state).filter(hasFailed).slice(0, MOST_ASKED);
   return [
-    ...items.flatMap(({ type, data }) => ACTIONS[type].concerns(data)),
+    ...upsert(items, failed).flatMap(({ type, data }) => ACTIONS[type].concerns(data)),
     ...(lacks.includes('entries') ? receipts : []).map(({ entryKey }) => ['entries', entryKey]),
     ...selectUnreadable(state)
-      .slice(0, UNREADABLE_ASKED)
-      .map(({ id }) => ['entries', id]),
+      .slice(0, MOST_ASKED)
+      .flatMap(({ id }) => ['entries', 'handovers', 'expenses'].map((part) => [part, id])),
   ];
 }
 

@@ -8,6 +8,10 @@ const PAGE_MS = 5000;
 const SMALLEST_PAGE = 25;
 /** Arrives in time even at 50 kbit/s. */
 export const FIRST_PAGE = 100;
+// Small enough to go up within the time-out at 50 kbit/s.
+const LARGEST_BATCH = 25;
+// Half the time-out.
+const SLOW_BATCH_MS = 10_000;
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -21,6 +25,7 @@ export const syncSlice = createSlice({
     problems: {},
     reportedAt: {},
     pageSize: FIRST_PAGE,
+    batchSize: LARGEST_BATCH,
   },
   reducers: {
     screenOpened(sync, { payload }) {
@@ -52,10 +57,17 @@ export const syncSlice = createSlice({
       const fitting = Math.round(sync.pageSize * Math.min(10, PAGE_MS / Math.max(ms, 1)));
       sync.pageSize = Math.max(SMALLEST_PAGE, Math.min(LIMITS.pageRecords, fitting));
     },
+    /** A batch that is too large for the link would time out for ever, so it is halved. */
+    batchTimed(sync, { payload: { ms, failed } }) {
+      const isSlow = ms > SLOW_BATCH_MS;
+      if (failed && isSlow) sync.batchSize = Math.ceil(sync.batchSize / 2);
+      if (!failed && !isSlow) sync.batchSize = Math.min(LARGEST_BATCH, sync.batchSize * 2);
+    },
   },
 });
 
 export const {
+  batchTimed,
   exchangeBegan,
   exchangeEnded,
   exchangeFailed,
