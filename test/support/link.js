@@ -36,7 +36,7 @@ export const errorResponse = (error = new HttpsError('internal', 'INTERNAL')) =>
 
 /**
  * @param {(send: () => Promise<Response>, request: { url, options }) => Promise<Response>} carry
- *   is handed every request, to send or to spoil
+ *   is handed every request, to send or to spoil. `send` may be given changes to its options.
  * @returns {{ fetch: Function, liteDb: object }}
  */
 export function createLink(world, person, carry) {
@@ -45,7 +45,8 @@ export function createLink(world, person, carry) {
     url.startsWith(FUNCTIONS_URL)
       ? answerCall(world, person, url.split('/').pop(), options)
       : realFetch(url, options);
-  const fetch = (url, options) => carry(() => send(url, options), { url, options });
+  const fetch = (url, options) =>
+    carry((changes) => send(url, { ...options, ...changes }), { url, options });
   links.set(link, fetch);
   return { fetch, liteDb: world.clientOf({ ...person, claims: { ...person.claims, link } }) };
 }

@@ -20,7 +20,6 @@ const never = () => new Promise(() => {});
 const nothing = async () => null;
 
 const DEVICE = {
-  backgroundTask: { setWanted: nothing },
   secureStore: { get: nothing, remove: nothing },
   notifier: { cancel: nothing, clear: nothing },
   sharing: { clear: nothing },
@@ -63,7 +62,7 @@ export async function createPhone(world, person, stored) {
     throw new TypeError('Network request failed');
   }
 
-  async function boot() {
+  async function boot({ opened = true } = {}) {
     const mine = { alive: true };
     mine.death = new Promise((resolve) => (mine.die = resolve));
 
@@ -87,20 +86,23 @@ export async function createPhone(world, person, stored) {
     const { fetch, liteDb } = createLink(world, person, carryWhileAlive);
     const currentUser = { uid: person.uid, getIdToken: async () => 'token' };
     const auth = { authStateReady: nothing, signOut: nothing, currentUser };
-    mine.store = createStore(
-      createServices({
-        connect: () => ({ auth, liteDb }),
-        fetch,
-        functionsUrl: FUNCTIONS_URL,
-        storage: wrapEach(disk.storage, mortal),
-        device: DEVICE,
-        newId: randomUUID,
-        now: () => Date.now() + phone.clockError,
-        reportError: (error) => phone.reported.push(error),
-        publicUrl: world.ctx.settings.publicUrl,
-      }),
-    );
+    const backgroundTask = { setWanted: async (wanted) => void (phone.wantsWaking = wanted) };
+    const services = createServices({
+      connect: () => ({ auth, liteDb }),
+      fetch,
+      functionsUrl: FUNCTIONS_URL,
+      storage: wrapEach(disk.storage, mortal),
+      device: { ...DEVICE, backgroundTask },
+      newId: randomUUID,
+      now: () => Date.now() + phone.clockError,
+      reportError: (error) => phone.reported.push(error),
+      publicUrl: world.ctx.settings.publicUrl,
+    });
+    // Firestore's listeners never answer here.
+    const database = { ...services.database, watch: () => nothing };
+    mine.store = createStore({ ...services, database });
     life = mine;
+    if (!opened) return;
     await phone.dispatch(start());
     // A screen would do this.
     await Promise.all(Object.keys(phone.state().books).map((id) => phone.dispatch(loadRows(id))));
@@ -114,15 +116,18 @@ export async function createPhone(world, person, stored) {
     carry: null,
     requests: [],
     reported: [],
+    /** Whether the background task is booked. Undefined until the app has said. */
+    wantsWaking: undefined,
     state: () => life.store.getState(),
     dispatch: (thunk) => life.store.dispatch(thunk),
     select: (selector, ...args) => selector(phone.state(), ...args),
     queue: () => phone.select(selectItems),
     book: (eventId) => phone.select(selectBook, eventId),
 
-    async restart() {
+    /** With `{ opened: false }` nothing has been read yet, as when the system wakes the app. */
+    async restart(options) {
       life.alive = false;
-      await boot();
+      await boot(options);
     },
 
     /** Gives 'ok', a refusal's code, or 'killed', after which the app is started again. */

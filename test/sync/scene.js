@@ -1,0 +1,66 @@
+// What the tests of the phone share: a scene with phones in it, and ways to spoil a disk or a call.
+
+import { randomUUID } from 'node:crypto';
+import { recordExpense, recordHandover } from '../../src/store/money/operations';
+import { errorResponse } from '../support/link';
+import { createPhone } from '../support/phone';
+import { sceneTest } from '../support/server';
+
+export const reason = 'wrong amount';
+export const NO_SIGNAL = { kind: 'dead', after: 0 };
+export const LOST_REPLY = { kind: 'lost', after: 0 };
+
+/**
+ * Like `sceneTest`, with the agent's `phone`, which has had signal. `save(gift)` records on it and
+ * gives the id, and `phoneOf(person)` makes another such phone.
+ */
+export const phoneTest = (title, body) =>
+  sceneTest(title, async (scene) => {
+    async function phoneOf(person) {
+      const phone = await createPhone(scene.world, person);
+      await phone.open(scene.eventId);
+      phone.requests = [];
+      return phone;
+    }
+    const phone = await phoneOf(scene.agent);
+    const save = async (gift) => (await phone.record(scene.eventId, gift)).id;
+    await body({ ...scene, phone, phoneOf, save });
+  });
+
+/** Saves an expense on a phone, and gives its id. */
+export async function saveExpense(phone, eventId, amountPesewas) {
+  const expense = { id: randomUUID(), what: 'Canopies', date: '2027-01-07', paidBy: 'Yaw Boateng' };
+  await phone.dispatch(recordExpense({ ...expense, eventId, amountPesewas }));
+  return expense.id;
+}
+
+/** Saves a handover from `collector` on a phone, and gives its id. */
+export async function saveHandover(phone, eventId, collector, amountPesewas) {
+  const handover = { id: randomUUID(), collectorId: collector.uid, counted: null };
+  await phone.dispatch(recordHandover({ ...handover, eventId, amountPesewas }));
+  return handover.id;
+}
+
+/** The keys on a phone's disk that contain this text. */
+export const keysWith = (phone, text) =>
+  [...phone.disk.stored.keys()].filter((key) => key.includes(text));
+
+/** All that a phone's disk holds, as one text. */
+export const diskText = (phone) => [...phone.disk.stored.values()].join();
+
+/** Changes the first stored value whose key ends with this text. */
+export function editStored(phone, ending, edit) {
+  const key = keysWith(phone, ending).find((each) => each.endsWith(ending));
+  phone.disk.stored.set(key, edit(phone.disk.stored.get(key)));
+}
+
+/** Cuts a stored value off at `end`, which counts from the back if it is negative. */
+export const truncate = (phone, ending, end = -5) =>
+  editStored(phone, ending, (text) => text.slice(0, end));
+
+/** The actions in a request. A commit to Firestore has none. */
+export const actionsIn = ({ options }) => JSON.parse(options.body).data?.actions ?? [];
+
+/** A `carry` under which any call that holds the named action crashes as a whole. */
+export const crashingOn = (name) => async (send, request) =>
+  actionsIn(request).some((action) => action.name === name) ? errorResponse() : send();
