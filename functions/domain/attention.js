@@ -8,7 +8,8 @@ const RECENTLY_MS = 5 * 60 * 1000;
 
 /** Finds the entries that take part in a correction, which are few, by id. */
 function correctedAmong(entries) {
-  const linked = entries.filter((entry) => entry.replacesId || entry.replacedById);
+  const replaced = new Set(entries.map(({ replacesId }) => replacesId));
+  const linked = entries.filter((entry) => entry.replacesId || replaced.has(entry.id));
   return new Map(linked.map((entry) => [entry.id, entry]));
 }
 

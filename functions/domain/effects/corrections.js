@@ -3,6 +3,9 @@
 
 const { ANNOUNCE_CHOICES, counts, hasOpenRequest } = require('../entry');
 
+/** The reason for a correction that gave none. */
+const ENTERED_AGAIN = 'Entered again';
+
 /** The ids of the versions that an entry names. */
 const linksOf = ({ replacesId, replacedById, voidRequest }) =>
   [replacesId, replacedById, voidRequest?.replacementId].filter(Boolean);
@@ -111,7 +114,23 @@ function correctEntry(book, entry, fresh, reason, by) {
   replace(book, entry, fresh);
 }
 
+/** Lets a conflict count. A correction that was set aside has yet to take its old entry's place. */
+function admitEntry(book, entry, by) {
+  const named = book.get('entries', entry.replacesId);
+  if (!named || named.replacedById === entry.id) {
+    enter(book, entry);
+    return;
+  }
+  const old = latestVersion(book, named);
+  const { id: replacesId, givenAt, timeSource = null } = old;
+  const fresh = book.put('entries', entry.id, { replacesId, givenAt, timeSource });
+  if (old.status === 'void') replace(book, old, fresh);
+  else correctEntry(book, old, fresh, entry.correctionReason ?? ENTERED_AGAIN, by);
+}
+
 module.exports = {
+  ENTERED_AGAIN,
+  admitEntry,
   correctEntry,
   declineRequest,
   enter,

@@ -59,7 +59,7 @@ function admitContribution(book, { contributionId }, by) {
   ensure(book.event.status === 'active', 'reopen-first');
   const rival = corrections.rivalOf(book, entry);
   if (rival) throw new Refusal('replacement-stands', { number: numberOf(rival) });
-  corrections.enter(book, entry);
+  corrections.admitEntry(book, entry, by);
 }
 
 /** Says that an entry which re-entered another is a gift of its own, so that both rightly count. */

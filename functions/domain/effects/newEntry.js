@@ -1,7 +1,14 @@
 // What a new entry does to the book: it counts, becomes a conflict, or corrects an earlier one.
 
 const { can, roleOf } = require('../roles');
-const { correctEntry, enter, latestVersion, openRequest, replace } = require('./corrections');
+const {
+  ENTERED_AGAIN,
+  correctEntry,
+  enter,
+  latestVersion,
+  openRequest,
+  replace,
+} = require('./corrections');
 
 const mayName = (event, { recordedById, collectorId }) =>
   can(event, recordedById, 'recordForOthers') && roleOf(event, collectorId);
@@ -39,7 +46,7 @@ function addCorrection(book, entry, named, by) {
     replace(book, old, fresh, entry.correctionReason ? 'already-void' : objection);
     return;
   }
-  const reason = entry.correctionReason ?? old.voidRequest?.reason ?? 'Entered again';
+  const reason = entry.correctionReason ?? old.voidRequest?.reason ?? ENTERED_AGAIN;
   // Two people can each correct a gift before either hears of the other. The second has to ask.
   const sawIt = old.id === named.id;
   if (sawIt && !objection && can(event, by.uid, 'void')) correctEntry(book, old, fresh, reason, by);
