@@ -12,7 +12,8 @@ const GENERAL_SMS_FAULTS = {
   unknown: 'the SMS service did not answer',
 };
 
-const receipt = ({ number, name, gift }) => `${number} (${name}, ${describeGift(gift)})`;
+const receipt = ({ number, name, gift }) =>
+  gift ? `${number} (${name}, ${describeGift(gift)})` : number;
 const handover = ({ pesewas }) => `A handover of ${formatMoney(pesewas)}`;
 
 const WORDING = {

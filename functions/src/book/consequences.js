@@ -1,6 +1,7 @@
 // What follows on the server from an effect: inbox items and text messages. It goes by what changed,
 // so it does not matter which action changed it.
 
+const { canHandle } = require('../../domain/roles');
 const { notices } = require('../inbox/notices');
 const { organisersOf, post, readersOf } = require('../inbox/post');
 const { textAutomatically, textVoid } = require('../sms/receipts');
@@ -13,7 +14,8 @@ async function followEntry(ctx, book, change) {
   const request = entry.voidRequest;
   if (became(change, 'recorded')) await textAutomatically(ctx, book, entry);
   if (request?.status === 'declined' && request !== before.voidRequest) {
-    post(ctx, book, event, [request.by], notices.voidDeclined(entry));
+    const mayRead = canHandle(event, request.by, entry);
+    post(ctx, book, event, [request.by], notices.voidDeclined(entry, mayRead));
     // The receipt stands after all, so an SMS that was held back can go.
     await textAutomatically(ctx, book, entry);
   }

@@ -29,7 +29,9 @@ const notices = {
   voided: (entry) => aboutEntry('void', 'voided', entry, { reason: entry.voidReason }),
   corrected: (entry, { receiptNo }) =>
     aboutEntry('void', 'corrected', entry, { reason: entry.voidReason, replacedBy: receiptNo }),
-  voidDeclined: (entry) => aboutEntry('void_declined', 'voidDeclined', entry),
+  // Whoever asked may have no right to read the entry, as after a demotion. They get only its number.
+  voidDeclined: (entry, mayRead) =>
+    aboutEntry('void_declined', 'voidDeclined', entry, !mayRead && { name: null, gift: null }),
   // Faults that stop every message alike get one item a day, not one a receipt.
   smsFailed: (entry, error, now) =>
     error in GENERAL_SMS_FAULTS

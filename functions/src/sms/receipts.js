@@ -43,7 +43,12 @@ async function textAutomatically(ctx, book, entry) {
   const heard = entry.replacesId && (await lastHeardBy(book, entry));
   const earlier = heard && heard.contributionId !== entry.id && heard.contributionId;
   const corrects = book.get('entries', earlier)?.receiptNo ?? null;
-  if (corrects || book.event.autoSms) queueReceipt(ctx, book, entry, 'auto', { corrects });
+  if (!corrects && !book.event.autoSms) return;
+  // One that a request stopped has used up its id.
+  const stopped = (await logsOf(book, [entry])).filter(
+    ({ id, error }) => id.startsWith(receiptLogId(entry, 'auto')) && error === 'voided',
+  );
+  queueReceipt(ctx, book, entry, `auto${stopped.length || ''}`, { corrects });
 }
 
 /** Tells a giver who was sent a receipt. One still waiting to be sent is stopped by its trigger. */

@@ -1,5 +1,6 @@
 // Sends one queued message. It is claimed first, so that a repeated trigger sends nothing.
 
+const { isQueried } = require('../../domain/entry');
 const { describeReceipt } = require('../../domain/receipt');
 const { Refusal, ensure } = require('../../domain/refusal');
 const { earnsThanks } = require('../../domain/thanks');
@@ -18,7 +19,8 @@ async function compose(ctx, event, log) {
     return thanksMessage(event, log.wording);
   }
   const entry = await read(ref(ctx, 'contributions', log.contributionId));
-  ensure(log.purpose === 'void' || entry.status === 'recorded', 'voided');
+  // A request made since it was queued stops it too, as the number may be the mistake.
+  ensure(log.purpose === 'void' || (entry.status === 'recorded' && !isQueried(entry)), 'voided');
   const { publicUrl } = ctx.settings;
   const receipt = describeReceipt({ entry, event, publicUrl, reprint: log.reprint });
   return receiptMessage(receipt, log.corrects);
