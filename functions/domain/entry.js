@@ -62,7 +62,8 @@ const giftOf = ({ kind, amountPesewas, item, foreignCurrency, foreignAmount }) =
 /** `GHS 50.00`, `GBP 100.00` or `10 packs of water`, for an entry or its gift. */
 function describeGift(gift) {
   if (gift.kind === 'in_kind') return gift.item;
-  if (gift.kind === 'foreign') return formatMoney(gift.foreignAmount, gift.foreignCurrency);
+  // A malformed entry may have no currency.
+  if (gift.kind === 'foreign') return formatMoney(gift.foreignAmount, gift.foreignCurrency ?? '?');
   return formatMoney(gift.amountPesewas);
 }
 

@@ -38,15 +38,13 @@ function collectedLines({ collected, totals, conflicts }) {
 const unsyncedLine = (entry) => ({
   number: provisionalNumber(entry.id),
   gift: describeGift(entry),
-  detail: [
+  details: [
     entry.contributorName,
     entry.method !== 'cash' && METHOD_NAMES[entry.method],
     entry.givenTo && `to ${entry.givenTo}`,
     entry.replacesId && `for ${linkedNumber(entry.replacesId, entry.replacesNo)}`,
     !counts(entry) && STATUS_NAMES[entry.status].toLowerCase(),
-  ]
-    .filter(Boolean)
-    .join(', '),
+  ].filter(Boolean),
 });
 
 /**
@@ -54,7 +52,7 @@ const unsyncedLine = (entry) => ({
  * @param {{ event: object, collections: object, hasEntries: boolean, hasHandovers: boolean,
  *   checkedAt: ?number, clock: { time: number, source: ?string } }} source
  * @returns {{ title, eventName, collector, marks: string[], lines: [label, value][],
- *   inHand: ?[label, value], notes: string[], unsyncedTitle, unsynced: { number, gift, detail }[] }}
+ *   inHand: ?[label, value], notes: string[], unsyncedTitle, unsynced: { number, gift, details }[] }}
  */
 export function describeClosing(source) {
   const { event, collections, hasEntries, hasHandovers, checkedAt, clock } = source;
@@ -62,8 +60,8 @@ export function describeClosing(source) {
   const isWhole = hasEntries && hasHandovers;
   return {
     title: 'Closing slip',
-    eventName: event.name,
-    collector: memberName(event, collectorId),
+    eventName: cleanText(event.name),
+    collector: cleanText(memberName(event, collectorId)),
     marks: isWhole ? [] : ['INCOMPLETE'],
     lines: [
       ...(hasEntries ? collectedLines(collections) : []),
@@ -105,8 +103,8 @@ td:last-child { width: 32%; text-align: right; }
 /** @param {object} slip from `describeClosing` */
 export function closingSlipHtml(slip) {
   const line = ([label, value]) => markup`<tr><td>${label}</td><td>${value}</td></tr>`;
-  const giftRow = ({ number, detail, gift }) =>
-    markup`<tr><td class="number">${number}</td><td>${cleanText(detail)}</td><td>${cleanText(gift)}</td></tr>`;
+  const giftRow = ({ number, details, gift }) =>
+    markup`<tr><td class="number">${number}</td><td>${cleanText(details.join(', '))}</td><td>${cleanText(gift)}</td></tr>`;
   const body = markup`<main>
 ${slip.marks.map((mark) => markup`<p class="mark">${mark}</p>`)}
 <header><p class="label">${slip.title}</p><h1>${slip.collector}</h1><p>${slip.eventName}</p></header>

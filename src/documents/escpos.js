@@ -7,7 +7,6 @@ import { toPlainLetters } from '../../functions/domain/names';
 export const PAPER_COLUMNS = { 58: 32, 80: 48 };
 
 const LABEL_COLUMNS = 12;
-const MONEY_COLUMNS = 15;
 const UNPRINTABLE = '(cannot be printed)';
 const QR = { model: 2, size: 6, errorlevel: 'm' };
 
@@ -86,15 +85,16 @@ export function closingSlipBytes(closing, paperMm) {
   strong(slip, printable(closing.collector));
   rule(slip.line(printable(closing.eventName)));
 
-  pairs(slip.columns - MONEY_COLUMNS, closing.lines);
+  const widestSum = Math.max(0, ...closing.lines.map(([, sum]) => sum.length));
+  pairs(slip.columns - widestSum - 1, closing.lines);
   if (closing.inHand) strong(rule(slip).line(closing.inHand[0]), closing.inHand[1], { height: 2 });
   rule(slip);
   closing.notes.forEach((note) => slip.line(note));
   rule(slip);
 
   strong(slip, closing.unsyncedTitle).raw(LEFT);
-  for (const { number, gift, detail } of closing.unsynced) {
-    pairs(LABEL_COLUMNS, [[number, printable(gift)]]).line(printable(detail));
+  for (const { number, gift, details } of closing.unsynced) {
+    pairs(LABEL_COLUMNS, [[number, printable(gift)]]).line(details.map(printable).join(', '));
   }
   return slip.cut('partial').encode();
 }
