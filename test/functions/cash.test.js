@@ -2,6 +2,7 @@
 
 import { balanceOf, cashPosition } from '../../functions/domain/cash';
 import { outcomeOf, sceneTest } from '../support/server';
+import { bookOf } from './reading';
 
 const reason = 'Counted wrongly';
 
@@ -37,9 +38,8 @@ sceneTest(
 );
 
 sceneTest('a surplus and a dispute stay in sight after a void and a removal', async (scene) => {
-  const { world, organiser, agent, as } = scene;
-  const position = async () =>
-    cashPosition((await scene.event()).summary, await world.list('handovers'), agent.uid);
+  const { organiser, agent, as } = scene;
+  const position = async () => cashPosition(await bookOf(scene, organiser), agent.uid);
   const answer = (confirm) =>
     outcomeOf(as(agent, 'answerHandover', { handoverId: 'one', confirm, reason }));
   const [contributionId] = await scene.record([
@@ -50,15 +50,15 @@ sceneTest('a surplus and a dispute stay in sight after a void and a removal', as
   await as(organiser, 'closeEvent');
   await as(organiser, 'recordHandover', { id: 'one', collectorId: agent.uid, amountPesewas: 7000 });
   expect(await position()).toMatchObject({
-    held: 0,
+    inHand: 0,
     waiting: 7000,
-    collected: { mobile_money: 5000 },
+    collected: { mobile_money: { count: 1, pesewas: 5000 } },
   });
 
   await as(organiser, 'voidContribution', { contributionId, reason });
   await as(organiser, 'removeMember', { userId: agent.uid });
   expect(await answer(false)).toBe('ok');
-  expect(await position()).toMatchObject({ held: -5000, disputed: 7000 });
+  expect(await position()).toMatchObject({ inHand: -5000, disputed: 7000 });
   expect(await scene.inbox(organiser, 'handover')).toMatchObject([
     { text: expect.stringContaining(reason) },
   ]);
@@ -69,30 +69,28 @@ sceneTest('a surplus and a dispute stay in sight after a void and a removal', as
     'already-answered',
   ]);
   await as(organiser, 'voidHandover', { handoverId: 'one', reason });
-  expect([await answer(true), (await position()).held]).toEqual(['already-void', 2000]);
+  expect([await answer(true), (await position()).inHand]).toEqual(['already-void', 2000]);
 });
 
-sceneTest(
-  'expenses lower the balance and leave the total raised',
-  async ({ world, organiser, as, record, event }) => {
-    await record([{}]);
-    const expense = {
-      what: 'Chairs',
-      amountPesewas: 6000,
-      date: '2027-01-07',
-      paidBy: 'Uncle Yaw',
-    };
-    for (const id of ['one', 'one', 'two'])
-      await as(organiser, 'recordExpense', { id, ...expense });
-    expect(await outcomeOf(as(organiser, 'voidExpense', { expenseId: 'two' }))).toBe('text-empty');
-    await as(organiser, 'voidExpense', { expenseId: 'two', reason });
-    expect(balanceOf((await event()).summary, await world.list('expenses'))).toEqual({
-      raised: 5000,
-      spent: 6000,
-      balance: -1000,
-    });
-  },
-);
+sceneTest('expenses lower the balance and leave the total raised', async (scene) => {
+  const { organiser, as, record, event } = scene;
+  await record([{}]);
+  const expense = {
+    what: 'Chairs',
+    amountPesewas: 6000,
+    date: '2027-01-07',
+    paidBy: 'Uncle Yaw',
+  };
+  for (const id of ['one', 'one', 'two']) await as(organiser, 'recordExpense', { id, ...expense });
+  expect(await outcomeOf(as(organiser, 'voidExpense', { expenseId: 'two' }))).toBe('text-empty');
+  await as(organiser, 'voidExpense', { expenseId: 'two', reason });
+  expect((await event()).summary.totalPesewas).toBe(5000);
+  expect(balanceOf(await bookOf(scene, organiser))).toEqual({
+    raised: 5000,
+    spent: 6000,
+    balance: -1000,
+  });
+});
 
 sceneTest(
   'naming one’s own event gives no way into another’s records',

@@ -56,11 +56,11 @@ async function expectForgotten({ world, eventId, organiser }, ownEvent) {
   ]) {
     expect(everything).not.toContain(trace);
   }
-  const { event } = await expectSoundBooks(world, eventId);
+  const { event, entries } = await expectSoundBooks(world, eventId);
   expect(event.summary.totalPesewas).toBe(20000);
-  const positions = cashPositions(event.summary, await world.list('handovers'));
+  const positions = cashPositions({ entries, handovers: await world.list('handovers') });
   expect(
-    positions.map(({ collectorId, held }) => [event.roster[collectorId].name, held]).sort(),
+    positions.map(({ collectorId, inHand }) => [event.roster[collectorId].name, inHand]).sort(),
   ).toEqual([
     ['Akua Frimpong', 5000],
     ['Former member', 14300],

@@ -1,5 +1,6 @@
 // The Verify page, and search across events.
 
+import { DAY_MS, formatDate } from '../../functions/domain/time';
 import { outcomeOf, sceneTest } from '../support/server';
 
 const verify = (world, query, address) => world.page('verify', { query, address });
@@ -79,6 +80,36 @@ sceneTest(
     expect((await verify(world, { no: `P-${id.slice(0, 8)}`, code: 'x' })).html).toContain(
       'Scan the QR code',
     );
+  },
+);
+
+sceneTest(
+  'a gift from a phone that believes it is 2010 verifies with the true day',
+  async ({ world, organiser, entry }) => {
+    const eventId = await world.event(organiser, { daysOld: 7 });
+    const in2010 = Date.UTC(2010, 0, 1);
+    const madeAt = Date.now() - (Date.now() % DAY_MS) - 1.5 * DAY_MS;
+    const ids = await world.record(eventId, organiser, [
+      { createdAt: madeAt },
+      { createdAt: in2010, givenAt: madeAt },
+      { createdAt: in2010, sentAt: in2010 + (Date.now() - madeAt) },
+      { createdAt: in2010 },
+    ]);
+    const entries = await Promise.all(ids.map(entry));
+    const shown = async ({ receiptNo: no, verifyCode: code }) =>
+      /Date<\/dt><dd>(.*?)<\/dd>(?:<dd><small>(.*?)<)?/
+        .exec((await verify(world, { no, code })).html)
+        .slice(1);
+    expect(await Promise.all(entries.map(shown))).toEqual([
+      [formatDate(madeAt), undefined],
+      [formatDate(madeAt), expect.stringMatching(/clock was wrong.*corrected/)],
+      [formatDate(madeAt), expect.stringMatching(/clock was wrong.*corrected/)],
+      [
+        formatDate(entries[3].receivedAt),
+        expect.stringMatching(/clock was wrong.*reached the books/),
+      ],
+    ]);
+    expect(entries.map(({ createdAt }) => createdAt)).toEqual([madeAt, in2010, in2010, in2010]);
   },
 );
 

@@ -122,9 +122,8 @@ sceneTest(
     const faults = [
       { amountPesewas: '50' },
       { contributorName: '\u200b' },
-      { givenTo: 'Nobody listed' },
-      { contributorPhone: '+233000000000' },
-      { createdAt: 'today' },
+      { method: 'card' },
+      { kind: 'pledge' },
     ];
     const broken = [
       ...faults.map((fault) => ({
@@ -212,7 +211,7 @@ sceneTest(
 sceneTest(
   'the year is the server’s, and the sequence outgrows five digits',
   async ({ world, eventId, record, entry }) => {
-    await world.ctx.db.doc(`events/${eventId}`).update({ nextSeq: 100_000 });
+    await world.ctx.db.doc(`events/${eventId}/book/ledger`).update({ nextSeq: 100_000 });
     world.skip(Date.UTC(YEAR + 1, 0, 2) - Date.now());
     const [id] = await record([{ createdAt: 0 }]);
     expect((await entry(id)).receiptNo).toBe(`AMA-${YEAR + 1}-100000`);

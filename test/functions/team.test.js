@@ -1,9 +1,11 @@
 // Events and their teams.
 
 import { anyPhone } from '../../dev/backend/world';
+import { RECENTLY_MS, notHeardFrom } from '../../functions/domain/attention';
 import { LIMITS } from '../../functions/domain/limits';
 import { roleOf } from '../../functions/domain/roles';
 import { outcomeOf, sceneTest } from '../support/server';
+import { bookOf } from './reading';
 
 const DETAILS = { name: 'Funeral of Ama', type: 'funeral', date: '2027-01-09' };
 
@@ -115,6 +117,65 @@ sceneTest(
     expect((await event()).recipients).toEqual(['Widow']);
   },
 );
+
+sceneTest(
+  'a new name reaches each event’s team, and changes nothing else of a profile',
+  async ({ world, agent, event }) => {
+    const rename = (displayName) =>
+      outcomeOf(agent.call('setName', { displayName, phone: '+233200000001', hasPassword: true }));
+    const displayName = 'ɛ'.repeat(LIMITS.name);
+    expect(await Promise.all(['', `${displayName}a`, 5, displayName].map(rename))).toEqual([
+      'name-empty',
+      'text-too-long',
+      'not-text',
+      'ok',
+    ]);
+    expect(await world.read(`users/${agent.uid}`)).toMatchObject({
+      displayName,
+      phone: agent.phone,
+      hasPassword: false,
+    });
+    expect((await event()).roster[agent.uid]).toMatchObject({ name: displayName, role: 'agent' });
+  },
+);
+
+sceneTest(
+  'a user marks only their own inbox items as read',
+  async ({ world, organiser, agent, as }) => {
+    await as(organiser, 'closeEvent');
+    const ids = (await world.list('notifications')).map(({ id }) => id);
+    await agent.call('markRead', { ids: [...ids, 'withdrawn'] });
+    expect(ids).toHaveLength(3);
+    expect(await world.list('notifications', { read: true })).toMatchObject([
+      { userId: agent.uid },
+    ]);
+  },
+);
+
+sceneTest('organisers learn whose phones have not been heard from', async (scene) => {
+  const { world, organiser, agent, announcer, as } = scene;
+  const unheard = async () => {
+    const { event, syncedAt } = await bookOf(scene, organiser);
+    return notHeardFrom(event, syncedAt, world.ctx.now()).map(({ name }) => name);
+  };
+  const report = (...people) => Promise.all(people.map((each) => as(each, 'reportSynced')));
+  await report(organiser, agent);
+  expect(await unheard()).toEqual([announcer.name]);
+  world.skip(RECENTLY_MS + 1);
+  await report(organiser, announcer);
+  expect(await unheard()).toEqual([agent.name]);
+
+  await report(agent);
+  world.skip(1000);
+  await as(organiser, 'removeMember', { userId: agent.uid });
+  expect(await unheard()).toEqual([agent.name]);
+  await report(agent);
+  world.skip(1000);
+  await as(organiser, 'closeEvent');
+  await report(organiser);
+  world.skip(10 * RECENTLY_MS);
+  expect(await unheard()).toEqual([announcer.name]);
+});
 
 sceneTest(
   'members and events are refused past their limits',

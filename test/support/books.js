@@ -1,10 +1,10 @@
 // Builders of an event's books, as the app holds them once the server has settled them.
 
+import { FORMATS } from '../../functions/domain/formats';
 import { toHundredths } from '../../functions/domain/money';
 import { toE164 } from '../../functions/domain/phone';
 import { describeReceipt } from '../../functions/domain/receipt';
 import { cleanText } from '../../functions/domain/text';
-import { emptySummary, recount } from '../../functions/domain/totals';
 import story from '../cases/funeral-day.json';
 
 export const PUBLIC_URL = 'https://nkae.example';
@@ -17,9 +17,10 @@ export const PEOPLE = { organiser: 'organiser', 'agent A': 'agentA', 'agent B': 
 const idOf = (place) => `${place.toString(16).padStart(8, '0')}-0000-4000-8000-000000000000`;
 const receiptNoOf = (seq) => `AMA-2027-${String(seq).padStart(5, '0')}`;
 
+/** With `nextSeq` from the totals, as the statement is given it. */
 export const anEvent = (overrides) => ({
   id: 'event1',
-  format: 1,
+  format: FORMATS.database,
   name: 'Funeral of Ama Ɔwusuaa',
   type: 'funeral',
   honoree: 'Madam Ama Ɔwusuaa',
@@ -32,6 +33,7 @@ export const anEvent = (overrides) => ({
   receiptPrefix: 'AMA',
   nextSeq: 1,
   createdAt: MORNING,
+  closedAt: null,
   recipients: ['Family', 'Widow', 'Children'],
   recipientsEver: ['Family', 'Widow', 'Children'],
   memberIds: Object.values(PEOPLE),
@@ -40,7 +42,6 @@ export const anEvent = (overrides) => ({
     agentA: { name: 'Adwoa Asante', role: 'agent', status: 'active' },
     agentB: { name: 'Kojo Badu', role: 'agent', status: 'active' },
   },
-  summary: emptySummary(),
   revision: 0,
   ...overrides,
 });
@@ -48,7 +49,6 @@ export const anEvent = (overrides) => ({
 /** GHS 50.00 in cash, recorded. Its id and number follow `receiptSeq`; null leaves it unnumbered. */
 export const anEntry = ({ receiptSeq = 1, ...overrides } = {}) => ({
   id: idOf(receiptSeq ?? 0xabcdef12),
-  format: 1,
   eventId: 'event1',
   collectorId: 'agentA',
   recordedById: 'agentA',
@@ -66,17 +66,19 @@ export const anEntry = ({ receiptSeq = 1, ...overrides } = {}) => ({
   foreignAmount: null,
   announce: 'full',
   replacesId: null,
+  correctionReason: null,
   held: false,
   status: 'pending_sync',
   createdAt: MORNING,
-  deviceSeq: 1,
-  receivedAt: MORNING,
+  givenAt: MORNING,
+  timeSource: null,
   ...(receiptSeq && {
     status: 'recorded',
     receiptSeq,
     receiptNo: receiptNoOf(receiptSeq),
     verifyCode: '7K2M9Q',
     reprintCount: 0,
+    revision: receiptSeq,
   }),
   ...overrides,
 });
@@ -92,6 +94,20 @@ export const foreign = (foreignCurrency, foreignAmount) => ({
   foreignAmount,
 });
 export const voided = (voidReason) => ({ status: 'void', voidReason, voidedBy: 'organiser' });
+
+/** An entry's open request: to void it, or to put the entry `replacementId` in its place. */
+export const requested = (reason, replacementId = null) => ({
+  voidRequest: { id: replacementId ?? 'ask', by: 'agentA', reason, status: 'open', replacementId },
+});
+
+/** `[entry, proposal]`: `anEntry(overrides)`, and its correction that waits for an organiser. */
+export function aCorrection(overrides, changes, reason = 'Wrong amount') {
+  const id = idOf(0xc0ffee00 + (overrides.receiptSeq ?? 1));
+  const entry = anEntry({ ...overrides, ...requested(reason, id) });
+  const link = { replacesId: entry.id, replacesNo: entry.receiptNo, correctionReason: reason };
+  const waiting = { id, receiptSeq: null, status: 'proposed' };
+  return [entry, anEntry({ ...overrides, ...changes, ...link, ...waiting })];
+}
 
 const BY_ORGANISER = {
   eventId: 'event1',
@@ -155,6 +171,7 @@ export function funeralDay() {
       contributorPhone: told.phone ? toE164(told.phone) : null,
       givenTo: told.givenTo,
       createdAt: MORNING + at * MINUTE,
+      givenAt: MORNING + at * MINUTE,
       ...giftIn(told),
       ...FATES[told.fate],
     }),
@@ -180,6 +197,6 @@ export function funeralDay() {
     }),
   );
   const nextSeq = entries.filter((entry) => entry.receiptNo).length + 1;
-  const event = anEvent({ status: 'closed', nextSeq, summary: recount(entries) });
+  const event = anEvent({ status: 'closed', nextSeq });
   return { event, entries, handovers, expenses };
 }

@@ -65,26 +65,18 @@ test('an empty ledger is the byte order mark and the headers', () => {
   expect(ledgerCsv(anEvent(), [])).toMatch(/^\ufeff"Receipt","Status",[^\n]+\s*$/);
 });
 
-test('conflicts and pending entries are listed and not counted', () => {
+test('conflicts, proposed and pending entries are listed and not counted', () => {
   const rows = read(
-    ['conflict', 'pending_sync'].map((status) => anEntry({ receiptSeq: null, status })),
+    ['conflict', 'proposed', 'pending_sync'].map((status) => anEntry({ receiptSeq: null, status })),
   );
   expect([pesewasIn(rows, 'Amount (GHS)'), pesewasIn(rows, 'Not counted (GHS)')]).toEqual([
-    0, 10000,
+    0, 15000,
   ]);
 });
 
-test('a malformed entry is listed as far as it can be read', () => {
-  const malformed = { receiptSeq: null, status: 'conflict', conflictReason: 'malformed' };
-  const [row] = read([
-    anEntry({ ...malformed, note: {}, contributorPhone: 7, amountPesewas: 'x', createdAt: 1e18 }),
-  ]);
-  expect(row).toMatchObject({
-    Contributor: 'Kofi Mensah',
-    Date: '2027-01-07',
-    Note: '',
-    'Not counted (GHS)': '',
-  });
+test('the date and time are the gift’s, whatever the phone’s clock said', () => {
+  const [row] = read([anEntry({ createdAt: Date.UTC(2010, 0, 1) })]);
+  expect(row).toMatchObject({ Date: '2027-01-07', Time: '09:00' });
 });
 
 describe('typed text', () => {

@@ -28,6 +28,12 @@ test('a receipt has the event, amount, number, code and link, in plain letters',
   );
 });
 
+test('a corrected receipt names the one that it replaces', () => {
+  expect(receiptMessage(receiptOf({ receiptNo: 'AMA-2027-00002' }), 'AMA-2027-00001')).toMatch(
+    /^Corrected receipt AMA-2027-00002 replaces AMA-2027-00001: GHS 50.00 from Kofi Mensah/,
+  );
+});
+
 test('the longest names, in any script, still fit two GSM-7 segments with the whole link and amount', () => {
   const long = (length) =>
     fc.string({ unit: fc.constantFrom(...'Wɔŋ€[|₵’ 🙏王.'), minLength: length, maxLength: length });
@@ -41,13 +47,14 @@ test('the longest names, in any script, still fit two GSM-7 segments with the wh
       long(80),
       gift,
       fc.constantFrom('recorded', 'void'),
-      (contributorName, name, given, status) => {
+      fc.constantFrom(null, 'AMA-2027-99999'),
+      (contributorName, name, given, status, corrects) => {
         const receipt = receiptOf(
           { ...given, contributorName, status, receiptNo: 'AMA-2027-100000' },
           name,
           LONGEST_URL,
         );
-        const text = receiptMessage(receipt);
+        const text = receiptMessage(receipt, corrects);
         expectTwoSegments(text);
         expect(text.endsWith(` ${receipt.link}`)).toBe(true);
         if (!given.kind) expect(text).toContain('GHS 1,000,000.00');

@@ -11,12 +11,12 @@ const ENTRIES = [
   entry('1a2b3c4d', 1, {
     contributorName: 'Kofi Mensah',
     contributorPhone: '+233241234567',
-    createdAt: Date.UTC(2027, 0, 7, 23, 59),
+    givenAt: Date.UTC(2027, 0, 7, 23, 59),
   }),
   entry('9f8e7d6c', 17, {
     contributorName: 'Nana Ɔsɛe Bonsu',
     from: 'Kumasi',
-    createdAt: Date.UTC(2027, 0, 8),
+    givenAt: Date.UTC(2027, 0, 8),
     givenTo: 'Widow',
   }),
   entry('abcdef01', 117, {
@@ -24,13 +24,13 @@ const ENTRIES = [
     contributorPhone: '+447400999888',
     status: 'void',
     amountPesewas: 700,
-    createdAt: 0,
+    givenAt: 0,
   }),
   entry('55555555', null, {
     contributorName: '1993 Year Group',
     status: 'pending_sync',
     amountPesewas: 9,
-    createdAt: 0,
+    givenAt: 0,
   }),
 ];
 

@@ -2,9 +2,17 @@
 
 import * as fc from 'fast-check';
 import { balanceOf, cashPositions, sumCounted } from '../../functions/domain/cash';
-import { METHODS } from '../../functions/domain/entry';
+import { ANNOUNCE_CHOICES, METHODS } from '../../functions/domain/entry';
+import { subtotalsOf } from '../../functions/domain/subtotals';
 import { DAY_MS } from '../../functions/domain/time';
-import { SUBTOTALS, emptySummary, isWhole, recount, tally } from '../../functions/domain/totals';
+import {
+  isWhole,
+  summaryOf,
+  tally,
+  tallyForTeam,
+  totalsFor,
+  totalsOf,
+} from '../../functions/domain/totals';
 import story from '../cases/funeral-day.json';
 import { MORNING, PEOPLE, aHandover, anEntry, foreign, funeralDay, inKind } from '../support/books';
 
@@ -12,7 +20,8 @@ const sum = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
 
 describe('the funeral day', () => {
   const { entries, handovers, expenses } = funeralDay();
-  const summary = recount(entries);
+  const summary = totalsFor(summaryOf(entries), true);
+  const subtotals = subtotalsOf(entries);
 
   test('reaches every figure at the end', () => {
     const told = (key) =>
@@ -21,11 +30,11 @@ describe('the funeral day', () => {
       Object.fromEntries(
         rows.filter(({ key }) => key).map(({ key, pesewas }) => [told(key), pesewas]),
       );
-    const held = cashPositions(summary, handovers).map((row) => ({
+    const held = cashPositions({ entries, handovers }).map((row) => ({
       key: row.collectorId,
-      pesewas: row.held,
+      pesewas: row.inHand,
     }));
-    const { spent, balance } = balanceOf(summary, expenses);
+    const { spent, balance } = balanceOf({ entries, expenses });
     const { thankYouMessages, ...figures } = story.atTheEnd;
     expect({
       total: summary.totalPesewas,
@@ -33,17 +42,18 @@ describe('the funeral day', () => {
       contributors: summary.contributorCount,
       lastReceiptSequence: summary.recent[0].receiptSeq,
       byCollector: byName(summary.byCollector),
-      byMethod: byName(summary.byMethod),
-      byGivenTo: byName(summary.byGivenTo),
+      byMethod: byName(subtotals.byMethod),
+      byGivenTo: byName(subtotals.byGivenTo),
       cashNotHandedOver: byName(held),
       expenses: spent,
       balance,
     }).toEqual(figures);
+    expect(byName(subtotals.byCollector)).toEqual(figures.byCollector);
   });
 
   test('keeps the late entries out of the total at closing', () => {
     const isLate = (at) => story.entries[at].fate?.startsWith('arrives after closing');
-    const closing = recount(
+    const closing = totalsOf(
       entries.map((entry, at) => (isLate(at) ? { ...entry, status: 'conflict' } : entry)),
     );
     expect({
@@ -87,9 +97,18 @@ describe('any ledger', () => {
   );
   const details = fc.record({
     collectorId: fc.constantFrom(...COLLECTORS),
-    status: fc.constantFrom('recorded', 'recorded', 'recorded', 'void', 'conflict', 'pending_sync'),
+    status: fc.constantFrom(
+      'recorded',
+      'recorded',
+      'recorded',
+      'void',
+      'conflict',
+      'proposed',
+      'pending_sync',
+    ),
     givenTo: fc.constantFrom(null, 'Widow', 'Ɔsɛe', '__proto__'),
-    createdAt: fc.integer({ min: MORNING, max: MORNING + 3 * DAY_MS }),
+    announce: fc.constantFrom(...ANNOUNCE_CHOICES),
+    givenAt: fc.integer({ min: MORNING, max: MORNING + 3 * DAY_MS }),
   });
   const ledgers = fc
     .array(fc.tuple(gift, details), { maxLength: 60, size: 'max' })
@@ -108,43 +127,73 @@ describe('any ledger', () => {
 
   const holds = (...property) => fc.assert(fc.property(...property), { seed: 2027, numRuns: 200 });
   const recorded = (entries) => entries.filter((entry) => entry.status === 'recorded');
+  // A phone's own reckoning includes the gifts that it has yet to send.
+  const counted = (entries) =>
+    entries.filter(({ status }) => ['recorded', 'pending_sync'].includes(status));
 
-  test('each set of subtotals adds up to the total', () => {
+  test('the total is what the server has recorded, and its collectors add up to it', () => {
     holds(ledgers, (entries) => {
-      const summary = recount(entries);
+      const { totalPesewas, contributionCount, byCollector } = totalsOf(entries);
       const expected = [sum(recorded(entries), 'amountPesewas'), recorded(entries).length];
-      expect([summary.totalPesewas, summary.contributionCount]).toEqual(expected);
-      for (const set of Object.keys(SUBTOTALS)) {
-        expect([sum(summary[set], 'pesewas'), sum(summary[set], 'count')]).toEqual(expected);
-      }
+      expect([totalPesewas, contributionCount]).toEqual(expected);
+      expect([sum(byCollector, 'pesewas'), sum(byCollector, 'count')]).toEqual(expected);
+    });
+  });
+
+  test('each set of subtotals adds up to the gifts that count', () => {
+    holds(ledgers, (entries) => {
+      const expected = [sum(counted(entries), 'amountPesewas'), counted(entries).length];
+      const sets = Object.values(subtotalsOf(entries));
+      expect(sets.map((rows) => [sum(rows, 'pesewas'), sum(rows, 'count')])).toEqual(
+        Array(4).fill(expected),
+      );
     });
   });
 
   test('cash collected is what was handed over and what is still held', () => {
     holds(ledgers, handoverLists, (entries, handovers) => {
-      const positions = cashPositions(recount(entries), handovers);
+      const positions = cashPositions({ entries, handovers });
       for (const id of COLLECTORS) {
         const own = (rows) => rows.filter((row) => row.collectorId === id);
-        const cash = own(recorded(entries)).filter((entry) => entry.method === 'cash');
+        const cash = own(counted(entries)).filter((entry) => entry.method === 'cash');
         const standing = own(handovers).filter((handover) => handover.status !== 'void');
         const handedOver = sum(own(positions), 'handedOver');
         expect(handedOver).toBe(sum(standing, 'amountPesewas'));
-        expect(handedOver + sum(own(positions), 'held')).toBe(sum(cash, 'amountPesewas'));
+        expect(handedOver + sum(own(positions), 'inHand')).toBe(sum(cash, 'amountPesewas'));
       }
     });
   });
 
-  test('tallying entries in, and some out again, equals a recount of the rest', () => {
-    const tallied = ({ contributorCount, recent, ...figures }) => figures;
-    const withSome = ledgers.chain((entries) =>
-      fc.tuple(fc.constant(entries), fc.shuffledSubarray(entries)),
-    );
-    holds(withSome, ([entries, taken]) => {
-      const summary = emptySummary();
-      for (const entry of entries) tally(summary, entry, 1);
-      for (const entry of taken) tally(summary, entry, -1);
-      const rest = entries.filter((entry) => !taken.includes(entry));
-      expect(tallied(summary)).toEqual(tallied(recount(rest)));
+  test.each([tally, tallyForTeam])(
+    '%p of entries in, and some out again, equals a recount of the rest',
+    (add) => {
+      const withSome = ledgers.chain((entries) =>
+        fc.tuple(fc.constant(entries), fc.shuffledSubarray(entries)),
+      );
+      holds(withSome, ([entries, taken]) => {
+        const totals = totalsOf([]);
+        for (const entry of entries) add(totals, entry, 1);
+        for (const entry of taken) add(totals, entry, -1);
+        const rest = entries.filter((entry) => !taken.includes(entry));
+        expect(totals).toEqual(totalsOf(rest, add));
+      });
+    },
+  );
+
+  test('the team’s totals are the same whatever was given in private', () => {
+    const forTeam = (entries) => totalsFor(summaryOf(entries), false);
+    holds(ledgers, gift, (entries, other) => {
+      const isOpen = (entry) => entry.announce === 'full';
+      const swapped = entries.map((entry) =>
+        isOpen(entry) ? entry : { ...entry, kind: 'cedis', ...other },
+      );
+      expect(forTeam(swapped)).toEqual(forTeam(entries));
+      const open = recorded(entries).filter(isOpen);
+      expect(forTeam(entries)).toMatchObject({
+        totalPesewas: sum(open, 'amountPesewas'),
+        contributionCount: recorded(entries).length,
+        privateCount: recorded(entries).length - open.length,
+      });
     });
   });
 });

@@ -1,0 +1,101 @@
+// Every row of the table of actions, tried by every kind of person.
+
+import { randomUUID } from 'node:crypto';
+import { anyPhone } from '../../dev/backend/world';
+import { ACTIONS, ANYONE } from '../../functions/domain/actions';
+import { HANDLERS } from '../../functions/src/handlers';
+import { outcomeOf } from '../support/server';
+import { EVERYONE, EXPENSE, ONCE_ACTIVE, SIGNED_IN, TEAM, expectOnly, setCast } from './cast';
+
+const ORGANISER = ['organiser'];
+const ITS_READERS = ['agent', 'organiser'];
+const DETAILS = { name: 'Memorial of Esi', type: 'memorial', date: '2027-01-07' };
+const reason = 'A good reason';
+
+// These prove who is asking by a code or a password, and are tested with those.
+const OPEN_TO_ALL = ['requestCode', 'verifyCode', 'signInWithPassword', 'resetPassword'];
+
+const namesOf = (test) => Object.keys(ACTIONS).filter((name) => test(ACTIONS[name]));
+
+/** In an order in which each can succeed. Those that change who is who come last. */
+const rowsFor = ({ people: { agent, invited, removed }, contributionId, removedsEntry }) => [
+  ['checkSession', SIGNED_IN],
+  ['setName', SIGNED_IN, { displayName: 'A new name' }],
+  ['markRead', SIGNED_IN, { ids: [] }],
+  ['createEvent', SIGNED_IN, { id: 'new', ...DETAILS }],
+  ['searchEvents', SIGNED_IN, { query: 'kofi' }],
+  ['updateEvent', ORGANISER, DETAILS],
+  ['setSenderName', ORGANISER, { smsSenderName: 'AMAFUNERAL' }],
+  ['setAutoSms', ORGANISER, { autoSms: false }],
+  ['addRecipient', ORGANISER, { name: 'Children' }],
+  ['removeRecipient', ORGANISER, { name: 'Children' }],
+  ['closeEvent', ORGANISER],
+  ['reopenEvent', ORGANISER],
+  ['readBook', ONCE_ACTIVE],
+  ['drainEvent', ONCE_ACTIVE],
+  ['reportSynced', ONCE_ACTIVE],
+  ['admitContribution', ORGANISER, { contributionId }],
+  ['keepSeparate', ORGANISER, { contributionId }],
+  ['countReprint', ITS_READERS, { contributionId, requestId: 'again' }],
+  ['countReprint', ['removed', 'organiser'], { contributionId: removedsEntry, requestId: 'own' }],
+  ['textReceipt', ITS_READERS, { contributionId, requestId: 'text' }],
+  ['checkDelivery', ITS_READERS, { contributionId }],
+  ['dismissMessage', ORGANISER, { messageId: `${contributionId}_receipt_auto` }],
+  ['requestVoid', ITS_READERS, { contributionId, requestId: 'ask', reason }],
+  [
+    'requestVoid',
+    ['removed', 'organiser'],
+    { contributionId: removedsEntry, requestId: 'late', reason },
+  ],
+  ['answerVoidRequest', ORGANISER, { contributionId, grant: false }],
+  // A collector with no signal announces their own gifts. The second gift is the removed member's.
+  ['markAnnounced', TEAM, { receiptSeq: 1, announced: true }],
+  ['markAnnounced', ['announcer', 'removed', 'organiser'], { receiptSeq: 2, announced: true }],
+  ['voidContribution', ORGANISER, { contributionId: removedsEntry, reason }],
+  ['recordHandover', ORGANISER, { id: 'second', collectorId: agent.uid, amountPesewas: 100 }],
+  ['answerHandover', ['agent'], { handoverId: 'handover', confirm: true }],
+  ['voidHandover', ORGANISER, { handoverId: 'handover', reason }],
+  ['recordExpense', ORGANISER, { id: 'second', ...EXPENSE }],
+  ['voidExpense', ORGANISER, { expenseId: 'expense', reason }],
+  ['thanksProgress', ORGANISER],
+  ['sendThanks', ORGANISER, { wording: 'family' }],
+  ['inviteMember', ORGANISER, { phone: anyPhone(), role: 'agent' }],
+  ['cancelInvitation', ORGANISER, { userId: removed.uid }],
+  ['changeRole', ORGANISER, { userId: agent.uid, role: 'agent' }],
+  // For someone already on the team, accepting is a repeat that changes nothing.
+  ['answerInvitation', ['invited', ...TEAM], { accept: true }],
+  ['removeMember', ['invited', 'organiser'], { userId: invited.uid }],
+  ['handOverEvent', ORGANISER, { userId: agent.uid }],
+];
+
+test('only signing in is open to anyone, and each action has an effect or else a handler', () => {
+  expect(namesOf(({ who }) => who === ANYONE)).toEqual(OPEN_TO_ALL);
+  expect(Object.keys(HANDLERS).sort()).toEqual(namesOf(({ effect }) => !effect).sort());
+});
+
+test('each action answers those whom it is for, and nobody else', async () => {
+  const cast = await setCast();
+  const { eventId, people, world } = cast;
+  const tried = new Set(OPEN_TO_ALL);
+  const attempt = (name, data) => async (who) => {
+    tried.add(name);
+    const answer = await people[who].call(name, { eventId, ...data });
+    if (answer?.token) people[who] = world.holderOf(answer);
+  };
+  const check = (name, allowed, data) => expectOnly(allowed, name, attempt(name, data));
+  try {
+    // A gift comes only as a document, under the rules.
+    for (const who of EVERYONE)
+      expect(await outcomeOf(attempt('recordContribution')(who))).toBe('unknown-action');
+    await check('removeMember', ORGANISER, { userId: people.removed.uid });
+    await check('handOverEvent', ORGANISER, { userId: people.organiser.uid });
+    for (const row of rowsFor(cast)) await check(...row);
+    await people.agent.call('handOverEvent', { eventId, userId: people.deleted.uid });
+    await check('leaveEvent', [...ONCE_ACTIVE, 'invited']);
+    await check('setPassword', SIGNED_IN, { password: randomUUID() });
+    await check('deleteAccount', SIGNED_IN, { confirmation: 'DELETE' });
+    expect(tried).toEqual(new Set(Object.keys(ACTIONS)));
+  } finally {
+    await world.close();
+  }
+});

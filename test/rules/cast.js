@@ -1,0 +1,73 @@
+// One person of every kind, and a way to try something as each of them.
+
+import { isolatedWorld, outcomeOf, setScene } from '../support/server';
+
+export const TEAM = ['announcer', 'agent', 'organiser'];
+export const ONCE_ACTIVE = [...TEAM, 'removed'];
+export const SIGNED_IN = [...ONCE_ACTIVE, 'stranger', 'invited', 'otherOrganiser'];
+export const EVERYONE = [...SIGNED_IN, 'signedOut', 'deleted'];
+const GIVERS_PHONE = '+233551234567';
+
+/** The agent has an entry, a message and a handover. The removed member has an entry too. */
+export async function setCast() {
+  const world = isolatedWorld();
+  const scene = await setScene(world);
+  const { eventId, organiser, agent, announcer, as } = scene;
+  const [stranger, invited, removed, otherOrganiser, deleted] = await Promise.all(
+    ['Stranger', 'Invited', 'Removed', 'Other', 'Deleted'].map((name) => world.person(name)),
+  );
+  await world.event(otherOrganiser);
+  // As organisers, so that a role left over from before would show.
+  for (const person of [invited, removed, deleted]) {
+    await as(organiser, 'inviteMember', { phone: person.phone, role: 'organiser' });
+    if (person !== invited) await as(person, 'answerInvitation', { accept: true });
+  }
+  const [contributionId] = await scene.record([
+    { contributorPhone: GIVERS_PHONE, note: 'A private note' },
+  ]);
+  const [removedsEntry] = await scene.record([{}], removed);
+  await as(organiser, 'removeMember', { userId: removed.uid });
+  await deleted.call('deleteAccount', { confirmation: 'DELETE' });
+  // The number's next holder has the same uid and is an organiser. The old token still gets nothing.
+  const nextHolder = await world.person('Next holder', deleted.phone);
+  await as(organiser, 'inviteMember', { phone: deleted.phone, role: 'organiser' });
+  await as(nextHolder, 'answerInvitation', { accept: true });
+
+  await as(organiser, 'recordHandover', {
+    id: 'handover',
+    collectorId: agent.uid,
+    amountPesewas: 100,
+  });
+  await as(organiser, 'recordExpense', { id: 'expense', ...EXPENSE });
+  await as(agent, 'countReprint', { contributionId, requestId: 'reprint' });
+  await world.call('requestCode', { phone: organiser.phone });
+
+  const signedOut = { call: world.call };
+  const people = {
+    signedOut,
+    stranger,
+    invited,
+    announcer,
+    agent,
+    removed,
+    organiser,
+    otherOrganiser,
+    deleted,
+  };
+  return { world, eventId, people, contributionId, removedsEntry };
+}
+
+export const EXPENSE = { what: 'Chairs', amountPesewas: 100, date: '2027-01-07', paidBy: 'Yaw' };
+
+const DENIALS = ['permission-denied', 'signed-out', 'not-allowed', 'event-gone', 'invitation-gone'];
+
+/** Tries something as everyone: those who must be denied first, so that they meet it unchanged. */
+export async function expectOnly(allowed, label, attempt) {
+  const denied = EVERYONE.filter((who) => !allowed.includes(who));
+  const outcomes = await Promise.all(denied.map((who) => outcomeOf(attempt(who))));
+  expect({ [label]: denied.filter((_, at) => !DENIALS.includes(outcomes[at])) }).toEqual({
+    [label]: [],
+  });
+  for (const who of allowed)
+    expect([label, who, await outcomeOf(attempt(who))]).toEqual([label, who, 'ok']);
+}
