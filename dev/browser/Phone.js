@@ -2,8 +2,10 @@
 
 const { expect } = require('@playwright/test');
 const { toE164 } = require('../../functions/domain/phone');
+const { hostOf } = require('../addresses');
 const { readMessages } = require('../backend/messages');
 
+const FIREBASE = new RegExp(['auth', 'firestore', 'functions'].map(hostOf).join('|'));
 const RECEIPT_NUMBER = /^[A-Z]{3}-\d{4}-\d{5,}$/;
 
 /** What the stand-in gateway has sent to a number, newest first. */
@@ -75,6 +77,24 @@ class Phone {
 
   setSignal(on) {
     return this.page.context().setOffline(!on);
+  }
+
+  /** Starts the app again with no signal. Its own files, which a phone would have, still load. */
+  async restartOffline() {
+    await this.page.route(FIREBASE, (route) => route.abort());
+    await this.setSignal(true);
+    await this.page.goto('/');
+    await this.page.getByRole('heading').first().waitFor();
+    await this.page.evaluate(() => document.fonts.ready);
+    await this.setSignal(false);
+    await this.page.unroute(FIREBASE);
+  }
+
+  /** Hands `handle` the route of each call to the server that includes an action. */
+  intercept(action, handle) {
+    return this.page.route('**/act', (route) =>
+      route.request().postData()?.includes(`"${action}"`) ? handle(route) : route.fallback(),
+    );
   }
 
   /** Sends the app to the background, or brings it back. */
@@ -167,7 +187,7 @@ class Phone {
   /** From the Events tab to an event's dashboard. */
   async openEvent(name = 'Funeral of') {
     await this.tap(new RegExp(`^${name}`));
-    await this.id('total').waitFor();
+    await expect(this.id('total')).not.toHaveText('…', { timeout: 60_000 });
   }
 
   /** Fills in the Record form and taps Save. */
@@ -202,4 +222,4 @@ class Phone {
   }
 }
 
-module.exports = { Phone, lastCodeOf, messagesTo };
+module.exports = { FIREBASE, Phone, lastCodeOf, messagesTo };

@@ -27,7 +27,7 @@ const LIMITS = {
   // One request to the server: its actions, the ids in a list, and the records in a page of a book.
   actionsAtOnce: 50,
   idsAtOnce: 500,
-  pageRecords: 4000,
+  pageRecords: 8000,
 };
 
 module.exports = { LIMITS };

@@ -69,7 +69,9 @@ function announcerListsOf({ entries, announcements }) {
 function collectionsOf(book, collectorId) {
   const position = cashPosition(book, collectorId);
   const isUnsynced = (entry) =>
-    entry.collectorId === collectorId && !entry.revision && entry.status !== 'void';
+    [entry.collectorId, entry.recordedById].includes(collectorId) &&
+    !entry.revision &&
+    entry.status !== 'void';
   return {
     ...position,
     totals: totalsOf(position.gifts.map(asRecorded)),

@@ -8,7 +8,7 @@ const { OLDEST_APP_FORMAT } = require('../domain/formats');
 const { LIMITS } = require('../domain/limits');
 const { Refusal, ensure } = require('../domain/refusal');
 const { identify } = require('./accounts/sessions');
-const { applyEffect } = require('./book/applyEffect');
+const { applyEffect, wasDone } = require('./book/applyEffect');
 const { readEvent } = require('./book/open');
 const { HANDLERS } = require('./handlers');
 
@@ -24,12 +24,19 @@ async function runAction(ctx, caller, { name, data, madeAt }) {
     action,
     uid,
     address: caller.address,
+    requestId: action.effect && data?.requestId,
     ensureAllowed: (event) => ensureAllowed(event, uid, action.who),
     timeMade: (event) => timeMade(event, madeAt, ctx.now()),
   };
   if (action.inEvent) {
     request.event = await readEvent(ctx, readId(data?.eventId));
-    request.ensureAllowed(request.event);
+    try {
+      request.ensureAllowed(request.event);
+    } catch (refusal) {
+      // If its user lost the right only after a first sending, it counts, and must not seem refused.
+      if (await wasDone(ctx, data.eventId, request.requestId)) return null;
+      throw refusal;
+    }
   }
   request.data = parse(action.input, data);
   return (action.effect ? applyEffect : HANDLERS[name])(ctx, request);

@@ -35,13 +35,14 @@ function collectedLines({ collected, totals, conflicts }) {
   ].filter(Boolean);
 }
 
-const unsyncedLine = (entry) => ({
+const unsyncedLine = (event, collectorId) => (entry) => ({
   number: provisionalNumber(entry.id),
   gift: describeGift(entry),
   details: [
     entry.contributorName,
     entry.method !== 'cash' && METHOD_NAMES[entry.method],
     entry.givenTo && `to ${entry.givenTo}`,
+    entry.collectorId !== collectorId && `collected by ${memberName(event, entry.collectorId)}`,
     entry.replacesId && `for ${linkedNumber(entry.replacesId, entry.replacesNo)}`,
     !counts(entry) && STATUS_NAMES[entry.status].toLowerCase(),
   ].filter(Boolean),
@@ -82,7 +83,7 @@ export function describeClosing(source) {
       checkedAt && `It has what other phones had sent by ${formatDateTime(checkedAt)}.`,
     ].filter(Boolean),
     unsyncedTitle: `Gifts only on this phone: ${unsynced.length || 'none'}`,
-    unsynced: unsynced.map(unsyncedLine),
+    unsynced: unsynced.map(unsyncedLine(event, collectorId)),
   };
 }
 

@@ -5,8 +5,10 @@ import { keysOf } from '../utils/search';
 
 const WARM_AT_ONCE = 250;
 
-export function useWarmSearch(entries) {
+/** It waits until they are `whole`, so as not to slow their download. */
+export function useWarmSearch(entries, whole) {
   useEffect(() => {
+    if (!whole) return undefined;
     let timer;
     const warm = (from) => {
       entries.slice(from, from + WARM_AT_ONCE).forEach(keysOf);
@@ -14,5 +16,5 @@ export function useWarmSearch(entries) {
     };
     timer = setTimeout(warm, 100, 0);
     return () => clearTimeout(timer);
-  }, [entries]);
+  }, [entries, whole]);
 }

@@ -2,7 +2,6 @@
 
 import { ensure } from '../../functions/domain/refusal';
 import { linkChanged, selectOnline } from './phone/slice';
-import { selectHasUnsynced } from './queue/slice';
 import { signOut } from './session/signOut';
 import { selectUid } from './session/slice';
 import { refreshWanted } from './sync/slice';
@@ -36,12 +35,6 @@ export const serverAction = (name) => (data) => async (dispatch, getState) => {
   const result = await dispatch(online(({ server }) => server.call(name, data, uid)));
   if (data?.eventId) dispatch(refreshWanted({ uid, eventIds: [data.eventId] }));
   return result;
-};
-
-/** The same, for a step after which this phone's own waiting entries would come back as conflicts. */
-export const serverActionOnceSynced = (name) => (data) => async (dispatch, getState) => {
-  ensure(!selectHasUnsynced(getState(), data.eventId), 'sync-first');
-  return dispatch(serverAction(name)(data));
 };
 
 /** Rules do not say why they refuse. This finds out whether it is because the sign-in has ended. */

@@ -169,7 +169,7 @@ test('Check 10: SMS sender name', async ({ funeral, world }) => {
   await phone.back();
 
   // Held back, so that the log can be seen as sent before the app learns that it was delivered.
-  await phone.page.route('**/checkDelivery', (route) => route.abort());
+  await phone.intercept('checkDelivery', (route) => route.abort());
   await phone.tap('Record');
   await phone.save('Kofi Mensah', '50', { 'Phone (optional)': giver });
   await expect(phone.id('sms')).toContainText(/Sent.*Receipt from AMAFUNERAL/);

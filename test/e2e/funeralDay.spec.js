@@ -111,13 +111,13 @@ test('Funeral day: an organiser, two agents and an announcer reach the right boo
   );
   await expect(organiser.id('total')).toHaveText(formatMoney(atClosing.total));
 
-  await organiser.tap('Review conflicts', 'Reopen event');
+  await organiser.tap(/^2 conflicts/, 'Reopen event');
   await organiser.button('Admit', organiser.card('entry', late[0].name)).click();
   await organiser.sees('1 entry outside the total');
   await organiser.tap('Void');
   await organiser.giveReason('Money returned', 'Void entry');
   await organiser.back();
-  await expect(organiser.button('Review conflicts')).toHaveCount(0);
+  await expect(organiser.id('attention')).toHaveCount(0);
   await closeEvent(organiser);
 
   for (const phone of Object.values(phones)) {

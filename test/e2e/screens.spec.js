@@ -2,40 +2,16 @@
 // screenshots/ at 360 × 640, and must have no serious accessibility finding and no sideways spill.
 
 import { writeFileSync } from 'node:fs';
-import { AxeBuilder } from '@axe-core/playwright';
 import { FUNCTIONS_URL } from '../../dev/addresses';
 import { seedSample } from '../../dev/backend/sample';
 import samplePeople from '../../dev/backend/samplePeople.json';
 import { anyPhone } from '../../dev/backend/world';
 import { verifyLink } from '../../functions/domain/receipt';
-import { expect, test } from './support/fixtures';
+import { test } from './support/fixtures';
+import { look, scrollTo } from './support/look';
 
 const LONG_NAME =
   'Nana Ɔsɛe Bonsu Owusu-Ansah Acheampong II and the Elders of the Asante Akyem Methodist Women’s Fellowship of Old Tafo';
-
-/** Waits for some words, then saves and checks what is on the screen. */
-async function look(phone, name, ...words) {
-  const { page } = phone;
-  await phone.sees(...words);
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await page.evaluate(() => document.fonts.ready);
-  await page.screenshot({ path: `screenshots/${name}.png` });
-
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const serious = violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-  const spilling = await page.evaluate(() =>
-    [...document.querySelectorAll('[dir], input')]
-      .filter(
-        (each) => each.checkVisibility() && each.getBoundingClientRect().right > innerWidth + 1,
-      )
-      .map((each) => `spills: ${each.textContent}`),
-  );
-  expect.soft([...serious, ...spilling], name).toEqual([]);
-}
-
-const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
 const sample = (world) =>
   seedSample(
@@ -219,8 +195,13 @@ test('screens of running the event', async ({ newPhone, world }) => {
   await phone.confirm('Close event');
   await phone.back();
   await world.record(eventId, agent, [{}, { contributorName: 'Yaa Darko' }]);
-  await look(phone, 'dashboard-closed', 'Review conflicts');
-  await phone.tap('Review conflicts');
+  await look(phone, 'dashboard-closed', /^2 conflicts/, '1 request to answer', '1 failed SMS');
+  await phone.tap('1 failed SMS');
+  await look(phone, 'attention', 'Grant void');
+  await phone.tap('Dismiss it', 'Decline');
+  await look(phone, 'empty-attention', 'All answered');
+  await phone.back();
+  await phone.tap(/^2 conflicts/);
   await look(phone, 'conflicts', 'Reopen event');
 });
 
@@ -234,7 +215,7 @@ test('screens of the accounts', async ({ newPhone, world }) => {
   await scrollTo(phone.text('By recipient'));
   await look(phone, 'accounts-bars');
   await phone.card('position', 'Akua').click();
-  await look(phone, 'accounts-collector', 'Cash still held');
+  await look(phone, 'accounts-collector', 'Cash in hand');
   await phone.tap('Record a handover');
   await phone.choose('Count the cash');
   await phone.fill({
@@ -284,13 +265,10 @@ test('screens with the longest names, the largest amounts and no signal', async 
   };
   await world.record(eventId, organiser, Array(12).fill(gift));
   const phone = await newPhone(organiser);
-  await phone.sees('New event');
+  await phone.sees('12 contributions');
   await phone.setSignal(false);
   await look(phone, 'long-events', /No signal/);
   await phone.openEvent();
-  await phone.tap('Contributions');
-  await look(phone, 'long-not-on-phone', /not on your phone yet/);
-  await phone.back();
   await phone.tap('Record');
   await phone.save(LONG_NAME, '777,777.77');
   await look(phone, 'long-record-confirm', 'Is this amount right?');

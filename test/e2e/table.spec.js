@@ -50,18 +50,20 @@ test('GHS 10,000 or more is confirmed in words', async ({ funeral }) => {
 });
 
 /** Records GHS 500 with no signal, and corrects it to GHS 50 before the signal returns. */
-async function mistypeAndCorrect(phone, giver, button, confirmation) {
+async function mistypeAndCorrect(phone, giver, button) {
   await phone.setSignal(false);
   await phone.tap('Record');
   await phone.save('Kofi Mensah', '500', { 'Phone (optional)': giver });
   await phone.tap(button);
-  await phone.giveReason('One zero too many', confirmation);
   await expect(phone.field('Amount')).toHaveValue('500.00');
   await phone.fill({ Amount: '50' });
   await phone.tap('Save');
+  await phone.sees('Fill this in.');
+  await phone.fill({ Reason: 'One zero too many' });
+  await phone.tap('Save');
   await expect(phone.id('receipt')).toContainText(/Kofi Mensah.*GHS 50.00.*ReplacesP-/);
   await phone.setSignal(true);
-  await expect(phone.id('receipt')).toContainText(/-00002.*ReplacesAMA-\d+-00001/);
+  await expect(phone.id('receipt')).toContainText(/ReplacesAMA-\d+-00001/);
 }
 
 test('an organiser corrects a typo offline, and the giver hears only the right amount', async ({
@@ -69,7 +71,8 @@ test('an organiser corrects a typo offline, and the giver hears only the right a
 }) => {
   const giver = anyPhone();
   const phone = await funeral.open();
-  await mistypeAndCorrect(phone, giver, 'Void and re-enter', 'Void entry');
+  await mistypeAndCorrect(phone, giver, 'Void and re-enter');
+  expect(await phone.receiptNumber()).toMatch(/-00002$/);
   await phone.tap('Open the replaced receipt');
   await expect(phone.id('receipt')).toContainText(/VOID.*Replaced byAMA-\d+-00002/);
   await phone.back();
@@ -87,16 +90,12 @@ test('an agent asks for a void offline, and the organiser grants it from the inb
   newPhone,
 }) => {
   const giver = anyPhone();
-  await mistypeAndCorrect(
-    await funeral.open(funeral.agent),
-    giver,
-    'Report and re-enter',
-    'Send request',
-  );
+  await mistypeAndCorrect(await funeral.open(funeral.agent), giver, 'Report and re-enter');
   const organiser = await newPhone(funeral.organiser);
   await organiser.tab('Inbox');
-  await organiser.sees(/GHS 500.00.*One zero too many/);
-  await organiser.tap('Grant void');
+  await organiser.sees(/One zero too many/, 'GHS 500.00 → GHS 50.00');
+  expect((await funeral.event()).summary.totalPesewas).toBe(50000);
+  await organiser.tap('Grant correction');
   await organiser.sees('Receipt voided');
   expect((await funeral.event()).summary.totalPesewas).toBe(5000);
   await expect

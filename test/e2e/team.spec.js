@@ -21,7 +21,7 @@ test('a removed member sees their conflicts, and the organiser admits one and vo
   await expect(agent.id('conflict-sum')).toHaveText('GHS 70.00');
   await expect(agent.button(/Admit|Void/)).toHaveCount(0);
 
-  await organiser.tap('Review conflicts');
+  await organiser.tap(/^2 conflicts/);
   await organiser.button('Admit', organiser.card('entry', 'Kofi Mensah')).click();
   await expect(organiser.id('conflict-sum')).toHaveText('GHS 20.00');
   await organiser.tap('Void');

@@ -6,6 +6,7 @@ import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/fi
 import { emulators } from '../../dev/addresses';
 import { createWorld } from '../../dev/backend/world';
 import { summaryOf } from '../../functions/domain/totals';
+import { forPhone } from '../../functions/src/book/views';
 import { PAGES, TRIGGERS } from '../../functions/src/handlers';
 import { DEFAULT_CAPS } from '../../functions/src/settings';
 import { demandIndexes } from './indexes';
@@ -132,5 +133,6 @@ export async function expectSoundBooks(world, eventId) {
   );
   expect(new Set(entries.map(({ revision }) => revision)).size).toBe(entries.length);
   expect((await world.read(`events/${eventId}/book/ledger`)).summary).toEqual(summaryOf(entries));
+  expect(entries.map(({ phoneRow }) => JSON.parse(phoneRow))).toEqual(entries.map(forPhone));
   return { event, entries };
 }

@@ -79,6 +79,14 @@ function replace(book, old, fresh, conflictReason) {
   enter(book, fresh, conflictReason);
 }
 
+/** Makes an entry at least as private as a proposed correction of its gift. */
+function keepAsPrivate(book, entry, proposal) {
+  const wishes = [entry.announce, proposal.announce];
+  book.put('entries', entry.id, {
+    announce: ANNOUNCE_CHOICES.findLast((each) => wishes.includes(each)),
+  });
+}
+
 /** Asks the organisers to void an entry, with a `proposal` to take its place if it is a correction. */
 function openRequest(book, entry, { id, reason, proposal }, by) {
   declineRequest(book, entry, by, 'A later request took its place');
@@ -88,10 +96,7 @@ function openRequest(book, entry, { id, reason, proposal }, by) {
   if (!proposal) return;
   book.put('entries', proposal.id, { status: 'proposed' });
   // A giver's wish for privacy cannot wait for an organiser: the announcer is reading now.
-  const announce = ANNOUNCE_CHOICES.findLast((each) =>
-    [entry.announce, proposal.announce].includes(each),
-  );
-  book.put('entries', entry.id, { announce });
+  keepAsPrivate(book, entry, proposal);
 }
 
 function grantRequest(book, entry, by) {
@@ -110,7 +115,10 @@ function voidEntry(book, entry, reason, by) {
 /** An organiser's correction: the old entry is voided and the new one counts, in one step. */
 function correctEntry(book, entry, fresh, reason, by) {
   const proposal = strike(book, entry, reason, by);
-  if (proposal) strike(book, proposal, 'An organiser corrected it instead', by);
+  if (proposal) {
+    strike(book, proposal, 'An organiser corrected it instead', by);
+    keepAsPrivate(book, fresh, proposal);
+  }
   replace(book, entry, fresh);
 }
 

@@ -6,9 +6,15 @@ const { giveNumbers } = require('../entries/numbering');
 const { changeBookFor } = require('./change');
 const { followChanges } = require('./consequences');
 
+const requestRef = (ctx, eventId, requestId) => ref(ctx, 'events', eventId, 'requests', requestId);
+
+/** Whether a request has been carried out, though its reply may never have arrived. */
+const wasDone = async (ctx, eventId, requestId) =>
+  Boolean(requestId && (await read(requestRef(ctx, eventId, requestId))));
+
 /** True the first time that a request's id is seen, and never again. */
 async function isFirstSending(ctx, book, requestId) {
-  const target = ref(ctx, 'events', book.event.id, 'requests', requestId);
+  const target = requestRef(ctx, book.event.id, requestId);
   if (await read(target, book.tx)) return false;
   book.set(target, { at: serverTime() });
   return true;
@@ -32,15 +38,15 @@ function changeSettled(ctx, request, decide) {
 }
 
 function applyEffect(ctx, request) {
-  const { action, uid, data, timeMade } = request;
+  const { action, uid, data, requestId, timeMade } = request;
   return changeSettled(ctx, request, async (book) => {
     if (data.receiptSeq) await book.loadNumbered(data.receiptSeq);
     for (const [part, id] of action.concerns(data)) await book.load(part, [id]);
-    if (data.requestId && !(await isFirstSending(ctx, book, data.requestId))) return;
+    if (requestId && !(await isFirstSending(ctx, book, requestId))) return;
     action.effect(book, data, { uid, at: timeMade(book.event) });
     giveNumbers(ctx, book);
     await followChanges(ctx, book);
   });
 }
 
-module.exports = { applyEffect, changeSettled };
+module.exports = { applyEffect, changeSettled, wasDone };

@@ -9,6 +9,7 @@ const { readEach, serverTime } = require('../common/store');
 const { updateSummary } = require('../entries/summary');
 const { inBook } = require('./open');
 const { eventRef, numberedRef, recordRef, writeLedger } = require('./parts');
+const { phoneRowOf } = require('./views');
 
 /** A draft of the book, with what only the server needs. Its writes wait until all reading is done. */
 function openDraft(ctx, { tx, event, ledger }) {
@@ -61,6 +62,7 @@ function writeRecord(ctx, { tx, event, ledger }, { part, before, after: { id, ..
   const fields = {
     ...withTimestamps(Object.fromEntries(changed)),
     revision: ledger.revision,
+    phoneRow: phoneRowOf({ ...after, id, revision: ledger.revision }),
     updatedAt: serverTime(),
   };
   if (before) tx.update(recordRef(ctx, part, id), fields);

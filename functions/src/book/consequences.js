@@ -26,7 +26,8 @@ async function followEntry(ctx, book, change) {
     const notice = isCorrected ? notices.corrected(entry, successor) : notices.voided(entry);
     post(ctx, book, event, readersOf(event, entry), notice);
     // The successor's own message says what it replaces, unless it was numbered before this void.
-    if (!isCorrected || before.replacedById) await textVoid(ctx, book, entry);
+    const isWrongNumber = successor && successor.contributorPhone !== entry.contributorPhone;
+    if (!isWrongNumber && (!isCorrected || before.replacedById)) await textVoid(ctx, book, entry);
   }
 }
 

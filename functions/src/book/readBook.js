@@ -21,9 +21,10 @@ async function readChanges(ctx, { tx, event, ledger }, uid, after, limit) {
         .where('revision', '>', after)
         .where('revision', '<=', cursor)
         .orderBy('revision')
+        .select('phoneRow')
         .limit(limit);
       const found = await readAll(query, tx);
-      records = [...records, ...found.map((record) => [part, record])];
+      records = [...records, ...found.map(({ phoneRow }) => [part, JSON.parse(phoneRow)])];
       if (records.length < limit) continue;
       records = records.sort(([, a], [, b]) => a.revision - b.revision).slice(0, limit);
       cursor = records.at(-1)[1].revision;

@@ -26,7 +26,7 @@ function scopesOf(event, uid) {
 
 const SERVER_ONLY = new Set(
   `eventId format deviceSeq sentAt receivedAt syncedAt updatedAt searchTerms smsIds providerId
-   claimedAt giverId`.split(/\s+/),
+   claimedAt giverId phoneRow`.split(/\s+/),
 );
 
 /** A record without the fields that only the server uses. */
@@ -35,6 +35,12 @@ function forPhone(record) {
   for (const field in record) if (!SERVER_ONLY.has(field)) row[field] = record[field];
   return row;
 }
+
+/**
+ * Each record also stores that as one string, `phoneRow`. A page reads only that field, which takes
+ * a quarter of the time of decoding them all.
+ */
+const phoneRowOf = (record) => JSON.stringify(forPhone(record));
 
 /**
  * A record as a reader may have it.
@@ -52,4 +58,4 @@ function viewOf(event, uid, part, record) {
   return ['announcements', { ...row, ...announcementOf(record) }];
 }
 
-module.exports = { forPhone, scopesOf, viewOf };
+module.exports = { forPhone, phoneRowOf, scopesOf, viewOf };

@@ -6,6 +6,7 @@ const { FieldValue } = require('firebase-admin/firestore');
 const { withTimestamps } = require('../../domain/documents');
 const { summaryOf } = require('../../domain/totals');
 const { eventRef, writeLedger } = require('../book/parts');
+const { phoneRowOf } = require('../book/views');
 const store = require('../common/store');
 const { readArrival } = require('../entries/arrival');
 
@@ -16,6 +17,9 @@ const whileOutdated = (ctx, { id }, work) =>
   transact(ctx, async (tx) => {
     if ((await read(eventRef(ctx, id), tx))?.format === 1) await work(tx);
   });
+
+const update = (tx, target, record, fields) =>
+  tx.update(target, { ...withTimestamps(fields), phoneRow: phoneRowOf({ ...record, ...fields }) });
 
 function upgradedEntry(ctx, event, entry, mark) {
   const { fields, malformed } = readArrival(ctx, event, entry);
@@ -43,7 +47,7 @@ async function upgradeEntries(ctx, tx, event, refs) {
   const marks = await readEach(markRefs, tx);
   entries.forEach((entry, at) => {
     const fields = upgradedEntry(ctx, event, entry, marks[at]);
-    tx.update(ref(ctx, 'contributions', entry.id), withTimestamps(fields));
+    update(tx, ref(ctx, 'contributions', entry.id), entry, fields);
     if (marks[at]) tx.delete(markRefs[at]);
   });
 }
@@ -60,11 +64,13 @@ async function toFormat2(ctx, event) {
   const latest = { entries: event.revision, totals: event.revision };
   const others = { handovers: 'handovers', expenses: 'expenses', messages: 'smsLogs' };
   for (const [part, collection] of Object.entries(others)) {
-    await eachPage(collection, (tx, refs) => {
-      for (const each of refs) {
+    await eachPage(collection, async (tx, refs) => {
+      const records = await readEach(refs, tx);
+      for (const [at, each] of refs.entries()) {
         if (!revisions.has(each.path))
           revisions.set(each.path, event.revision + revisions.size + 1);
-        tx.update(each, { revision: revisions.get(each.path) });
+        if (!records[at].revision)
+          update(tx, each, records[at], { revision: revisions.get(each.path) });
       }
     });
     latest[part] = event.revision + revisions.size;

@@ -7,15 +7,15 @@ import Icon from './Icon';
 import Stack from './Stack';
 import Tap from './Tap';
 
-/** `tiles` may hold false for an action that does not apply. */
-export default function Tiles({ tiles }) {
+/** `tiles` may hold false for an action that does not apply. `twoRows` is for long words. */
+export default function Tiles({ tiles, twoRows }) {
   const shown = tiles.filter(Boolean);
   return (
     <Stack row wrap style={styles.tiles}>
       {shown.map(({ icon, label, busy, onPress }) => (
         <Tap
           key={label}
-          style={[styles.tile, shown.length > 4 && styles.third]}
+          style={[styles.tile, twoRows && (shown.length > 4 ? styles.third : styles.half)]}
           onPress={() => onPress()}
         >
           {busy ? (
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTE.card,
     ...LIFT,
   },
+  half: { minWidth: '45%' },
   third: { minWidth: '30%' },
   spinner: { height: 22 },
 });

@@ -11,6 +11,7 @@ export default function DashboardActions({ may, uid, open }) {
   });
   return (
     <Tiles
+      twoRows
       tiles={[
         tile('contributions.title', 'format-list-bulleted', 'Contributions'),
         tile('announce.title', 'bullhorn-outline', 'Announce'),

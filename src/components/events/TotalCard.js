@@ -21,7 +21,7 @@ const listed = (totals, veil) =>
     totals.privateCount && t('counts.private', { count: totals.privateCount }),
   ]
     .filter(Boolean)
-    .join(' + ');
+    .join(t('common.and'));
 
 /** `totals` are the server's, or null if the phone does not have them yet. */
 export default function TotalCard({ eventId, totals }) {

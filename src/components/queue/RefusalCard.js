@@ -1,11 +1,12 @@
 // Items of this phone's queue that the server refused for one cause.
 
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { formatMoney } from '../../../functions/domain/money';
 import { sumPesewas } from '../../../functions/domain/totals';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { dismiss, isDismissible } from '../../store/queue/operations';
+import { dismiss, selectIsDismissible } from '../../store/queue/operations';
 import { isEntry } from '../../store/queue/slice';
 import { exportRefused } from '../../store/sharing/operations';
 import AppText from '../common/AppText';
@@ -21,6 +22,7 @@ export default function RefusalCard({ items }) {
   const { run, busy, error } = useAction();
   const [confirming, setConfirming] = useState(false);
   const [first] = items;
+  const canDismiss = useSelector((state) => items.some((item) => selectIsDismissible(state, item)));
   const gifts = isEntry(first) && {
     count: items.length,
     amount: formatMoney(sumPesewas(items.map(({ data }) => data))),
@@ -45,7 +47,7 @@ export default function RefusalCard({ items }) {
             onPress={() => run(exportRefused(items))}
           />
         ) : null}
-        {isDismissible(first) ? (
+        {canDismiss ? (
           <Button
             grow
             look="outline"

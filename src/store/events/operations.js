@@ -3,8 +3,9 @@
 import { upsert } from '../../utils/upsert';
 import { startEmptyBook } from '../book/storage';
 import { editRows } from '../feeds/operations';
-import { serverAction, serverActionOnceSynced } from '../server';
+import { serverAction } from '../server';
 import { selectUid } from '../session/slice';
+import { serverActionOnceSynced } from '../sync/operations';
 
 /** Resolves to the event, which is then ready for recording even if the signal goes at once. */
 export const createEvent = (values) => async (dispatch, getState) => {

@@ -4,7 +4,7 @@ import { ACTIONS } from '../../../functions/domain/actions';
 import { createDraft } from '../../../functions/domain/draft';
 import { giftOf } from '../../../functions/domain/entry';
 import { memberName } from '../../../functions/domain/event';
-import { applyItem, selectDraft } from '../book/selectors';
+import { applyItem, selectDraft, selectEntry } from '../book/selectors';
 import { selectEventOrTrace } from '../events/selectors';
 import { readClock } from '../phone/operations';
 import { selectUid } from '../session/slice';
@@ -74,13 +74,21 @@ export const queuedAction =
     }
   };
 
-/** Whether the user may drop an item. An entry's slip may be printed, so it needs its event gone. */
-export const isDismissible = (item) =>
-  isEntry(item) ? item.refusal?.code === 'event-gone' : Boolean(item.refusal);
+/** Whether the user may drop an item. An entry's slip may be printed, so it must be void or stranded. */
+export function selectIsDismissible(state, item) {
+  if (!item.refusal || !isEntry(item)) return Boolean(item.refusal);
+  return (
+    item.refusal.code === 'event-gone' ||
+    selectEntry(state, item.eventId, item.id)?.status === 'void'
+  );
+}
 
+/** Drops refused items, and the actions that wait behind an entry among them. */
 export const dismiss = (items) => (dispatch, getState) => {
-  const ids = items.filter(isDismissible).map(({ id }) => id);
-  return dispatch(removeItems(selectUid(getState()), ids));
+  const state = getState();
+  const ids = items.filter((item) => selectIsDismissible(state, item)).map(({ id }) => id);
+  const behind = state.queue.items.filter(({ data }) => ids.includes(data.contributionId));
+  return dispatch(removeItems(selectUid(state), [...ids, ...behind.map(({ id }) => id)]));
 };
 
 export const dismissUnreadable =

@@ -6,7 +6,7 @@ import { takeStoredBooks } from '../book/storage';
 import { loadFeeds } from '../feeds/operations';
 import { loadValue, saveValue } from '../phone/operations';
 import { clockChecked, preferencesChanged } from '../phone/slice';
-import { dismiss, isDismissible } from '../queue/operations';
+import { dismiss } from '../queue/operations';
 import { selectItems, selectUnreadable, selectWaiting } from '../queue/slice';
 import { serverAction } from '../server';
 import { readLock } from './lock';
@@ -92,7 +92,10 @@ export const saveName =
 
 export const deleteAccount = (confirmed) => async (dispatch, getState) => {
   const waiting = selectWaiting(getState());
-  ensure(!waiting.some(isDismissible) && !selectUnreadable(getState()).length, 'dismiss-first');
+  ensure(
+    !waiting.some(({ refusal }) => refusal) && !selectUnreadable(getState()).length,
+    'dismiss-first',
+  );
   ensure(!waiting.length, 'sync-first');
   // The token ends at once, and that is no reason to say that the sign-in has ended.
   dispatch(renewalBegan());

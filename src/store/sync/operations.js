@@ -2,19 +2,26 @@
 
 import { Refusal, ensure } from '../../../functions/domain/refusal';
 import { isWhole } from '../../../functions/domain/totals';
-import { isLinkFailure } from '../../services/requests';
+import { TIMEOUT_MS, isLinkFailure } from '../../services/requests';
 import { selectIsWhole, selectStoredBook } from '../book/selectors';
 import { keepBook, loadRows } from '../book/storage';
 import { selectEvent } from '../events/selectors';
-import { itemsFailed, selectHasUnsynced } from '../queue/slice';
+import { selectHasSignal } from '../feeds/slice';
+import { isEntry, itemsFailed, selectHasUnsynced } from '../queue/slice';
+import { serverAction } from '../server';
 import { selectUid } from '../session/slice';
 import { exchange } from './exchange';
 import { isResting, nextJob } from './jobs';
 import { batchTimed, exchangeFailed, refreshWanted, screenClosed, screenOpened } from './slice';
 
-/** Whether a failure says nothing about the items that were being sent. */
-const isBlameless = (error) =>
-  isLinkFailure(error) || ['busy', 'signed-out', 'update-app'].includes(error.code);
+/** The items of a failed exchange that may be its cause. */
+function suspectsOf(state, items, error, ms) {
+  if (['busy', 'signed-out', 'update-app'].includes(error.code)) return [];
+  if (!isLinkFailure(error)) return items;
+  // Silence from a call while the listeners are answering: one of its actions may hang the server.
+  const hung = ms >= TIMEOUT_MS && selectHasSignal(state);
+  return items.filter((item) => hung && !isEntry(item));
+}
 
 /** Whether an item is just as it was before it was sent. */
 const isUntouched = ({ queue }, item) => queue.items.includes(item) && !queue.failures[item.id];
@@ -63,7 +70,7 @@ export const syncPass =
         failedIn.add(eventId);
         const code = error instanceof Refusal ? error.code : 'server-fault';
         dispatch(exchangeFailed({ uid, eventId, problem: code }));
-        const ids = isBlameless(error) ? [] : items.map(({ id }) => id);
+        const ids = suspectsOf(getState(), items, error, now() - began).map(({ id }) => id);
         dispatch(itemsFailed({ uid, ids, code, at: now() }));
       }
       const timing = { uid, ms: now() - began, failed: failedIn.has(eventId) };
@@ -100,6 +107,14 @@ export const refreshBook = (eventId) => async (dispatch) => {
   await dispatch(loadRows(eventId));
   dispatch(refreshWanted({ eventIds: [eventId] }));
   await dispatch(syncPass({ only: eventId })).finally(close);
+};
+
+/** Like `serverAction`, for a step after which this phone's waiting entries would be conflicts. */
+export const serverActionOnceSynced = (name) => (data) => async (dispatch, getState) => {
+  const isWaiting = () => selectHasUnsynced(getState(), data.eventId);
+  if (isWaiting()) await dispatch(syncPass({ atOnce: true, brief: true, only: data.eventId }));
+  ensure(!isWaiting(), 'sync-first');
+  return dispatch(serverAction(name)(data));
 };
 
 /**

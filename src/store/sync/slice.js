@@ -54,7 +54,7 @@ export const syncSlice = createSlice({
     },
     /** Sizes the next page by how long a full one took. */
     pageTimed(sync, { payload: { ms } }) {
-      const fitting = Math.round(sync.pageSize * Math.min(10, PAGE_MS / Math.max(ms, 1)));
+      const fitting = Math.round(sync.pageSize * Math.min(25, PAGE_MS / Math.max(ms, 1)));
       sync.pageSize = Math.max(SMALLEST_PAGE, Math.min(LIMITS.pageRecords, fitting));
     },
     /** A batch that is too large for the link would time out for ever, so it is halved. */

@@ -1,8 +1,9 @@
 // Changes to an event's team. Inputs are those in functions/domain/actions.js.
 
-import { editRows } from '../feeds/operations';
-import { serverAction, serverActionOnceSynced } from '../server';
+import { serverAction } from '../server';
 import { selectUid } from '../session/slice';
+import { serverActionOnceSynced } from '../sync/operations';
+import { forgetEvent } from '../sync/pages';
 
 export const inviteMember = serverAction('inviteMember');
 export const cancelInvitation = serverAction('cancelInvitation');
@@ -15,7 +16,5 @@ export const handOverEvent = serverAction('handOverEvent');
 export const leaveEvent = (data) => async (dispatch, getState) => {
   const uid = selectUid(getState());
   await dispatch(serverActionOnceSynced('leaveEvent')(data));
-  await dispatch(
-    editRows(uid, 'events', (events) => events.filter(({ id }) => id !== data.eventId)),
-  );
+  await dispatch(forgetEvent(uid, data.eventId));
 };

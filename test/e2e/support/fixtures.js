@@ -46,7 +46,7 @@ export const test = base.extend({
       eventId,
       organiser,
       agent,
-      event: () => world.read(`events/${eventId}`),
+      event: () => world.eventWithTotals(eventId),
       entries: () => world.list('contributions', { eventId }),
       async open(person = organiser, options = undefined) {
         const phone = await newPhone(person, options);

@@ -23,7 +23,7 @@ export async function printedSlip(phone) {
   await phone.setDesk({ slips: [] });
   return {
     text: blocks.map(({ text = '' }) => text.trim()).join('\n'),
-    link: blocks.find(({ qr }) => qr).qr,
+    link: blocks.find(({ qr }) => qr)?.qr,
   };
 }
 

@@ -83,10 +83,9 @@ function checkRecords({ saved }, server) {
   for (const each of saved.filter(({ type }) => PART_MADE[type])) {
     const { type, data, outcome } = each;
     const record = server[PART_MADE[type]].find(({ id }) => id === data.id);
-    // A save cut short by a kill showed no receipt, and may or may not have been stored. One that was
-    // refused after a lost reply may have been taken the first time.
-    if (outcome !== 'killed' && !isRefused(each))
-      expect([outcome, Boolean(record)]).toEqual([outcome, outcome === 'ok']);
+    // A save cut short by a kill showed no receipt, and may or may not have been stored.
+    if (outcome !== 'killed')
+      expect([outcome, Boolean(record)]).toEqual([outcome, outcome === 'ok' && !isRefused(each)]);
     if (record) expect(record.amountPesewas).toBe(data.amountPesewas);
   }
   // Each record has its own amount, so a doubled one would show here even under another id.
@@ -178,7 +177,11 @@ export async function checkEnd(funeral) {
     await phone.restart();
     await phone.syncFully();
     await phone.deliverLate();
-    expect([phone.select(selectWaiting), phone.reported]).toEqual([[], []]);
+    // An action is never refused for want of a record that its own phone had yet to send.
+    const overtaking = phone
+      .queue()
+      .filter(({ refusal, data }) => refusal?.code === 'not-found' && data.contributionId);
+    expect([phone.select(selectWaiting), phone.reported, overtaking]).toEqual([[], [], []]);
   }
   const { entries } = await expectSoundBooks(world, eventId);
   const server = {

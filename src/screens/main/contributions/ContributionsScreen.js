@@ -31,7 +31,7 @@ export default function ContributionsScreen({ navigation, route }) {
   const { event, may } = useEvent(eventId);
   const entries = useReckoning(selectEntries, eventId);
   const { whole, problem } = useBookStatus(eventId, ['entries']);
-  useWarmSearch(entries);
+  useWarmSearch(entries, whole);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(route.params.filters ?? {});
   const [filtering, setFiltering] = useState(false);

@@ -1,0 +1,215 @@
+// A whole funeral day with no signal.
+
+import { sumPesewas } from '../../functions/domain/totals';
+import { expect, test } from './support/fixtures';
+import { look, scrollTo } from './support/look';
+import { printedSlip } from './support/paper';
+
+async function record(phone, name, amount, ...choices) {
+  await phone.tap('Record');
+  if (choices.length) await phone.tap(/^More details/);
+  for (const choice of choices) await phone.choose(choice);
+  await phone.fill({
+    'Contributor name': name,
+    [/\d/.test(amount) ? 'Amount' : 'What was given']: amount,
+  });
+  await phone.tap('Save');
+  await phone.sees('PROVISIONAL');
+  await phone.back(2);
+}
+
+async function correct(phone, name, button, amount) {
+  await phone.tap(new RegExp(`^${name}`), button);
+  await phone.fill({ Reason: 'One zero too many', Amount: amount });
+  await look(phone, `village-${button.split(' ')[0].toLowerCase()}-form`);
+  await phone.tap('Save');
+  await look(phone, `village-${button.split(' ')[0].toLowerCase()}-receipt`, 'PROVISIONAL');
+  await phone.back(2);
+}
+
+async function announce(phone, ...names) {
+  await phone.tap('Announce');
+  for (const name of names)
+    await phone.button('Announced', phone.card('announcement', name)).click();
+  await phone.back();
+}
+
+async function expectToRead(phone, count) {
+  await phone.tap('Announce');
+  await phone.sees(`To read (${count})`);
+  await phone.back();
+}
+
+async function expectFigures(phone, figures) {
+  for (const [id, text] of Object.entries(figures)) await expect(phone.id(id)).toHaveText(text);
+}
+
+async function closingSlip(phone) {
+  await phone.tap('Print slip');
+  return (await printedSlip(phone)).text.replace(/\s+/g, ' ');
+}
+
+test('Village day: three phones keep the books with no signal, and then agree to the pesewa', async ({
+  world,
+  newPhone,
+}) => {
+  const people = await Promise.all(
+    ['Yaw Boateng', 'Akua Frimpong', 'Kwame Antwi'].map((name) => world.person(name)),
+  );
+  const eventId = await world.event(people[0], {
+    team: people.slice(1).map((each) => [each, 'agent']),
+  });
+
+  // In town that morning there was still signal.
+  await world.record(eventId, people[1], [
+    { contributorName: 'Dora Nyarko', amountPesewas: '500' },
+  ]);
+  const [, twice] = await world.record(eventId, people[2], [
+    { contributorName: 'Presby Choir', amountPesewas: '200' },
+    { contributorName: 'Nii Lamptey', amountPesewas: '80' },
+  ]);
+  await people[2].call('requestVoid', {
+    eventId,
+    contributionId: twice,
+    requestId: 'ask',
+    reason: 'He took it back',
+  });
+  await people[0].call('recordHandover', {
+    eventId,
+    id: eventId,
+    collectorId: people[2].uid,
+    amountPesewas: '100',
+  });
+  const phones = await Promise.all(
+    people.map(async (person) => {
+      const phone = await newPhone(person);
+      await phone.choosePrinter();
+      await phone.openEvent();
+      await expectFigures(phone, { total: 'GHS 780.00' });
+      await phone.setSignal(false);
+      return phone;
+    }),
+  );
+  const [yaw, akua, kwame] = phones;
+
+  await record(akua, 'Kofi Mensah', '70');
+  await record(akua, 'Abena Serwaa', '45');
+  await record(akua, 'Efua Quaye', '300', 'Mobile money');
+  await record(akua, 'Ejisu Traders', 'A goat', 'In kind');
+  await announce(akua, 'Dora Nyarko', 'Kofi Mensah');
+  await correct(akua, 'Dora Nyarko', 'Report and re-enter', '50');
+
+  await record(kwame, 'Grace Ofori', '120');
+  await record(kwame, 'Shy Uncle', '60', 'No announcement');
+  await announce(kwame, 'Presby Choir');
+  await kwame.tap('My collections', 'Confirm');
+
+  await record(yaw, 'Kojo Boateng', '1000');
+  await correct(yaw, 'Kojo Boateng', 'Void and re-enter', '100');
+  await yaw.tap('1 request to answer', 'Grant void', 'Back', 'Accounts');
+  await yaw.card('position', 'Akua').click();
+  await yaw.tap('Record a handover');
+  await yaw.fill({ Amount: '115' });
+  await yaw.tap('Save handover');
+  await yaw.sees('Waiting for the collector');
+  await yaw.tap('Back', 'Expenses', 'Add expense');
+  await yaw.fill({ 'What it was for': 'Drummers', Amount: '150' });
+  await yaw.tap('Save expense');
+  await look(yaw, 'village-expenses', 'Drummers', 'Not yet synced');
+
+  for (const phone of phones) {
+    await phone.restartOffline();
+    await phone.openEvent();
+    await phone.sees(/^No signal. As of \d+ \w+, \d\d:\d\d/);
+    await expectFigures(phone, { total: 'GHS 780.00' });
+  }
+
+  await look(akua, 'village-dashboard', 'GHS 415.00 and 1 gift in kind more not yet synced');
+  await akua.tap('Announce');
+  await look(akua, 'village-announce', 'To read (3)');
+  await akua.tap('Back', 'My collections');
+  // Her correction is only a request, so the 500 still counts.
+  await expectFigures(akua, { held: 'GHS 615.00', 'not-cash': /Mobile moneyGHS 300.00$/ });
+  await look(akua, 'village-collections');
+  const akuasSlip = await closingSlip(akua);
+  expect(akuasSlip).toMatch(
+    /Cash \(3\) GHS 615.00 Mobile money \(1\) GHS 300.00 Gifts in kind 1 .*Cash in hand GHS 615.00/,
+  );
+  expect(akuasSlip).toMatch(
+    /only on this phone: 5 P-\w{8} GHS 70.00 Kofi Mensah P-\w{8} GHS 45.00 Abena/,
+  );
+  await scrollTo(akua.button('Share slip'));
+  await akua.tap('Share slip');
+  expect((await akua.sharedFile()).bytes.toString()).toContain('GHS 615.00');
+  await look(akua, 'village-closing-slip');
+  await akua.back();
+
+  await kwame.sees('GHS 120.00 and 1 private gift more not yet synced', 'A well-wisher');
+  await expect(kwame.text(/Shy Uncle|60\.00/)).toHaveCount(0);
+  await kwame.tap('My collections');
+  await expectFigures(kwame, { held: 'GHS 360.00', handover: /Confirmed/ });
+  expect(await closingSlip(kwame)).toMatch(
+    /Cash \(4\) GHS 460.00 Handed over GHS 100.00 .*Cash in hand GHS 360.00/,
+  );
+  await kwame.back();
+
+  await yaw.sees('GHS 100.00 more not yet synced', 'GHS 80.00 less not yet synced');
+  await announce(yaw, 'Kojo Boateng');
+  await yaw.tap('Accounts');
+  await expectFigures(yaw, {
+    raised: 'GHS 780.00',
+    unsynced: 'GHS 20.00',
+    spent: 'GHS 150.00',
+    balance: 'GHS 650.00',
+  });
+  await look(yaw, 'village-accounts');
+  await yaw.card('position', 'Yaw').click();
+  expect(await closingSlip(yaw)).toMatch(/Cash in hand GHS 100.00 .*only on this phone: 1 /);
+  await yaw.tap('Back', 'Back', /^5 not synced/, 'Send now');
+  await look(yaw, 'village-queue', 'Correction', /There is no signal/);
+
+  for (const phone of phones) await phone.setSignal(true);
+  await look(yaw, 'empty-queue', 'Everything is sent');
+  await yaw.back();
+  await expectFigures(yaw, { total: 'GHS 1,395.00' });
+  await yaw.tap('1 request to answer');
+  await look(
+    yaw,
+    'village-request',
+    'Akua Frimpong asks to correct it: One zero too many',
+    'GHS 500.00 → GHS 50.00',
+  );
+  await yaw.tap('Grant correction', 'Back');
+
+  await expectFigures(yaw, { total: 'GHS 945.00' });
+  for (const [agent, held] of [
+    [akua, 'GHS 50.00'],
+    [kwame, 'GHS 280.00'],
+  ]) {
+    await expectFigures(agent, { total: 'GHS 885.00' });
+    await look(agent, 'village-private', 'and 1 private gift');
+    await expect(agent.text(/not (yet )?synced/)).toHaveCount(0);
+    await agent.tap('My collections');
+    await expectFigures(agent, { held });
+  }
+  // Of nine gifts one is private, and four were read out, one of them before it was corrected.
+  await expectToRead(yaw, 4);
+  await yaw.tap('Team');
+  await expect(yaw.text(/All sent as of/)).toHaveCount(2);
+  await yaw.tap('Back', 'Accounts');
+  await expectFigures(yaw, { raised: 'GHS 945.00', balance: 'GHS 795.00' });
+  await expect(yaw.id('position')).toContainText([
+    'Still holds GHS 280.00',
+    'Still holds GHS 100.00',
+    'Still holds GHS 50.00',
+  ]);
+
+  const sumOf = async (collection, fields) =>
+    sumPesewas(await world.list(collection, { eventId, ...fields }));
+  expect([
+    (await world.eventWithTotals(eventId)).summary.totalPesewas,
+    await sumOf('contributions', { status: 'recorded' }),
+    await sumOf('handovers'),
+    await sumOf('expenses'),
+  ]).toEqual([94500, 94500, 21500, 15000]);
+});
