@@ -30,7 +30,7 @@ function openFile({ name, blob }) {
     href: URL.createObjectURL(blob),
     target: '_blank',
   });
-  if (blob.type === 'text/csv') link.download = name;
+  if (['text/csv', 'text/plain'].includes(blob.type)) link.download = name;
   link.click();
 }
 
@@ -65,6 +65,7 @@ export default function Panel({ state }) {
           {label}
         </label>
       ))}
+      {state.screenHidden ? <div>Hidden from the app switcher</div> : null}
       {state.backgroundTask ? (
         <button onClick={state.backgroundTask}>Run the background task</button>
       ) : null}

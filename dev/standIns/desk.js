@@ -9,6 +9,7 @@ export const desk = {
     bluetoothOn: true,
     printerOn: true,
     awake: false,
+    screenHidden: false,
     prompt: null,
     backgroundTask: null,
     slips: [],

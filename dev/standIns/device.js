@@ -60,9 +60,12 @@ export const device = {
 
   keepAwake: { hold: () => desk.set({ awake: true }), release: () => desk.set({ awake: false }) },
 
+  screenGuard: { set: async (hidden) => desk.set({ screenHidden: hidden }) },
+
   sharing: {
     shareCsv: ({ name, text }) => share(name, text, 'text/csv'),
     shareImage: ({ name, base64 }) => share(name, toByteArray(base64), 'image/png'),
+    shareText: (text) => share('Text', text, 'text/plain'),
     // A phone turns this page into the PDF. Here the browser's own Print does.
     sharePdf: ({ name, html }) => share(name, html, 'text/html'),
     printPage: (html) => share('Printed page', html, 'text/html'),

@@ -14,7 +14,7 @@ export function startCrashReports(dsn) {
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
     // What the native SDKs report themselves never passes beforeSend. They stay on to hold reports
-    // until the phone has signal.
+    // until the phone has signal. Android's freezes are turned off in plugins/withoutAnrReports.js.
     enableNativeCrashHandling: false,
     enableNdk: false,
     enableAppHangTracking: false,

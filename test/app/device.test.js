@@ -5,7 +5,7 @@ import * as LocalAuthentication from 'expo-local-authentication';
 import * as Notifications from 'expo-notifications';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
+import { NativeModules, PermissionsAndroid, Platform, Share } from 'react-native';
 import Classic from 'react-native-bluetooth-classic';
 import { device } from '../../src/services/device';
 
@@ -109,6 +109,59 @@ describe('sharing', () => {
     await sharing.clear();
     await sharing.clear();
     expect(new Directory(Paths.cache).list()).toEqual([]);
+  });
+
+  describe('a slow PDF', () => {
+    const RECEIPT = { name: 'Receipt.pdf', html: 'x'.repeat(20_000) };
+    const STATEMENT = { name: 'Statement.pdf', html: 'x'.repeat(2_000_000) };
+    const printed = () => new File(Paths.cache, 'slow.pdf');
+    const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
+
+    const printIn = (seconds) =>
+      printToFileAsync.mockImplementationOnce(async () => {
+        await new Promise((resolve) => setTimeout(resolve, seconds * 1000));
+        printed().write('%PDF');
+        return { uri: printed().uri };
+      });
+
+    beforeEach(() => {
+      jest.useFakeTimers();
+      shareAsync.mockClear();
+    });
+    afterEach(() => jest.useRealTimers());
+
+    test.each([
+      { ...RECEIPT, seconds: 15 },
+      { ...STATEMENT, seconds: 240 },
+    ])('$name is shared after $seconds seconds', async ({ seconds, ...page }) => {
+      printIn(seconds);
+      await Promise.all([sharing.sharePdf(page), pass(seconds)]);
+      expect(lastShared().name).toBe(page.name);
+    });
+
+    test.each([
+      { ...RECEIPT, seconds: 25 },
+      { ...STATEMENT, seconds: 300 },
+    ])('$name is refused within $seconds seconds', async ({ seconds, ...page }) => {
+      const refused = jest.fn();
+      printToFileAsync.mockReturnValueOnce(new Promise(() => {}));
+      sharing.sharePdf(page).catch(refused);
+      await pass(seconds);
+      expect(refused.mock.calls).toMatchObject([[{ name: 'Refusal', code: 'pdf-failed' }]]);
+    });
+
+    test('that comes too late opens no share sheet, and is deleted', async () => {
+      printIn(60);
+      await Promise.allSettled([sharing.sharePdf(RECEIPT), pass(61)]);
+      expect(shareAsync).not.toHaveBeenCalled();
+      expect(printed().exists).toBe(false);
+    });
+  });
+
+  test('text goes to the share sheet as a message', async () => {
+    jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+    await sharing.shareText('Thank you, Ɔpanyin');
+    expect(Share.share).toHaveBeenCalledWith({ message: 'Thank you, Ɔpanyin' });
   });
 
   test('closing the print dialog is no failure, but a failed job is', async () => {

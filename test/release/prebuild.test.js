@@ -91,6 +91,8 @@ describe('Android', () => {
       'BLUETOOTH up to 30',
       'BLUETOOTH_ADMIN up to 30',
       'BLUETOOTH_CONNECT',
+      // expo-screen-capture listens for screenshots as it loads, and from Android 14 needs this.
+      'DETECT_SCREEN_CAPTURE',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
@@ -114,6 +116,12 @@ describe('Android', () => {
       const [{ include }] = rules['data-extraction-rules'][route];
       expect(include.map(({ $ }) => $.domain)).toEqual(['sharedpref']);
     }
+  });
+
+  test('sends Sentry no report of a freeze, which would not be scrubbed', () => {
+    expect(manifest.application[0]['meta-data']).toContainEqual({
+      $: { 'android:name': 'io.sentry.anr.enable', 'android:value': 'false' },
+    });
   });
 
   test('can store 200 MB', () => {

@@ -6,6 +6,7 @@ import { bluetooth } from './bluetooth';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { notifier } from './notifier';
+import { screenGuard } from './screenGuard';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 
@@ -15,6 +16,7 @@ export const device = {
   notifier,
   haptics,
   keepAwake,
+  screenGuard,
   sharing,
   bluetooth,
   backgroundTask,
