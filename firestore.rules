@@ -4,11 +4,10 @@ rules_version = '2';
 // reads a book's records through the server, which gives each role only its share.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // A password change or a deletion replaces the generation, which ends every older sign-in.
+    // A sign-in lasts while its account lists it. One in format 1 has only its `generation`.
     function live() {
-      return request.auth != null
-        && request.auth.token.gen
-          == get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data.generation;
+      let account = get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data;
+      return request.auth.token.gen in account.get('sessions', [account.get('generation', null)]);
     }
 
     function isMe(uid) {
@@ -17,6 +16,10 @@ service cloud.firestore {
 
     function membership(eventId) {
       return get(/databases/$(database)/documents/memberships/$(eventId + '_' + request.auth.uid)).data;
+    }
+
+    function mayFile(member) {
+      return member.wasActive == true && member.get('stopped', false) == false;
     }
 
     function isText(value, most) {
@@ -103,7 +106,7 @@ service cloud.firestore {
       // A former member's entry is still cash in a hand. The server makes it a conflict.
       allow create: if live() && isUuid(id) && isNewEntry(request.resource.data)
         && isMe(request.resource.data.recordedById)
-        && membership(request.resource.data.eventId).wasActive == true;
+        && mayFile(membership(request.resource.data.eventId));
     }
 
     match /notifications/{id} {

@@ -4,12 +4,22 @@
 const { object } = require('yup');
 const entries = require('./effects/entries');
 const money = require('./effects/money');
-const { always, field, optional, readChoice, readId, readList, readWhole } = require('./fields');
+const {
+  always,
+  field,
+  optional,
+  parse,
+  readChoice,
+  readId,
+  readList,
+  readWhole,
+} = require('./fields');
 const { LIMITS } = require('./limits');
 const { THANKS_WORDINGS } = require('./messages');
 const { ensure } = require('./refusal');
 const { PERMISSIONS, ROLES, can } = require('./roles');
 const { schemas } = require('./schemas');
+const { cleanText } = require('./text');
 
 // Who may act, besides those with one of a role's PERMISSIONS in the event.
 const ANYONE = 'anyone';
@@ -23,6 +33,16 @@ const { reason } = schemas.reason.fields;
 
 /** An action that is about no event, or one whose caller is not yet on its team. */
 const general = (who, input = {}) => ({ who, input: object(input) });
+
+/** A way to sign in. The phone may say what it is called, and give an id that it made for itself. */
+const signingIn = (schema, more) =>
+  general(ANYONE, { ...schema.fields, ...more, phoneId: optional(readId), phoneName });
+
+const phoneName = optional((value) => cleanText(cleanText(value).slice(0, LIMITS.recipient)));
+const afterCode = {
+  ticket: id,
+  password: optional((value) => parse(schemas.newPassword, { password: value }).password),
+};
 
 /** An action in an event that needs signal. */
 const online = (who, input) => ({ who, inEvent: true, input: object({ eventId: id, ...input }) });
@@ -59,18 +79,28 @@ const newRecord = (part, schema, effect) =>
  */
 const ACTIONS = {
   requestCode: general(ANYONE, schemas.phone.fields),
-  verifyCode: general(ANYONE, schemas.code.fields),
-  signInWithPassword: general(ANYONE, schemas.passwordSignIn.fields),
-  resetPassword: general(ANYONE, schemas.passwordReset.fields),
+  verifyCode: signingIn(schemas.code),
+  signInWithPassword: signingIn(schemas.passwordSignIn),
+  resetPassword: signingIn(schemas.passwordReset),
+  proveAccount: signingIn(schemas.proof, afterCode),
+  startAfresh: signingIn(schemas.phone, afterCode),
+  // A sign-in's id is a secret of its account, so a phone that is already signed out can end its own.
+  signOutPhone: general(ANYONE, { userId: id, sessionId: id }),
+  listPhones: general(SIGNED_IN),
   checkSession: general(SIGNED_IN),
   setName: general(SIGNED_IN, schemas.profile.fields),
   setPassword: general(SIGNED_IN, schemas.passwordChange.fields),
+  planDeletion: general(SIGNED_IN),
   deleteAccount: general(SIGNED_IN, schemas.deletion.fields),
   searchEvents: general(SIGNED_IN, schemas.search.fields),
   markRead: minor(general(SIGNED_IN, { ids: field(readList(readId, LIMITS.idsAtOnce)) })),
 
   createEvent: general(SIGNED_IN, { id, ...schemas.event.fields }),
-  updateEvent: online('manageEvent', schemas.event.fields),
+  updateEvent: online('manageEvent', {
+    ...schemas.event.fields,
+    changed: optional(readList(readChoice(Object.keys(schemas.event.fields)), 5)),
+  }),
+  deleteEvent: online('manageEvent'),
   setSenderName: online('manageEvent', schemas.sender.fields),
   setAutoSms: online('manageEvent', { autoSms: yesOrNo }),
   addRecipient: online('manageEvent', schemas.recipient.fields),
@@ -83,6 +113,7 @@ const ACTIONS = {
   cancelInvitation: online('manageTeam', { userId: id }),
   changeRole: online('manageTeam', { userId: id, role: field(readChoice(ROLES)) }),
   removeMember: online('manageTeam', { userId: id }),
+  stopFormerMember: online('manageTeam', { userId: id, reason }),
   handOverEvent: online('manageTeam', { userId: id }),
   leaveEvent: online(EVER_A_MEMBER),
 

@@ -17,7 +17,19 @@ const receipt = ({ number, name, gift }) =>
 const handover = ({ pesewas }) => `A handover of ${formatMoney(pesewas)}`;
 
 const WORDING = {
-  invite: ({ role }) => `You are invited to join as an ${role}.`,
+  invite: ({ person, role }) =>
+    `${person ? `${person} invites you` : 'You are invited'} to join as an ${role}.`,
+  invitationDeclined: ({ person }) => `${person ?? 'Someone'} declined the invitation.`,
+  removed: () => 'You were removed from the team. What you collected stays in the books.',
+  roleChanged: ({ role }) => `You are now an ${role}.`,
+  madeOwner: () => 'You are now the owner of this event, and an organiser.',
+  holderDeleted: ({ formerName, pesewas }) =>
+    `A member who holds ${formatMoney(pesewas)} deleted their account. The accounts now call them “${formerName}”.`,
+  eventDeleted: () => 'The owner deleted this event, which had no records.',
+  admitted: (values) => `An organiser admitted a conflict. It now counts as ${receipt(values)}.`,
+  newPhone: ({ phoneName }) =>
+    `${phoneName ? `A new phone, ${phoneName},` : 'A new phone'} signed in to your account. If it is not yours, sign it out under Account and change your password.`,
+  newPassword: () => 'Your account has a new password. If you did not set it, reset it now.',
   closed: () => 'The event was closed. It takes no new contributions.',
   conflict: () =>
     'Some entries could not go into the books. They are kept for an organiser to admit or void.',

@@ -57,6 +57,11 @@ const schemas = {
   passwordSignIn: object({ phone: mobile, password: field(readPassword(1)) }),
   passwordReset: object({ phone: mobile, code, password: newPassword }),
   passwordChange: object({ currentPassword: optional(readPassword(1)), password: newPassword }),
+  newPassword: object({ password: newPassword }),
+  proof: object({
+    phone: mobile,
+    answer: field((value) => readText(LIMITS.password)(value) && value),
+  }),
   profile: object({ displayName: name }),
   deletion: object({
     confirmation: field((value) => {

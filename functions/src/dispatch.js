@@ -15,14 +15,15 @@ const { HANDLERS } = require('./handlers');
 // A phone gives up after 20 s. Queued actions not begun by this time are left for its next request.
 const LIST_BUDGET_MS = 8000;
 
-/** `caller` is `{ address, uid() }`. */
+/** `caller` is `{ address, identify() }`. */
 async function runAction(ctx, caller, { name, data, madeAt }) {
   ensure(Object.hasOwn(ACTIONS, name) && !ACTIONS[name].uploaded, 'unknown-action');
   const action = ACTIONS[name];
-  const uid = action.who === ANYONE ? null : await caller.uid();
+  const { uid, sessionId } = action.who === ANYONE ? {} : await caller.identify();
   const request = {
     action,
     uid,
+    sessionId,
     address: caller.address,
     requestId: action.effect && data?.requestId,
     ensureAllowed: (event) => ensureAllowed(event, uid, action.who),
@@ -81,7 +82,7 @@ const CALLABLE_NAMES = [...OWN_CALLABLES, 'act'];
 /** Runs a callable for whoever holds `auth`, the verified token as Firebase gives it. */
 function runCallable(ctx, name, { auth, data, address }) {
   let identified;
-  const caller = { address, uid: () => (identified ??= identify(ctx, auth)) };
+  const caller = { address, identify: () => (identified ??= identify(ctx, auth)) };
   return name === 'act' ? runList(ctx, caller, data ?? {}) : runAction(ctx, caller, { name, data });
 }
 

@@ -1,12 +1,14 @@
 // Everything that the server answers, as plain functions of a context.
 
-const { requestCode, verifyCode } = require('./accounts/codes');
-const { deleteAccount, finishDeletion } = require('./accounts/deletion');
-const passwords = require('./accounts/passwords');
+const { requestCode } = require('./accounts/codes');
+const { deleteAccount, finishDeletion, planDeletion } = require('./accounts/deletion');
 const { setName } = require('./accounts/profile');
+const { checkSession, listPhones, signOutPhone } = require('./accounts/sessions');
+const signIn = require('./accounts/signIn');
 const { readBook } = require('./book/readBook');
 const { drainEvent, numberContribution } = require('./entries/drain');
 const { searchEvents } = require('./entries/search');
+const { deleteEvent } = require('./events/deletion');
 const events = require('./events/events');
 const { markRead } = require('./inbox/post');
 const { deletionPage } = require('./pages/deletion');
@@ -16,6 +18,7 @@ const { checkDelivery, receiveReport } = require('./sms/delivery');
 const { textReceipt } = require('./sms/resend');
 const { sendQueued } = require('./sms/send');
 const thanks = require('./sms/thanks');
+const { stopFormerMember } = require('./team/formerMembers');
 const invitations = require('./team/invitations');
 const members = require('./team/members');
 const { reportSynced } = require('./team/synced');
@@ -23,17 +26,20 @@ const { reportSynced } = require('./team/synced');
 /** For each action in domain/actions.js that has no effect: `(ctx, request)`, as dispatch.js makes it. */
 const HANDLERS = {
   requestCode,
-  verifyCode,
-  // The dispatch has already refused a sign-in that has ended.
-  checkSession() {},
+  ...signIn,
+  checkSession,
+  listPhones,
+  signOutPhone,
   setName,
-  ...passwords,
+  planDeletion,
   deleteAccount,
   searchEvents,
   markRead,
   ...events,
+  deleteEvent,
   ...invitations,
   ...members,
+  stopFormerMember,
   readBook,
   drainEvent,
   reportSynced,

@@ -1,6 +1,6 @@
 // The Record form: checks, the questions that come before saving, and the save itself.
 
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { looksLikeDuplicate } from '../../functions/domain/entry';
 import { parse } from '../../functions/domain/fields';
@@ -8,17 +8,20 @@ import { formValuesOf } from '../../functions/domain/giftFields';
 import { LIMITS } from '../../functions/domain/limits';
 import { schemas } from '../../functions/domain/schemas';
 import { selectLatestGifts } from '../store/book/reckonings';
+import { dropUnfinished, keepUnfinished } from '../store/entries/unfinished';
 import { recordContribution } from '../store/entries/operations';
 import { readClock } from '../store/phone/operations';
+import { selectUid } from '../store/session/slice';
 import { useFields } from './useSchemaForm';
 import { useServices } from './useServices';
 
 /**
  * @param {{ eventId: string, uid: string, id: string, replacing?: object }} subject `replacing` is the
  *   entry that is being corrected. Nothing happens to it until this form is saved.
+ *   `typed` are the values of a form that a sign-out cut short.
  * @returns `question` is `{ kind: 'large' | 'duplicate', values }` while one waits for its answer
  */
-export function useRecordForm({ eventId, uid, replacing, id }) {
+export function useRecordForm({ eventId, uid, replacing, typed, id }) {
   const dispatch = useDispatch();
   const store = useStore();
   const { haptics } = useServices();
@@ -31,6 +34,22 @@ export function useRecordForm({ eventId, uid, replacing, id }) {
   const [asking, setAsking] = useState(null);
   const [error, setError] = useState(null);
   const taken = useRef(false);
+
+  const onOpened = useEffectEvent(() => {
+    if (!typed) return;
+    form.reset(typed, { keepDefaultValues: true });
+    dispatch(dropUnfinished(uid));
+  });
+  const onClosed = useEffectEvent(() => {
+    const values = form.getValues();
+    const isCutShort = selectUid(store.getState()) !== uid && !taken.current;
+    const isTyped = JSON.stringify(values) !== JSON.stringify(formValuesOf(known));
+    if (isCutShort && isTyped) dispatch(keepUnfinished(uid, { eventId, replacing, values }));
+  });
+  useEffect(() => {
+    onOpened();
+    return () => onClosed();
+  }, []);
 
   async function save(values) {
     taken.current = true;

@@ -8,10 +8,17 @@ import { useAction } from './useAction';
 export const useFields = (schema, defaultValues) =>
   useForm({ resolver: yupResolver(schemas[schema]), defaultValues });
 
-/** `submit` checks the fields, then runs the thunk that `save` makes of their clean values. */
-export function useSchemaForm(schema, defaultValues, save) {
+/**
+ * `submit` checks the fields, then runs the thunk that `save(values, isPresent)` makes of their clean
+ * values. `onSaved(result, fields)` and `isPresent` are as in `useAction`.
+ */
+export function useSchemaForm(schema, defaultValues, save, onSaved) {
   const fields = useFields(schema, defaultValues);
   const action = useAction();
-  const submit = fields.handleSubmit((values) => action.run(save(values, fields)), action.clear);
+  const submit = fields.handleSubmit(
+    (values) =>
+      action.run(save(values, action.isPresent), true, (result) => onSaved?.(result, fields)),
+    action.clear,
+  );
   return { ...fields, ...action, submit: () => submit() };
 }

@@ -9,7 +9,7 @@ import UnlockScreen from '../screens/auth/UnlockScreen';
 import { keepRunning } from '../store/running';
 import { selectCovered } from '../store/session/lock';
 import { selectProfile, selectUid } from '../store/session/slice';
-import { start } from '../store/session/operations';
+import { start } from '../store/session/start';
 import RootStack from './RootStack';
 import { MAIN_SCREENS, NEW_USER_SCREENS, SIGN_IN_SCREENS } from './screens';
 

@@ -24,6 +24,7 @@ const ResetPassword = screen(() => require('../screens/auth/ResetPasswordScreen'
 export const SIGN_IN_SCREENS = {
   Welcome: screen(() => require('../screens/auth/WelcomeScreen')),
   Code: screen(() => require('../screens/auth/CodeScreen')),
+  Dormant: screen(() => require('../screens/auth/DormantScreen')),
   Password: screen(() => require('../screens/auth/PasswordScreen')),
   ResetPassword,
 };
@@ -60,6 +61,7 @@ export const MAIN_SCREENS = {
   Thanks: screen(() => require('../screens/main/accounts/ThanksScreen'), 'thank'),
   ChangePassword: screen(() => require('../screens/main/profile/ChangePasswordScreen')),
   ResetPassword,
+  Phones: screen(() => require('../screens/main/profile/PhonesScreen')),
   Printer: screen(() => require('../screens/main/profile/PrinterScreen')),
   DeleteAccount: screen(() => require('../screens/main/profile/DeleteAccountScreen')),
 };

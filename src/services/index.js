@@ -25,11 +25,18 @@ export function createServices(parts) {
   const firebase = () => (connection ??= connect());
   const copies = createCopyStorage(storage);
   const auth = createAuthService(firebase);
+  const reported = new Set();
   return {
     ...others,
     ...device,
-    // A Refusal is an answer, not a fault.
-    reportError: (error) => void (error instanceof Refusal || reportError(error)),
+    /** A Refusal is an answer, not a fault. One that a fault caused is reported once for each kind. */
+    reportError(error) {
+      if (!(error instanceof Refusal)) reportError(error);
+      else if (error.cause && !reported.has(error.cause.code)) {
+        reported.add(error.cause.code);
+        reportError(error.cause);
+      }
+    },
     auth,
     server: createServerService({ auth, fetch, functionsUrl }),
     database: createDatabaseService(firebase),

@@ -2,6 +2,7 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener, configure } from '@react-native-community/netinfo';
+import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -10,6 +11,7 @@ import { v4 as uuid } from 'uuid';
 export const platform = {
   storage: AsyncStorage,
   fetch: (url, options) => fetch(url, options),
+  phoneName: Constants.deviceName,
   now: () => Date.now(),
   newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
 

@@ -26,13 +26,16 @@ const REMNANTS = ['type', 'eventId', 'eventName', 'contributorName', 'amountPese
 
 /** @param {() => Promise} makeRoom frees storage that only holds copies of the server's data */
 export function createQueueStorage(storage, makeRoom) {
+  const keysOf = async (uid) =>
+    (await storage.getAllKeys()).filter((key) => key.startsWith(prefixOf(uid)));
+
   return {
     /**
      * @returns {Promise<{ items: object[], unreadable: object[] }>} a user's items, oldest first. One
      *   that is damaged is left as it is, and given as its `id` with whatever else can be made out.
      */
     async load(uid) {
-      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefixOf(uid)));
+      const keys = await keysOf(uid);
       const items = [];
       const unreadable = [];
       for (const [key, text] of keys.length ? await storage.multiGet(keys) : []) {
@@ -56,6 +59,11 @@ export function createQueueStorage(storage, makeRoom) {
       } catch {
         throw new Refusal('storage-full');
       }
+    },
+
+    async clear(uid) {
+      const keys = await keysOf(uid);
+      if (keys.length) await storage.multiRemove(keys);
     },
 
     remove: (uid, ids) => storage.multiRemove(ids.map((id) => prefixOf(uid) + id)),

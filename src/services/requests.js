@@ -25,13 +25,29 @@ const CAUSES = {
   'invalid-argument': 'malformed',
 };
 
-// No bad link gives these.
-const SERVICE_FAULT = /resource-exhausted|not-found|failed-precondition|unimplemented/;
+// What the SDK says when a request gets no answer, or a network's own page for one.
+const LINK_FAILURES = [
+  'unknown',
+  'unavailable',
+  'deadline-exceeded',
+  'cancelled',
+  'aborted',
+  'unauthenticated',
+  'auth/network-request-failed',
+  'auth/timeout',
+];
 
-/** A Refusal for an error of the SDK. A fault of the service stays an error, so that it is reported. */
+/**
+ * The service failed or is wrongly set up, which is no fault of the user or their signal.
+ * @param {Error} cause is reported to the operator
+ */
+export const serverFault = (cause) => Object.assign(new Refusal('server-fault'), { cause });
+
+/** A Refusal for an error of the SDK. */
 export function toRefusal(error) {
-  if (error.name !== 'FirebaseError' || SERVICE_FAULT.test(error.code)) return error;
-  return new Refusal(CAUSES[error.code] ?? 'unreachable');
+  if (error.name !== 'FirebaseError') return error;
+  const code = CAUSES[error.code] ?? (LINK_FAILURES.includes(error.code) && 'unreachable');
+  return code ? new Refusal(code) : serverFault(error);
 }
 
 /** Waits for one of the SDK's requests, but not for ever. */

@@ -5,7 +5,7 @@
 import { OWN_CALLABLES } from '../../functions/domain/actions';
 import { FORMATS } from '../../functions/domain/formats';
 import { Refusal } from '../../functions/domain/refusal';
-import { TIMEOUT_MS } from './requests';
+import { TIMEOUT_MS, serverFault } from './requests';
 
 // These work through a whole book.
 const LONG_WAITS = { deleteAccount: 300_000, sendThanks: 120_000 };
@@ -33,7 +33,8 @@ export function createServerService({ auth, fetch, functionsUrl }) {
       });
       // A network that wants a top-up answers with its own page, which is no JSON and no fault of ours.
       if (response.ok) return await response.json();
-      return { error: (await response.json().catch(() => null))?.error ?? {} };
+      const body = await response.json().catch(() => null);
+      return { error: { ...body?.error, http: response.status } };
     } catch {
       throw new Refusal('unreachable');
     } finally {
@@ -48,6 +49,12 @@ export function createServerService({ auth, fetch, functionsUrl }) {
     // After its clock is set back, a phone holds on to a token that has expired.
     if (uid && error?.status === 'UNAUTHENTICATED' && !error.details) {
       ({ result, error } = await send({ renew: true }));
+    }
+    // A crash, or Cloud Run's own answer for a function that is missing or was left private.
+    if (error && !error.details) {
+      throw serverFault(
+        Object.assign(new Error('A call failed'), { code: `functions/http-${error.http}` }),
+      );
     }
     return resultOf({ result, refusal: error?.details });
   }

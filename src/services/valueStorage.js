@@ -1,17 +1,33 @@
-// Small values on the phone: who is signed in, the phone's preferences, and how wrong its clock is.
+// Small values on the phone, such as who is signed in and the phone's preferences.
+
+import pLimit from 'p-limit';
 
 const FORMAT = 1;
 
 const keyOf = (name) => `nkae/${name}`;
 
 export function createValueStorage(storage) {
+  const inTurn = pLimit(1);
+
+  /** The value, or null if there is none. Rejects if it is damaged. */
+  async function load(name) {
+    const text = await storage.getItem(keyOf(name));
+    return text === null ? null : JSON.parse(text).value;
+  }
+  const save = (name, value) =>
+    storage.setItem(keyOf(name), JSON.stringify({ format: FORMAT, value }));
+
   return {
-    /** The value, or null if there is none. Rejects if it is damaged. */
-    async load(name) {
-      const text = await storage.getItem(keyOf(name));
-      return text === null ? null : JSON.parse(text).value;
-    },
-    save: (name, value) => storage.setItem(keyOf(name), JSON.stringify({ format: FORMAT, value })),
+    load,
+    save,
     remove: (name) => storage.removeItem(keyOf(name)),
+
+    /** Stores what `change` makes of a value, and returns it. A damaged one counts as none. */
+    update: (name, change) =>
+      inTurn(async () => {
+        const value = change(await load(name).catch(() => null));
+        await save(name, value);
+        return value;
+      }),
   };
 }

@@ -3,6 +3,7 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import { booksSlice } from './book/slice';
+import { unfinishedSlice } from './entries/unfinished';
 import { feedsSlice } from './feeds/slice';
 import { phoneSlice } from './phone/slice';
 import { printingSlice } from './printing/slice';
@@ -20,6 +21,7 @@ const combined = combineSlices(
   booksSlice,
   syncSlice,
   printingSlice,
+  unfinishedSlice,
 );
 
 function reducer(state, action) {

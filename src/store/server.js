@@ -20,7 +20,8 @@ export const online = (request) => async (dispatch, getState, services) => {
     // While this phone changes the password, its own old token is refused too.
     const { session } = getState();
     const sameToken = session.profile?.id === uid && session.epoch === epoch && !session.renewing;
-    if (error.code === 'signed-out' && sameToken) await dispatch(signOut({ unasked: true }));
+    if (error.code === 'signed-out' && sameToken)
+      await dispatch(signOut(session.unsure ?? 'ended'));
     ensure(error.code !== 'unreachable' || selectOnline(getState()), 'offline');
     throw error;
   }
@@ -39,4 +40,4 @@ export const serverAction = (name) => (data) => async (dispatch, getState) => {
 
 /** Rules do not say why they refuse. This finds out whether it is because the sign-in has ended. */
 export const checkSession = () => (dispatch) =>
-  dispatch(serverAction('checkSession')()).catch(() => {});
+  dispatch(serverAction('checkSession')()).catch(() => null);

@@ -22,8 +22,8 @@ const DEVICE_KEYS = [
 ];
 
 const ERROR_CLASS = /^([A-Za-z]*(Error|Exception)|Refusal)$/;
-// Such as `amount-too-precise`, `functions/internal` or `ERR_PRINT_INCOMPLETE`.
-const ERROR_CODE = /^([a-z]+([/-][a-z]+)*|ERR(_[A-Z]+)+)$/;
+// Such as `amount-too-precise`, `functions/http-403` or `ERR_PRINT_INCOMPLETE`.
+const ERROR_CODE = /^([a-z]+([/-][a-z]+)*|functions\/http-\d{3}|ERR(_[A-Z]+)+)$/;
 const BUNDLES = ['app:///index.android.bundle', 'app:///main.jsbundle'];
 
 const pick = (source, keys) =>

@@ -10,7 +10,7 @@ import { selectBook } from '../../src/store/book/selectors';
 import { loadRows } from '../../src/store/book/storage';
 import { recordContribution } from '../../src/store/entries/operations';
 import { selectItems, selectWaiting } from '../../src/store/queue/slice';
-import { start } from '../../src/store/session/operations';
+import { start } from '../../src/store/session/start';
 import { refreshBook, syncPass } from '../../src/store/sync/operations';
 import { FUNCTIONS_URL, createLink, errorResponse } from './link';
 import { outcomeOf } from './server';
@@ -20,6 +20,7 @@ const never = () => new Promise(() => {});
 const nothing = async () => null;
 
 const DEVICE = {
+  screenGuard: { set: nothing },
   secureStore: { get: nothing, remove: nothing },
   notifier: { cancel: nothing, clear: nothing },
   sharing: { clear: nothing },

@@ -2,6 +2,7 @@
 // steps keep at most one of them counting, in whatever order they come.
 
 const { ANNOUNCE_CHOICES, counts, hasOpenRequest } = require('../entry');
+const { roleOf } = require('../roles');
 
 /** The reason for a correction that gave none. */
 const ENTERED_AGAIN = 'Entered again';
@@ -87,6 +88,10 @@ function keepAsPrivate(book, entry, proposal) {
   });
 }
 
+/** Someone who has left the team cannot ask again once a request about an entry has been declined. */
+const hasHadAnswer = (event, entry, uid) =>
+  !roleOf(event, uid) && entry.voidRequest?.status === 'declined';
+
 /** Asks the organisers to void an entry, with a `proposal` to take its place if it is a correction. */
 function openRequest(book, entry, { id, reason, proposal }, by) {
   declineRequest(book, entry, by, 'A later request took its place');
@@ -143,6 +148,7 @@ module.exports = {
   declineRequest,
   enter,
   grantRequest,
+  hasHadAnswer,
   latestVersion,
   linksOf,
   openRequest,

@@ -35,6 +35,8 @@ function voidContribution(book, { contributionId, reason }, by) {
 function requestVoid(book, { contributionId, reason, requestId: id }, by) {
   const entry = openEntry(book, contributionId, by);
   if (entry.voidRequest?.id === id) return;
+  ensure(!book.event.roster[by.uid].stopped, 'not-allowed');
+  ensure(!corrections.hasHadAnswer(book.event, entry, by.uid), 'already-answered');
   if (entry.status !== 'void') corrections.openRequest(book, entry, { id, reason }, by);
   else ensureNotCorrected(book, entry);
 }

@@ -2,13 +2,14 @@
 // reason, and never edited.
 
 const { sumCounted } = require('../cash');
+const { memberNamed } = require('../event');
 const { ensureSameValues } = require('../fields');
 const { ensure } = require('../refusal');
 
-function addRecord(book, part, { id, ...values }, status, { uid, at }) {
+function addRecord(book, part, { id, ...values }, state, { uid, at }) {
   const saved = book.get(part, id);
   if (saved) ensureSameValues(saved, values);
-  else book.put(part, id, { ...values, status, recordedById: uid, createdAt: at });
+  else book.put(part, id, { ...values, ...state, recordedById: uid, createdAt: at });
 }
 
 function openRecord(book, part, id) {
@@ -26,7 +27,13 @@ function recordHandover(book, values, by) {
   const { collectorId, counted, amountPesewas } = values;
   ensure(Object.hasOwn(book.event.roster, collectorId), 'not-a-member');
   ensure(!counted || sumCounted(counted) === amountPesewas, 'count-invalid');
-  addRecord(book, 'handovers', values, collectorId === by.uid ? 'confirmed' : 'waiting', by);
+  addRecord(
+    book,
+    'handovers',
+    values,
+    { status: collectorId === by.uid ? 'confirmed' : 'waiting' },
+    by,
+  );
 }
 
 function answerHandover(book, { handoverId, confirm, reason }, { uid }) {
@@ -44,7 +51,11 @@ module.exports = {
   answerHandover,
   voidHandover: (book, { handoverId, reason }, by) =>
     voidRecord(book, 'handovers', handoverId, reason, by),
-  recordExpense: (book, values, by) => addRecord(book, 'expenses', values, 'recorded', by),
+  recordExpense: (book, values, by) => {
+    // The id says whose name it is after they rename themselves, and among namesakes.
+    const paidById = memberNamed(book.event, values.paidBy, by.uid);
+    addRecord(book, 'expenses', values, { status: 'recorded', paidById }, by);
+  },
   voidExpense: (book, { expenseId, reason }, by) =>
     voidRecord(book, 'expenses', expenseId, reason, by),
 };

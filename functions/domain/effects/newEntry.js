@@ -5,9 +5,11 @@ const {
   ENTERED_AGAIN,
   correctEntry,
   enter,
+  hasHadAnswer,
   latestVersion,
   openRequest,
   replace,
+  voidEntry,
 } = require('./corrections');
 
 const mayName = (event, { recordedById, collectorId }) =>
@@ -22,8 +24,9 @@ function addGift(book, entry) {
   const { event } = book;
   const { id, collectorId, recordedById } = entry;
   const named = collectorId === recordedById || mayName(event, entry);
-  // Cash is never filed under someone whom the team does not know, such as a deleted account.
-  const known = Object.hasOwn(event.roster, collectorId);
+  // Only an organiser can file cash under another's name, and only under one that the team knows.
+  const known =
+    can(event, recordedById, 'recordForOthers') && Object.hasOwn(event.roster, collectorId);
   book.put('entries', id, { ...entry, collectorId: known ? collectorId : recordedById });
   enter(book, entry, objectionToRecorder(event, entry) ?? (!named && 'collector-not-allowed'));
 }
@@ -47,6 +50,10 @@ function addCorrection(book, entry, named, by) {
     return;
   }
   const reason = entry.correctionReason ?? old.voidRequest?.reason ?? ENTERED_AGAIN;
+  if (hasHadAnswer(event, old, by.uid)) {
+    voidEntry(book, fresh, 'A request about this gift had already been declined', by);
+    return;
+  }
   // Two people can each correct a gift before either hears of the other. The second has to ask.
   const sawIt = old.id === named.id;
   if (sawIt && !objection && can(event, by.uid, 'void')) correctEntry(book, old, fresh, reason, by);

@@ -6,7 +6,6 @@ const { Refusal, ensure } = require('../../domain/refusal');
 const { spendDaily, transactInTurn } = require('../common/counters');
 const { sameSecret, sign, uidOf } = require('../common/secrets');
 const { read, ref, transact } = require('../common/store');
-const { openSession } = require('./sessions');
 
 const LIFE_MINUTES = 5;
 const ATTEMPTS = 3;
@@ -66,9 +65,4 @@ async function spendCode(ctx, purpose, phone, code) {
 
 const requestCode = (ctx, { data, address }) => sendCode(ctx, 'signIn', data.phone, address);
 
-async function verifyCode(ctx, { data: { phone, code } }) {
-  await spendCode(ctx, 'signIn', phone, code);
-  return openSession(ctx, phone);
-}
-
-module.exports = { requestCode, sendCode, spendCode, verifyCode };
+module.exports = { requestCode, sendCode, spendCode };

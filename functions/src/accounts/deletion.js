@@ -2,17 +2,34 @@
 
 const { randomUUID } = require('node:crypto');
 const { setTimeout: sleep } = require('node:timers/promises');
-const { deletionPlan } = require('../../domain/event');
 const { ensure } = require('../../domain/refusal');
 const { TIMEOUT_SECONDS } = require('../common/context');
 const { deleteAll, eventsOf, matching, read, readAll, ref, transact } = require('../common/store');
-const { forgetMember } = require('./forget');
+const { forgetInInboxes } = require('../inbox/post');
+const { forgetMember, hasOthersRecords } = require('./forget');
+
+const isShared = (event) => event.memberIds.length > 1;
+const mustHandOver = (event, uid) => isShared(event) && event.ownerId === uid;
+
+/** The events, as `{ id, name }`, that stand in the way, that would go, and that nobody could open. */
+async function planDeletion(ctx, { uid }) {
+  const plan = { toHandOver: [], toDelete: [], toKeep: [] };
+  for (const event of await readAll(eventsOf(ctx, uid))) {
+    const listed = { id: event.id, name: event.name };
+    if (mustHandOver(event, uid)) plan.toHandOver.push(listed);
+    if (!isShared(event))
+      plan[(await hasOthersRecords(ctx, event, uid)) ? 'toKeep' : 'toDelete'].push(listed);
+  }
+  return plan;
+}
 
 /** Ends every sign-in at once, then removes the rest. */
 async function removeAccount(ctx, uid) {
   await transact(ctx, async (tx) => {
     if (!(await read(ref(ctx, 'accounts', uid), tx))) return;
-    const { toHandOver } = deletionPlan(await readAll(eventsOf(ctx, uid)), uid);
+    const toHandOver = (await readAll(eventsOf(ctx, uid))).filter((event) =>
+      mustHandOver(event, uid),
+    );
     const events = toHandOver.map(({ name }) => name).join(', ');
     ensure(!toHandOver.length, 'hand-over-first', { events });
     tx.delete(ref(ctx, 'accounts', uid));
@@ -29,6 +46,7 @@ async function erase(ctx, uid, formerId) {
     await ref(ctx, 'memberships', membership.id).delete();
   }
   await deleteAll(ctx, matching(ctx, 'notifications', { userId: uid }));
+  await forgetInInboxes(ctx, uid);
   await ctx.auth.deleteUser(uid).catch((error) => {
     if (error.code !== 'auth/user-not-found') throw error;
   });
@@ -63,4 +81,4 @@ async function finishDeletion(ctx, uid) {
 
 const deleteAccount = (ctx, { uid }) => removeAccount(ctx, uid);
 
-module.exports = { deleteAccount, finishDeletion, removeAccount };
+module.exports = { deleteAccount, finishDeletion, planDeletion, removeAccount };

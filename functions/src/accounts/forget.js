@@ -1,36 +1,61 @@
 // Takes a deleted user out of one event. Every step can be run again.
 
-const { FORMER_MEMBER } = require('../../domain/event');
-const { searchKey } = require('../../domain/names');
+const { cashPosition } = require('../../domain/cash');
+const { FORMER_MEMBER, memberName } = require('../../domain/event');
 const { roleOf } = require('../../domain/roles');
 const { changeBook } = require('../book/change');
 const { COLLECTIONS, eventRef } = require('../book/parts');
-const { deleteAll, inPages, matching, readAll, writeEach } = require('../common/store');
+const { countOf, inPages, matching, readAll, writeEach } = require('../common/store');
 const { drain } = require('../entries/drain');
+const { purgeEvent } = require('../events/deletion');
+const { notices } = require('../inbox/notices');
+const { organisersOf, post } = require('../inbox/post');
 const { saveMembers, saveRoster } = require('../team/roster');
 
 // Where a member's id stands in each part of the book.
 const MENTIONS = {
   entries: ['collectorId', 'recordedById', 'voidedBy', 'voidRequest.by'],
   handovers: ['collectorId', 'recordedById', 'voidedBy'],
-  expenses: ['recordedById', 'voidedBy'],
+  expenses: ['recordedById', 'voidedBy', 'paidById'],
   messages: ['collectorId'],
 };
 
-/** Leaves the team, or deletes the event if nobody else is on it. True if the event lives on. */
+/** Whether anyone but this user has recorded or collected anything in an event. */
+async function hasOthersRecords(ctx, { id: eventId }, uid) {
+  for (const [part, paths] of Object.entries(MENTIONS)) {
+    const count = (fields) => countOf(matching(ctx, COLLECTIONS[part], { eventId, ...fields }));
+    const makers = paths.includes('recordedById')
+      ? paths.filter((path) => /^(collector|recordedBy)Id$/.test(path))
+      : [];
+    for (const path of makers) if ((await count({ [path]: uid })) < (await count())) return true;
+  }
+  return false;
+}
+
+/**
+ * Leaves the team. An event with nobody else on it is closed if others have records there, whose
+ * receipts must go on verifying, and otherwise deleted. True if the event lives on.
+ */
 function leave(ctx, eventId, uid, formerId) {
-  return changeBook(ctx, eventId, (book) => {
+  return changeBook(ctx, eventId, async (book) => {
     const { event } = book;
     const heir = event?.memberIds.find((id) => id !== uid);
-    if (!heir) {
+    if (!heir && !(event && (await hasOthersRecords(ctx, event, uid)))) {
       book.delete(eventRef(ctx, eventId));
       return false;
     }
     saveRoster(book, { [formerId]: { name: FORMER_MEMBER, role: 'agent', status: 'deleted' } });
     const changes = roleOf(event, uid) ? { [uid]: { status: 'removed' } } : {};
-    // Still the owner only if an invitation was accepted after the deletion began.
-    const ownerId = event.ownerId === uid ? heir : event.ownerId;
-    saveMembers(ctx, book, { ...changes, [ownerId]: { role: 'organiser' } }, ownerId);
+    if (event.ownerId !== uid) {
+      saveMembers(ctx, book, changes);
+    } else if (heir) {
+      // An invitation was accepted after the deletion began.
+      saveMembers(ctx, book, { ...changes, [heir]: { role: 'organiser' } }, heir);
+      post(ctx, book, event, [heir], notices.madeOwner());
+    } else {
+      saveMembers(ctx, book, changes, null);
+      book.changeEvent({ status: 'closed', closedAt: event.closedAt ?? ctx.now() });
+    }
     return true;
   });
 }
@@ -38,54 +63,45 @@ function leave(ctx, eventId, uid, formerId) {
 /** The fields that put `formerId` at a path such as `voidRequest.by`. */
 function renamed(record, path, formerId) {
   const [field, inner] = path.split('.');
-  return { [field]: inner ? { ...record[field], [inner]: formerId } : formerId };
-}
-
-async function changeEach(book, part, records, fieldsOf) {
-  const ids = records.map(({ id }) => id);
-  await book.load(part, ids);
-  for (const id of ids) book.put(part, id, fieldsOf(book.get(part, id)));
+  const id = { [field]: inner ? { ...record[field], [inner]: formerId } : formerId };
+  return field === 'paidById' ? { ...id, paidBy: FORMER_MEMBER } : id;
 }
 
 async function anonymise(ctx, eventId, uid, formerId) {
   for (const [part, paths] of Object.entries(MENTIONS)) {
     for (const path of paths) {
       await inPages(matching(ctx, COLLECTIONS[part], { eventId, [path]: uid }), (refs) =>
-        changeBook(ctx, eventId, (book) =>
-          changeEach(book, part, refs, (record) => renamed(record, path, formerId)),
-        ),
+        changeBook(ctx, eventId, async (book) => {
+          await book.load(
+            part,
+            refs.map(({ id }) => id),
+          );
+          for (const { id } of refs)
+            book.put(part, id, renamed(book.get(part, id), path, formerId));
+        }),
       );
     }
   }
-  const notices = matching(ctx, 'notifications', { eventId, collectorId: uid });
-  await writeEach(ctx, notices, (batch, each) => batch.update(each, { collectorId: formerId }));
-  await changeBook(ctx, eventId, async (book) => {
-    // "Paid by" is free text, which the form fills in with the member's own name.
-    const name = searchKey(book.event.roster[uid]?.name);
-    const expenses = await readAll(matching(ctx, COLLECTIONS.expenses, { eventId }));
-    const theirs = expenses.filter(({ paidBy }) => searchKey(paidBy) === name);
-    await changeEach(book, 'expenses', theirs, () => ({ paidBy: FORMER_MEMBER }));
-    saveRoster(book, { [uid]: null });
-  });
-}
+  const items = matching(ctx, 'notifications', { eventId, collectorId: uid });
+  await writeEach(ctx, items, (batch, each) => batch.update(each, { collectorId: formerId }));
 
-async function purge(ctx, eventId, uid) {
-  // The user's own membership goes last of all: it is how a resumed deletion finds this event.
-  await writeEach(ctx, matching(ctx, 'memberships', { eventId }), (batch, each) => {
-    if (!each.id.endsWith(uid)) batch.delete(each);
+  const theirs = (part) =>
+    readAll(matching(ctx, COLLECTIONS[part], { eventId, collectorId: formerId }));
+  const records = { entries: await theirs('entries'), handovers: await theirs('handovers') };
+  const { inHand } = cashPosition(records, formerId);
+  await changeBook(ctx, eventId, (book) => {
+    const { event } = book;
+    saveRoster(book, { [uid]: null });
+    const notice = notices.holderDeleted(formerId, memberName(event, formerId), inHand);
+    if (inHand > 0) post(ctx, book, event, organisersOf(event), notice);
   });
-  for (const collection of [...Object.values(COLLECTIONS), 'notifications']) {
-    await deleteAll(ctx, matching(ctx, collection, { eventId }));
-  }
-  for (const collection of await eventRef(ctx, eventId).listCollections()) {
-    await deleteAll(ctx, collection);
-  }
 }
 
 async function forgetMember(ctx, eventId, uid, formerId) {
   await drain(ctx, eventId);
   if (await leave(ctx, eventId, uid, formerId)) await anonymise(ctx, eventId, uid, formerId);
-  else await purge(ctx, eventId, uid);
+  // The user's own membership goes last of all: it is how a resumed deletion finds this event.
+  else await purgeEvent(ctx, eventId, uid);
 }
 
-module.exports = { forgetMember };
+module.exports = { forgetMember, hasOthersRecords };

@@ -1,14 +1,13 @@
-// Passwords: signing in with one, setting or changing it, and resetting it by code.
+// Passwords: which are allowed, how they are stored, and checking one with a limit on guesses.
 
 const { randomBytes, scrypt } = require('node:crypto');
 const { promisify } = require('node:util');
 const { ensure } = require('../../domain/refusal');
 const { DAY_MS } = require('../../domain/time');
 const { counterRef } = require('../common/counters');
-const { sameSecret, uidOf } = require('../common/secrets');
-const { read, ref, transact } = require('../common/store');
-const { spendCode } = require('./codes');
-const { openSession } = require('./sessions');
+const { sameSecret } = require('../common/secrets');
+const { read, transact } = require('../common/store');
+const { holdersOf } = require('./numbers');
 
 // Stored with each hash, so that it can be raised without locking anyone out.
 const COST = { N: 2 ** 15, r: 8, p: 3 };
@@ -24,7 +23,7 @@ async function hash(password, { salt = randomBytes(16).toString('hex'), cost = C
 function refuseCommon(password, phone) {
   // Loaded here: only a new password needs the list.
   const { dictionary } = require('@zxcvbn-ts/language-common');
-  const plain = password.toLowerCase().replace(/\s/g, '');
+  const plain = password.normalize('NFKC').toLowerCase().replace(/\s/g, '');
   const guessable =
     dictionary['passwords-common'].includes(plain) ||
     /^(.{0,2})\1*$/.test(plain) ||
@@ -33,17 +32,27 @@ function refuseCommon(password, phone) {
   ensure(!guessable, 'password-common');
 }
 
-const failuresRef = (ctx, uid) => counterRef(ctx, `password failures of ${uid}`);
+async function hashNew(password, phone) {
+  refuseCommon(password, phone);
+  return hash(password);
+}
+
+const failuresRef = (ctx, phone) => counterRef(ctx, `password failures of ${phone}`);
+
+/** Only while a number has had one holder: being its new one must not buy guesses at the last one's. */
+async function forgiveFailures(ctx, phone) {
+  if ((await holdersOf(ctx, phone)).length === 1) await failuresRef(ctx, phone).delete();
+}
 
 /** Counts a failure before the check, so that parallel guesses meet the back-off too. */
-function takeAttempt(ctx, uid) {
+function takeAttempt(ctx, phone) {
   return transact(ctx, async (tx) => {
-    const { count = 0, waitUntil = 0 } = (await read(failuresRef(ctx, uid), tx)) ?? {};
+    const { count = 0, waitUntil = 0 } = (await read(failuresRef(ctx, phone), tx)) ?? {};
     const minutesLeft = Math.ceil((waitUntil - ctx.now()) / 60_000);
     ensure(minutesLeft <= 0, 'password-wait', { count: minutesLeft });
     const over = count + 1 - FREE_FAILURES;
     const minutes = over < 0 ? 0 : Math.min(2 ** over, LONGEST_WAIT_MINUTES);
-    tx.set(failuresRef(ctx, uid), {
+    tx.set(failuresRef(ctx, phone), {
       count: count + 1,
       waitUntil: new Date(minutes && ctx.now() + minutes * 60_000),
       expiresAt: new Date(ctx.now() + DAY_MS),
@@ -51,31 +60,19 @@ function takeAttempt(ctx, uid) {
   });
 }
 
-/** An unknown phone costs the same work and gets the same answer as a wrong password. */
-async function checkPassword(ctx, uid, password, code) {
-  await takeAttempt(ctx, uid);
-  const stored = (await read(ref(ctx, 'accounts', uid)))?.passwordHash ?? { key: '' };
-  ensure(sameSecret((await hash(password, stored)).key, stored.key), code);
-  await failuresRef(ctx, uid).delete();
+/**
+ * The account with this password, or null. An unknown phone costs the same work as a known one.
+ * @param {?object[]} accounts those of the number, with null for one that does not exist
+ */
+async function findByPassword(ctx, phone, accounts, password) {
+  await takeAttempt(ctx, phone);
+  for (const account of accounts) {
+    const stored = account?.passwordHash ?? { key: '' };
+    if (!sameSecret((await hash(password, stored)).key, stored.key)) continue;
+    await forgiveFailures(ctx, phone);
+    return account;
+  }
+  return null;
 }
 
-async function signInWithPassword(ctx, { data: { phone, password } }) {
-  await checkPassword(ctx, uidOf(ctx, phone), password, 'password-wrong');
-  return openSession(ctx, phone);
-}
-
-async function resetPassword(ctx, { data: { phone, code, password } }) {
-  refuseCommon(password, phone);
-  await spendCode(ctx, 'signIn', phone, code);
-  await failuresRef(ctx, uidOf(ctx, phone)).delete();
-  return openSession(ctx, phone, await hash(password));
-}
-
-async function setPassword(ctx, { uid, data: { password, currentPassword } }) {
-  const { phone, hasPassword } = await read(ref(ctx, 'users', uid));
-  refuseCommon(password, phone);
-  if (hasPassword) await checkPassword(ctx, uid, currentPassword ?? '', 'current-password-wrong');
-  return openSession(ctx, phone, await hash(password));
-}
-
-module.exports = { resetPassword, setPassword, signInWithPassword };
+module.exports = { findByPassword, forgiveFailures, hashNew, refuseCommon };

@@ -1,44 +1,124 @@
-// Sign-ins. Each token carries the account's generation; a new generation ends all earlier ones.
+// Sign-ins. Each has a random id, which its token carries as `gen`, and lasts while its account lists it.
 
 const { randomUUID } = require('node:crypto');
+const { withTimestamps } = require('../../domain/documents');
 const { ensure } = require('../../domain/refusal');
-const { uidOf } = require('../common/secrets');
-const { read, readEach, ref, serverTime, transact } = require('../common/store');
+const { DAY_MS } = require('../../domain/time');
+const { shortDigest } = require('../common/secrets');
+const { readEach, ref, transact } = require('../common/store');
+const { notices } = require('../inbox/notices');
+const { postToUser } = require('../inbox/post');
+const { readAccount, writeAccount } = require('./account');
 const { finishDeletion } = require('./deletion');
+const { holderOf } = require('./numbers');
 
-/** The uid behind a live sign-in. */
+const MOST_PHONES = 20;
+
+const userRef = (ctx, uid) => ref(ctx, 'users', uid);
+
+/** `{ uid, sessionId }` of a live sign-in. Its use is noted about once a day. */
 async function identify(ctx, auth) {
-  const account = auth && (await read(ref(ctx, 'accounts', auth.uid)));
-  ensure(account && account.generation === auth.token.gen, 'signed-out');
-  return auth.uid;
+  const { uid, token: { gen: sessionId } = {} } = auth ?? {};
+  const readLive = async (tx) => {
+    const account = uid && (await readAccount(ctx, uid, tx));
+    ensure(account && Object.hasOwn(account.sessions, sessionId), 'signed-out');
+    return account;
+  };
+  if (ctx.now() - (await readLive()).sessions[sessionId].usedAt >= DAY_MS) {
+    await transact(ctx, async (tx) => {
+      const account = await readLive(tx);
+      account.sessions[sessionId].usedAt = ctx.now();
+      writeAccount(ctx, tx, { ...account, usedAt: ctx.now() });
+    });
+  }
+  return { uid, sessionId };
+}
+
+/** Whether an account has been signed in on the phone that made this id. */
+const knowsPhone = (account, phoneId) =>
+  Boolean(phoneId) && account.knownPhones.includes(shortDigest(phoneId));
+
+const latestUsed = (sessions) =>
+  Object.entries(sessions).sort(([, a], [, b]) => b.usedAt - a.usedAt);
+
+function withSession(account, sessionId, { phoneId, phoneName = null, passwordHash }, now) {
+  const others = passwordHash ? [] : latestUsed(account.sessions).slice(0, MOST_PHONES - 1);
+  const phones = [...(phoneId ? [shortDigest(phoneId)] : []), ...account.knownPhones];
+  return {
+    ...account,
+    sessions: {
+      ...Object.fromEntries(others),
+      [sessionId]: { phoneName, signedInAt: now, usedAt: now },
+    },
+    knownPhones: [...new Set(phones)].slice(0, MOST_PHONES),
+    passwordHash: passwordHash ?? account.passwordHash,
+    usedAt: now,
+    nameGuesses: 0,
+  };
 }
 
 /**
- * Signs in the proven holder of a phone, making the account if it is new. A `passwordHash`
- * becomes the account's password and ends its other sign-ins.
+ * Signs in someone who has proved who they are, making the account if it is new.
+ * @param {object} [proof]
+ * @param {string} [proof.uid] the account, if it may not be that of the number's present holder
+ * @param {(account: ?object) => void} [proof.ensureStill] refuses if the proof has lapsed meanwhile
+ * @param {object} [proof.passwordHash] becomes the password, which ends every other sign-in
+ * @param {?string} [proof.phoneId] with `phoneName`, as the phone gave them
  */
-async function openSession(ctx, phone, passwordHash = null) {
-  const uid = uidOf(ctx, phone);
+async function openSession(ctx, phone, proof = {}) {
+  const uid = proof.uid ?? (await holderOf(ctx, phone));
+  const sessionId = randomUUID();
   await finishDeletion(ctx, uid);
-  const refs = ['accounts', 'users', 'deletions'].map((collection) => ref(ctx, collection, uid));
-  const [accountRef, userRef] = refs;
-  const { generation, displayName, hasPassword } = await transact(ctx, async (tx) => {
-    const [account, user, deletion] = await readEach(refs, tx);
+  const { displayName, hasPassword, createdAt } = await transact(ctx, async (tx) => {
+    const account = await readAccount(ctx, uid, tx);
+    const [user, deletion] = await readEach([userRef(ctx, uid), ref(ctx, 'deletions', uid)], tx);
     ensure(!deletion, 'signed-out');
-    if (account && !passwordHash) return { ...account, ...user };
-    const secrets = { generation: randomUUID(), passwordHash };
-    // A change to the profile makes other phones' listeners meet the rules, and be refused, at once.
+    proof.ensureStill?.(account);
+    const now = ctx.now();
+    const before = account ?? { id: uid, sessions: {}, knownPhones: [], passwordHash: null };
+    const after = withSession(before, sessionId, proof, now);
+    writeAccount(ctx, tx, after);
+
+    if (account && proof.passwordHash) postToUser(ctx, tx, uid, notices.newPassword());
+    else if (account && !knowsPhone(account, proof.phoneId)) {
+      postToUser(ctx, tx, uid, notices.newPhone(sessionId, proof.phoneName ?? null));
+    }
     const profile = {
-      ...(!user && { phone, displayName: '', createdAt: serverTime() }),
-      hasPassword: Boolean(passwordHash),
-      securedAt: serverTime(),
+      phone,
+      displayName: '',
+      createdAt: now,
+      ...user,
+      hasPassword: Boolean(after.passwordHash),
     };
-    tx.set(accountRef, secrets);
-    tx.set(userRef, profile, { merge: true });
-    return { ...user, ...profile, ...secrets };
+    const { id, ...fields } = { ...profile, securedAt: now };
+    tx.set(userRef(ctx, uid), withTimestamps(fields));
+    return profile;
   });
-  const token = await ctx.auth.createCustomToken(uid, { gen: generation });
-  return { token, profile: { id: uid, phone, displayName, hasPassword } };
+  const token = await ctx.auth.createCustomToken(uid, { gen: sessionId });
+  return { token, profile: { id: uid, phone, displayName, hasPassword, createdAt, sessionId } };
 }
 
-module.exports = { identify, openSession };
+const signOutPhone = (ctx, { data: { userId, sessionId } }) =>
+  transact(ctx, async (tx) => {
+    const account = await readAccount(ctx, userId, tx);
+    if (!account || !Object.hasOwn(account.sessions, sessionId)) return;
+    delete account.sessions[sessionId];
+    writeAccount(ctx, tx, account);
+    // A change to the profile makes that phone's listener meet the rules, and be refused, at once.
+    tx.update(userRef(ctx, userId), { securedAt: new Date(ctx.now()) });
+  });
+
+async function listPhones(ctx, { uid, sessionId }) {
+  const { sessions } = await readAccount(ctx, uid);
+  const phones = latestUsed(sessions).map(([id, each]) => ({
+    ...each,
+    sessionId: id,
+    isThis: id === sessionId,
+  }));
+  return { phones: phones.sort((a, b) => b.isThis - a.isThis) };
+}
+
+/** The dispatch has already refused a sign-in that has ended. */
+const checkSession = (ctx, { sessionId }) => ({ sessionId });
+
+module.exports = { checkSession, identify, knowsPhone, listPhones, openSession, signOutPhone };

@@ -13,6 +13,12 @@ async function followEntry(ctx, book, change) {
   const { event } = book;
   const request = entry.voidRequest;
   if (became(change, 'recorded')) await textAutomatically(ctx, book, entry);
+  if (became(change, 'recorded') && before.status === 'conflict') {
+    const waiting = readersOf(event, entry).filter((id) =>
+      [entry.recordedById, entry.collectorId].includes(id),
+    );
+    post(ctx, book, event, waiting, notices.admitted(entry));
+  }
   if (request?.status === 'declined' && request !== before.voidRequest) {
     const mayRead = canHandle(event, request.by, entry);
     post(ctx, book, event, [request.by], notices.voidDeclined(entry, mayRead));

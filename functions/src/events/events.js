@@ -22,9 +22,20 @@ const {
 } = require('../common/store');
 const { changeDrained } = require('../entries/drain');
 const { notices } = require('../inbox/notices');
-const { post, withdraw } = require('../inbox/post');
+const { post, renameInInboxes, withdraw } = require('../inbox/post');
 const { newMember } = require('../team/roster');
 const { choosePrefix } = require('./prefix');
+
+/** A prefix for an event, unlike those of a user's other events. */
+async function prefixFor(ctx, uid, event) {
+  const others = (await readAll(eventsOf(ctx, uid).select('receiptPrefix'))).filter(
+    ({ id }) => id !== event.id,
+  );
+  return choosePrefix(
+    event,
+    others.map(({ receiptPrefix }) => receiptPrefix),
+  );
+}
 
 async function createEvent(ctx, { uid, data: { id, ...details } }) {
   // Derived, so that nobody can choose the id of a deleted event and receive its late entries.
@@ -36,8 +47,7 @@ async function createEvent(ctx, { uid, data: { id, ...details } }) {
       return;
     }
     const { phone, member } = await newMember(ctx, tx, uid, 'organiser');
-    const others = await readAll(eventsOf(ctx, uid).select('receiptPrefix'));
-    const taken = others.map(({ receiptPrefix }) => receiptPrefix);
+    const receiptPrefix = await prefixFor(ctx, uid, { ...details, id: eventId });
     tx.create(eventRef(ctx, eventId), {
       ...details,
       format: FORMATS.database,
@@ -45,7 +55,7 @@ async function createEvent(ctx, { uid, data: { id, ...details } }) {
       ownerId: uid,
       smsSenderName: null,
       autoSms: true,
-      receiptPrefix: choosePrefix(details, taken),
+      receiptPrefix,
       createdAt: serverTime(),
       closedAt: null,
       recipients: [],
@@ -66,6 +76,22 @@ async function createEvent(ctx, { uid, data: { id, ...details } }) {
     });
   });
   return { event: await readEvent(ctx, eventId) };
+}
+
+/** Saves only the details that the form `changed`, so that it undoes nobody else's. */
+async function updateEvent(ctx, request) {
+  const { eventId, changed, ...details } = request.data;
+  const changes = Object.entries(details).filter(([name]) => !changed || changed.includes(name));
+  const event = await changeBookFor(ctx, request, async (book) => {
+    const after = { ...book.event, ...Object.fromEntries(changes) };
+    book.changeEvent(Object.fromEntries(changes));
+    // Until a receipt carries it, the prefix follows the name.
+    if (book.ledger.nextSeq === 1) {
+      book.changeEvent({ receiptPrefix: await prefixFor(ctx, after.ownerId, after) });
+    }
+    return after;
+  });
+  await renameInInboxes(ctx, event);
 }
 
 /** A handler that saves a form's values on the event. */
@@ -120,7 +146,7 @@ const setStatus = (status, tell) => (ctx, request) =>
 
 module.exports = {
   createEvent,
-  updateEvent: setting(),
+  updateEvent,
   setSenderName: setting(),
   setAutoSms: setting(),
   addRecipient: setting(withRecipient),

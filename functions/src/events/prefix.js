@@ -11,9 +11,15 @@ const FILLER = new Set(
    nana opanin obaapanin`.split(/\s+/),
 );
 
+/** The words of an event's or an honoree's name that say whose it is. */
+const tellingWords = (text) =>
+  searchKey(text)
+    .split(' ')
+    .filter((word) => word && !FILLER.has(word));
+
 function* candidates(text) {
   const words = searchKey(text).split(' ');
-  const telling = words.filter((word) => !FILLER.has(word));
+  const telling = tellingWords(text);
   const letters = `${[...telling, ...words].join('').replace(/[^a-z]/g, '')}nka`.toUpperCase();
   for (let third = 2; third < letters.length; third += 1) {
     for (let second = 1; second < third; second += 1) {
@@ -29,4 +35,4 @@ function choosePrefix({ honoree, name }, taken) {
   throw new Error('A user cannot have as many events as there are prefixes.');
 }
 
-module.exports = { choosePrefix };
+module.exports = { choosePrefix, tellingWords };

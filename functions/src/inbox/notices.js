@@ -1,5 +1,5 @@
-// Inbox items, each as a kind, the name of its message and that message's values. None names a
-// member, so a deleted account leaves no name behind.
+// Inbox items, each as a kind, the name of its message and that message's values. One that names a
+// user does so in `person`, and has their id, so that deleting their account can take the name out.
 
 const { giftOf, numberOf } = require('../../domain/entry');
 const { GENERAL_SMS_FAULTS } = require('../../domain/noticeText');
@@ -21,9 +21,40 @@ const aboutHandover = (message, { id, collectorId, amountPesewas }, reason = nul
   values: { pesewas: amountPesewas, reason },
 });
 
+const naming = ({ id, name } = {}, values) => ({
+  personId: id,
+  values: { ...values, person: name },
+});
+
 /** A later notice of one kind and topic replaces the earlier one in a user's inbox. */
 const notices = {
-  invite: (role) => ({ kind: 'invite', message: 'invite', values: { role } }),
+  invite: (role, sender) => ({ kind: 'invite', message: 'invite', ...naming(sender, { role }) }),
+  invitationDeclined: (guest) => ({
+    kind: 'team',
+    message: 'invitationDeclined',
+    topic: guest.id,
+    ...naming(guest),
+  }),
+  // These three share a topic, so that only the latest stands.
+  removed: () => ({ kind: 'team', message: 'removed' }),
+  roleChanged: (role) => ({ kind: 'team', message: 'roleChanged', values: { role } }),
+  madeOwner: () => ({ kind: 'team', message: 'madeOwner' }),
+  eventDeleted: () => ({ kind: 'team', message: 'eventDeleted' }),
+  holderDeleted: (collectorId, formerName, pesewas) => ({
+    kind: 'handover',
+    message: 'holderDeleted',
+    topic: collectorId,
+    collectorId,
+    values: { formerName, pesewas },
+  }),
+  admitted: (entry) => aboutEntry('conflict', 'admitted', entry),
+  newPhone: (topic, phoneName) => ({
+    kind: 'account',
+    message: 'newPhone',
+    topic,
+    values: { phoneName },
+  }),
+  newPassword: () => ({ kind: 'account', message: 'newPassword' }),
   closed: () => ({ kind: 'closed', message: 'closed' }),
   conflict: () => ({ kind: 'conflict', message: 'conflict' }),
   voided: (entry) => aboutEntry('void', 'voided', entry, { reason: entry.voidReason }),

@@ -4,7 +4,7 @@ const { activeMembersOf } = require('../../domain/event');
 const { noticeText } = require('../../domain/noticeText');
 const { roleOf } = require('../../domain/roles');
 const { shortDigest } = require('../common/secrets');
-const { readEach, ref, serverTime, transact } = require('../common/store');
+const { inPages, matching, readEach, ref, serverTime, transact } = require('../common/store');
 
 function noticeRef(ctx, eventId, userId, { kind, topic = '' }) {
   return ref(ctx, 'notifications', shortDigest([eventId, userId, kind, topic].join('/')));
@@ -23,7 +23,14 @@ const readersOf = (event, entry) => [
 ];
 
 function post(ctx, writer, event, userIds, notice) {
-  const { kind, message, values = {}, contributionId = null, collectorId = null } = notice;
+  const {
+    kind,
+    message,
+    values = {},
+    contributionId = null,
+    collectorId = null,
+    personId = null,
+  } = notice;
   for (const userId of new Set(userIds)) {
     if (!userId || event.roster[userId]?.status === 'deleted') continue;
     writer.set(noticeRef(ctx, event.id, userId, notice), {
@@ -33,6 +40,7 @@ function post(ctx, writer, event, userIds, notice) {
       eventName: event.name,
       contributionId,
       collectorId,
+      personId,
       message,
       values,
       text: noticeText({ message, values }),
@@ -41,6 +49,33 @@ function post(ctx, writer, event, userIds, notice) {
     });
   }
 }
+
+const NO_EVENT = { id: null, name: null, roster: {} };
+
+/** Posts a notice about the user's own account. */
+const postToUser = (ctx, writer, userId, notice) => post(ctx, writer, NO_EVENT, [userId], notice);
+
+/** Gives an event's inbox items its present name. */
+const renameInInboxes = (ctx, { id: eventId, name: eventName }) =>
+  changeEach(ctx, { eventId }, (item) => item.eventName !== eventName && { eventName });
+
+/** Takes a deleted user's name or number out of other people's inboxes. */
+const forgetInInboxes = (ctx, personId) =>
+  changeEach(ctx, { personId }, ({ message, values: named }) => {
+    const values = { ...named, person: null };
+    return { personId: null, values, text: noticeText({ message, values }) };
+  });
+
+/** Updates each matching item for which `fieldsOf` gives any. One may be withdrawn meanwhile. */
+const changeEach = (ctx, match, fieldsOf) =>
+  inPages(matching(ctx, 'notifications', match), (refs) =>
+    transact(ctx, async (tx) => {
+      (await readEach(refs, tx)).forEach((item, at) => {
+        const fields = item && fieldsOf(item);
+        if (fields) tx.update(refs[at], fields);
+      });
+    }),
+  );
 
 /** Removes a question that has been answered. */
 function withdraw(ctx, writer, event, userIds, notice) {
@@ -56,4 +91,14 @@ const markRead = (ctx, { uid, data }) =>
     });
   });
 
-module.exports = { markRead, noticeRef, organisersOf, post, readersOf, withdraw };
+module.exports = {
+  forgetInInboxes,
+  markRead,
+  noticeRef,
+  organisersOf,
+  post,
+  postToUser,
+  readersOf,
+  renameInInboxes,
+  withdraw,
+};

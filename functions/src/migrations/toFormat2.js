@@ -4,6 +4,7 @@
 
 const { FieldValue } = require('firebase-admin/firestore');
 const { withTimestamps } = require('../../domain/documents');
+const { memberNamed } = require('../../domain/event');
 const { summaryOf } = require('../../domain/totals');
 const { eventRef, writeLedger } = require('../book/parts');
 const { phoneRowOf } = require('../book/views');
@@ -69,8 +70,10 @@ async function toFormat2(ctx, event) {
       for (const [at, each] of refs.entries()) {
         if (!revisions.has(each.path))
           revisions.set(each.path, event.revision + revisions.size + 1);
-        if (!records[at].revision)
-          update(tx, each, records[at], { revision: revisions.get(each.path) });
+        const { revision, paidBy, recordedById } = records[at];
+        const payer = paidBy && { paidById: memberNamed(event, paidBy, recordedById) };
+        if (!revision)
+          update(tx, each, records[at], { ...payer, revision: revisions.get(each.path) });
       }
     });
     latest[part] = event.revision + revisions.size;

@@ -2,11 +2,12 @@
 
 const { parse } = require('../../domain/fields');
 const { markup } = require('../../domain/html');
-const { Refusal } = require('../../domain/refusal');
+const { Refusal, ensure } = require('../../domain/refusal');
 const { DELETE_WORD, schemas } = require('../../domain/schemas');
+const { isDormant, readAccount } = require('../accounts/account');
 const { sendCode, spendCode } = require('../accounts/codes');
 const { removeAccount } = require('../accounts/deletion');
-const { uidOf } = require('../common/secrets');
+const { holderOf } = require('../accounts/numbers');
 const { input, note, page, typed } = require('./layout');
 
 const TITLE = 'Delete your account';
@@ -19,6 +20,8 @@ const RETYPE = {
   'confirmation-wrong': `Type ${DELETE_WORD} to confirm.`,
 };
 const START_AGAIN = {
+  'account-dormant':
+    'This account has not been used for six months, so its number may have changed hands. Sign in to the app first, to show that it is yours.',
   'code-expired': 'That code has expired. Ask for a new one.',
   'code-attempts-used': 'That code was wrong three times. Ask for a new one.',
   'code-daily-cap': 'This number has had all its codes for today. Try again tomorrow.',
@@ -27,7 +30,7 @@ const START_AGAIN = {
 };
 
 const phoneForm = (phone) => markup`<p>Deleting your account cannot be undone.</p><ul>
-<li>Events with no other member are deleted, and their receipts stop verifying. Export them in the app first.</li>
+<li>Events in which nobody else is a member or has recorded are deleted, and their receipts stop verifying. Export them in the app first.</li>
 <li>Entries that are still waiting on your phone will not reach the books. Let the app sync first.</li>
 <li>In shared events the amounts stay, and you become “Former member”.</li></ul>
 <form method="post">${input('phone', 'Phone number', phone, markup`type="tel" autocomplete="tel"`)}
@@ -56,7 +59,9 @@ async function step(ctx, form, address) {
   const { phone, code } = parse(schemas.code, form);
   parse(schemas.deletion, form);
   await spendCode(ctx, 'deletion', phone, code);
-  await removeAccount(ctx, uidOf(ctx, phone));
+  const uid = await holderOf(ctx, phone);
+  ensure(!isDormant(ctx, await readAccount(ctx, uid)), 'account-dormant');
+  await removeAccount(ctx, uid);
   return note('good', 'Deleted', 'Nkae no longer has an account for this number.');
 }
 

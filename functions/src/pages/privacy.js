@@ -8,7 +8,7 @@ const privacyPage = (ctx) =>
     'Privacy notice',
     markup`<p>Nkae keeps the books of gifts made at funerals and memorials. It moves no money, shows no advertising and sells no data.</p>
 <h2>What is kept</h2><ul>
-<li>Of a user: phone number, display name, a hash of the password if one is set, and their events and roles.</li>
+<li>Of a user: phone number, display name, a hash of the password if one is set, the names of the phones that are signed in and when each was last used, and their events and roles.</li>
 <li>Of a giver: what the collector typed, which is a name and the gift, and may include a phone number, a town or group, a payment reference and a note.</li>
 <li>Of an event: its details, cash handovers, expenses and a log of text messages.</li>
 <li>Hashes of sign-in codes and network addresses, to stop guessing. They expire within a day and are then deleted.</li></ul>
@@ -19,7 +19,7 @@ const privacyPage = (ctx) =>
 <h2>Who handles it for us</h2>
 <p>Google Firebase stores the data and signs users in, on servers outside Ghana. An SMS provider receives the numbers and texts of messages. Sentry receives crash reports, without names, phone numbers, codes or links. Fingerprints and faces never leave the phone.</p>
 <h2>How long, and how to delete it</h2>
-<p>An account is kept until its user deletes it, in the app or on the page below. Events with no other member go with it. In shared events the gifts stay, since they are the family’s books, and the user becomes “Former member”.</p>
+<p>An account is kept until its user deletes it, in the app or on the page below. Events in which nobody else is a member or has recorded go with it. In shared events the gifts stay, since they are the family’s books, and the user becomes “Former member”.</p>
 <a href="deleteMyAccount">Delete my account</a>
 <h2>Questions and requests</h2>
 <p>To see, correct or object to what is kept about you, ask the event’s organiser or contact ${ctx.settings.operatorContact}. You may also complain to Ghana’s Data Protection Commission.</p>`,

@@ -1,13 +1,14 @@
 // Invitations. A uid comes from the phone alone, so a number with no account yet can be invited.
 
 const { LIMITS } = require('../../domain/limits');
+const { formatPhone } = require('../../domain/phone');
 const { ensure } = require('../../domain/refusal');
 const { roleOf } = require('../../domain/roles');
+const { holderOf } = require('../accounts/numbers');
 const { changeBook, changeBookFor } = require('../book/change');
-const { uidOf } = require('../common/secrets');
 const { countOf, matching, membershipRef, read, serverTime } = require('../common/store');
 const { notices } = require('../inbox/notices');
-const { post, withdraw } = require('../inbox/post');
+const { organisersOf, post, withdraw } = require('../inbox/post');
 const { newMember, saveRoster } = require('./roster');
 
 async function ensureRoom(ctx, event, userId) {
@@ -21,9 +22,9 @@ async function ensureRoom(ctx, event, userId) {
   ensure(hasLine, 'too-many-members-ever', { most: membersEver });
 }
 
-function inviteMember(ctx, request) {
+async function inviteMember(ctx, request) {
   const { phone, role } = request.data;
-  const userId = uidOf(ctx, phone);
+  const userId = await holderOf(ctx, phone);
   return changeBookFor(ctx, request, async (book) => {
     const { event } = book;
     ensure(!roleOf(event, userId), 'already-member');
@@ -40,9 +41,10 @@ function inviteMember(ctx, request) {
       wasActive: userId in event.roster,
       createdAt: serverTime(),
     };
+    const sender = { id: request.uid, name: event.roster[request.uid].name };
     book.set(target, invitation, { merge: true });
     book.changeEvent();
-    post(ctx, book, event, [userId], notices.invite(role));
+    post(ctx, book, event, [userId], notices.invite(role, sender));
   });
 }
 
@@ -64,13 +66,17 @@ function answerInvitation(ctx, { uid, data: { eventId, accept } }) {
       ensure(!accept || roleOf(event, uid), 'invitation-gone');
       return;
     }
+    // Nobody is left on an event whose last member deleted their account.
+    ensure(!accept || event.ownerId, 'invitation-gone');
     if (!accept) {
       dropInvitation(ctx, book, membership);
+      const guest = { id: uid, name: formatPhone(membership.invitedPhone) };
+      post(ctx, book, event, organisersOf(event), notices.invitationDeclined(guest));
       return;
     }
     const { member } = await newMember(ctx, tx, uid, membership.role);
     saveRoster(book, { [uid]: member });
-    book.update(target, { status: 'active', wasActive: true });
+    book.update(target, { status: 'active', wasActive: true, stopped: false });
     withdraw(ctx, book, event, [uid], notices.invite(membership.role));
   });
 }

@@ -4,28 +4,30 @@ const { ensure } = require('../../domain/refusal');
 const { roleOf } = require('../../domain/roles');
 const { changeBookFor } = require('../book/change');
 const { changeDrained } = require('../entries/drain');
+const { notices } = require('../inbox/notices');
+const { post } = require('../inbox/post');
 const { removal, saveMembers } = require('./roster');
 
-/** An organiser who removes or demotes the owner becomes the owner. */
-const ownerWithout = (event, userId, callerId) =>
-  event.ownerId === userId ? callerId : event.ownerId;
+/** Changes a member, and tells them. Only the owner can give up owning, by handing the event over. */
+function changeMember(ctx, book, { uid, data: { userId } }, change, notice) {
+  ensure(userId !== book.event.ownerId || userId === uid, 'owner-stays');
+  saveMembers(ctx, book, { [userId]: change });
+  if (userId !== uid) post(ctx, book, book.event, [userId], notice);
+}
 
 function changeRole(ctx, request) {
   const { userId, role } = request.data;
   return changeDrained(ctx, request, (book) => {
-    const { event } = book;
-    ensure(roleOf(event, userId), 'not-a-member');
-    if (roleOf(event, userId) === role) return;
-    saveMembers(ctx, book, { [userId]: { role } }, ownerWithout(event, userId, request.uid));
+    ensure(roleOf(book.event, userId), 'not-a-member');
+    if (roleOf(book.event, userId) === role) return;
+    changeMember(ctx, book, request, { role }, notices.roleChanged(role));
   });
 }
 
 function removeMember(ctx, request) {
-  const { userId } = request.data;
   return changeDrained(ctx, request, (book) => {
-    if (!roleOf(book.event, userId)) return;
-    const ownerId = ownerWithout(book.event, userId, request.uid);
-    saveMembers(ctx, book, { [userId]: removal(ctx) }, ownerId);
+    if (!roleOf(book.event, request.data.userId)) return;
+    changeMember(ctx, book, request, removal(ctx), notices.removed());
   });
 }
 
@@ -44,6 +46,7 @@ function handOverEvent(ctx, request) {
     ensure(event.ownerId === request.uid, 'not-allowed');
     ensure(roleOf(event, userId), 'not-a-member');
     saveMembers(ctx, book, { [userId]: { role: 'organiser' } }, userId);
+    post(ctx, book, event, [userId], notices.madeOwner());
   });
 }
 

@@ -10,11 +10,14 @@ const { countOf, eventsOf, membershipRef, read, ref } = require('../common/store
 function saveRoster(book, changes, ownerId = book.event.ownerId) {
   const roster = { ...book.event.roster, ...book.eventChanges?.roster };
   for (const [id, change] of Object.entries(changes)) {
-    if (change) roster[id] = { ...roster[id], ...change };
+    // A line's place tells namesakes apart, so each new one comes after all the others.
+    const place = 1 + Math.max(0, ...Object.values(roster).map((line) => line.place ?? 0));
+    if (change) roster[id] = { ...(roster[id] ?? { place }), ...change };
     else delete roster[id];
   }
   const events = book.event.name;
-  ensure(roleOf({ roster }, ownerId) === 'organiser', 'hand-over-first', { events });
+  // An event has no owner only after its last member's account is deleted.
+  ensure(!ownerId || roleOf({ roster }, ownerId) === 'organiser', 'hand-over-first', { events });
   const memberIds = Object.keys(roster).filter((id) => roleOf({ roster }, id));
   book.changeEvent({ roster, memberIds, ownerId });
 }
@@ -38,7 +41,10 @@ async function newMember(ctx, tx, uid, role) {
   ensure(name, 'name-empty');
   const most = LIMITS.events;
   ensure((await countOf(eventsOf(ctx, uid))) < most, 'too-many-events', { most });
-  return { phone: user.phone, member: { name, role, status: 'active', leftAt: null } };
+  return {
+    phone: user.phone,
+    member: { name, role, status: 'active', leftAt: null, stopped: false },
+  };
 }
 
 module.exports = { newMember, removal, saveMembers, saveRoster };

@@ -18,7 +18,7 @@ export default function StatementSheet({ event, onClose }) {
   const names = useReckoning(selectSubtotals, event.id)
     .byGivenTo.map(({ key }) => key)
     .filter(Boolean);
-  const onPress = async () => (await run(exportStatement(event.id, recipient))) && onClose();
+  const onPress = () => run(exportStatement(event.id, recipient), true, onClose);
   return (
     <Sheet
       title={t('statement.title')}

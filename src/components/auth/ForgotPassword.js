@@ -7,14 +7,13 @@ import Button from '../common/Button';
 
 export default function ForgotPassword({ form, phone }) {
   const navigation = useNavigation();
-  const start = async (dispatch) =>
-    navigation.replace('ResetPassword', await dispatch(sendCode(phone)));
+  const openReset = (sent) => navigation.replace('ResetPassword', sent);
   return (
     <Button
       look="quiet"
       label={t('password.forgot')}
       busy={form.busy === 'forgot'}
-      onPress={() => form.run(start, 'forgot')}
+      onPress={() => form.run(sendCode(phone), 'forgot', openReset)}
     />
   );
 }

@@ -6,7 +6,7 @@ import Notice from './Notice';
 import Stack from './Stack';
 
 /** `answer(true | false)` makes the thunk to run. While `resting`, taps are ignored. */
-export default function Answers({ no, yes, answer, resting, onYes }) {
+export default function Answers({ no, yes, answer, resting }) {
   const { run, busy, error } = useAction();
   return (
     <Stack>
@@ -25,7 +25,7 @@ export default function Answers({ no, yes, answer, resting, onYes }) {
           label={yes}
           resting={resting}
           busy={busy === 'yes'}
-          onPress={async () => (await run(answer(true), 'yes')) && onYes?.()}
+          onPress={() => run(answer(true), 'yes')}
         />
       </Stack>
     </Stack>

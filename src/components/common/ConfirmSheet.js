@@ -7,9 +7,16 @@ import Notice from './Notice';
 import Sheet from './Sheet';
 
 /** `words` names the wording: a title, a text and the button's label. */
-export default function ConfirmSheet({ words, params, thunk, onClose, children }) {
+export default function ConfirmSheet({
+  words,
+  params,
+  thunk,
+  onClose,
+  onDone = onClose,
+  children,
+}) {
   const { run, busy, error } = useAction();
-  const onPress = async () => (await run(thunk)) && onClose();
+  const onPress = () => run(thunk, true, onDone);
   return (
     <Sheet
       title={t(`${words}.title`, params)}

@@ -20,10 +20,8 @@ export default function FormSheet({
   const { control, submit, busy, error } = useSchemaForm(
     schema,
     { [field.name]: value },
-    (values) => async (dispatch) => {
-      await dispatch(save(values));
-      onClose();
-    },
+    (values) => save(values),
+    onClose,
   );
   return (
     <Sheet typing title={title} onClose={onClose} action={{ label, busy, onPress: submit }}>

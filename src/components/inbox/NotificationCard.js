@@ -6,8 +6,6 @@ import { noticeText } from '../../../functions/domain/noticeText';
 import { formatDateTime } from '../../../functions/domain/time';
 import { GAP, PALETTE } from '../../constants/theme';
 import { t } from '../../i18n';
-import { answerInvitation } from '../../store/team/operations';
-import Answers from '../common/Answers';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -15,6 +13,7 @@ import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
 import TitleAndDetail from '../common/TitleAndDetail';
+import InvitationAnswers from './InvitationAnswers';
 
 const ICONS = {
   invite: 'account-plus-outline',
@@ -24,6 +23,8 @@ const ICONS = {
   closed: 'lock-outline',
   void_declined: 'close-circle-outline',
   handover: 'hand-coin-outline',
+  team: 'account-group-outline',
+  account: 'shield-account-outline',
 };
 
 const SCREENS = {
@@ -31,6 +32,7 @@ const SCREENS = {
   closed: 'Dashboard',
   sms_failed: 'EventSettings',
   handover: 'Collector',
+  account: 'Phones',
 };
 
 export default function NotificationCard({ item, onRead }) {
@@ -59,14 +61,7 @@ export default function NotificationCard({ item, onRead }) {
           <Button look="quiet" label={t('inbox.markRead')} onPress={() => onRead(item)} />
         )}
       </Stack>
-      {kind === 'invite' ? (
-        <Answers
-          no={t('inbox.decline')}
-          yes={t('inbox.accept')}
-          answer={(accept) => answerInvitation({ eventId, accept })}
-          onYes={() => navigation.navigate('Events')}
-        />
-      ) : null}
+      {kind === 'invite' ? <InvitationAnswers eventId={eventId} /> : null}
     </Card>
   );
 }

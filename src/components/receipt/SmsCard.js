@@ -12,11 +12,32 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Stack from '../common/Stack';
 import Tag from '../common/Tag';
+import { describeFailure } from './smsFailure';
 
-const TONES = { queued: 'waiting', sent: 'plain', delivered: 'good', failed: 'bad' };
+const TONES = {
+  queued: 'waiting',
+  waiting: 'waiting',
+  sent: 'plain',
+  delivered: 'good',
+  failed: 'bad',
+};
 const ASK_AFTER_MS = [2000, 10_000, 30_000];
 
-export default function SmsCard({ eventId, entry: { id, contributorPhone, receiptNo } }) {
+function Message({ log, entry }) {
+  const { status, text } = log.error ? describeFailure(log, entry) : { status: log.status };
+  return (
+    <Stack gap="xs">
+      <Tag tone={TONES[status]} label={t(`sms.status.${status}`)} />
+      <AppText type="small">
+        {t(`sms.about.${log.purpose}`, { sender: log.sender, time: formatDateTime(log.at) })}
+      </AppText>
+      {text ? <AppText type="caption">{text}</AppText> : null}
+    </Stack>
+  );
+}
+
+export default function SmsCard({ eventId, entry }) {
+  const { id, contributorPhone, receiptNo } = entry;
   const dispatch = useDispatch();
   const textable = isGhanaMobile(contributorPhone);
   const logs = useReckoning(selectMessagesAbout, eventId, id);
@@ -39,13 +60,7 @@ export default function SmsCard({ eventId, entry: { id, contributorPhone, receip
     <Card dense title={t('sms.title', { phone: formatPhone(contributorPhone) })} testID="sms">
       {!logs.length && nothing ? <AppText type="small">{t(`sms.${nothing}`)}</AppText> : null}
       {logs.map((log) => (
-        <Stack key={log.id} gap="xs">
-          <Tag tone={TONES[log.status]} label={t(`sms.status.${log.status}`)} />
-          <AppText type="small">
-            {t(`sms.about.${log.purpose}`, { sender: log.sender, time: formatDateTime(log.at) })}
-          </AppText>
-          {log.error ? <AppText type="caption">{t(`sms.errors.${log.error}`)}</AppText> : null}
-        </Stack>
+        <Message key={log.id} log={log} entry={entry} />
       ))}
     </Card>
   );

@@ -20,13 +20,14 @@ import DetailsCard from './DetailsCard';
 import GiftFields from './GiftFields';
 import QuestionSheet from './QuestionSheet';
 
-export default function RecordForm({ eventId, id, replacing }) {
+export default function RecordForm({ eventId, id, replacing, typed }) {
   const store = useStore();
   const { event, uid, may, takesEntries } = useEvent(eventId);
   const { form, needsReason, error, submit, question, confirm, cancel } = useRecordForm({
     eventId,
     uid,
     replacing,
+    typed,
     id,
   });
   const { control } = form;

@@ -15,10 +15,8 @@ export default function InviteCard({ eventId }) {
   const form = useSchemaForm(
     'invitation',
     { phone: '', role: 'agent' },
-    (values, fields) => async (dispatch) => {
-      await dispatch(inviteMember({ eventId, ...values }));
-      fields.reset();
-    },
+    (values) => inviteMember({ eventId, ...values }),
+    (_, fields) => fields.reset(),
   );
   return (
     <Card title={t('team.invite')}>

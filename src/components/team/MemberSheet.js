@@ -2,29 +2,32 @@
 
 import { useState } from 'react';
 import { ROLES } from '../../../functions/domain/roles';
-import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { changeRole, handOverEvent, removeMember } from '../../store/team/operations';
 import Chips from '../common/Chips';
 import ConfirmSheet from '../common/ConfirmSheet';
 import MenuRow from '../common/MenuRow';
-import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
 import FieldFrame from '../forms/FieldFrame';
 import { worded } from '../forms/options';
 
-const CONFIRMED = { handOverEvent, removeMember };
+const CONFIRMED = { changeRole, handOverEvent, removeMember };
 
 export default function MemberSheet({ eventId, member, isOwner, onClose }) {
-  const { run, error } = useAction();
+  const [role, setRole] = useState(null);
   const [asking, setAsking] = useState(null);
-  const subject = { eventId, userId: member.id };
+  const subject = { eventId, userId: member.id, role };
+
+  function askToChange(chosen) {
+    setRole(chosen);
+    if (chosen !== member.role) setAsking('changeRole');
+  }
 
   if (asking) {
     return (
       <ConfirmSheet
         words={`team.${asking}`}
-        params={{ name: member.name }}
+        params={{ name: member.name, role, hint: role && t(`team.roleHints.${role}`) }}
         thunk={CONFIRMED[asking](subject)}
         onClose={onClose}
       />
@@ -37,10 +40,9 @@ export default function MemberSheet({ eventId, member, isOwner, onClose }) {
           label={t('fields.role')}
           options={worded('roles', ROLES)}
           value={member.role}
-          onChange={(role) => run(changeRole({ ...subject, role }))}
+          onChange={askToChange}
         />
       </FieldFrame>
-      <Notice error={error} />
       {isOwner ? (
         <MenuRow
           icon="key-outline"

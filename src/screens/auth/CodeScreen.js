@@ -3,12 +3,12 @@
 import CodeCard from '../../components/auth/CodeCard';
 import Screen from '../../components/common/Screen';
 import Submit from '../../components/forms/Submit';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSignInForm } from '../../hooks/useSignInForm';
 import { t } from '../../i18n';
 import { signInWithCode } from '../../store/session/operations';
 
 export default function CodeScreen({ route: { params: sent } }) {
-  const form = useSchemaForm('code', { phone: sent.phone, code: '' }, signInWithCode);
+  const form = useSignInForm('code', { phone: sent.phone, code: '' }, signInWithCode);
   return (
     <Screen title={t('code.title')}>
       <CodeCard form={form} sent={sent}>

@@ -4,20 +4,18 @@ import { useSelector } from 'react-redux';
 import CodeCard from '../../components/auth/CodeCard';
 import NewPasswordFields from '../../components/auth/NewPasswordFields';
 import Screen from '../../components/common/Screen';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSignInForm } from '../../hooks/useSignInForm';
 import { t } from '../../i18n';
 import { selectUid } from '../../store/session/slice';
 import { resetPassword } from '../../store/session/operations';
 
 export default function ResetPasswordScreen({ navigation, route: { params: sent } }) {
   const uid = useSelector(selectUid);
-  const form = useSchemaForm(
+  const form = useSignInForm(
     'passwordReset',
     { phone: sent.phone, code: '', password: '' },
-    (values) => async (dispatch) => {
-      await dispatch(resetPassword(values));
-      if (uid) navigation.popTo('Tabs', { screen: 'Account', params: { passwordSaved: true } });
-    },
+    resetPassword,
+    () => uid && navigation.popTo('Tabs', { screen: 'Account', params: { passwordSaved: true } }),
   );
   return (
     <Screen title={t('password.resetTitle')}>

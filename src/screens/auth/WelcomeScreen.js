@@ -17,15 +17,21 @@ import { sendCode } from '../../store/session/operations';
 export default function WelcomeScreen({ navigation }) {
   const ended = useSelector((state) => state.session.ended);
   const isLost = useSelector((state) => selectIsUnreadable(state, 'session'));
-  const form = useSchemaForm('phone', { phone: '' }, ({ phone }) => async (dispatch) => {
-    navigation.navigate('Code', await dispatch(sendCode(phone)));
-  });
+  const form = useSchemaForm(
+    'phone',
+    { phone: '' },
+    ({ phone }) => sendCode(phone),
+    (sent) => navigation.navigate('Code', sent),
+  );
   const openPassword = form.handleSubmit((values) => navigation.navigate('Password', values));
 
   return (
     <Screen hero={<Hero text={t('welcome.tagline')} />}>
       <Card>
-        <Notice tone="waiting" text={ended && t('welcome.ended', { count: ended.unsynced })} />
+        <Notice
+          tone={ended?.cause === 'deleted' ? 'good' : 'waiting'}
+          text={ended && t(`welcome.${ended.cause}`, { count: ended.unsynced })}
+        />
         <Notice tone="waiting" text={isLost && t('unreadable.session')} />
         <TextField
           control={form.control}

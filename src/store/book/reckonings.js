@@ -12,7 +12,7 @@ import { thanksProgressOf } from '../../../functions/domain/thanks';
 import { newestFirst } from '../../utils/filters';
 import { selectEvent, selectEvents } from '../events/selectors';
 import { selectUid } from '../session/slice';
-import { selectBook, selectDraft, selectStoredBook } from './selectors';
+import { selectBook, selectDraft, selectIsWhole, selectStoredBook } from './selectors';
 
 const NONE = [];
 const LATEST_GIFTS = 100;
@@ -36,6 +36,11 @@ export const selectLatest = createSelector(
 
 const sorted = weakMapMemoize(newestFirst);
 export const selectEntries = (state, eventId) => sorted(selectBook(state, eventId).entries);
+
+/** Whether the event is known to have no record of any kind. */
+export const selectIsEmpty = (state, eventId) =>
+  selectIsWhole(state, eventId) &&
+  Object.values(selectBook(state, eventId)).every(({ length }) => !length);
 
 export const selectAttention = createSelector(selectBook, attentionOf);
 export const selectAnnouncerLists = createSelector(selectBook, reckoning.announcerListsOf);

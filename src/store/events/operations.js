@@ -5,7 +5,7 @@ import { startEmptyBook } from '../book/storage';
 import { editRows } from '../feeds/operations';
 import { serverAction } from '../server';
 import { selectUid } from '../session/slice';
-import { serverActionOnceSynced } from '../sync/operations';
+import { partingAction, serverActionOnceSynced } from '../sync/operations';
 
 /** Resolves to the event, which is then ready for recording even if the signal goes at once. */
 export const createEvent = (values) => async (dispatch, getState) => {
@@ -22,6 +22,7 @@ export const setAutoSms = serverAction('setAutoSms');
 export const addRecipient = serverAction('addRecipient');
 export const removeRecipient = serverAction('removeRecipient');
 export const closeEvent = serverActionOnceSynced('closeEvent');
+export const deleteEvent = partingAction('deleteEvent');
 export const reopenEvent = serverAction('reopenEvent');
 
 /** Resolves to `{ entries, more }`. */

@@ -1,7 +1,7 @@
 // The system's background task, which sends the queue whether or not the app is open.
 
 import { selectUnsyncedCount, selectWaiting } from '../queue/slice';
-import { start } from '../session/operations';
+import { start } from '../session/start';
 import { isSendable } from '../sync/jobs';
 import { sendNow } from '../sync/operations';
 import { onChange } from './onChange';

@@ -4,8 +4,9 @@ import { watchFeed } from '../feeds/operations';
 import { selectFeed } from '../feeds/slice';
 import { linkChanged, selectOnline } from '../phone/slice';
 import { checkSession } from '../server';
+import { sendEndings } from '../session/endings';
 import { appLeft, appReturned } from '../session/lock';
-import { keepProfile } from '../session/operations';
+import { keepProfile, learnSessionId } from '../session/operations';
 import { selectToken } from '../session/slice';
 import { keepTaskBooked } from './backgroundTask';
 import { onChange } from './onChange';
@@ -16,7 +17,7 @@ const FEEDS = ['events', 'inbox', 'invitations', 'profile'];
 
 /** Starts it all, and returns the function that stops it. */
 export const keepRunning = () => (dispatch, getState, services) => {
-  const { database, now, reportError } = services;
+  const { database, now, reportError, screenGuard } = services;
   const on = (select, react) => dispatch(onChange(select, react));
   let feeds = [];
   const stopFeeds = () => feeds.forEach((stop) => stop());
@@ -36,6 +37,21 @@ export const keepRunning = () => (dispatch, getState, services) => {
       (state) => selectFeed(state, 'profile').rows,
       (rows) =>
         rows && dispatch(rows.length ? keepProfile(rows[0]) : checkSession()).catch(reportError),
+    ),
+    on(
+      (state) => selectOnline(state) && state.lock.leftAt === null && `${selectToken(state)}`,
+      (isUp) => {
+        if (!isUp) return;
+        dispatch(sendEndings());
+        dispatch(learnSessionId()).catch(reportError);
+      },
+    ),
+    on(
+      (state) => `${state.lock.enabled} ${state.lock.leftAt === null}`,
+      () => {
+        const { enabled, leftAt } = getState().lock;
+        if (leftAt === null) screenGuard.set(enabled).catch(reportError);
+      },
     ),
     dispatch(keepTaskBooked()),
     ...dispatch(keepSyncing()),

@@ -1,112 +1,130 @@
-// Starting the app, signing in, and the account's own settings.
+// Signing in, and the account's own settings.
 
 import { LIMITS } from '../../../functions/domain/limits';
-import { ensure } from '../../../functions/domain/refusal';
-import { takeStoredBooks } from '../book/storage';
-import { loadFeeds } from '../feeds/operations';
-import { loadValue, saveValue } from '../phone/operations';
-import { clockChecked, preferencesChanged } from '../phone/slice';
-import { dismiss } from '../queue/operations';
-import { selectItems, selectUnreadable, selectWaiting } from '../queue/slice';
-import { serverAction } from '../server';
-import { readLock } from './lock';
+import { Refusal, ensure } from '../../../functions/domain/refusal';
+import { saveValue } from '../phone/operations';
+import { selectUnreadable, selectWaiting } from '../queue/slice';
+import { checkSession, serverAction } from '../server';
+import { endSession } from './endings';
 import { signOut } from './signOut';
-import {
-  profileChanged,
-  renewalBegan,
-  renewalEnded,
-  selectProfile,
-  signedIn,
-  signedOut,
-} from './slice';
-
-const enter =
-  (profile) =>
-  async (dispatch, getState, { copies, queue, reportError }) => {
-    const uid = profile.id;
-    await copies.migrate(uid).catch(reportError);
-    const [stored, locks, notes] = await Promise.all([
-      queue.load(uid),
-      dispatch(readLock(uid)),
-      copies.open(uid),
-    ]);
-    dispatch(signedIn({ profile, locks, ...stored }));
-    dispatch(takeStoredBooks(uid, notes));
-    await dispatch(loadFeeds(uid));
-  };
-
-/** Opens the app from what the phone holds, without a word from Firebase. A second call does nothing. */
-export const start =
-  () =>
-  (dispatch, getState, { inTurn }) =>
-    inTurn(async () => {
-      if (getState().session.started) return;
-      const names = ['session', 'preferences', 'clock'];
-      const [profile, preferences, clock] = await Promise.all(names.map(loadValue).map(dispatch));
-      dispatch(preferencesChanged(preferences));
-      dispatch(clockChecked(clock));
-      await dispatch(profile ? enter(profile) : signedOut());
-    });
+import { profileChanged, renewalBegan, renewalEnded, selectProfile, selectUid } from './slice';
+import { claimStorage, enter, forgetUser } from './start';
 
 /** Keeps the stored profile in step with the server's. */
 export const keepProfile =
-  ({ id, phone, displayName, hasPassword }) =>
+  ({ id, displayName, hasPassword, createdAt, sessionId }) =>
   async (dispatch, getState, { values }) => {
     const known = selectProfile(getState());
     // A name is never taken away, so a profile without one is from before it was given.
     if (known?.id !== id || !displayName) return;
-    if (known.displayName === displayName && known.hasPassword === hasPassword) return;
-    const profile = { id, phone, displayName, hasPassword };
+    const profile = {
+      ...known,
+      displayName,
+      hasPassword,
+      createdAt,
+      sessionId: sessionId ?? known.sessionId,
+    };
+    if (Object.keys(profile).every((key) => profile[key] === known[key])) return;
     dispatch(profileChanged({ profile }));
     await values.save('session', profile);
+    await dispatch(claimStorage(profile));
   };
 
-/** Makes the operation for an action that answers with a session, and takes that session up. */
+/** A profile stored in format 1 does not name its sign-in, which signing out needs to. */
+export const learnSessionId = () => async (dispatch, getState) => {
+  const profile = selectProfile(getState());
+  const answer = profile && !profile.sessionId && (await dispatch(checkSession()));
+  if (answer)
+    await dispatch(keepProfile({ ...selectProfile(getState()), ...answer, id: profile.id }));
+};
+
+/** Whether a request that failed may have been carried out all the same. */
+const mayHaveLanded = ({ code }) => code === 'unreachable' || code === 'server-fault';
+
+/**
+ * Runs a step that ends the phone's present token, which is then no reason to sign out.
+ * @param {?string} unsure what an end of the sign-in will mean if the step gets no reply
+ */
+const renewing = (unsure, step) => async (dispatch, getState) => {
+  const { sessionId } = selectProfile(getState()) ?? {};
+  dispatch(renewalBegan());
+  try {
+    await dispatch(step);
+    dispatch(renewalEnded());
+  } catch (error) {
+    const isUnsure = unsure && mayHaveLanded(error);
+    dispatch(
+      renewalEnded(isUnsure && sessionId === selectProfile(getState())?.sessionId ? unsure : null),
+    );
+    throw isUnsure ? new Refusal(unsure) : error;
+  }
+};
+
+/**
+ * Makes the operation for an action that answers with a session. An answer that comes after its user
+ * has signed out, or has left the sign-in screen (`isPresent`), signs nobody in.
+ */
 const sessionAction =
   (name) =>
-  (data) =>
-  async (dispatch, getState, { auth }) => {
-    dispatch(renewalBegan());
-    try {
-      const { token, profile } = await dispatch(serverAction(name)(data));
-      await auth.signIn(token);
-      if (selectProfile(getState())) return await dispatch(keepProfile(profile));
-      await dispatch(saveValue('session', profile));
-      return await dispatch(enter(profile));
-    } finally {
-      dispatch(renewalEnded());
-    }
-  };
+  (data, isPresent = () => true) =>
+    renewing(
+      data.password && name !== 'signInWithPassword' && 'password-unsure',
+      async (dispatch, getState, { auth, newId, phoneName, values }) => {
+        const before = selectProfile(getState());
+        function isWanted() {
+          const { id, sessionId } = selectProfile(getState()) ?? {};
+          return before
+            ? id === before.id && sessionId === (before.sessionId ?? sessionId)
+            : !id && isPresent();
+        }
+        const phoneId = await values.update('phoneId', (id) => id ?? newId());
+        const { token, profile } = await dispatch(
+          serverAction(name)({ ...data, phoneId, phoneName }),
+        );
+        if (isWanted()) await auth.signIn(token);
+        if (!isWanted()) return dispatch(endSession(profile));
+        if (before) return dispatch(keepProfile(profile));
+        await dispatch(claimStorage(profile));
+        await dispatch(saveValue('session', profile));
+        return dispatch(enter(profile));
+      },
+    );
 
 export const signInWithCode = sessionAction('verifyCode');
 export const signInWithPassword = sessionAction('signInWithPassword');
 export const resetPassword = sessionAction('resetPassword');
 export const setPassword = sessionAction('setPassword');
+export const proveAccount = sessionAction('proveAccount');
+export const startAfresh = sessionAction('startAfresh');
+
+/** Resolves to `{ phones: [{ sessionId, phoneName, signedInAt, usedAt, isThis }] }`. */
+export const listPhones = serverAction('listPhones');
+
+export const signOutPhone = (sessionId) => (dispatch, getState) =>
+  dispatch(serverAction('signOutPhone')({ userId: selectUid(getState()), sessionId }));
 
 export const saveName =
   ({ displayName }) =>
   async (dispatch, getState) => {
+    const id = selectUid(getState());
     await dispatch(serverAction('setName')({ displayName }));
-    await dispatch(keepProfile({ ...selectProfile(getState()), displayName }));
+    await dispatch(keepProfile({ ...selectProfile(getState()), id, displayName }));
   };
 
-export const deleteAccount = (confirmed) => async (dispatch, getState) => {
-  const waiting = selectWaiting(getState());
-  ensure(
-    !waiting.some(({ refusal }) => refusal) && !selectUnreadable(getState()).length,
-    'dismiss-first',
-  );
-  ensure(!waiting.length, 'sync-first');
-  // The token ends at once, and that is no reason to say that the sign-in has ended.
-  dispatch(renewalBegan());
-  try {
+/** Resolves to `{ toHandOver, toDelete, toKeep }`, each a list of `{ id, name }`. */
+export const planDeletion = serverAction('planDeletion');
+
+export const deleteAccount = (confirmed) =>
+  renewing('deletion-unsure', async (dispatch, getState) => {
+    const uid = selectUid(getState());
+    const waiting = selectWaiting(getState());
+    const isStuck = waiting.some(({ refusal }) => refusal) || selectUnreadable(getState()).length;
+    ensure(!isStuck, 'dismiss-first');
+    ensure(!waiting.length, 'sync-first');
     await dispatch(serverAction('deleteAccount')(confirmed));
-    await dispatch(dismiss(selectItems(getState())));
-    await dispatch(signOut());
-  } finally {
-    dispatch(renewalEnded());
-  }
-};
+    if (uid === selectUid(getState())) await dispatch(signOut('deleted'));
+    await dispatch(forgetUser(uid));
+  });
 
 /** Gives `{ phone, resendAt }`. A code sent within the last minute is still good, so that is no failure. */
 export const sendCode =

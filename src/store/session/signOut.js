@@ -1,21 +1,22 @@
-// Ends the sign-in on this phone. The user's queue stays for their return; nothing else of theirs does.
+// Ends the sign-in on this phone. The user's queue, a half-typed gift and their unlock setting stay for
+// their return; nothing else of theirs does.
 
-import { forgetLock } from './lock';
 import { selectUnsyncedCount } from '../queue/slice';
-import { selectUid, signedOut } from './slice';
+import { endSession } from './endings';
+import { selectProfile, signedOut } from './slice';
 
+/** @param {string} [cause] why the server has ended it, as a key under `welcome` in the wording */
 export const signOut =
-  ({ unasked = false } = {}) =>
+  (cause) =>
   async (dispatch, getState, { auth, copies, notifier, reportError, sharing, values }) => {
-    const uid = selectUid(getState());
-    if (!uid) return;
-    dispatch(signedOut(unasked ? { unsynced: selectUnsyncedCount(getState()) } : null));
+    const profile = selectProfile(getState());
+    if (!profile) return;
+    dispatch(signedOut(cause && { cause, unsynced: selectUnsyncedCount(getState()) }));
     // Not awaited: Auth may be stuck on a dead link.
     auth.signOut().catch(reportError);
     const steps = [
       values.remove('session'),
-      copies.clear(),
-      dispatch(forgetLock(uid)),
+      copies.clear().then(() => cause || dispatch(endSession(profile))),
       notifier.clear(),
       sharing.clear(),
     ];

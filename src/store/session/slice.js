@@ -4,8 +4,17 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const sessionSlice = createSlice({
   name: 'session',
-  // `epoch` counts tokens: listeners start afresh with each. `ended` explains an unasked sign-out.
-  initialState: { started: false, profile: null, epoch: 0, renewing: false, ended: null },
+  initialState: {
+    started: false,
+    profile: null,
+    // Counts tokens: listeners start afresh with each.
+    epoch: 0,
+    renewing: false,
+    // Why the last sign-in ended, if the user did not ask for that.
+    ended: null,
+    // What this one's end would mean, after a step that ends it got no reply.
+    unsure: null,
+  },
   reducers: {
     signedIn(session, { payload }) {
       Object.assign(session, { started: true, profile: payload.profile, ended: null });
@@ -19,7 +28,8 @@ export const sessionSlice = createSlice({
     renewalBegan(session) {
       session.renewing = true;
     },
-    renewalEnded(session) {
+    renewalEnded(session, { payload: unsure = null }) {
+      session.unsure = unsure;
       session.renewing = false;
       session.epoch += 1;
     },

@@ -1,14 +1,17 @@
 // Files that leave the app through the system's share sheet.
 
+import { formatPhone } from '../../../functions/domain/phone';
 import { closingSlipHtml } from '../../documents/closingSlip';
 import { ledgerCsv } from '../../documents/csv';
 import { receiptHtml } from '../../documents/receiptHtml';
 import { statementHtml } from '../../documents/statement';
+import { t } from '../../i18n';
 import { safeFileName } from '../../utils/fileName';
 import { selectEntry } from '../book/selectors';
 import { selectEventOrTrace } from '../events/selectors';
 import { readClock } from '../phone/operations';
 import { readClosingSlip } from '../printing/operations';
+import { selectProfile } from '../session/slice';
 import { fetchWholeBook } from '../sync/operations';
 
 const shareCsv =
@@ -47,6 +50,19 @@ export const shareClosingSlip = (eventId, collectorId) => (dispatch) => {
   const slip = dispatch(readClosingSlip(eventId, collectorId));
   return dispatch(sharePdf(`${slip.title} ${slip.collector}`, closingSlipHtml(slip)));
 };
+
+/** A ready message for someone who has been invited, since no SMS tells them. */
+export const shareInvitation =
+  (event, phone, role) =>
+  (dispatch, getState, { sharing }) =>
+    sharing.shareText(
+      t('team.invitationText', {
+        sender: selectProfile(getState()).displayName,
+        event: event.name,
+        phone: formatPhone(phone),
+        role,
+      }),
+    );
 
 export const shareReceiptPdf = (receipt) => sharePdf(receipt.number, receiptHtml(receipt));
 

@@ -12,6 +12,7 @@ import { serverAction } from '../server';
 import { selectUid } from '../session/slice';
 import { exchange } from './exchange';
 import { isResting, nextJob } from './jobs';
+import { forgetEvent } from './pages';
 import { batchTimed, exchangeFailed, refreshWanted, screenClosed, screenOpened } from './slice';
 
 /** The items of a failed exchange that may be its cause. */
@@ -115,6 +116,17 @@ export const serverActionOnceSynced = (name) => (data) => async (dispatch, getSt
   if (isWaiting()) await dispatch(syncPass({ atOnce: true, brief: true, only: data.eventId }));
   ensure(!isWaiting(), 'sync-first');
   return dispatch(serverAction(name)(data));
+};
+
+/**
+ * The same, for a step that parts the user from an event, which then leaves the phone at once. Its
+ * screens go with it, so the operation takes an `onParted` to call first.
+ */
+export const partingAction = (name) => (data, onParted) => async (dispatch, getState) => {
+  const uid = selectUid(getState());
+  await dispatch(serverActionOnceSynced(name)(data));
+  onParted?.();
+  await dispatch(forgetEvent(uid, data.eventId));
 };
 
 /**

@@ -22,10 +22,12 @@ export default function ExpenseFormScreen({ navigation, route }) {
   const { time } = useClock();
   const id = useFormId();
   const blank = { what: '', amountPesewas: '', date: toDay(time), paidBy: memberName(event, uid) };
-  const form = useSchemaForm('expense', blank, (values) => async (dispatch) => {
-    await dispatch(recordExpense({ id, eventId, ...values }));
-    navigation.popTo('Expenses', { eventId });
-  });
+  const form = useSchemaForm(
+    'expense',
+    blank,
+    (values) => recordExpense({ id, eventId, ...values }),
+    () => navigation.popTo('Expenses', { eventId }),
+  );
   const { control } = form;
 
   return (

@@ -30,13 +30,12 @@ export default function HandoverFormScreen({ navigation, route }) {
   const [counts, setCounts] = useState({});
   const counted = countedOf(counts);
 
-  const save = (values) => async (dispatch) => {
-    await dispatch(recordHandover({ id, eventId, ...parse(schemas.handover, values) }));
-    navigation.popTo('Collector', route.params);
-  };
-  const form = useSchemaForm('handover', { collectorId, amountPesewas: '' }, save);
+  const save = (values) => async (dispatch) =>
+    dispatch(recordHandover({ id, eventId, ...parse(schemas.handover, values) }));
+  const leave = () => navigation.popTo('Collector', route.params);
+  const form = useSchemaForm('handover', { collectorId, amountPesewas: '' }, save, leave);
   const submitCount = () =>
-    form.run(save({ collectorId, counted, amountPesewas: sumCounted(counted) }));
+    form.run(save({ collectorId, counted, amountPesewas: sumCounted(counted) }), true, leave);
 
   return (
     <Screen

@@ -24,7 +24,8 @@ import { t } from '../../../i18n';
 import { selectThanksProgress } from '../../../store/book/reckonings';
 import { checkThanks, sendThanks } from '../../../store/messages/operations';
 
-const STUCK_MS = 30_000;
+// Thanks go in a batch each minute, so a shorter pause is no sign of trouble.
+const STUCK_MS = 90_000;
 
 export default function ThanksScreen({ route }) {
   const { eventId } = route.params;
@@ -32,7 +33,7 @@ export default function ThanksScreen({ route }) {
   const { event } = useEvent(eventId);
   const { whole, problem } = useBookStatus(eventId, ['entries', 'messages']);
   const progress = useReckoning(selectThanksProgress, eventId);
-  const { reach, unsent, queued, sent, capped, failed, failures } = progress;
+  const { reach, unsent, queued, sent, waiting, waitingFor, failed, failures } = progress;
   const { run, busy, error } = useAction();
   const [picked, setPicked] = useState(null);
   const header = { title: t('thanks.title'), subtitle: event.name };
@@ -67,7 +68,7 @@ export default function ThanksScreen({ route }) {
       <Notice error={error} />
       <Button
         icon="send-outline"
-        label={t('thanks.send', { count: unsent })}
+        label={t(waiting === unsent ? 'thanks.tryNow' : 'thanks.send', { count: unsent })}
         busy={busy}
         onPress={() => run(sendThanks({ eventId, wording }))}
       />
@@ -85,7 +86,12 @@ export default function ThanksScreen({ route }) {
         <Meter share={sent / reach} />
         <AppText type="small">{t('thanks.reach', { count: reach })}</AppText>
         {queued ? <Tag tone="waiting" label={t('thanks.queued', { count: queued })} /> : null}
-        <Notice tone="waiting" text={capped > 0 && t('thanks.capped', { count: capped })} />
+        {waiting ? (
+          <Notice
+            tone="waiting"
+            text={t('thanks.waiting', { count: waiting, cause: t(`sms.errors.${waitingFor}`) })}
+          />
+        ) : null}
       </Card>
       {failed ? (
         <Card title={t('thanks.failed', { count: failed })}>

@@ -18,6 +18,7 @@ import Stack from '../../../components/common/Stack';
 import Waiting from '../../../components/common/Waiting';
 import AdmitButton from '../../../components/contributions/AdmitButton';
 import EntryCard from '../../../components/contributions/EntryCard';
+import FormerFilers from '../../../components/contributions/FormerFilers';
 import VoidButton from '../../../components/forms/VoidButton';
 import { GAP } from '../../../constants/theme';
 import { useAction } from '../../../hooks/useAction';
@@ -63,6 +64,7 @@ export default function ConflictsScreen({ route }) {
           onPress={() => reopening.run(reopenEvent({ eventId }))}
         />
       ) : null}
+      {may('manageTeam') ? <FormerFilers event={event} conflicts={conflicts} /> : null}
     </Card>
   );
 

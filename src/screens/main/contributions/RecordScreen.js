@@ -12,7 +12,7 @@ import { useFormId } from '../../../hooks/useFormId';
  * One giver has one id, so a double tap is one entry. Their receipt takes the form's place the
  * moment that id is in the queue, without waiting for another screen to open.
  */
-function Giver({ eventId, replacing, onNext }) {
+function Giver({ eventId, onNext, ...start }) {
   const id = useFormId();
   const { takesEntries } = useEvent(eventId);
   const queued = useSelector((state) => state.queue.items.some((item) => item.id === id));
@@ -26,19 +26,17 @@ function Giver({ eventId, replacing, onNext }) {
   });
 
   if (saved) return <ReceiptView eventId={eventId} id={id} onNext={onNext} />;
-  return <RecordForm eventId={eventId} id={id} replacing={replacing} />;
+  return <RecordForm eventId={eventId} id={id} {...start} />;
 }
 
 export default function RecordScreen({ navigation, route }) {
-  const { eventId, replacing } = route.params;
+  const { replacing, typed } = route.params;
   const [turn, setTurn] = useState(0);
 
   function next() {
-    if (replacing) navigation.setParams({ replacing: undefined });
+    if (replacing || typed) navigation.setParams({ replacing: undefined, typed: undefined });
     setTurn(turn + 1);
   }
 
-  return (
-    <Giver key={`${turn} ${replacing?.id}`} eventId={eventId} replacing={replacing} onNext={next} />
-  );
+  return <Giver key={`${turn} ${replacing?.id}`} {...route.params} onNext={next} />;
 }

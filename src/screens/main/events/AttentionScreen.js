@@ -12,6 +12,7 @@ import MenuRow from '../../../components/common/MenuRow';
 import Notice from '../../../components/common/Notice';
 import Screen from '../../../components/common/Screen';
 import WhenWhole from '../../../components/common/WhenWhole';
+import { describeFailure } from '../../../components/receipt/smsFailure';
 import { useAction } from '../../../hooks/useAction';
 import { useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
@@ -35,7 +36,7 @@ function FailedMessages({ eventId, failures, onOpen }) {
           key={message.id}
           icon="message-alert-outline"
           title={entry.contributorName}
-          detail={`${formatPhone(message.to)} · ${t(`sms.errors.${message.error}`)}`}
+          detail={`${formatPhone(message.to)} · ${describeFailure(message, entry).text}`}
           onPress={() => onOpen(entry)}
         />
       ))}

@@ -1,5 +1,6 @@
 // Creates an event, or changes the details of one.
 
+import { useState } from 'react';
 import { EVENT_TYPES } from '../../../../functions/domain/event';
 import { toDay } from '../../../../functions/domain/time';
 import Card from '../../../components/common/Card';
@@ -31,18 +32,18 @@ export default function EventFormScreen({ navigation, route }) {
   const { time } = useClock();
   const id = useFormId();
 
-  const form = useSchemaForm(
-    'event',
-    detailsOf(event ?? { date: toDay(time) }),
-    (values) => async (dispatch) => {
-      if (eventId) {
-        await dispatch(updateEvent({ eventId, ...values }));
-        navigation.popTo('EventSettings', { eventId });
-      } else {
-        const made = await dispatch(createEvent({ id, ...values }));
-        navigation.replace('Dashboard', { eventId: made.id });
-      }
-    },
+  const [opened] = useState(() => detailsOf(event ?? { date: toDay(time) }));
+
+  function save(values) {
+    if (!eventId) return createEvent({ id, ...values });
+    // Another organiser may have changed the rest since this form was opened.
+    const changed = Object.keys(opened).filter((name) => (values[name] ?? '') !== opened[name]);
+    return updateEvent({ eventId, ...values, changed });
+  }
+  const form = useSchemaForm('event', opened, save, (made) =>
+    eventId
+      ? navigation.popTo('EventSettings', { eventId })
+      : navigation.replace('Dashboard', { eventId: made.id }),
   );
   const { control } = form;
 

@@ -5,16 +5,22 @@ import Card from '../../../components/common/Card';
 import ConfirmSheet from '../../../components/common/ConfirmSheet';
 import MenuRow from '../../../components/common/MenuRow';
 import Screen from '../../../components/common/Screen';
-import CloseSheet from '../../../components/events/CloseSheet';
 import RecipientsCard from '../../../components/events/RecipientsCard';
 import SmsSettingsCard from '../../../components/events/SmsSettingsCard';
+import UnheardNotice from '../../../components/events/UnheardNotice';
+import { useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
 import { t } from '../../../i18n';
-import { reopenEvent } from '../../../store/events/operations';
+import { selectIsEmpty } from '../../../store/book/reckonings';
+import { closeEvent, deleteEvent, reopenEvent } from '../../../store/events/operations';
+
+const CONFIRMED = { closeEvent, deleteEvent, reopenEvent };
 
 export default function EventSettingsScreen({ navigation, route }) {
   const { eventId } = route.params;
-  const { event } = useEvent(eventId);
+  const { event, uid } = useEvent(eventId);
+  const canDelete = useReckoning(selectIsEmpty, eventId) && event.ownerId === uid;
+  const backToEvents = () => navigation.isFocused() && navigation.popToTop();
   const [asking, setAsking] = useState(null);
   const [change, icon] =
     event.status === 'active'
@@ -36,18 +42,25 @@ export default function EventSettingsScreen({ navigation, route }) {
           detail={t(`settings.${change}.detail`)}
           onPress={() => setAsking(change)}
         />
+        {canDelete ? (
+          <MenuRow
+            icon="delete-outline"
+            title={t('settings.deleteEvent.confirm')}
+            detail={t('settings.deleteEvent.detail')}
+            onPress={() => setAsking('deleteEvent')}
+          />
+        ) : null}
       </Card>
       <SmsSettingsCard event={event} />
       <RecipientsCard event={event} />
-      {asking === 'closeEvent' ? (
-        <CloseSheet event={event} onClose={() => setAsking(null)} />
-      ) : null}
-      {asking === 'reopenEvent' ? (
+      {asking ? (
         <ConfirmSheet
-          words="settings.reopenEvent"
-          thunk={reopenEvent({ eventId })}
+          words={`settings.${asking}`}
+          thunk={CONFIRMED[asking]({ eventId }, backToEvents)}
           onClose={() => setAsking(null)}
-        />
+        >
+          {asking === 'reopenEvent' ? null : <UnheardNotice event={event} />}
+        </ConfirmSheet>
       ) : null}
     </Screen>
   );

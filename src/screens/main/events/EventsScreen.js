@@ -10,12 +10,15 @@ import LostPreferences from '../../../components/common/LostPreferences';
 import Screen from '../../../components/common/Screen';
 import Waiting from '../../../components/common/Waiting';
 import EventCard from '../../../components/events/EventCard';
+import Invitations from '../../../components/events/Invitations';
 import { worded } from '../../../components/forms/options';
+import UnfinishedNotice from '../../../components/record/UnfinishedNotice';
 import { useFeed } from '../../../hooks/useFeed';
 import { t } from '../../../i18n';
 
 export default function EventsScreen({ navigation }) {
   const { rows, problem } = useFeed('events');
+  const isInvited = useFeed('invitations').rows?.length > 0;
   const [status, setStatus] = useState('active');
   const create = () => navigation.navigate('EventForm');
 
@@ -23,13 +26,19 @@ export default function EventsScreen({ navigation }) {
     return (
       <Screen top title={t('events.title')}>
         <LostPreferences />
+        <Invitations />
         {rows ? (
           <EmptyState
             icon="book-open-outline"
             title={t('events.noneTitle')}
             text={t('events.none')}
           >
-            <Button icon="plus" label={t('events.createFirst')} onPress={create} />
+            <Button
+              look={isInvited ? 'outline' : 'solid'}
+              icon="plus"
+              label={t('events.createFirst')}
+              onPress={create}
+            />
           </EmptyState>
         ) : (
           <Waiting problem={problem} />
@@ -51,6 +60,8 @@ export default function EventsScreen({ navigation }) {
       floating={<AddButton label={t('events.new')} onPress={create} />}
     >
       <LostPreferences />
+      <Invitations />
+      <UnfinishedNotice />
       <Card dense>
         <Chips
           fill

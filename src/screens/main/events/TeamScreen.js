@@ -33,6 +33,8 @@ export default function TeamScreen({ navigation, route }) {
   const chosen = manages && members.find(({ id }) => id === chosenId);
   const isOwner = event.ownerId === uid;
 
+  const backToEvents = () => navigation.isFocused() && navigation.popToTop();
+
   function detailOf({ id, role }) {
     const phone = memberships.find(({ userId }) => userId === id)?.invitedPhone;
     const parts = [
@@ -46,16 +48,11 @@ export default function TeamScreen({ navigation, route }) {
     return parts.filter(Boolean).join(' · ') + (manages && id !== uid ? `\n${heard}` : '');
   }
 
-  async function leave(dispatch) {
-    await dispatch(leaveEvent({ eventId }));
-    navigation.popToTop();
-  }
-
   return (
     <Screen title={t('team.title')} subtitle={event.name}>
       <Card title={t('team.members', { count: members.length })}>
         {members.map((member) =>
-          manages && member.id !== uid ? (
+          manages && member.id !== uid && member.id !== event.ownerId ? (
             <MenuRow
               key={member.id}
               icon="account-outline"
@@ -72,7 +69,7 @@ export default function TeamScreen({ navigation, route }) {
         )}
       </Card>
       <InvitationsCard
-        eventId={eventId}
+        event={event}
         invitations={memberships.filter(({ status }) => status === 'invited')}
       />
       {manages ? <InviteCard eventId={eventId} /> : null}
@@ -97,7 +94,11 @@ export default function TeamScreen({ navigation, route }) {
         />
       ) : null}
       {leaving ? (
-        <ConfirmSheet words="team.leave" thunk={leave} onClose={() => setLeaving(false)} />
+        <ConfirmSheet
+          words="team.leave"
+          thunk={leaveEvent({ eventId }, backToEvents)}
+          onClose={() => setLeaving(false)}
+        />
       ) : null}
     </Screen>
   );

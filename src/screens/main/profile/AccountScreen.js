@@ -51,6 +51,11 @@ export default function AccountScreen({ navigation, route }) {
           onPress={() => navigation.navigate('ChangePassword')}
         />
         <MenuRow
+          icon="cellphone"
+          title={t('phones.title')}
+          onPress={() => navigation.navigate('Phones')}
+        />
+        <MenuRow
           icon="printer-outline"
           title={t('printer.title')}
           detail={printer?.name}

@@ -18,10 +18,8 @@ export default function ChangePasswordScreen({ navigation }) {
   const form = useSchemaForm(
     'passwordChange',
     { currentPassword: '', password: '' },
-    (values) => async (dispatch) => {
-      await dispatch(setPassword(values));
-      navigation.popTo('Tabs', { screen: 'Account', params: { passwordSaved: true } });
-    },
+    setPassword,
+    () => navigation.popTo('Tabs', { screen: 'Account', params: { passwordSaved: true } }),
   );
   return (
     <Screen title={t(hasPassword ? 'password.change' : 'password.set')}>

@@ -1,7 +1,5 @@
 // Deletes the account, after shared events are handed over and the user has typed the word.
 
-import { useSelector } from 'react-redux';
-import { deletionPlan } from '../../../../functions/domain/event';
 import { DELETE_WORD } from '../../../../functions/domain/schemas';
 import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
@@ -12,26 +10,40 @@ import Waiting from '../../../components/common/Waiting';
 import Submit from '../../../components/forms/Submit';
 import TextField from '../../../components/forms/TextField';
 import { useAction } from '../../../hooks/useAction';
-import { useFeed } from '../../../hooks/useFeed';
+import { useAnswer } from '../../../hooks/useAnswer';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { t } from '../../../i18n';
 import { exportLedger } from '../../../store/sharing/operations';
-import { selectUid } from '../../../store/session/slice';
-import { deleteAccount } from '../../../store/session/operations';
+import { deleteAccount, planDeletion } from '../../../store/session/operations';
 
 export default function DeleteAccountScreen({ navigation }) {
-  const uid = useSelector(selectUid);
-  const { rows, problem } = useFeed('events');
+  const { answer: plan, problem } = useAnswer(planDeletion);
   const form = useSchemaForm('deletion', { confirmation: '' }, deleteAccount);
   const csv = useAction();
-  const { toHandOver, toDelete } = deletionPlan(rows ?? [], uid);
+  const { toHandOver = [], toDelete = [], toKeep = [] } = plan ?? {};
+
+  const toExport = (words, events) =>
+    events.length > 0 && (
+      <Card title={t(`deletion.${words}Title`)}>
+        <Notice tone="bad" text={t(`deletion.${words}`)} />
+        {events.map(({ id, name }) => (
+          <MenuRow
+            key={id}
+            icon="tray-arrow-up"
+            title={name}
+            detail={t(csv.busy === id ? 'contributions.fetching' : 'contributions.export')}
+            onPress={() => csv.run(exportLedger(id), id)}
+          />
+        ))}
+      </Card>
+    );
 
   return (
     <Screen title={t('deletion.title')}>
       <Card>
         <AppText>{t('deletion.text')}</AppText>
       </Card>
-      {rows ? null : <Waiting problem={problem} />}
+      {plan ? null : <Waiting problem={problem} />}
       {toHandOver.length ? (
         <Card title={t('deletion.handOverTitle')}>
           <Notice tone="waiting" text={t('deletion.handOver')} />
@@ -46,22 +58,10 @@ export default function DeleteAccountScreen({ navigation }) {
           ))}
         </Card>
       ) : null}
-      {toDelete.length ? (
-        <Card title={t('deletion.lostTitle')}>
-          <Notice tone="bad" text={t('deletion.lost')} />
-          {toDelete.map(({ id, name }) => (
-            <MenuRow
-              key={id}
-              icon="tray-arrow-up"
-              title={name}
-              detail={t(csv.busy === id ? 'contributions.fetching' : 'contributions.export')}
-              onPress={() => csv.run(exportLedger(id), id)}
-            />
-          ))}
-          <Notice error={csv.error} />
-        </Card>
-      ) : null}
-      {rows && !toHandOver.length ? (
+      {toExport('lost', toDelete)}
+      {toExport('kept', toKeep)}
+      <Notice error={csv.error} />
+      {plan && !toHandOver.length ? (
         <Card>
           <TextField
             control={form.control}

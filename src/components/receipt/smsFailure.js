@@ -1,0 +1,18 @@
+// What to say of a failed message: why it failed, and whether it will go by itself.
+
+import { isStillWanted, isWaiting } from '../../../functions/domain/messageState';
+import { formatTime } from '../../../functions/domain/time';
+import { t } from '../../i18n';
+
+/**
+ * @param {{ status: string, purpose: string, error: string, dueAt?: ?number }} message
+ * @param {object} entry the entry that it is about
+ * @returns {{ status: 'waiting' | 'failed', text: string }}
+ */
+export function describeFailure(message, entry) {
+  const cause = t(`sms.errors.${message.error}`);
+  if (!isWaiting(message)) return { status: 'failed', text: cause };
+  // The server marks it as stopped only when it next comes due.
+  if (!isStillWanted(message, entry)) return { status: 'failed', text: t('sms.errors.voided') };
+  return { status: 'waiting', text: t('sms.nextTry', { cause, time: formatTime(message.dueAt) }) };
+}

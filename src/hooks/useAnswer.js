@@ -1,0 +1,41 @@
+// Asks the server something that a screen needs, and again when the signal returns.
+
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectHasSignal } from '../store/feeds/slice';
+
+const RETRY_MS = 5000;
+
+/**
+ * @param {() => Function} operation takes no input
+ * @returns {{ answer: ?object, problem: ?string, askAgain: () => void }}
+ */
+export function useAnswer(operation) {
+  const dispatch = useDispatch();
+  const hasSignal = useSelector(selectHasSignal);
+  const focused = useIsFocused();
+  const [{ answer, problem }, setOutcome] = useState({});
+  const [askings, setAskings] = useState(0);
+
+  useEffect(() => {
+    let timer;
+    let isWanted = focused;
+    if (focused) {
+      dispatch(operation()).then(
+        (fresh) => isWanted && setOutcome({ answer: fresh }),
+        ({ code }) => {
+          if (!isWanted) return;
+          setOutcome({ problem: code });
+          timer = setTimeout(() => setAskings(askings + 1), RETRY_MS);
+        },
+      );
+    }
+    return () => {
+      isWanted = false;
+      clearTimeout(timer);
+    };
+  }, [dispatch, operation, hasSignal, focused, askings]);
+
+  return { answer, problem, askAgain: () => setAskings((count) => count + 1) };
+}

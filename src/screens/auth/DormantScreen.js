@@ -1,0 +1,46 @@
+// Asks whether an account that has lain unused belongs to whoever has its number now.
+
+import { useState } from 'react';
+import { formatPhone } from '../../../functions/domain/phone';
+import AppText from '../../components/common/AppText';
+import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
+import ConfirmSheet from '../../components/common/ConfirmSheet';
+import Screen from '../../components/common/Screen';
+import Submit from '../../components/forms/Submit';
+import TextField from '../../components/forms/TextField';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { t } from '../../i18n';
+import { proveAccount, startAfresh } from '../../store/session/operations';
+
+/** Its params are the `phone`, the server's `ticket`, and the `password` if one is being reset. */
+export default function DormantScreen({ route: { params } }) {
+  const [starting, setStarting] = useState(false);
+  const form = useSchemaForm('proof', { phone: params.phone, answer: '' }, (values, isPresent) =>
+    proveAccount({ ...params, ...values }, isPresent),
+  );
+  return (
+    <Screen title={t('dormant.title')} subtitle={formatPhone(params.phone)}>
+      <Card>
+        <AppText>{t('dormant.text')}</AppText>
+        <TextField
+          control={form.control}
+          name="answer"
+          kind="password"
+          label={t('dormant.answer')}
+          hint={t('dormant.hint')}
+          onSubmit={form.submit}
+        />
+        <Submit form={form} label={t('dormant.open')} />
+      </Card>
+      <Button look="outline" label={t('dormant.notMine')} onPress={() => setStarting(true)} />
+      {starting ? (
+        <ConfirmSheet
+          words="dormant.afresh"
+          thunk={startAfresh(params, form.isPresent)}
+          onClose={() => setStarting(false)}
+        />
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+// Opens the app for a user, from what the phone holds.
+
+import { takeStoredBooks } from '../book/storage';
+import { dropUnfinished, loadUnfinished } from '../entries/unfinished';
+import { loadFeeds } from '../feeds/operations';
+import { loadValue } from '../phone/operations';
+import { clockChecked, preferencesChanged } from '../phone/slice';
+import { forgetLock, readLock } from './lock';
+import { signedIn, signedOut } from './slice';
+
+const ownerName = (uid) => `owner/${uid}`;
+
+/** Removes all that a user left on the phone for their return. */
+export const forgetUser =
+  (uid) =>
+  (dispatch, getState, { queue, values }) =>
+    Promise.all([queue.clear(uid), dispatch(dropUnfinished(uid)), dispatch(forgetLock(uid))]).then(
+      () => values.remove(ownerName(uid)),
+    );
+
+/**
+ * Notes whose the things under a uid are. A number's new account has the uid of its deleted one, and
+ * must not inherit them; the time at which each was made tells the two apart.
+ */
+export const claimStorage =
+  ({ id, createdAt }) =>
+  async (dispatch, getState, { values }) => {
+    const owner = await values.load(ownerName(id)).catch(() => null);
+    if (!createdAt || owner === createdAt) return;
+    if (owner) await dispatch(forgetUser(id));
+    await values.save(ownerName(id), createdAt);
+  };
+
+export const enter =
+  (profile) =>
+  async (dispatch, getState, { copies, queue, reportError }) => {
+    const uid = profile.id;
+    await copies.migrate(uid).catch(reportError);
+    const [stored, locks, notes] = await Promise.all([
+      queue.load(uid),
+      dispatch(readLock(uid)),
+      copies.open(uid),
+    ]);
+    dispatch(signedIn({ profile, locks, ...stored }));
+    dispatch(takeStoredBooks(uid, notes));
+    await Promise.all([dispatch(loadFeeds(uid)), dispatch(loadUnfinished(uid))]);
+  };
+
+/** It needs no word from Firebase. A second call does nothing. */
+export const start =
+  () =>
+  (dispatch, getState, { inTurn }) =>
+    inTurn(async () => {
+      if (getState().session.started) return;
+      const names = ['session', 'preferences', 'clock'];
+      const [profile, preferences, clock] = await Promise.all(names.map(loadValue).map(dispatch));
+      dispatch(preferencesChanged(preferences));
+      dispatch(clockChecked(clock));
+      await dispatch(profile ? enter(profile) : signedOut());
+    });
