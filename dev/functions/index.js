@@ -10,7 +10,12 @@ const { createFakeGateway } = require('../standIns/gateway');
 
 module.exports = {
   ...createFunctions({
-    setUp: () => ({ settings: devSettings(), gateway: createFakeGateway(keepMessage) }),
+    setUp: () => ({
+      settings: devSettings(),
+      gateway: createFakeGateway(keepMessage),
+      // No real person's data is here, so a fault is shown whole.
+      reportError: console.error,
+    }),
   }),
   fakeMessages: onRequest({ region: REGION, cors: APP_URL }, (request, response) => {
     response.json(readMessages().slice(0, 4));

@@ -7,6 +7,7 @@ const samplePeople = require('../backend/samplePeople.json');
 const { createWorld } = require('../backend/world');
 const { withEmulators } = require('./emulators');
 const { expo } = require('./processes');
+const { startSchedules } = require('./schedules');
 
 function showMessages(line) {
   const [message] = /SMS from .*/.exec(line) ?? [];
@@ -16,7 +17,7 @@ function showMessages(line) {
 async function run() {
   const world = createWorld();
   if (!(await world.list('users')).length) await seedSample(world);
-  await world.close();
+  startSchedules(world);
 
   // With no terminal of its own, Expo leaves Ctrl-C to this script.
   const app = expo(['start', 'dev', '--port', String(APP_PORT)], {

@@ -1,27 +1,30 @@
 // Who is to be thanked, and how far each one's message has got.
 
 const { counts, isQueried } = require('./entry');
+const { isWaiting } = require('./messageState');
 const { isGhanaMobile } = require('./phone');
 
 /** A gift in doubt earns no thanks until it is settled: its number may be the mistake. */
 const earnsThanks = (entry) =>
   counts(entry) && !isQueried(entry) && isGhanaMobile(entry.contributorPhone);
 
-const STATE_AFTER = { 'daily-cap': 'capped', unknown: 'unknown', voided: 'unsent' };
+const STATE_AFTER = { unknown: 'unknown', voided: 'unsent' };
 
 function stateOf(message) {
   if (!message) return 'unsent';
+  if (isWaiting(message)) return 'waiting';
   if (message.status === 'failed') return STATE_AFTER[message.error] ?? 'failed';
   return message.status === 'queued' ? 'queued' : 'sent';
 }
 
 /** Whether a giver surely has no thanks, so that sending again cannot make two. */
-const isUnthanked = ({ state }) => ['unsent', 'capped', 'failed'].includes(state);
+const isUnthanked = ({ state }) => ['unsent', 'waiting', 'failed'].includes(state);
 
 /**
  * One row for each Ghanaian mobile that gave.
  * @param {{ entries: object[], messages: object[] }} book
- * @returns {{ to: string, contributorName: string, tries: number, state: string, error: ?string }[]}
+ * @returns {{ to: string, contributorName: string, tries: number, state: string, error: ?string,
+ *   waitingId: ?string }[]} `waitingId` names the giver's message that is to be tried again
  */
 function giversToThank({ entries, messages }) {
   const givers = new Map();
@@ -33,25 +36,30 @@ function giversToThank({ entries, messages }) {
   }
   return [...givers.values()].map(({ sent, ...giver }) => {
     const last = sent.sort((a, b) => a.at - b.at).at(-1);
-    return { ...giver, tries: sent.length, state: stateOf(last), error: last?.error ?? null };
+    const state = stateOf(last);
+    const waitingId = state === 'waiting' ? last.id : null;
+    return { ...giver, tries: sent.length, state, error: last?.error ?? null, waitingId };
   });
 }
 
 /**
- * @returns {{ reach, unsent, queued, sent, failed, capped,
- *   failures: { to: string, contributorName: string, error: string }[] }} counts of givers
+ * @returns {{ reach, unsent, queued, sent, failed, waiting, waitingFor: ?string,
+ *   failures: { to: string, contributorName: string, error: string }[] }} counts of givers.
+ *   The `unsent` include the `waiting`, and `waitingFor` is the error that stopped the first of those.
  */
 function thanksProgressOf(book) {
   const givers = giversToThank(book);
   const inState = (...states) => givers.filter(({ state }) => states.includes(state));
   const failures = inState('failed', 'unknown');
+  const waiting = inState('waiting');
   return {
     reach: givers.length,
     unsent: givers.filter(isUnthanked).length,
     queued: inState('queued').length,
     sent: inState('sent').length,
     failed: failures.length,
-    capped: inState('capped').length,
+    waiting: waiting.length,
+    waitingFor: waiting[0]?.error ?? null,
     failures: failures.map(({ to, contributorName, error }) => ({ to, contributorName, error })),
   };
 }

@@ -3,13 +3,15 @@
 const { initializeApp } = require('firebase-admin/app');
 const { onDocumentCreated } = require('firebase-functions/firestore');
 const { HttpsError, onCall, onRequest } = require('firebase-functions/https');
-const logger = require('firebase-functions/logger');
+const { onSchedule } = require('firebase-functions/scheduler');
 const { Refusal } = require('../domain/refusal');
 const { REGION } = require('../domain/region');
+const { addressOf } = require('./common/address');
 const { TIMEOUT_SECONDS, createContext } = require('./common/context');
 const { CALLABLE_NAMES, runCallable } = require('./dispatch');
 const { PAGES, TRIGGERS } = require('./handlers');
 const { PAGE_HEADERS } = require('./pages/layout');
+const { SCHEDULES } = require('./schedules');
 
 const STATUSES = {
   'signed-out': 'unauthenticated',
@@ -17,8 +19,8 @@ const STATUSES = {
   'event-gone': 'permission-denied',
 };
 
-// Google's front end adds the caller's address last. Anything before it is the caller's own claim.
-const addressOf = (request) => (request.get('x-forwarded-for') ?? '').split(',').pop().trim();
+const callerOf = (ctx, request) =>
+  addressOf(request.get('x-forwarded-for'), ctx.settings.proxyHops);
 
 function toHttpsError(error) {
   if (!(error instanceof Refusal)) throw error;
@@ -33,7 +35,19 @@ function toHttpsError(error) {
 function createFunctions({ setUp, secrets = [] }) {
   const app = initializeApp();
   let made;
-  const ctx = () => (made ??= createContext({ app, reportError: logger.error, ...setUp() }));
+  // Cloud Functions would log a thrown error whole, so a fault is reported here and a bare one thrown.
+  const handler =
+    (work) =>
+    async (...given) => {
+      const ctx = (made ??= createContext({ app, ...setUp() }));
+      try {
+        return await work(ctx, ...given);
+      } catch (error) {
+        if (error instanceof HttpsError) throw error;
+        ctx.reportError(error);
+        throw new HttpsError('internal', 'INTERNAL');
+      }
+    };
   // Few instances keep drains of one event from fighting over its document.
   const options = {
     region: REGION,
@@ -45,20 +59,33 @@ function createFunctions({ setUp, secrets = [] }) {
   const functions = {};
 
   for (const name of CALLABLE_NAMES) {
-    functions[name] = onCall(options, ({ auth, data, rawRequest }) =>
-      runCallable(ctx(), name, { auth, data, address: addressOf(rawRequest) }).catch(toHttpsError),
+    functions[name] = onCall(
+      options,
+      handler((ctx, { auth, data, rawRequest }) => {
+        const address = callerOf(ctx, rawRequest);
+        return runCallable(ctx, name, { auth, data, address }).catch(toHttpsError);
+      }),
     );
   }
   for (const [name, { collection, run }] of Object.entries(TRIGGERS)) {
     const trigger = { ...options, document: `${collection}/{id}`, retry: true };
-    functions[name] = onDocumentCreated(trigger, ({ params }) => run(ctx(), params.id));
+    functions[name] = onDocumentCreated(
+      trigger,
+      handler((ctx, { params }) => run(ctx, params.id)),
+    );
+  }
+  for (const [name, { minutes, run }] of Object.entries(SCHEDULES)) {
+    functions[name] = onSchedule({ ...options, schedule: `*/${minutes} * * * *` }, handler(run));
   }
   for (const [name, page] of Object.entries(PAGES)) {
-    functions[name] = onRequest(options, async (request, response) => {
-      const { method, query, body = {} } = request;
-      const answer = await page(ctx(), { method, query, body, address: addressOf(request) });
-      response.status(answer.status).set(PAGE_HEADERS).send(answer.html);
-    });
+    functions[name] = onRequest(
+      options,
+      handler(async (ctx, request, response) => {
+        const { method, query, body = {} } = request;
+        const answer = await page(ctx, { method, query, body, address: callerOf(ctx, request) });
+        response.status(answer.status).set(PAGE_HEADERS).send(answer.html);
+      }),
+    );
   }
   return functions;
 }

@@ -15,10 +15,12 @@ const SECRET_SETTINGS = [
 const DEFAULT_CAPS = {
   smsPerReceipt: 3,
   smsPerOwner: 3000,
+  smsAssured: 300,
   smsOverall: 20000,
   codesPerPhone: 10,
   codesPerAddress: 200,
   codesOverall: 5000,
+  codesToNewNumbers: 2000,
   verifyFailures: 300,
 };
 
@@ -40,12 +42,16 @@ function readSettings(env) {
     if (!env[name]) faults.push(`${name} is missing`);
     else if (shape && !shape.test(env[name].trim())) faults.push(`${name} ${demand}`);
   }
-  const caps = { ...DEFAULT_CAPS };
-  for (const cap of Object.keys(caps)) {
-    const name = `CAP_${cap.replace(/[A-Z]/g, '_$&').toUpperCase()}`;
-    if (/^\d+$/.test(env[name])) caps[cap] = Number(env[name]);
-    else if (env[name]) faults.push(`${name} must be a whole number`);
+  function readNumber(name, usual) {
+    if (/^\d+$/.test(env[name])) return Number(env[name]);
+    if (env[name]) faults.push(`${name} must be a whole number`);
+    return usual;
   }
+  const caps = {};
+  for (const [cap, usual] of Object.entries(DEFAULT_CAPS)) {
+    caps[cap] = readNumber(`CAP_${cap.replace(/[A-Z]/g, '_$&').toUpperCase()}`, usual);
+  }
+  const proxyHops = readNumber('PROXY_HOPS', 0);
   if (faults.length) throw new Error(`Nkae's functions cannot start: ${faults.join('; ')}.`);
   const read = (name) => env[name].trim();
   return {
@@ -57,6 +63,7 @@ function readSettings(env) {
     callbackSecret: read('SMS_CALLBACK_SECRET'),
     gateway: { name: read('SMS_GATEWAY'), account: read('SMS_ACCOUNT'), key: read('SMS_KEY') },
     caps,
+    proxyHops,
   };
 }
 

@@ -9,6 +9,7 @@ let world;
 
 beforeEach(() => {
   world = isolatedWorld();
+  world.ctx.log = () => {};
   // From the start of a day, so that no test runs across midnight, when caps start again.
   world.skip(DAY_MS - (Date.now() % DAY_MS));
 });
@@ -86,38 +87,98 @@ test('a resend waits 60 seconds, and replaces the earlier code', async () => {
   expect(await verify(second)).toBe('ok');
 });
 
-test('a phone gets ten codes a day', async () => {
-  for (let sent = 0; sent < 10; sent += 1) {
+test('after the day’s ten codes, whoever asked for them, a number gets one an hour', async () => {
+  for (let sent = 0; sent < 11; sent += 1) {
     await newCode();
     world.skip(60_000);
   }
-  expect(await request()).toBe('code-daily-cap');
-  world.skip(DAY_MS);
+  await expect(world.call('requestCode', { phone })).rejects.toMatchObject({
+    code: 'code-hourly-cap',
+    params: { minutes: 49 },
+  });
+  world.skip(49 * 60_000);
   expect(await request()).toBe('ok');
+  world.skip(60_000);
+  expect(await request()).toBe('code-hourly-cap');
 });
 
-test.each(['codesPerAddress', 'codesOverall'])('the cap on %s holds across phones', async (cap) => {
+test.each([
+  ['codesPerAddress', async () => anyPhone()],
+  ['codesToNewNumbers', async () => anyPhone()],
+  ['codesOverall', async () => (await world.person('Ama')).phone],
+])('the cap on %s holds across phones, for an hour at most', async (cap, newPhone) => {
   world.setCaps({ [cap]: 2 });
-  const outcomes = await Promise.all([1, 2, 3].map(() => request(anyPhone())));
-  expect(outcomes.sort()).toEqual(['codes-paused', 'ok', 'ok']);
+  const outcomes = await Promise.all([1, 2, 3, 4].map(() => newPhone().then(request)));
+  expect(outcomes.sort()).toEqual(['codes-paused', 'ok', 'ok', 'ok']);
+  world.skip(60 * 60_000);
+  expect(await request(await newPhone())).toBe('ok');
 });
 
-test('only Ghanaian mobiles are texted, and a code that was not sent can be asked for again', async () => {
+test('unknown numbers cannot use up the codes of members and the invited', async () => {
+  const [owner, invited] = [await world.person('Ama'), anyPhone()];
+  const eventId = await world.event(owner);
+  await owner.call('inviteMember', { eventId, phone: invited, role: 'agent' });
+  world.setCaps({ codesPerAddress: 2, codesToNewNumbers: 2, codesOverall: 2 });
+  const strangers = await Promise.all([1, 2, 3, 4].map(() => request(anyPhone())));
+  expect(strangers).toContain('codes-paused');
+  expect([await request(owner.phone), await request(invited)]).toEqual(['ok', 'ok']);
+});
+
+test.each([
+  ['gateway-error', 'code-gateway-down'],
+  ['no-funds', 'code-no-credit'],
+  ['bad-key', 'code-not-set-up'],
+  ['sender-refused', 'code-not-set-up'],
+  ['bad-number', 'code-bad-number'],
+  ['rejected', 'code-rejected'],
+])('a code stopped by %s is refused as %s, and costs nothing', async (error, refusal) => {
+  world.setCaps({ codesPerPhone: 1, codesPerAddress: 1, codesToNewNumbers: 1 });
+  const { gateway } = world.ctx;
+  world.ctx.gateway = { send: async () => ({ error }) };
+  const outcomes = [await request(), await request(), await request()];
+  world.ctx.gateway = gateway;
+  expect([...outcomes, await request()]).toEqual([refusal, refusal, refusal, 'ok']);
+});
+
+test('a resend that fails leaves the earlier code working', async () => {
+  const code = await newCode();
+  world.skip(60_000);
+  world.ctx.gateway = { send: async () => ({ error: 'gateway-error' }) };
+  await request();
+  expect(await verify(code)).toBe('ok');
+});
+
+test('an outage gives no free guesses', async () => {
+  world.ctx.gateway = {
+    async send({ text }) {
+      await verify(otherThan(text.slice(0, 6)));
+      return { error: 'gateway-error' };
+    },
+  };
+  await request();
+  expect(await request()).toBe('code-resend-wait');
+});
+
+test('only Ghanaian mobiles are texted', async () => {
   expect(await request('+44 7400 123456')).toBe('phone-not-ghana-mobile');
   expect(await request('0302123456')).toBe('phone-not-ghana-mobile');
   expect(await request({ not: 'text' })).toBe('not-text');
-  expect([await request('0241234000'), await request('0241234000')]).toEqual([
-    'code-not-sent',
-    'code-not-sent',
-  ]);
   expect(world.sent).toEqual([]);
 });
 
+const postDeletion = (body) => world.page('deleteMyAccount', { method: 'POST', body });
+
 test('a sign-in code does not delete an account', async () => {
   const person = await world.person('Ama', phone);
-  const body = { phone, code: await newCode(), confirmation: 'DELETE' };
-  expect((await world.page('deleteMyAccount', { method: 'POST', body })).html).toContain(
-    'That code is wrong',
-  );
+  const { html } = await postDeletion({ phone, code: await newCode(), confirmation: 'DELETE' });
+  expect(html).toContain('Not deleted');
   expect(await outcomeOf(person.call('checkSession'))).toBe('ok');
+});
+
+test('a sign-in code and a deletion code within a minute both work', async () => {
+  const signInCode = await newCode();
+  expect((await postDeletion({ phone })).status).toBe(200);
+  const code = world.sent[1].text.slice(0, 6);
+  expect(await verify(signInCode)).toBe('ok');
+  expect((await postDeletion({ phone, code, confirmation: 'DELETE' })).status).toBe(200);
 });

@@ -178,11 +178,11 @@ sceneTest(
     };
     expect(await as(organiser, 'thanksProgress')).toMatchObject({ reach: 4, unsent: 4, sent: 0 });
 
-    world.setCaps({ smsPerOwner: 3 });
-    expect(await thank()).toMatchObject({ reach: 4, capped: 1, queued: 0 });
-    world.skip(DAY_MS);
+    world.setCaps({ smsPerOwner: 0 });
+    expect(await thank()).toMatchObject({ waiting: 4, waitingFor: 'daily-cap', queued: 0 });
+    world.setCaps({});
     const failures = [{ to: '+233551234000', contributorName: 'Kofi Mensah', error: 'bad-number' }];
-    expect(await thank()).toMatchObject({ sent: 3, capped: 0, failed: 1, failures });
+    expect(await thank()).toMatchObject({ sent: 3, waiting: 0, failed: 1, failures });
     expect(world.sent.map(({ to, sender }) => `${sender} ${to}`).sort()).toEqual([
       'Nkae +233551234561',
       'Nkae +233551234562',

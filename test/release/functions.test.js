@@ -1,4 +1,4 @@
-// functions/ as a deploy meets it: alone, with only its own dependencies.
+// functions/ as a deploy meets it: alone, with only what its own lockfile installs.
 
 import { execFileSync, spawnSync } from 'node:child_process';
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { CALLABLE_NAMES } from '../../functions/src/dispatch';
 import { PAGES, TRIGGERS } from '../../functions/src/handlers';
+import { SCHEDULES } from '../../functions/src/schedules';
 import { PLAIN_SETTINGS, SECRET_SETTINGS } from '../../functions/src/settings';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'nkae-functions-'));
@@ -28,7 +29,7 @@ beforeAll(() => {
   });
   execFileSync(
     'npm',
-    ['install', '--omit=dev', '--prefer-offline', '--ignore-scripts', '--prefix', folder],
+    ['ci', '--omit=dev', '--prefer-offline', '--ignore-scripts', '--prefix', folder],
     { cwd: folder, stdio: 'pipe' },
   );
 }, 300_000);
@@ -43,7 +44,10 @@ test('it loads with no settings, and declares at most 12 functions, each with it
   const names = endpoints.map(({ name }) => name);
   expect(names.length).toBeLessThanOrEqual(12);
   expect(names).toEqual(expect.arrayContaining(['requestCode', 'verifyCode', 'act', 'verify']));
-  expect(names).toEqual([...CALLABLE_NAMES, ...Object.keys(TRIGGERS), ...Object.keys(PAGES)]);
+  expect(names).toEqual([
+    ...CALLABLE_NAMES,
+    ...Object.keys({ ...TRIGGERS, ...SCHEDULES, ...PAGES }),
+  ]);
   for (const { name, region, secretEnvironmentVariables, eventTrigger } of endpoints) {
     expect([region, secretEnvironmentVariables.map(({ key }) => key)]).toEqual([
       ['europe-west1'],
@@ -54,10 +58,11 @@ test('it loads with no settings, and declares at most 12 functions, each with it
 });
 
 test('it names every setting that is missing or wrong', () => {
-  const { stderr } = run(GET_PRIVACY, { CAP_SMS_PER_OWNER: 'lots' });
+  const { stderr } = run(GET_PRIVACY, { CAP_SMS_PER_OWNER: 'lots', PROXY_HOPS: '-1' });
   for (const name of [...PLAIN_SETTINGS, ...SECRET_SETTINGS])
     expect(stderr).toContain(`${name} is missing`);
   expect(stderr).toContain('CAP_SMS_PER_OWNER must be a whole number');
+  expect(stderr).toContain('PROXY_HOPS must be a whole number');
   expect(run(GET_PRIVACY, { SMS_GATEWAY: 'pigeon', UID_SECRET: 'short' }).stderr).toMatch(
     /SMS_GATEWAY must be one of.*UID_SECRET must have/,
   );

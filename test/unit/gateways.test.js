@@ -61,8 +61,8 @@ describe('Hubtel', () => {
     [400, 12, 'no-funds'],
     [402, undefined, 'no-funds'],
     [403, undefined, 'rejected'],
-    ...[401, 404, 500, 502].map((http) => [http, undefined, 'gateway-error']),
-    [401, 0, 'gateway-error'],
+    ...[404, 500, 502].map((http) => [http, undefined, 'gateway-error']),
+    ...[undefined, 0].map((status) => [401, status, 'bad-key']),
     [201, 77, 'unknown'],
   ])('HTTP %s with status %s is %s', async (http, status, error) => {
     answer(http, { status, messageId: 'm-1' });
@@ -151,7 +151,7 @@ describe("Africa's Talking", () => {
 describe.each(GATEWAY_NAMES)('%s on a bad line', (name) => {
   test.each([
     ...['<html>', '', 'null', '{}', '{"status":0}'].map((body) => [200, body, 'unknown']),
-    [401, 'The supplied authentication is invalid', 'gateway-error'],
+    [401, 'The supplied authentication is invalid', 'bad-key'],
     [503, '<html>', 'gateway-error'],
     [504, '<html>', 'unknown'],
   ])('HTTP %s %j is %s', async (http, body, error) => {

@@ -1,22 +1,34 @@
-// The SMS log. Putting a queued message in the book is how anything asks for one; its trigger sends it.
+// The SMS log. Putting a queued message in the book is how anything asks for one. Until it has an
+// outcome for good it has a `dueAt`, from when its trigger or the schedule may send it.
+
+const { isWaiting } = require('../../domain/messageState');
+
+/** What one event sends of one purpose in a minute, when it has many to send. */
+const PER_MINUTE = 50;
+
+const freshlyQueued = (ctx) => ({ status: 'queued', error: null, at: ctx.now(), dueAt: ctx.now() });
 
 /** The id says what the message is for, so that asking twice cannot make two. */
 function queueSms(ctx, book, id, fields) {
   book.put('messages', id, {
     contributionId: null,
     collectorId: null,
-    ...fields,
     sender: book.event.smsSenderName ?? ctx.settings.defaultSender,
-    status: 'queued',
     claimedAt: null,
     providerId: null,
-    error: null,
-    at: ctx.now(),
+    ...freshlyQueued(ctx),
+    ...fields,
   });
 }
 
-/** Whether a message has gone out, or may have. */
-const mayHaveGone = (log) =>
-  log.status === 'failed' ? log.error === 'unknown' : Boolean(log.claimedAt);
+/** Starts a waiting message afresh, unless it is being sent at this moment. */
+function hurrySms(ctx, book, log, fields) {
+  if (!isWaiting(log) || log.claimedAt) return;
+  book.put('messages', log.id, { ...freshlyQueued(ctx), failures: 0, dismissed: false, ...fields });
+}
 
-module.exports = { mayHaveGone, queueSms };
+/** Whether a message has gone out, or may have. A sure failure gives up its claim. */
+const mayHaveGone = (log) =>
+  log.status === 'failed' && !isWaiting(log) ? log.error === 'unknown' : Boolean(log.claimedAt);
+
+module.exports = { PER_MINUTE, hurrySms, mayHaveGone, queueSms };

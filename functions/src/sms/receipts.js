@@ -9,7 +9,7 @@ const { mayHaveGone, queueSms } = require('./log');
 async function logsOf(book, entries) {
   const ids = entries.flatMap(({ smsIds }) => smsIds ?? []);
   await book.load('messages', ids);
-  return ids.map((id) => book.get('messages', id));
+  return ids.map((id) => book.get('messages', id)).filter(Boolean);
 }
 
 /** The last message that may have reached this entry's phone, about any version of its gift. */
@@ -51,7 +51,7 @@ async function textAutomatically(ctx, book, entry) {
   queueReceipt(ctx, book, entry, `auto${stopped.length || ''}`, { corrects });
 }
 
-/** Tells a giver who was sent a receipt. One still waiting to be sent is stopped by its trigger. */
+/** Tells a giver who was sent a receipt. One still waiting to be sent is stopped when it comes due. */
 async function textVoid(ctx, book, entry) {
   const heard = entry.receiptNo && (await lastHeardBy(book, entry));
   if (heard) queueFor(ctx, book, entry, `${entry.id}_void`, { purpose: 'void' });

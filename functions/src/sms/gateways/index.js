@@ -11,7 +11,7 @@ const GATEWAY_NAMES = Object.keys(FACTORIES);
  * No method of a gateway throws.
  * - `send({ to, sender, text })` gives `{ providerId }` or `{ error }`. The error `unknown` means
  *   that the message may have gone. The others mean that it did not: `sender-refused`,
- *   `bad-number`, `no-funds`, `rejected` and `gateway-error`.
+ *   `bad-number`, `no-funds`, `bad-key`, `rejected` and `gateway-error`.
  * - `askDelivery(providerId)`, where the gateway must be asked, gives `delivered`, `failed` or null.
  * - `readReport(form)`, where the gateway calls back, gives `{ providerId, status }` or null.
  *

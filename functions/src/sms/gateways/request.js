@@ -27,7 +27,10 @@ async function request(url, { timeoutMs = TIMEOUT_MS, ...options }) {
 }
 
 /** The error for a reply that gives no reason of its own. */
-const unexplained = (reply) => (reply.turnedAway ? 'gateway-error' : 'unknown');
+function unexplained({ status, turnedAway }) {
+  if (status === 401) return 'bad-key';
+  return turnedAway ? 'gateway-error' : 'unknown';
+}
 
 /** Whether a value from a gateway can stand as a message's id. */
 const isMessageId = (value) => typeof value === 'string' && value !== '';

@@ -12,6 +12,7 @@ import MenuRow from '../../../components/common/MenuRow';
 import Notice from '../../../components/common/Notice';
 import Screen from '../../../components/common/Screen';
 import WhenWhole from '../../../components/common/WhenWhole';
+import FormerFilers from '../../../components/contributions/FormerFilers';
 import { describeFailure } from '../../../components/receipt/smsFailure';
 import { useAction } from '../../../hooks/useAction';
 import { useReckoning } from '../../../hooks/useBook';
@@ -61,6 +62,7 @@ export default function AttentionScreen({ navigation, route }) {
   return (
     <Screen title={t('attention.title')} subtitle={event.name}>
       <Requests event={event} />
+      <FormerFilers event={event} filerIds={requests.map(({ entry }) => entry.voidRequest.by)} />
       {doubles.map((pair, at) => (
         <DoubleCard
           key={pair.second.id}
