@@ -65,6 +65,7 @@ function createWorld({ projectId = PROJECT, settings, now } = {}) {
     gateway,
     settings: { ...devSettings(), ...settings },
     reportError,
+    log() {},
     now,
   });
   const readPath = (path) => read(ctx.db.doc(path));

@@ -8,6 +8,7 @@ const GENERAL_SMS_FAULTS = {
   'no-funds': 'the SMS account has run out of credit',
   'daily-cap': "today's limit on messages was reached",
   'gateway-error': 'the SMS service has a fault',
+  'bad-key': 'the SMS service is not set up correctly',
   'sender-refused': 'the SMS service refused the sender name',
   unknown: 'the SMS service did not answer',
 };

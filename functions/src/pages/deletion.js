@@ -24,9 +24,14 @@ const START_AGAIN = {
     'This account has not been used for six months, so its number may have changed hands. Sign in to the app first, to show that it is yours.',
   'code-expired': 'That code has expired. Ask for a new one.',
   'code-attempts-used': 'That code was wrong three times. Ask for a new one.',
-  'code-daily-cap': 'This number has had all its codes for today. Try again tomorrow.',
-  'codes-paused': 'No more codes can be sent today. Try again tomorrow.',
-  'code-not-sent': 'The code could not be sent. Try again.',
+  'code-hourly-cap': 'Many codes have been sent to this number. Try again in an hour.',
+  'codes-paused': 'Too many codes are being asked for just now. Try again in an hour.',
+  'code-gateway-down':
+    'The SMS service has a fault, so no code was sent. Try again in a few minutes.',
+  'code-no-credit': 'Nkae’s SMS account has no credit, so no code was sent. Try later.',
+  'code-not-set-up': 'Nkae’s SMS service is not set up correctly, so no code was sent. Try later.',
+  'code-bad-number': 'The network does not know this number. Check it and try again.',
+  'code-rejected': 'The network refused the message. This number may block texts from businesses.',
 };
 
 const phoneForm = (phone) => markup`<p>Deleting your account cannot be undone.</p><ul>
