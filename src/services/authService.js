@@ -1,12 +1,22 @@
 // The phone's Firebase sign-in.
 
 import { signInWithCustomToken, signOut } from 'firebase/auth';
+import pLimit from 'p-limit';
 import { ensure } from '../../functions/domain/refusal';
 import { reach } from './requests';
 
 export function createAuthService(firebase) {
+  // Auth keeps whichever user it hears of last, so a slow sign-in would displace the next person's.
+  const inTurn = pLimit(1);
+
   return {
-    signIn: (token) => reach(signInWithCustomToken(firebase().auth, token)),
+    /** Keeps the token only if `isWanted()` both before Auth is asked and once it has answered. */
+    signIn: (token, isWanted) =>
+      inTurn(async () => {
+        if (!isWanted()) return;
+        await reach(signInWithCustomToken(firebase().auth, token));
+        if (!isWanted()) await reach(signOut(firebase().auth));
+      }),
 
     signOut: () => signOut(firebase().auth),
 

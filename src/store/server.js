@@ -3,15 +3,18 @@
 import { ensure } from '../../functions/domain/refusal';
 import { linkChanged, selectOnline } from './phone/slice';
 import { signOut } from './session/signOut';
-import { selectUid } from './session/slice';
+import { selectProfile, selectToken, selectUid } from './session/slice';
 import { refreshWanted } from './sync/slice';
+
+/** Epochs start again at each sign-out, so they alone do not tell a user's sign-ins apart. */
+const selectSignIn = (state) => `${selectToken(state)} ${selectProfile(state)?.sessionId}`;
 
 /** Runs `request(services, uid)`. */
 export const online = (request) => async (dispatch, getState, services) => {
   // It is tried even with no link: iOS can miss a link that came back while the app was away.
   const hadLink = selectOnline(getState());
   const uid = selectUid(getState());
-  const { epoch } = getState().session;
+  const signIn = selectSignIn(getState());
   try {
     const answer = await request(services, uid);
     if (!hadLink) dispatch(linkChanged(true));
@@ -19,7 +22,7 @@ export const online = (request) => async (dispatch, getState, services) => {
   } catch (error) {
     // While this phone changes the password, its own old token is refused too.
     const { session } = getState();
-    const sameToken = session.profile?.id === uid && session.epoch === epoch && !session.renewing;
+    const sameToken = selectSignIn(getState()) === signIn && !session.renewals.length;
     if (error.code === 'signed-out' && sameToken)
       await dispatch(signOut(session.unsure ?? 'ended'));
     ensure(error.code !== 'unreachable' || selectOnline(getState()), 'offline');

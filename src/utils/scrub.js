@@ -24,6 +24,8 @@ const DEVICE_KEYS = [
 const ERROR_CLASS = /^([A-Za-z]*(Error|Exception)|Refusal)$/;
 // Such as `amount-too-precise`, `functions/http-403` or `ERR_PRINT_INCOMPLETE`.
 const ERROR_CODE = /^([a-z]+([/-][a-z]+)*|functions\/http-\d{3}|ERR(_[A-Z]+)+)$/;
+// Auth makes a code of its server's whole message, as in `auth/api-key-not-valid.-please-pass-…`.
+const AUTH_CODE = /^auth\/[a-z]+(-[a-z]+)*/;
 const BUNDLES = ['app:///index.android.bundle', 'app:///main.jsbundle'];
 
 const pick = (source, keys) =>
@@ -48,7 +50,7 @@ const scrubException = ({ type, mechanism, stacktrace }, code) => ({
  * @param {unknown} [error] what was thrown; its `code` stands in for its message
  */
 export function scrubEvent(event, error) {
-  const code = error instanceof Error ? error.code : null;
+  const code = error instanceof Error ? (AUTH_CODE.exec(error.code)?.[0] ?? error.code) : null;
   // Sentry lists an error's causes first, and the error itself last.
   const chain = event.exception?.values ?? [];
   return {

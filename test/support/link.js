@@ -18,8 +18,11 @@ globalThis.fetch = (url, options) => {
   return (links.get(link) ?? realFetch)(url, options);
 };
 
-async function answerCall(world, { uid, claims }, name, { body, headers }) {
-  const auth = headers.Authorization && { uid, token: claims };
+/** What stands for an ID token in a call. */
+export const idTokenOf = ({ uid, claims }) => JSON.stringify({ uid, token: claims });
+
+async function answerCall(world, name, { body, headers }) {
+  const auth = headers.Authorization && JSON.parse(headers.Authorization.replace('Bearer ', ''));
   try {
     const request = { auth, data: JSON.parse(body).data, address: 'here' };
     const result = await runCallable(world.ctx, name, request).catch(toHttpsError);
@@ -37,16 +40,25 @@ export const errorResponse = (error = new HttpsError('internal', 'INTERNAL')) =>
 /**
  * @param {(send: () => Promise<Response>, request: { url, options }) => Promise<Response>} carry
  *   is handed every request, to send or to spoil. `send` may be given changes to its options.
- * @returns {{ fetch: Function, liteDb: object }}
+ * @returns {{ fetch: Function, liteDbOf: (person: object) => object, calls: Promise[] }}
  */
-export function createLink(world, person, carry) {
+export function createLink(world, carry) {
   const link = randomUUID();
+  const calls = [];
+  function call(...request) {
+    calls.push(answerCall(world, ...request));
+    return calls.at(-1);
+  }
   const send = (url, { signal, ...options }) =>
-    url.startsWith(FUNCTIONS_URL)
-      ? answerCall(world, person, url.split('/').pop(), options)
-      : realFetch(url, options);
+    url.startsWith(FUNCTIONS_URL) ? call(url.split('/').pop(), options) : realFetch(url, options);
   const fetch = (url, options) =>
     carry((changes) => send(url, { ...options, ...changes }), { url, options });
   links.set(link, fetch);
-  return { fetch, liteDb: world.clientOf({ ...person, claims: { ...person.claims, link } }) };
+  const clients = new Map();
+  function liteDbOf(person) {
+    if (!clients.has(person))
+      clients.set(person, world.clientOf({ ...person, claims: { ...person?.claims, link } }));
+    return clients.get(person);
+  }
+  return { fetch, liteDbOf, calls };
 }

@@ -10,18 +10,24 @@ import { selectBook } from '../../src/store/book/selectors';
 import { loadRows } from '../../src/store/book/storage';
 import { recordContribution } from '../../src/store/entries/operations';
 import { selectItems, selectWaiting } from '../../src/store/queue/slice';
+import { keepRunning } from '../../src/store/running';
+import { sendCode, signInWithCode } from '../../src/store/session/operations';
 import { start } from '../../src/store/session/start';
 import { refreshBook, syncPass } from '../../src/store/sync/operations';
-import { FUNCTIONS_URL, createLink, errorResponse } from './link';
+import { FUNCTIONS_URL, createLink, errorResponse, idTokenOf } from './link';
 import { outcomeOf } from './server';
 import { memoryStorage } from './storage';
+
+// Auth's emulator serves one project, and each test has its own.
+jest.mock('firebase/auth', () => ({
+  signInWithCustomToken: (auth, token) => auth.signIn(token),
+  signOut: (auth) => auth.signOut(),
+}));
 
 const never = () => new Promise(() => {});
 const nothing = async () => null;
 
 const DEVICE = {
-  screenGuard: { set: nothing },
-  secureStore: { get: nothing, remove: nothing },
   notifier: { cancel: nothing, clear: nothing },
   sharing: { clear: nothing },
   bluetooth: {},
@@ -45,6 +51,8 @@ function describeRequest({ url, options }) {
  */
 export async function createPhone(world, person, stored) {
   const disk = memoryStorage(stored);
+  const secrets = new Map();
+  const callsByLife = [];
   const late = [];
   let fault = null;
   let life;
@@ -62,6 +70,30 @@ export async function createPhone(world, person, stored) {
     if (kind === 'internal') return errorResponse();
     throw new TypeError('Network request failed');
   }
+
+  const auth = {
+    authStateReady: nothing,
+    async signIn(token) {
+      await phone.carryToken?.();
+      phone.holder = world.holderOf({ token, profile: {} });
+    },
+    signOut: async () => void (phone.holder = null),
+    get currentUser() {
+      const { holder } = phone;
+      return holder && { uid: holder.uid, getIdToken: async () => idTokenOf(holder) };
+    },
+  };
+  const device = {
+    ...DEVICE,
+    backgroundTask: { setWanted: async (wanted) => void (phone.wantsWaking = wanted) },
+    biometrics: { authenticate: async () => true },
+    screenGuard: { set: async (hidden) => void (phone.isGuarded = hidden) },
+    secureStore: {
+      get: async (key) => secrets.get(key) ?? null,
+      set: async (key, value) => void secrets.set(key, value),
+      remove: async (key) => void secrets.delete(key),
+    },
+  };
 
   async function boot({ opened = true } = {}) {
     const mine = { alive: true };
@@ -84,23 +116,28 @@ export async function createPhone(world, person, stored) {
     // A dead app's requests fail rather than hang, so that they leave no timer running.
     const dying = () => mine.death.then(() => Promise.reject(new TypeError('Killed')));
     const carryWhileAlive = (...request) => Promise.race([mortal(carry)(...request), dying()]);
-    const { fetch, liteDb } = createLink(world, person, carryWhileAlive);
-    const currentUser = { uid: person.uid, getIdToken: async () => 'token' };
-    const auth = { authStateReady: nothing, signOut: nothing, currentUser };
-    const backgroundTask = { setWanted: async (wanted) => void (phone.wantsWaking = wanted) };
+    const { fetch, liteDbOf, calls } = createLink(world, carryWhileAlive);
+    callsByLife.push(calls);
     const services = createServices({
-      connect: () => ({ auth, liteDb }),
+      connect: () => ({
+        auth,
+        get liteDb() {
+          return liteDbOf(phone.holder);
+        },
+      }),
       fetch,
       functionsUrl: FUNCTIONS_URL,
       storage: wrapEach(disk.storage, mortal),
-      device: { ...DEVICE, backgroundTask },
+      device,
+      watchNetwork: () => nothing,
+      watchForeground: () => nothing,
       newId: randomUUID,
       now: () => Date.now() + phone.clockError,
       reportError: (error) => phone.reported.push(error),
       publicUrl: world.ctx.settings.publicUrl,
     });
     // Firestore's listeners never answer here.
-    const database = { ...services.database, watch: () => nothing };
+    const database = { ...services.database, watch: () => nothing, reconnect: nothing };
     mine.store = createStore({ ...services, database });
     life = mine;
     if (!opened) return;
@@ -115,6 +152,12 @@ export async function createPhone(world, person, stored) {
     clockError: 0,
     /** If set, `(send, { url, options })` carries every request in place of the faults. */
     carry: null,
+    /** If set, Auth's exchange of a new token waits for what it returns, and fails with it. */
+    carryToken: null,
+    /** Whose token Auth holds. */
+    holder: person,
+    /** Whether the screen is kept out of the app switcher. */
+    isGuarded: false,
     requests: [],
     reported: [],
     /** Whether the background task is booked. Undefined until the app has said. */
@@ -128,7 +171,15 @@ export async function createPhone(world, person, stored) {
     /** With `{ opened: false }` nothing has been read yet, as when the system wakes the app. */
     async restart(options) {
       life.alive = false;
+      life.die('killed');
       await boot(options);
+    },
+
+    /** Ends the app, and waits until the server is done with the calls that nothing awaited. */
+    async switchOff() {
+      life.alive = false;
+      await Promise.all(callsByLife.flat());
+      life.die('killed');
     },
 
     /** Gives 'ok', a refusal's code, or 'killed', after which the app is started again. */
@@ -138,6 +189,27 @@ export async function createPhone(world, person, stored) {
       fault = null;
       if (!life.alive) await boot();
       return outcome;
+    },
+
+    /** Runs `body` with all that runs while the app is open. */
+    async whileOpen(body) {
+      const stop = phone.dispatch(keepRunning());
+      await body().finally(stop);
+      // This waits for any pass that is under way.
+      await phone.sync();
+    },
+
+    /** Asks for a sign-in code, and gives it with its number. */
+    async codeFor({ phone: number } = person) {
+      await phone.dispatch(sendCode(number));
+      const { text } = world.sent.findLast(({ to }) => to === number);
+      return { phone: number, code: /\d{6}/.exec(text)[0] };
+    },
+
+    /** Signs in by code, once the wait between codes is over. */
+    async signIn(who = person) {
+      world.skip(61_000);
+      return phone.run(signInWithCode(await phone.codeFor(who)));
     },
 
     /** Does what a listener's news of the event would. */

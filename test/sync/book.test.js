@@ -4,7 +4,7 @@ import { selectTotals } from '../../src/store/book/reckonings';
 import { selectIsWhole, selectRole } from '../../src/store/book/selectors';
 import { selectEvents } from '../../src/store/events/selectors';
 import { sendInBackground } from '../../src/store/running/backgroundTask';
-import { start } from '../../src/store/session/operations';
+import { start } from '../../src/store/session/start';
 import { fetchWholeBook } from '../../src/store/sync/operations';
 import { newsHeard } from '../../src/store/sync/slice';
 import { createPhone } from '../support/phone';

@@ -5,7 +5,7 @@ import { statementHtml } from '../../src/documents/statement';
 import * as reckonings from '../../src/store/book/reckonings';
 import { selectIsWhole } from '../../src/store/book/selectors';
 import { loadRows } from '../../src/store/book/storage';
-import { start } from '../../src/store/session/operations';
+import { start } from '../../src/store/session/start';
 import { fetchWholeBook } from '../../src/store/sync/operations';
 import { createPhone } from '../support/phone';
 import { expectSoundBooks, outcomeOf } from '../support/server';

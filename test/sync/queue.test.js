@@ -113,7 +113,11 @@ phoneTest(
     const renewed = world.holderOf(await agent.call('setPassword', { password: id }));
     expect(await phone.sync()).toBe('signed-out');
     expect(phone.state().session).toMatchObject({ profile: null, ended: { unsynced: 1 } });
-    expect(keysWith(phone, '').sort()).toEqual(['nkae/clock', `nkae/outbox/${agent.uid}/${id}`]);
+    expect(keysWith(phone, '').sort()).toEqual([
+      'nkae/clock',
+      'nkae/endings',
+      `nkae/outbox/${agent.uid}/${id}`,
+    ]);
 
     const again = await createPhone(world, renewed, {
       ...Object.fromEntries(phone.disk.stored),

@@ -1,10 +1,11 @@
 // What the tests of the phone share: a scene with phones in it, and ways to spoil a disk or a call.
 
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { recordExpense, recordHandover } from '../../src/store/money/operations';
 import { errorResponse } from '../support/link';
 import { createPhone } from '../support/phone';
-import { sceneTest } from '../support/server';
+import { outcomeOf, sceneTest } from '../support/server';
 
 export const reason = 'wrong amount';
 export const NO_SIGNAL = { kind: 'dead', after: 0 };
@@ -16,8 +17,10 @@ export const LOST_REPLY = { kind: 'lost', after: 0 };
  */
 export const phoneTest = (title, body) =>
   sceneTest(title, async (scene) => {
+    const phones = [];
     async function phoneOf(person) {
       const phone = await createPhone(scene.world, person);
+      phones.push(phone);
       await phone.open(scene.eventId);
       phone.requests = [];
       return phone;
@@ -25,6 +28,7 @@ export const phoneTest = (title, body) =>
     const phone = await phoneOf(scene.agent);
     const save = async (gift) => (await phone.record(scene.eventId, gift)).id;
     await body({ ...scene, phone, phoneOf, save });
+    await Promise.all(phones.map((each) => each.switchOff()));
   });
 
 /** Saves an expense on a phone, and gives its id. */
@@ -60,6 +64,41 @@ export const truncate = (phone, ending, end = -5) =>
 
 /** The actions in a request. A commit to Firestore has none. */
 export const actionsIn = ({ options }) => JSON.parse(options.body).data?.actions ?? [];
+
+/** A step that waits: `reached` resolves when it is first called, and it returns on `open()`. */
+export function gate() {
+  let reach;
+  let open;
+  const reached = new Promise((resolve) => (reach = resolve));
+  const opened = new Promise((resolve) => (open = resolve));
+  return { reached, open, pass: () => reach() ?? opened };
+}
+
+/**
+ * Starts an operation and holds its first reply, or with `unsent` its first request. Gives the
+ * function that lets it through, which resolves to the operation's outcome.
+ */
+export async function stall(phone, thunk, { unsent = false } = {}) {
+  const { reached, open, pass } = gate();
+  phone.carry = (send) => {
+    phone.carry = null;
+    return unsent ? pass().then(() => send()) : send().finally(pass);
+  };
+  const outcome = outcomeOf(phone.dispatch(thunk));
+  await Promise.race([reached, outcome]);
+  return () => open() ?? outcome;
+}
+
+/** Waits for work that nothing awaits, until `read` gives what is expected. */
+export async function expectSoon(read, expected) {
+  const isThere = async () => JSON.stringify(await read()) === JSON.stringify(expected);
+  for (const end = Date.now() + 10_000; Date.now() < end && !(await isThere());) await sleep(25);
+  expect(await read()).toEqual(expected);
+}
+
+/** The ids of the sign-ins that the server holds for someone. */
+export const sessionsOf = async (world, { uid }) =>
+  Object.keys((await world.read(`accounts/${uid}`)).sessions);
 
 /** A `carry` under which any call that holds the named action crashes as a whole. */
 export const crashingOn = (name) => async (send, request) =>

@@ -102,9 +102,9 @@ describe('typed text', () => {
       from: text,
       note: text,
     };
-    const roster = { agentA: { name: text }, organiser: { name: text } };
+    const roster = { agentA: { name: text } };
     const [row] = read(
-      [anEntry({ ...fields, ...inKind(text), ...voided(text) })],
+      [anEntry({ ...fields, ...inKind(text), ...voided(text), voidedBy: 'agentA' })],
       anEvent({ roster }),
     );
     return [...new Set(HEADERS.map((header) => row[header]))];

@@ -8,27 +8,32 @@ const changeEndings =
   (dispatch, getState, { values }) =>
     values.update(NAME, (endings) => change(endings ?? []));
 
+const send =
+  (ending) =>
+  (dispatch, getState, { server }) =>
+    server.call('signOutPhone', ending);
+
 /** Never rejects: what is not sent now is sent when the app next starts or finds signal. */
 export const sendEndings =
   () =>
-  async (dispatch, getState, { server, values }) => {
-    try {
-      for (const ending of (await values.load(NAME)) ?? []) {
-        await server.call('signOutPhone', ending);
-        await dispatch(
-          changeEndings((all) => all.filter(({ sessionId }) => sessionId !== ending.sessionId)),
-        );
-      }
-    } catch {
-      // There is no signal, or the list is damaged. Account can still sign such a phone out.
+  async (dispatch, getState, { reportError, values }) => {
+    // If the list is damaged, Account can still sign the phone out.
+    for (const ending of (await values.load(NAME).catch(() => null)) ?? []) {
+      const others = (all) => all.filter(({ sessionId }) => sessionId !== ending.sessionId);
+      await dispatch(send(ending))
+        .then(() => dispatch(changeEndings(others)))
+        .catch(reportError);
     }
   };
 
-/** Resolves once it is noted, without waiting for the server. */
+/** Resolves once it is noted, without waiting for the server. On a full disk it is tried just once. */
 export const endSession =
   ({ id: userId, sessionId }) =>
-  async (dispatch) => {
+  async (dispatch, getState, { reportError }) => {
     if (!sessionId) return;
-    await dispatch(changeEndings((all) => [...all, { userId, sessionId }]));
-    dispatch(sendEndings());
+    const ending = { userId, sessionId };
+    await dispatch(changeEndings((all) => [...all, ending])).then(
+      () => void dispatch(sendEndings()),
+      () => void dispatch(send(ending)).catch(reportError),
+    );
   };

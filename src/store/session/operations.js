@@ -3,12 +3,12 @@
 import { LIMITS } from '../../../functions/domain/limits';
 import { Refusal, ensure } from '../../../functions/domain/refusal';
 import { saveValue } from '../phone/operations';
+import { selectOnline } from '../phone/slice';
 import { selectUnreadable, selectWaiting } from '../queue/slice';
 import { checkSession, serverAction } from '../server';
 import { endSession } from './endings';
-import { signOut } from './signOut';
 import { profileChanged, renewalBegan, renewalEnded, selectProfile, selectUid } from './slice';
-import { claimStorage, enter, forgetUser } from './start';
+import { claimStorage, enter, forgetAccount } from './start';
 
 /** Keeps the stored profile in step with the server's. */
 export const keepProfile =
@@ -34,31 +34,35 @@ export const keepProfile =
 export const learnSessionId = () => async (dispatch, getState) => {
   const profile = selectProfile(getState());
   const answer = profile && !profile.sessionId && (await dispatch(checkSession()));
-  if (answer)
+  // A sign-in made meanwhile has its own.
+  if (answer && !selectProfile(getState())?.sessionId)
     await dispatch(keepProfile({ ...selectProfile(getState()), ...answer, id: profile.id }));
 };
 
 /** Whether a request that failed may have been carried out all the same. */
-const mayHaveLanded = ({ code }) => code === 'unreachable' || code === 'server-fault';
+const mayHaveLanded = ({ code }, hadLink) =>
+  code === 'unreachable' || code === 'server-fault' || (code === 'offline' && hadLink);
 
 /**
  * Runs a step that ends the phone's present token, which is then no reason to sign out.
  * @param {?string} unsure what an end of the sign-in will mean if the step gets no reply
  */
-const renewing = (unsure, step) => async (dispatch, getState) => {
-  const { sessionId } = selectProfile(getState()) ?? {};
-  dispatch(renewalBegan());
-  try {
-    await dispatch(step);
-    dispatch(renewalEnded());
-  } catch (error) {
-    const isUnsure = unsure && mayHaveLanded(error);
-    dispatch(
-      renewalEnded(isUnsure && sessionId === selectProfile(getState())?.sessionId ? unsure : null),
-    );
-    throw isUnsure ? new Refusal(unsure) : error;
-  }
-};
+const renewing =
+  (unsure, step) =>
+  async (dispatch, getState, { newId }) => {
+    const id = newId();
+    const hadLink = selectOnline(getState());
+    dispatch(renewalBegan({ id }));
+    try {
+      await dispatch(step);
+      dispatch(renewalEnded({ id, unsure: null }));
+    } catch (error) {
+      const isUnsure = unsure && mayHaveLanded(error, hadLink);
+      // A second try is refused if the first one landed, so an earlier doubt stands.
+      dispatch(renewalEnded({ id, ...(isUnsure && { unsure }) }));
+      throw isUnsure ? Object.assign(new Refusal(unsure), { cause: error.cause }) : error;
+    }
+  };
 
 /**
  * Makes the operation for an action that answers with a session. An answer that comes after its user
@@ -81,7 +85,13 @@ const sessionAction =
         const { token, profile } = await dispatch(
           serverAction(name)({ ...data, phoneId, phoneName }),
         );
-        if (isWanted()) await auth.signIn(token);
+        try {
+          await auth.signIn(token, isWanted);
+        } catch (error) {
+          // Nobody holds this sign-in, and Account would list it as a phone.
+          await dispatch(endSession(profile));
+          throw error;
+        }
         if (!isWanted()) return dispatch(endSession(profile));
         if (before) return dispatch(keepProfile(profile));
         await dispatch(claimStorage(profile));
@@ -116,14 +126,13 @@ export const planDeletion = serverAction('planDeletion');
 
 export const deleteAccount = (confirmed) =>
   renewing('deletion-unsure', async (dispatch, getState) => {
-    const uid = selectUid(getState());
+    const profile = selectProfile(getState());
     const waiting = selectWaiting(getState());
     const isStuck = waiting.some(({ refusal }) => refusal) || selectUnreadable(getState()).length;
     ensure(!isStuck, 'dismiss-first');
     ensure(!waiting.length, 'sync-first');
     await dispatch(serverAction('deleteAccount')(confirmed));
-    if (uid === selectUid(getState())) await dispatch(signOut('deleted'));
-    await dispatch(forgetUser(uid));
+    await dispatch(forgetAccount(profile));
   });
 
 /** Gives `{ phone, resendAt }`. A code sent within the last minute is still good, so that is no failure. */

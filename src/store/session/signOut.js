@@ -16,7 +16,8 @@ export const signOut =
     auth.signOut().catch(reportError);
     const steps = [
       values.remove('session'),
-      copies.clear().then(() => cause || dispatch(endSession(profile))),
+      // Auth can lose its user while the server still lists the sign-in.
+      copies.clear().then(() => cause === 'deleted' || dispatch(endSession(profile))),
       notifier.clear(),
       sharing.clear(),
     ];

@@ -9,7 +9,8 @@ export const sessionSlice = createSlice({
     profile: null,
     // Counts tokens: listeners start afresh with each.
     epoch: 0,
-    renewing: false,
+    // The ids of the steps under way that will end the present token.
+    renewals: [],
     // Why the last sign-in ended, if the user did not ask for that.
     ended: null,
     // What this one's end would mean, after a step that ends it got no reply.
@@ -25,12 +26,14 @@ export const sessionSlice = createSlice({
     profileChanged(session, { payload }) {
       session.profile = payload.profile;
     },
-    renewalBegan(session) {
-      session.renewing = true;
+    renewalBegan(session, { payload: { id } }) {
+      session.renewals.push(id);
     },
-    renewalEnded(session, { payload: unsure = null }) {
+    renewalEnded(session, { payload: { id, unsure = session.unsure } }) {
+      // One that began before a sign-out says nothing about the next sign-in.
+      if (!session.renewals.includes(id)) return;
       session.unsure = unsure;
-      session.renewing = false;
+      session.renewals = session.renewals.filter((each) => each !== id);
       session.epoch += 1;
     },
   },

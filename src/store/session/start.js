@@ -6,12 +6,15 @@ import { loadFeeds } from '../feeds/operations';
 import { loadValue } from '../phone/operations';
 import { clockChecked, preferencesChanged } from '../phone/slice';
 import { forgetLock, readLock } from './lock';
-import { signedIn, signedOut } from './slice';
+import { signOut } from './signOut';
+import { selectUid, signedIn, signedOut } from './slice';
 
 const ownerName = (uid) => `owner/${uid}`;
 
+const ownerOf = (values, uid) => values.load(ownerName(uid)).catch(() => null);
+
 /** Removes all that a user left on the phone for their return. */
-export const forgetUser =
+const forgetUser =
   (uid) =>
   (dispatch, getState, { queue, values }) =>
     Promise.all([queue.clear(uid), dispatch(dropUnfinished(uid)), dispatch(forgetLock(uid))]).then(
@@ -24,11 +27,22 @@ export const forgetUser =
  */
 export const claimStorage =
   ({ id, createdAt }) =>
-  async (dispatch, getState, { values }) => {
-    const owner = await values.load(ownerName(id)).catch(() => null);
+  async (dispatch, getState, { copies, values }) => {
+    const owner = await ownerOf(values, id);
     if (!createdAt || owner === createdAt) return;
-    if (owner) await dispatch(forgetUser(id));
+    // A sign-out that was cut short leaves the books behind too.
+    if (owner) await copies.clear().then(() => dispatch(forgetUser(id)));
     await values.save(ownerName(id), createdAt);
+  };
+
+/** Takes a deleted account off the phone, unless its number's next account is already there. */
+export const forgetAccount =
+  ({ id, createdAt }) =>
+  async (dispatch, getState, { values }) => {
+    const owner = await ownerOf(values, id);
+    if (owner && createdAt && owner !== createdAt) return;
+    if (id === selectUid(getState())) await dispatch(signOut('deleted'));
+    await dispatch(forgetUser(id));
   };
 
 export const enter =

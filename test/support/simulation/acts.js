@@ -13,6 +13,8 @@ import { selectEvent } from '../../../src/store/events/selectors';
 import { markRead } from '../../../src/store/inbox/operations';
 import { dismissMessage } from '../../../src/store/messages/operations';
 import * as money from '../../../src/store/money/operations';
+import { signOut } from '../../../src/store/session/signOut';
+import { selectUid } from '../../../src/store/session/slice';
 import { changeRole, removeMember } from '../../../src/store/team/operations';
 
 const CLOCK_ERRORS = [-57 * 365 * DAY_MS, -DAY_MS, 0, 9 * 365 * DAY_MS];
@@ -172,6 +174,15 @@ export function actsOn({ world, eventId, phones, saved }) {
     },
     late: ({ phone }) => phone.deliverLate(),
     restart: ({ phone }) => phone.restart(),
+    async signOutAndIn({ phone, fault }) {
+      await phone.run(signOut(), fault);
+      // A sign-in needs room for its profile.
+      phone.disk.room = Infinity;
+      // A kill may have come first.
+      if (phone.select(selectUid)) await phone.run(signOut());
+      expect(await phone.signIn()).toBe('ok');
+      await phone.open(eventId, fault);
+    },
     // Some are repeated, all are shuffled, and those never picked are dropped.
     async triggers({ picks }) {
       const gifts = saved.filter(({ type }) => type === 'recordContribution');

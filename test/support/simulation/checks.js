@@ -125,9 +125,10 @@ function checkGift({ saved, began }, versions) {
   }
 }
 
-async function checkMessages({ world }, entries) {
+async function checkMessages({ world, phones }, entries) {
   for (const { id } of await world.list('smsLogs')) await deliverSms(world, id);
-  const messages = world.sent.map(
+  const toGivers = world.sent.filter(({ to }) => !phones.some(({ person }) => person.phone === to));
+  const messages = toGivers.map(
     ({ text }) =>
       `${text.startsWith('VOID') ? 'void' : 'receipt'} ${/[A-Z]{3}-\d+-\d+/.exec(text)}`,
   );

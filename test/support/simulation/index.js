@@ -26,6 +26,7 @@ const step = fc.record({
     triggers: 5,
     late: 3,
     restart: 1,
+    signOutAndIn: 2,
     close: 2,
     reopen: 3,
     remove: 1,
