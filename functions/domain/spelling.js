@@ -65,11 +65,13 @@ const SHORTEST_SLIPPED = 5;
 /** A word, ready to be compared many times. */
 const spellingOf = (word) => ({ word, sound: /\d/.test(word) ? word : soundOf(word) });
 
+const isDayName = ({ sound }) => sound[0] === '=';
+
 /** Whether two results of `spellingOf` may be the same name. */
 function isNear(a, b) {
   if (a.sound === b.sound) return true;
   if (Math.max(a.word.length, b.word.length) < SHORTEST_SLIPPED) return false;
-  const areDayNames = a.sound[0] === '=' && b.sound[0] === '=';
+  const areDayNames = isDayName(a) && isDayName(b);
   return !areDayNames && isOneSlip(a.word, b.word) && !/\d/.test(a.word + b.word);
 }
 
@@ -79,4 +81,4 @@ function withoutTitles(words) {
   return names.length ? names : words;
 }
 
-module.exports = { isNear, spellingOf, withoutTitles };
+module.exports = { isDayName, isNear, spellingOf, withoutTitles };

@@ -25,6 +25,7 @@ async function runAction(ctx, caller, { name, data, madeAt }) {
     uid,
     sessionId,
     address: caller.address,
+    identify: caller.identify,
     requestId: action.effect && data?.requestId,
     ensureAllowed: (event) => ensureAllowed(event, uid, action.who),
     timeMade: (event) => timeMade(event, madeAt, ctx.now()),

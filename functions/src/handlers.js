@@ -19,7 +19,7 @@ const { textReceipt } = require('./sms/resend');
 const { sendQueued } = require('./sms/send');
 const thanks = require('./sms/thanks');
 const { stopFormerMember } = require('./team/formerMembers');
-const invitations = require('./team/invitations');
+const { answerInvitation, cancelInvitation, inviteMember } = require('./team/invitations');
 const members = require('./team/members');
 const { reportSynced } = require('./team/synced');
 
@@ -37,7 +37,9 @@ const HANDLERS = {
   markRead,
   ...events,
   deleteEvent,
-  ...invitations,
+  inviteMember,
+  answerInvitation,
+  cancelInvitation,
   ...members,
   stopFormerMember,
   readBook,

@@ -20,3 +20,17 @@ export function breakWrites({ ctx: { db } }, breaks) {
     db.runTransaction = runTransaction;
   };
 }
+
+/** Runs `meanwhile` to its end just before the server's `nth` transaction from now. */
+export function beforeTransaction({ ctx: { db } }, nth, meanwhile) {
+  const { runTransaction } = db;
+  let left = nth;
+  db.runTransaction = async (...call) => {
+    left -= 1;
+    if (!left) {
+      db.runTransaction = runTransaction;
+      await meanwhile();
+    }
+    return runTransaction.apply(db, call);
+  };
+}

@@ -112,4 +112,27 @@ sceneTest('a deletion that breaks off after any step is finished by its trigger'
   }
   expect(allowed).toBeGreaterThan(3);
   await expectForgotten(scene, ownEvent);
+  // A crash is reported if it falls on the waiting gift, which depends on the order of the events' ids.
+  expect(world.faults.splice(0).filter(({ code }) => code !== 'crash')).toEqual([]);
+});
+
+sceneTest('the web page says why it sent no code', async ({ world, agent: { phone } }) => {
+  const ask = async (outcome) => {
+    world.ctx.gateway.send = async () => outcome;
+    return (await world.page('deleteMyAccount', { method: 'POST', body: { phone } })).html;
+  };
+  world.ctx.log = () => {};
+  for (const [error, cause] of Object.entries({
+    'gateway-error': 'has a fault',
+    'no-funds': 'has no credit',
+    'bad-key': 'is not set up correctly',
+    'bad-number': 'does not know this number',
+    rejected: 'refused the message',
+  })) {
+    expect(await ask({ error })).toContain(cause);
+  }
+  for (const cap of ['codesPerPhone', 'codesPerAddress']) {
+    world.setCaps({ [cap]: 0 });
+    expect(await ask({})).toContain('Try again in an hour');
+  }
 });

@@ -17,6 +17,7 @@ sceneTest(
       ['xyz'.repeat(43)]: 'password-too-long',
       Password123: 'password-common',
       iloveyou: 'password-common',
+      ｐａｓｓｗｏｒｄ: 'password-common',
       abababab: 'password-common',
       [agent.phone.replace('+233', '0')]: 'password-common',
     };

@@ -75,7 +75,9 @@ sceneTest('a new owner finds an open request, who asked and the new values', asy
   ]);
   expect(memberName(book.event, requests[0].entry.voidRequest.by)).toBe(agent.name);
   expect(book.totals).toMatchObject({ totalPesewas: 50000, requestCount: 1 });
-  expect(await world.list('notifications', { userId: announcer.uid })).toEqual([]);
+  expect(await world.list('notifications', { userId: announcer.uid })).toMatchObject([
+    { message: 'madeOwner' },
+  ]);
 
   await as(announcer, 'answerVoidRequest', { contributionId: old, grant: true });
   expect((await scene.event()).summary).toMatchObject({ totalPesewas: 5000, requestCount: 0 });

@@ -1,6 +1,8 @@
 // Every collection, tried by every kind of person.
 
 import { randomUUID } from 'node:crypto';
+import { readFileSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import {
   collection,
   deleteDoc,
@@ -10,13 +12,15 @@ import {
   limit,
   orderBy,
   query,
+  serverTimestamp,
   setDoc,
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
+import { pendingEntry } from '../../dev/backend/world';
 import { COLLECTIONS } from '../../functions/src/book/parts';
 import { QUERIES } from '../../src/services/queries';
-import { EVERYONE, SIGNED_IN, TEAM, expectOnly, setCast } from './cast';
+import { EVERYONE, ONCE_ACTIVE, SIGNED_IN, TEAM, expectOnly, setCast } from './cast';
 
 let cast;
 let clients;
@@ -29,6 +33,10 @@ beforeAll(async () => {
   await cast.world.ctx.db
     .doc(`deletions/${cast.people.agent.uid}`)
     .set({ formerId: 'former', busyUntil: 0 });
+  // A number has one only after it has changed hands.
+  await cast.world.ctx.db.doc(`numbers/${cast.people.agent.uid}`).set({ holders: 2 });
+  // An event has these until it is migrated from format 1.
+  await cast.world.ctx.db.doc(`events/${cast.eventId}/announcements/1`).set({ announced: true });
   documents = await cast.world.dump();
 });
 afterAll(() => cast.world.close());
@@ -40,11 +48,13 @@ const SERVER_ONLY = [
   ...Object.values(COLLECTIONS),
   'memberships',
   'accounts',
+  'numbers',
   'signInCodes',
   'counters',
   'deletions',
   'givers',
   'requests',
+  'announcements',
 ];
 const READERS = {
   users: (_, path) => whoIs(path.split('/').pop()),
@@ -58,6 +68,20 @@ const oneOfEach = () =>
   Object.keys(READERS).map((name) =>
     Object.keys(documents).find((path) => collectionOf(path) === name),
   );
+
+const ROOT = join(__dirname, '../..');
+const namedIn = (file, pattern) =>
+  [...readFileSync(join(ROOT, file), 'utf8').matchAll(pattern)].flatMap(([, ...names]) => names);
+
+test('the table has every collection that the server’s code or the rules name', () => {
+  const inCode =
+    /(?:\b(?:ref|matching)\(\s*ctx,|\.collection\()\s*'(\w+)'(?:,\s*[\w.]+,\s*'(\w+)')?/g;
+  const named = readdirSync(join(ROOT, 'functions/src'), { recursive: true })
+    .filter((file) => file.endsWith('.js'))
+    .flatMap((file) => namedIn(join('functions/src', file), inCode))
+    .concat(namedIn('firestore.rules', /match \/(?!databases)(\w+)/g), Object.values(COLLECTIONS));
+  expect(new Set(named.filter(Boolean))).toEqual(new Set(Object.keys(READERS)));
+});
 
 test('each document is read by its audience and nobody else', async () => {
   expect(new Set(Object.keys(documents).map(collectionOf))).toEqual(new Set(Object.keys(READERS)));
@@ -101,6 +125,14 @@ test('nobody deletes or copies a document, or writes a role, status, number, cod
     setDoc(doc(clients[who], 'deletions', cast.people.organiser.uid), { formerId: 'x' }),
   );
 });
+
+test('a new entry comes only from someone who is or was on the team', () =>
+  expectOnly(ONCE_ACTIVE, 'a new entry', (who) =>
+    setDoc(doc(clients[who], 'contributions', randomUUID()), {
+      ...pendingEntry(cast.eventId, { uid: 'nobody', ...cast.people[who] }),
+      receivedAt: serverTimestamp(),
+    }),
+  ));
 
 function runQuery(db, spec) {
   if (!spec.where) return getDoc(doc(db, spec.path));

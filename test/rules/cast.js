@@ -1,11 +1,12 @@
 // One person of every kind, and a way to try something as each of them.
 
+import { signOut } from '../functions/signingIn';
 import { isolatedWorld, outcomeOf, setScene } from '../support/server';
 
 export const TEAM = ['announcer', 'agent', 'organiser'];
 export const ONCE_ACTIVE = [...TEAM, 'removed'];
 export const SIGNED_IN = [...ONCE_ACTIVE, 'stranger', 'invited', 'otherOrganiser'];
-export const EVERYONE = [...SIGNED_IN, 'signedOut', 'deleted'];
+export const EVERYONE = [...SIGNED_IN, 'signedOut', 'signedOutPhone', 'deleted'];
 const GIVERS_PHONE = '+233551234567';
 
 /** The agent has an entry, a message and a handover. The removed member has an entry too. */
@@ -42,9 +43,14 @@ export async function setCast() {
   await as(agent, 'countReprint', { contributionId, requestId: 'reprint' });
   await world.call('requestCode', { phone: organiser.phone });
 
+  // The organiser's other phone has kept the token that it had before it was signed out.
+  const signedOutPhone = await world.person(organiser.name, organiser.phone);
+  await signOut(signedOutPhone, signedOutPhone);
+
   const signedOut = { call: world.call };
   const people = {
     signedOut,
+    signedOutPhone,
     stranger,
     invited,
     announcer,

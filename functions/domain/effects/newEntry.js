@@ -34,12 +34,14 @@ function addGift(book, entry) {
 function addCorrection(book, entry, named, by) {
   const { event } = book;
   const old = latestVersion(book, named);
+  // A void gift is in nobody's hands, and a former member cannot put it back in another's.
+  const holderId = old.status === 'void' && !roleOf(event, by.uid) ? by.uid : old.collectorId;
   const fresh = book.put('entries', entry.id, {
     ...entry,
     replacesId: old.id,
     replacesNo: old.receiptNo ?? null,
     // It is the same gift, given at the same time, and its cash is still in the same hands.
-    collectorId: mayName(event, entry) ? entry.collectorId : old.collectorId,
+    collectorId: mayName(event, entry) ? entry.collectorId : holderId,
     givenAt: old.givenAt,
     timeSource: old.timeSource ?? null,
   });

@@ -10,6 +10,7 @@ const { drain } = require('../entries/drain');
 const { purgeEvent } = require('../events/deletion');
 const { notices } = require('../inbox/notices');
 const { organisersOf, post } = require('../inbox/post');
+const { dropInvitations } = require('../team/invitations');
 const { saveMembers, saveRoster } = require('../team/roster');
 
 // Where a member's id stands in each part of the book.
@@ -33,14 +34,15 @@ async function hasOthersRecords(ctx, { id: eventId }, uid) {
 }
 
 /**
- * Leaves the team. An event with nobody else on it is closed if others have records there, whose
- * receipts must go on verifying, and otherwise deleted. True if the event lives on.
+ * Leaves the team. An owner's event with nobody else on it is closed if others have records there,
+ * whose receipts must go on verifying, and otherwise deleted. True if the event lives on.
  */
 function leave(ctx, eventId, uid, formerId) {
   return changeBook(ctx, eventId, async (book) => {
     const { event } = book;
-    const heir = event?.memberIds.find((id) => id !== uid);
-    if (!heir && !(event && (await hasOthersRecords(ctx, event, uid)))) {
+    if (!event) return false;
+    const heir = [...organisersOf(event), ...event.memberIds].find((id) => id !== uid);
+    if (event.ownerId === uid && !heir && !(await hasOthersRecords(ctx, event, uid))) {
       book.delete(eventRef(ctx, eventId));
       return false;
     }
@@ -49,12 +51,13 @@ function leave(ctx, eventId, uid, formerId) {
     if (event.ownerId !== uid) {
       saveMembers(ctx, book, changes);
     } else if (heir) {
-      // An invitation was accepted after the deletion began.
+      // An invitation was accepted, or the event handed to them, after the deletion began.
       saveMembers(ctx, book, { ...changes, [heir]: { role: 'organiser' } }, heir);
       post(ctx, book, event, [heir], notices.madeOwner());
     } else {
       saveMembers(ctx, book, changes, null);
       book.changeEvent({ status: 'closed', closedAt: event.closedAt ?? ctx.now() });
+      await dropInvitations(ctx, book);
     }
     return true;
   });

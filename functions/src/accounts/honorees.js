@@ -1,7 +1,7 @@
 // Checks that someone knows whom a dormant account's events were for.
 
 const { ensure } = require('../../domain/refusal');
-const { isNear, spellingOf, withoutTitles } = require('../../domain/spelling');
+const { isDayName, isNear, spellingOf, withoutTitles } = require('../../domain/spelling');
 const { eventsOf, readAll, transact } = require('../common/store');
 const { tellingWords } = require('../events/prefix');
 const { readAccount, writeAccount } = require('./account');
@@ -16,6 +16,8 @@ const namesIn = (text) =>
 function isNameOf(typed, names) {
   const known = names.filter((name) => typed.some((word) => isNear(word, name)));
   const strange = typed.filter((word) => !names.some((name) => isNear(word, name)));
+  // There are only fourteen day names, so two to a guess would surely find a lone one.
+  if (known.length === 1 && isDayName(known[0]) && strange.some(isDayName)) return false;
   return known.length > 0 && known.length >= Math.min(2, names.length) && strange.length <= 1;
 }
 
@@ -23,6 +25,7 @@ function isNameOf(typed, names) {
 async function guessHonoree(ctx, uid, answer) {
   const count = await transact(ctx, async (tx) => {
     const account = await readAccount(ctx, uid, tx);
+    ensure(account, 'code-expired');
     ensure(account.nameGuesses < MOST_GUESSES, 'guesses-used');
     writeAccount(ctx, tx, { ...account, nameGuesses: account.nameGuesses + 1 });
     return MOST_GUESSES - account.nameGuesses - 1;

@@ -39,9 +39,14 @@ async function hashNew(password, phone) {
 
 const failuresRef = (ctx, phone) => counterRef(ctx, `password failures of ${phone}`);
 
-/** Only while a number has had one holder: being its new one must not buy guesses at the last one's. */
+/**
+ * Only while a number has had one holder: being its new one must not buy guesses at the last one's.
+ * True if they were forgiven.
+ */
 async function forgiveFailures(ctx, phone) {
-  if ((await holdersOf(ctx, phone)).length === 1) await failuresRef(ctx, phone).delete();
+  if ((await holdersOf(ctx, phone)).length > 1) return false;
+  await failuresRef(ctx, phone).delete();
+  return true;
 }
 
 /** Counts a failure before the check, so that parallel guesses meet the back-off too. */
@@ -60,6 +65,13 @@ function takeAttempt(ctx, phone) {
   });
 }
 
+/** Undoes `takeAttempt`, for a password that was right. */
+const returnAttempt = (ctx, phone) =>
+  transact(ctx, async (tx) => {
+    const { count } = (await read(failuresRef(ctx, phone), tx)) ?? {};
+    if (count) tx.update(failuresRef(ctx, phone), { count: count - 1, waitUntil: new Date(0) });
+  });
+
 /**
  * The account with this password, or null. An unknown phone costs the same work as a known one.
  * @param {?object[]} accounts those of the number, with null for one that does not exist
@@ -69,7 +81,7 @@ async function findByPassword(ctx, phone, accounts, password) {
   for (const account of accounts) {
     const stored = account?.passwordHash ?? { key: '' };
     if (!sameSecret((await hash(password, stored)).key, stored.key)) continue;
-    await forgiveFailures(ctx, phone);
+    if (!(await forgiveFailures(ctx, phone))) await returnAttempt(ctx, phone);
     return account;
   }
   return null;

@@ -41,14 +41,16 @@ const knowsPhone = (account, phoneId) =>
 const latestUsed = (sessions) =>
   Object.entries(sessions).sort(([, a], [, b]) => b.usedAt - a.usedAt);
 
-function withSession(account, sessionId, { phoneId, phoneName = null, passwordHash }, now) {
+function withSession(account, sessionId, proof, now) {
+  const { phoneId, phoneName = null, passwordHash } = proof;
+  const phoneKey = phoneId ? shortDigest(phoneId) : (proof.phoneKey ?? null);
   const others = passwordHash ? [] : latestUsed(account.sessions).slice(0, MOST_PHONES - 1);
-  const phones = [...(phoneId ? [shortDigest(phoneId)] : []), ...account.knownPhones];
+  const phones = [phoneKey, ...account.knownPhones].filter(Boolean);
   return {
     ...account,
     sessions: {
       ...Object.fromEntries(others),
-      [sessionId]: { phoneName, signedInAt: now, usedAt: now },
+      [sessionId]: { phoneKey, phoneName, signedInAt: now, usedAt: now },
     },
     knownPhones: [...new Set(phones)].slice(0, MOST_PHONES),
     passwordHash: passwordHash ?? account.passwordHash,
@@ -64,6 +66,7 @@ function withSession(account, sessionId, { phoneId, phoneName = null, passwordHa
  * @param {(account: ?object) => void} [proof.ensureStill] refuses if the proof has lapsed meanwhile
  * @param {object} [proof.passwordHash] becomes the password, which ends every other sign-in
  * @param {?string} [proof.phoneId] with `phoneName`, as the phone gave them
+ * @param {?string} [proof.phoneKey] in place of `phoneId`, from that phone's last sign-in
  */
 async function openSession(ctx, phone, proof = {}) {
   const uid = proof.uid ?? (await holderOf(ctx, phone));
@@ -98,19 +101,29 @@ async function openSession(ctx, phone, proof = {}) {
   return { token, profile: { id: uid, phone, displayName, hasPassword, createdAt, sessionId } };
 }
 
-const signOutPhone = (ctx, { data: { userId, sessionId } }) =>
-  transact(ctx, async (tx) => {
+async function signOutPhone(ctx, request) {
+  const { userId, sessionId } = request.data;
+  const caller = await request.identify().catch((error) => {
+    if (error.code !== 'signed-out') throw error;
+  });
+  const isFromAfar = caller?.uid === userId && caller.sessionId !== sessionId;
+  await transact(ctx, async (tx) => {
     const account = await readAccount(ctx, userId, tx);
     if (!account || !Object.hasOwn(account.sessions, sessionId)) return;
-    delete account.sessions[sessionId];
-    writeAccount(ctx, tx, account);
+    const { [sessionId]: ended, ...sessions } = account.sessions;
+    // A lost phone may still hold the SIM, so its next sign-in must be told as a new phone's.
+    const isLost =
+      isFromAfar && Object.values(sessions).every(({ phoneKey }) => phoneKey !== ended.phoneKey);
+    const knownPhones = account.knownPhones.filter((key) => !isLost || key !== ended.phoneKey);
+    writeAccount(ctx, tx, { ...account, sessions, knownPhones });
     // A change to the profile makes that phone's listener meet the rules, and be refused, at once.
     tx.update(userRef(ctx, userId), { securedAt: new Date(ctx.now()) });
   });
+}
 
 async function listPhones(ctx, { uid, sessionId }) {
   const { sessions } = await readAccount(ctx, uid);
-  const phones = latestUsed(sessions).map(([id, each]) => ({
+  const phones = latestUsed(sessions).map(([id, { phoneKey, ...each }]) => ({
     ...each,
     sessionId: id,
     isThis: id === sessionId,

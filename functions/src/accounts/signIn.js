@@ -16,7 +16,8 @@ const TICKET_MS = 15 * 60 * 1000;
 const ticketFor = (ctx, { id, usedAt }, expiresAt) =>
   `${expiresAt}-${sign(ctx, 'dormant', `${id}:${usedAt}:${expiresAt}`).toString('hex')}`;
 
-async function accountOfTicket(ctx, { phone, ticket }) {
+async function accountOfTicket(ctx, { phone, ticket, password }) {
+  if (password) passwords.refuseCommon(password, phone);
   const account = await readAccount(ctx, await holderOf(ctx, phone));
   const expiresAt = parseInt(ticket, 10);
   ensure(
@@ -25,6 +26,9 @@ async function accountOfTicket(ctx, { phone, ticket }) {
   );
   return account;
 }
+
+const stillUnused = (checked) => (account) =>
+  ensure(account?.usedAt === checked.usedAt, 'code-expired');
 
 /** `data` may have a `password` to set. */
 async function open(ctx, { phone, password, phoneId, phoneName }, proof) {
@@ -69,14 +73,16 @@ async function proveAccount(ctx, { data }) {
     await guessHonoree(ctx, account.id, data.answer);
     await passwords.forgiveFailures(ctx, data.phone);
   }
-  const ensureStill = (now) => ensure(now?.usedAt === account.usedAt, 'code-expired');
-  return open(ctx, data, { uid: account.id, ensureStill });
+  return open(ctx, data, { uid: account.id, ensureStill: stillUnused(account) });
 }
 
 /** Gives the number an empty account, and leaves the dormant one as it is. */
 async function startAfresh(ctx, { data }) {
-  const { id } = await accountOfTicket(ctx, data);
-  await transact(ctx, (tx) => passOn(ctx, tx, data.phone, id));
+  const account = await accountOfTicket(ctx, data);
+  await transact(ctx, async (tx) => {
+    stillUnused(account)(await readAccount(ctx, account.id, tx));
+    await passOn(ctx, tx, data.phone, account.id);
+  });
   return open(ctx, data);
 }
 
@@ -88,8 +94,8 @@ async function setPassword(ctx, { uid, sessionId, data: { password, currentPassw
     ensure(isRight, 'current-password-wrong');
   }
   const ensureStill = (now) => ensure(now?.sessions[sessionId], 'signed-out');
-  const { phoneName } = account.sessions[sessionId] ?? {};
-  return open(ctx, { phone, password, phoneName }, { uid, ensureStill });
+  const { phoneName, phoneKey } = account.sessions[sessionId] ?? {};
+  return open(ctx, { phone, password, phoneName }, { uid, phoneKey, ensureStill });
 }
 
 module.exports = {

@@ -1,9 +1,9 @@
 // Deletes an event.
 
 const { ensure } = require('../../domain/refusal');
+const { changeBookFor } = require('../book/change');
 const { COLLECTIONS, eventRef } = require('../book/parts');
-const { deleteAll, matching, writeEach } = require('../common/store');
-const { changeDrained } = require('../entries/drain');
+const { countOf, deleteAll, matching, writeEach } = require('../common/store');
 const { notices } = require('../inbox/notices');
 const { post } = require('../inbox/post');
 
@@ -20,24 +20,25 @@ async function purgeEvent(ctx, eventId, keptUserId) {
   }
 }
 
-/** Only the owner may, and only while the event has no record of any kind. */
-async function deleteEvent(ctx, request) {
-  const { event, uid } = request;
-  await changeDrained(ctx, request, (book) => {
-    ensure(book.event.ownerId === uid, 'not-allowed');
-    ensure(!Object.keys(COLLECTIONS).some((part) => book.ledger.latest[part]), 'has-records');
-    book.delete(eventRef(ctx, event.id));
+/**
+ * Only the owner may, and only while the event has no record of any kind. It is one transaction,
+ * since nobody could ask again for the rest of an event that is gone.
+ */
+const deleteEvent = (ctx, request) =>
+  changeBookFor(ctx, request, async (book) => {
+    const { event, tx } = book;
+    ensure(event.ownerId === request.uid, 'not-allowed');
+    const all = (collection) => matching(ctx, collection, { eventId: event.id });
+    for (const collection of Object.values(COLLECTIONS)) {
+      ensure(!(await countOf(all(collection).limit(1), tx)), 'has-records');
+    }
+    const target = eventRef(ctx, event.id);
+    for (const query of [all('memberships'), all('notifications'), target.collection('book')]) {
+      for (const doc of (await tx.get(query.select())).docs) book.delete(doc.ref);
+    }
+    book.delete(target);
+    const others = event.memberIds.filter((id) => id !== request.uid);
+    post(ctx, book, event, others, notices.eventDeleted());
   });
-  await purgeEvent(ctx, event.id);
-  const batch = ctx.db.batch();
-  post(
-    ctx,
-    batch,
-    event,
-    event.memberIds.filter((id) => id !== uid),
-    notices.eventDeleted(),
-  );
-  await batch.commit();
-}
 
 module.exports = { deleteEvent, purgeEvent };

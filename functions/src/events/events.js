@@ -82,16 +82,15 @@ async function createEvent(ctx, { uid, data: { id, ...details } }) {
 async function updateEvent(ctx, request) {
   const { eventId, changed, ...details } = request.data;
   const changes = Object.entries(details).filter(([name]) => !changed || changed.includes(name));
-  const event = await changeBookFor(ctx, request, async (book) => {
+  await changeBookFor(ctx, request, async (book) => {
     const after = { ...book.event, ...Object.fromEntries(changes) };
     book.changeEvent(Object.fromEntries(changes));
     // Until a receipt carries it, the prefix follows the name.
     if (book.ledger.nextSeq === 1) {
       book.changeEvent({ receiptPrefix: await prefixFor(ctx, after.ownerId, after) });
     }
-    return after;
   });
-  await renameInInboxes(ctx, event);
+  await renameInInboxes(ctx, eventId);
 }
 
 /** A handler that saves a form's values on the event. */

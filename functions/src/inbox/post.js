@@ -4,7 +4,7 @@ const { activeMembersOf } = require('../../domain/event');
 const { noticeText } = require('../../domain/noticeText');
 const { roleOf } = require('../../domain/roles');
 const { shortDigest } = require('../common/secrets');
-const { inPages, matching, readEach, ref, serverTime, transact } = require('../common/store');
+const { inPages, matching, read, readEach, ref, serverTime, transact } = require('../common/store');
 
 function noticeRef(ctx, eventId, userId, { kind, topic = '' }) {
   return ref(ctx, 'notifications', shortDigest([eventId, userId, kind, topic].join('/')));
@@ -55,9 +55,13 @@ const NO_EVENT = { id: null, name: null, roster: {} };
 /** Posts a notice about the user's own account. */
 const postToUser = (ctx, writer, userId, notice) => post(ctx, writer, NO_EVENT, [userId], notice);
 
-/** Gives an event's inbox items its present name. */
-const renameInInboxes = (ctx, { id: eventId, name: eventName }) =>
-  changeEach(ctx, { eventId }, (item) => item.eventName !== eventName && { eventName });
+/** Gives an event's inbox items its present name, and starts over if that changes meanwhile. */
+async function renameInInboxes(ctx, eventId, nameGiven) {
+  const eventName = (await read(ref(ctx, 'events', eventId)))?.name;
+  if (!eventName || eventName === nameGiven) return;
+  await changeEach(ctx, { eventId }, (item) => item.eventName !== eventName && { eventName });
+  await renameInInboxes(ctx, eventId, eventName);
+}
 
 /** Takes a deleted user's name or number out of other people's inboxes. */
 const forgetInInboxes = (ctx, personId) =>

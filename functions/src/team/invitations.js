@@ -6,7 +6,7 @@ const { ensure } = require('../../domain/refusal');
 const { roleOf } = require('../../domain/roles');
 const { holderOf } = require('../accounts/numbers');
 const { changeBook, changeBookFor } = require('../book/change');
-const { countOf, matching, membershipRef, read, serverTime } = require('../common/store');
+const { countOf, matching, membershipRef, read, readAll, serverTime } = require('../common/store');
 const { notices } = require('../inbox/notices');
 const { organisersOf, post, withdraw } = require('../inbox/post');
 const { newMember, saveRoster } = require('./roster');
@@ -57,6 +57,11 @@ function dropInvitation(ctx, book, { userId, role, wasActive }) {
   withdraw(ctx, book, book.event, [userId], notices.invite(role));
 }
 
+async function dropInvitations(ctx, book) {
+  const open = matching(ctx, 'memberships', { eventId: book.event.id, status: 'invited' });
+  for (const invitation of await readAll(open, book.tx)) dropInvitation(ctx, book, invitation);
+}
+
 function answerInvitation(ctx, { uid, data: { eventId, accept } }) {
   const target = membershipRef(ctx, eventId, uid);
   return changeBook(ctx, eventId, async (book) => {
@@ -66,8 +71,6 @@ function answerInvitation(ctx, { uid, data: { eventId, accept } }) {
       ensure(!accept || roleOf(event, uid), 'invitation-gone');
       return;
     }
-    // Nobody is left on an event whose last member deleted their account.
-    ensure(!accept || event.ownerId, 'invitation-gone');
     if (!accept) {
       dropInvitation(ctx, book, membership);
       const guest = { id: uid, name: formatPhone(membership.invitedPhone) };
@@ -90,4 +93,4 @@ function cancelInvitation(ctx, request) {
   });
 }
 
-module.exports = { answerInvitation, cancelInvitation, inviteMember };
+module.exports = { answerInvitation, cancelInvitation, dropInvitations, inviteMember };
