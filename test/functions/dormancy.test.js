@@ -100,6 +100,14 @@ sceneTest('one guess cannot try two day names', async ({ world, organiser }) => 
   expect(await outcomeOf(prove('Ama Serwaa'))).toBe('ok');
 });
 
+sceneTest('an honoree known only by a day name gives two tries', async ({ world, organiser }) => {
+  world.skip(IDLE_MS);
+  const { prove } = await challenge(world, organiser.phone);
+  expect(await outcomeOf(prove('Kofi'))).toBe('answer-wrong');
+  expect(await outcomeOf(prove('Yaa Asantewaa'))).toBe('guesses-used');
+  expect(await outcomeOf(prove('Ama'))).toBe('guesses-used');
+});
+
 sceneTest(
   'the right to answer is for one number, and lapses with time or the account’s use',
   async ({ world, organiser, agent }) => {
