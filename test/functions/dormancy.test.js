@@ -68,8 +68,8 @@ sceneTest(
 
 sceneTest(
   'ten wrong names end the guessing for good, and leave the password',
-  async ({ world, organiser, agent }) => {
-    await world.event(organiser, { honoree });
+  async ({ world, organiser, agent, as, event }) => {
+    await as(organiser, 'updateEvent', { ...(await event()), honoree });
     await world.event(agent, { honoree: 'Kwame Antwi' });
     await organiser.call('setPassword', { password });
     world.skip(IDLE_MS);
