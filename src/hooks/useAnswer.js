@@ -4,6 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectHasSignal } from '../store/feeds/slice';
+import { useServices } from './useServices';
 
 const RETRY_MS = 5000;
 
@@ -13,6 +14,7 @@ const RETRY_MS = 5000;
  */
 export function useAnswer(operation) {
   const dispatch = useDispatch();
+  const { reportError } = useServices();
   const hasSignal = useSelector(selectHasSignal);
   const focused = useIsFocused();
   const [{ answer, problem }, setOutcome] = useState({});
@@ -24,9 +26,10 @@ export function useAnswer(operation) {
     if (focused) {
       dispatch(operation()).then(
         (fresh) => isWanted && setOutcome({ answer: fresh }),
-        ({ code }) => {
+        (error) => {
+          reportError(error);
           if (!isWanted) return;
-          setOutcome({ problem: code });
+          setOutcome({ problem: error.code });
           timer = setTimeout(() => setAskings(askings + 1), RETRY_MS);
         },
       );
@@ -35,7 +38,7 @@ export function useAnswer(operation) {
       isWanted = false;
       clearTimeout(timer);
     };
-  }, [dispatch, operation, hasSignal, focused, askings]);
+  }, [dispatch, reportError, operation, hasSignal, focused, askings]);
 
   return { answer, problem, askAgain: () => setAskings((count) => count + 1) };
 }

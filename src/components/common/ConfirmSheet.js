@@ -7,16 +7,9 @@ import Notice from './Notice';
 import Sheet from './Sheet';
 
 /** `words` names the wording: a title, a text and the button's label. */
-export default function ConfirmSheet({
-  words,
-  params,
-  thunk,
-  onClose,
-  onDone = onClose,
-  children,
-}) {
+export default function ConfirmSheet({ words, params, thunk, onClose, children }) {
   const { run, busy, error } = useAction();
-  const onPress = () => run(thunk, true, onDone);
+  const onPress = () => run(thunk, true, onClose);
   return (
     <Sheet
       title={t(`${words}.title`, params)}

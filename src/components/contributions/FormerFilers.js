@@ -1,41 +1,46 @@
-// For each former member with conflicts: a way to void them all and stop any more.
+// For each former member among `filerIds`: a way to clear all that they filed, and stop any more.
 
 import { useState } from 'react';
 import { membersOf } from '../../../functions/domain/event';
 import { formatMoney } from '../../../functions/domain/money';
 import { sumPesewas } from '../../../functions/domain/totals';
+import { useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
+import { selectAttention } from '../../store/book/reckonings';
 import { stopFormerMember } from '../../store/team/operations';
 import Button from '../common/Button';
 import ReasonSheet from '../forms/ReasonSheet';
 
-export default function FormerFilers({ event, conflicts }) {
-  const [chosen, setChosen] = useState(null);
-  const filedBy = ({ id }) => conflicts.filter(({ recordedById }) => recordedById === id);
-  const filers = membersOf(event).filter(
-    (each) => each.status === 'removed' && filedBy(each).length,
-  );
-  const filed = chosen && filedBy(chosen);
+export default function FormerFilers({ event, filerIds }) {
+  const { conflicts } = useReckoning(selectAttention, event.id);
+  const [chosenId, setChosenId] = useState(null);
+  const filers = membersOf(event)
+    .filter(({ id, status }) => status === 'removed' && filerIds.includes(id))
+    .map(({ id, name }) => {
+      const filed = conflicts.filter(({ recordedById }) => recordedById === id);
+      return {
+        id,
+        words: filed.length ? 'conflicts.stop' : 'requests.stop',
+        params: { name, count: filed.length, amount: formatMoney(sumPesewas(filed)) },
+      };
+    });
+  const chosen = filers.find(({ id }) => id === chosenId);
   return (
     <>
-      {filers.map((member) => (
+      {filers.map(({ id, words, params }) => (
         <Button
-          key={member.id}
-          look="quiet"
-          label={t('conflicts.stop.menu', { name: member.name })}
-          onPress={() => setChosen(member)}
+          key={id}
+          look="outline"
+          label={t(`${words}.menu`, params)}
+          onPress={() => setChosenId(id)}
         />
       ))}
       {chosen ? (
         <ReasonSheet
-          words="conflicts.stop"
-          params={{
-            name: chosen.name,
-            count: filed.length,
-            amount: formatMoney(sumPesewas(filed)),
-          }}
+          words={chosen.words}
+          params={chosen.params}
           save={({ reason }) => stopFormerMember({ eventId: event.id, userId: chosen.id, reason })}
-          onClose={() => setChosen(null)}
+          onClose={() => setChosenId(null)}
         />
       ) : null}
     </>

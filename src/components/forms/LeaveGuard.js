@@ -14,7 +14,7 @@ const AFTER_SAVING = ['REPLACE', 'POP_TO'];
 /** `alsoTyped` is for text outside the form. */
 export default function LeaveGuard({ control, alsoTyped = false }) {
   const navigation = useNavigation();
-  const { isDirty } = useFormState({ control });
+  const { isDirty, isSubmitting } = useFormState({ control });
   const [leaving, setLeaving] = useState(null);
 
   useBeforeLeaving((action) => {
@@ -23,14 +23,16 @@ export default function LeaveGuard({ control, alsoTyped = false }) {
     return asks;
   });
 
+  // A save that is on its way may land, so leaving then discards nothing for certain.
+  const words = isSubmitting ? 'leave.saving' : 'leave';
   return leaving ? (
     <Sheet
-      title={t('leave.title')}
-      closeLabel={t('leave.stay')}
+      title={t(`${words}.title`)}
+      closeLabel={t(`${words}.stay`)}
       onClose={() => setLeaving(null)}
-      action={{ label: t('leave.discard'), onPress: () => navigation.dispatch(leaving) }}
+      action={{ label: t(`${words}.confirm`), onPress: () => navigation.dispatch(leaving) }}
     >
-      <AppText>{t('leave.text')}</AppText>
+      <AppText>{t(`${words}.text`)}</AppText>
     </Sheet>
   ) : null;
 }

@@ -32,18 +32,26 @@ const SCREENS = {
   closed: 'Dashboard',
   sms_failed: 'EventSettings',
   handover: 'Collector',
-  account: 'Phones',
+};
+
+// These come before their kind's. An item about an event that the user no longer has opens nothing.
+const SCREENS_BY_MESSAGE = {
+  invitationDeclined: 'Team',
+  madeOwner: 'Team',
+  roleChanged: 'Dashboard',
+  newPhone: 'Phones',
+  newPassword: 'ChangePassword',
 };
 
 export default function NotificationCard({ item, onRead }) {
   const navigation = useNavigation();
-  const { kind, eventId, contributionId, collectorId, read } = item;
+  const { kind, message, eventId, contributionId, collectorId, read } = item;
+  const screen = SCREENS_BY_MESSAGE[message] ?? SCREENS[kind];
 
   function open() {
     onRead(item);
     if (contributionId) navigation.navigate('Receipt', { eventId, id: contributionId });
-    else if (SCREENS[kind])
-      navigation.navigate(SCREENS[kind], { eventId, ...(collectorId && { collectorId }) });
+    else if (screen) navigation.navigate(screen, { eventId, ...(collectorId && { collectorId }) });
   }
 
   return (

@@ -95,7 +95,7 @@ export default function RecordForm({ eventId, id, replacing, typed }) {
         control={control}
         recipients={event.recipients}
         collectors={collectors}
-        startsOpen={Boolean(replacing)}
+        startsOpen={Boolean(replacing ?? typed)}
       />
       <LeaveGuard control={control} />
       {question ? (

@@ -5,8 +5,10 @@ import { formatPhone } from '../../../functions/domain/phone';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
+import Chips from '../../components/common/Chips';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
 import Screen from '../../components/common/Screen';
+import { worded } from '../../components/forms/options';
 import Submit from '../../components/forms/Submit';
 import TextField from '../../components/forms/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -15,20 +17,38 @@ import { proveAccount, startAfresh } from '../../store/session/operations';
 
 /** Its params are the `phone`, the server's `ticket`, and the `password` if one is being reset. */
 export default function DormantScreen({ route: { params } }) {
+  const [way, setWay] = useState('name');
   const [starting, setStarting] = useState(false);
   const form = useSchemaForm('proof', { phone: params.phone, answer: '' }, (values, isPresent) =>
     proveAccount({ ...params, ...values }, isPresent),
   );
+
+  // A name shows as it is typed, so a password must not stay in the field.
+  function chooseWay(chosen) {
+    if (chosen === way) return;
+    form.reset();
+    form.clear();
+    setWay(chosen);
+  }
+
   return (
     <Screen title={t('dormant.title')} subtitle={formatPhone(params.phone)}>
       <Card>
         <AppText>{t('dormant.text')}</AppText>
+        <Chips
+          fill
+          label={t('dormant.way')}
+          options={worded('dormant.ways', ['name', 'password'])}
+          value={way}
+          onChange={chooseWay}
+        />
         <TextField
+          key={way}
           control={form.control}
           name="answer"
-          kind="password"
-          label={t('dormant.answer')}
-          hint={t('dormant.hint')}
+          kind={way}
+          label={t(`dormant.answers.${way}`)}
+          hint={t(`dormant.hints.${way}`)}
           onSubmit={form.submit}
         />
         <Submit form={form} label={t('dormant.open')} />

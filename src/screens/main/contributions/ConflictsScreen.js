@@ -64,7 +64,9 @@ export default function ConflictsScreen({ route }) {
           onPress={() => reopening.run(reopenEvent({ eventId }))}
         />
       ) : null}
-      {may('manageTeam') ? <FormerFilers event={event} conflicts={conflicts} /> : null}
+      {may('manageTeam') ? (
+        <FormerFilers event={event} filerIds={conflicts.map(({ recordedById }) => recordedById)} />
+      ) : null}
     </Card>
   );
 

@@ -61,8 +61,8 @@ export default function AttentionScreen({ navigation, route }) {
 
   return (
     <Screen title={t('attention.title')} subtitle={event.name}>
-      <Requests event={event} />
       <FormerFilers event={event} filerIds={requests.map(({ entry }) => entry.voidRequest.by)} />
+      <Requests event={event} />
       {doubles.map((pair, at) => (
         <DoubleCard
           key={pair.second.id}
