@@ -69,6 +69,7 @@ test('with damaged storage the app opens, and says what it could not read', asyn
 test('an action that keeps failing shows its cause and holds up no gift', async ({
   funeral,
   world,
+  crashes,
 }) => {
   const phone = await funeral.open();
   await phone.intercept('recordExpense', (route) => route.fulfill(INTERNAL));
@@ -82,6 +83,7 @@ test('an action that keeps failing shows its cause and holds up no gift', async 
   await phone.tap('Send now');
   await phone.sees('Everything is sent');
   expect(await world.list('expenses', { eventId: funeral.eventId })).toHaveLength(1);
+  expect(crashes.splice(0)).toEqual([expect.stringContaining('A call failed')]);
 });
 
 test('an expense that the server refuses stays in sight, and the accounts leave the phone', async ({
@@ -206,6 +208,7 @@ test('a new owner finds an open request, and 200 newer items hide no invitation'
     phone: heir.phone,
     role: 'agent',
   });
+  await organiser.call('handOverEvent', { eventId, userId: heir.uid });
   const batch = world.ctx.db.batch();
   for (let count = 1; count <= 200; count += 1) {
     const item = { userId: heir.uid, eventId, kind: 'closed', message: 'closed', read: true };
@@ -215,7 +218,6 @@ test('a new owner finds an open request, and 200 newer items hide no invitation'
     });
   }
   await batch.commit();
-  await organiser.call('handOverEvent', { eventId, userId: heir.uid });
 
   const phone = await newPhone(heir);
   await phone.tab('Inbox, 2 unread');

@@ -58,7 +58,7 @@ test('an invitation can be declined or cancelled, and raises a notification that
   await phone.sees('Nothing new');
 
   await invite();
-  await phone.sees('You are invited to join as an announcer.');
+  await phone.sees('Yaw Boateng invites you to join as an announcer.');
   const organiser = await funeral.open();
   await organiser.tap('Team', /^Cancel the invitation/);
   await phone.sees('Nothing new');
@@ -71,8 +71,12 @@ test('a demoted organiser loses the copy of the books, and can leave', async ({
   const { eventId, agent } = funeral;
   await world.record(eventId, funeral.organiser, [{ contributorPhone: '0302123456' }]);
   const owner = await funeral.open();
-  await owner.tap('Team', /^Akua Frimpong/);
-  const setRole = (role) => owner.role('radio', role, owner.page.getByRole('dialog')).click();
+  await owner.tap('Team');
+  async function setRole(role) {
+    await owner.tap(/^Akua Frimpong/);
+    await owner.role('radio', role, owner.page.getByRole('dialog')).click();
+    await owner.confirm('Change role');
+  }
   await setRole('Organiser');
 
   const phone = await funeral.open(agent);

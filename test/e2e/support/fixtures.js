@@ -4,6 +4,12 @@ import { test as base, expect } from '@playwright/test';
 import { createWorld } from '../../../dev/backend/world';
 import { Phone } from '../../../dev/browser/Phone';
 
+/** The world signs a person in to make them, so their first real phone would pass for a second. */
+async function withdrawNewPhoneNotices(world, { uid }) {
+  const notices = await world.list('notifications', { userId: uid, message: 'newPhone' });
+  await Promise.all(notices.map(({ id }) => world.ctx.db.doc(`notifications/${id}`).delete()));
+}
+
 export const test = base.extend({
   world: [
     async ({}, provide) => {
@@ -22,7 +28,7 @@ export const test = base.extend({
   },
 
   /** `newPhone()` is a fresh install in its own browser context; `newPhone(person)` is signed in. */
-  async newPhone({ browser, crashes }, provide) {
+  async newPhone({ browser, crashes, world }, provide) {
     const contexts = [];
     await provide(async (person, options) => {
       const context = await browser.newContext(options);
@@ -30,7 +36,10 @@ export const test = base.extend({
       const phone = new Phone(await context.newPage());
       phone.page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
       await phone.page.goto('/');
-      if (person) await phone.signIn(person.phone);
+      if (person) {
+        await phone.signIn(person.phone);
+        await withdrawNewPhoneNotices(world, person);
+      }
       return phone;
     });
     await Promise.all(contexts.map((context) => context.close()));
