@@ -82,7 +82,10 @@ const ACTIONS = {
   verifyCode: signingIn(schemas.code),
   signInWithPassword: signingIn(schemas.passwordSignIn),
   resetPassword: signingIn(schemas.passwordReset),
-  proveAccount: signingIn(schemas.proof, afterCode),
+  proveAccount: signingIn(schemas.proof, {
+    ...afterCode,
+    isPassword: field((value) => value === true),
+  }),
   startAfresh: signingIn(schemas.phone, afterCode),
   // A sign-in's id is a secret of its account, so a phone that is already signed out can end its own.
   signOutPhone: general(ANYONE, { userId: id, sessionId: id }),

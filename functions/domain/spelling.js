@@ -38,6 +38,7 @@ const SAME_SOUNDS = [
   [/ph/g, 'f'],
   [/ck|c(?![ei])/g, 'k'],
   [/([aeiou])h/g, '$1'],
+  [/er(?=[^aeiouy])/g, 'e'],
   [/u/g, 'o'],
   [/(ey|ie|y)$/, 'i'],
   [/(.)\1+/g, '$1'],

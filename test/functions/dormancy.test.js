@@ -100,6 +100,16 @@ sceneTest('one guess cannot try two day names', async ({ world, organiser }) => 
   expect(await outcomeOf(prove('Ama Serwaa'))).toBe('ok');
 });
 
+sceneTest('a mistyped password uses up no guess at a name', async ({ world, organiser }) => {
+  await world.event(organiser, { honoree: 'Madam Sɛɛwaa Ofori' });
+  world.skip(IDLE_MS);
+  const { prove } = await challenge(world, organiser.phone);
+  for (const typed of ['Kofi', 'Yaw']) {
+    expect(await outcomeOf(prove(typed, { isPassword: true }))).toBe('password-wrong');
+  }
+  expect(await outcomeOf(prove('serwah ofori'))).toBe('ok');
+});
+
 sceneTest('an honoree known only by a day name gives two tries', async ({ world, organiser }) => {
   world.skip(IDLE_MS);
   const { prove } = await challenge(world, organiser.phone);

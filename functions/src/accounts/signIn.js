@@ -70,6 +70,7 @@ async function signInWithPassword(ctx, { data: { password, ...data } }) {
 async function proveAccount(ctx, { data }) {
   const account = await accountOfTicket(ctx, data);
   if (!(await passwords.findByPassword(ctx, data.phone, [account], data.answer))) {
+    ensure(!data.isPassword, 'password-wrong');
     await guessHonoree(ctx, account.id, data.answer);
     await passwords.forgiveFailures(ctx, data.phone);
   }

@@ -100,6 +100,7 @@ function readBook(ctx, { uid, data, ensureAllowed }) {
       pending: named.filter(isPending).map(([, { id }]) => id),
       ...(isNews(event.revision) && { eventName: event.name, ...(role && { event }) }),
       ...(role && isNews(ledger.latest.totals) && { totals: packedTotals(book, uid) }),
+      ...(event.roster[uid].stopped && { stopped: true }),
       ...team,
     };
   }

@@ -20,7 +20,7 @@ export default function DormantScreen({ route: { params } }) {
   const [way, setWay] = useState('name');
   const [starting, setStarting] = useState(false);
   const form = useSchemaForm('proof', { phone: params.phone, answer: '' }, (values, isPresent) =>
-    proveAccount({ ...params, ...values }, isPresent),
+    proveAccount({ ...params, ...values, isPassword: way === 'password' }, isPresent),
   );
 
   // A name shows as it is typed, so a password must not stay in the field.

@@ -78,7 +78,7 @@ export const queuedAction =
 export function selectIsDismissible(state, item) {
   if (!item.refusal || !isEntry(item)) return Boolean(item.refusal);
   return (
-    item.refusal.code === 'event-gone' ||
+    ['event-gone', 'member-stopped'].includes(item.refusal.code) ||
     selectEntry(state, item.eventId, item.id)?.status === 'void'
   );
 }

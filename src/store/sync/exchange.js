@@ -89,8 +89,9 @@ function entryOutcomes(entries, taken, page, arrived) {
     if (taken || isThere(item)) return [item, { failed: true }];
     // One that was there already fails its whole batch, through no fault of the others.
     if (someWereThere) return [item, { skipped: true }];
-    const refusal = entries.length === 1 ? { code: 'entry-refused' } : null;
-    return [item, { failed: true, cause: 'entry-refused', refusal }];
+    const code = page.stopped ? 'member-stopped' : 'entry-refused';
+    const refusal = page.stopped || entries.length === 1 ? { code } : null;
+    return [item, { failed: true, cause: code, refusal }];
   });
 }
 
