@@ -54,7 +54,7 @@ service cloud.firestore {
             && isOptionalText(entry.reference, 40)
           : entry.amountPesewas is int && entry.amountPesewas == 0
             && entry.method == null && entry.reference == null)
-        && (entry.kind == 'in_kind' ? isText(entry.item, 120) : entry.item == null)
+        && (entry.kind == 'in_kind' ? isText(entry.item, 120) : isOptionalText(entry.item, 120))
         && (entry.kind == 'foreign'
           ? entry.foreignCurrency.matches('[A-Z]{3}') && isAmount(entry.foreignAmount)
           : entry.foreignCurrency == null && entry.foreignAmount == null);

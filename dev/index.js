@@ -8,7 +8,6 @@ import { createApp } from '../App';
 import { startFirebase } from '../src/config/firebase';
 import { createServices } from '../src/services';
 import { platform } from '../src/services/platform';
-import { searchEntries } from '../src/utils/search';
 import { FUNCTIONS_URL, PROJECT, emulators, hostOf } from './addresses';
 import Workbench from './panel/Workbench';
 import { desk } from './standIns/desk';
@@ -37,8 +36,7 @@ const services = createServices({
 
 // Browser tests read and set the stand-ins through this.
 window.desk = desk;
-// The benchmark times matching apart from drawing.
-window.searchEntries = (entries, query) => searchEntries(entries, query);
+
 
 const App = createApp(services);
 

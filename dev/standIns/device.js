@@ -68,7 +68,7 @@ export const device = {
     shareText: (text) => share('Text', text, 'text/plain'),
     // A phone turns this page into the PDF. Here the browser's own Print does.
     sharePdf: ({ name, html }) => share(name, html, 'text/html'),
-    printPage: (html) => share('Printed page', html, 'text/html'),
+    printPage: (html) => share('Printed page', html, 'text/html').then(() => true),
     clear: async () => desk.set({ files: [] }),
   },
 

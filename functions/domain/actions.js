@@ -2,8 +2,11 @@
 // dispatch and the access tests all read it.
 
 const { object } = require('yup');
+const announcing = require('./effects/announcing');
 const entries = require('./effects/entries');
 const money = require('./effects/money');
+const receipts = require('./effects/receipts');
+const recipients = require('./effects/recipients');
 const {
   always,
   field,
@@ -69,6 +72,22 @@ const onHandover = (who, input, effect) =>
 
 const minor = (row) => ({ ...row, minor: true });
 
+const onAnnouncement = (input, effect) =>
+  minor(
+    onEntry(
+      EVER_A_MEMBER,
+      { contributionId: optional(readId), receiptSeq: optional(readWhole), ...input },
+      effect,
+      'receiptSeq',
+    ),
+  );
+
+const onRecipients = (effect) =>
+  minor({
+    ...queued('manageEvent', schemas.recipient.fields, effect),
+    concerns: () => [['event', 'recipients']],
+  });
+
 const newRecord = (part, schema, effect) =>
   queued('keepAccounts', { id, ...schema.fields }, effect, part, ['id']);
 
@@ -95,7 +114,10 @@ const ACTIONS = {
   setPassword: general(SIGNED_IN, schemas.passwordChange.fields),
   planDeletion: general(SIGNED_IN),
   deleteAccount: general(SIGNED_IN, schemas.deletion.fields),
-  searchEvents: general(SIGNED_IN, schemas.search.fields),
+  searchEvents: general(SIGNED_IN, {
+    ...schemas.search.fields,
+    eventIds: optional(readList(readId, LIMITS.events)),
+  }),
   markRead: minor(general(SIGNED_IN, { ids: field(readList(readId, LIMITS.idsAtOnce)) })),
 
   createEvent: general(SIGNED_IN, { id, ...schemas.event.fields }),
@@ -106,8 +128,8 @@ const ACTIONS = {
   deleteEvent: online('manageEvent'),
   setSenderName: online('manageEvent', schemas.sender.fields),
   setAutoSms: online('manageEvent', { autoSms: yesOrNo }),
-  addRecipient: online('manageEvent', schemas.recipient.fields),
-  removeRecipient: online('manageEvent', schemas.recipient.fields),
+  addRecipient: onRecipients(recipients.addRecipient),
+  removeRecipient: onRecipients(recipients.removeRecipient),
   closeEvent: online('manageEvent'),
   reopenEvent: online('manageEvent'),
 
@@ -131,11 +153,6 @@ const ACTIONS = {
   drainEvent: online(EVER_A_MEMBER),
   reportSynced: online(EVER_A_MEMBER),
 
-  textReceipt: online('record', {
-    contributionId: id,
-    requestId: id,
-    reprint: field((value) => value === true),
-  }),
   checkDelivery: online('record', { contributionId: id }),
   thanksProgress: online('thank'),
   sendThanks: online('thank', { wording: field(readChoice(THANKS_WORDINGS)) }),
@@ -165,18 +182,25 @@ const ACTIONS = {
   ),
   admitContribution: onEntry('admit', {}, entries.admitContribution),
   keepSeparate: onEntry('admit', {}, entries.keepSeparate),
-  countReprint: minor(onEntry(EVER_A_MEMBER, { requestId: id }, entries.countReprint)),
-  markAnnounced: minor(
+
+  markPrinted: minor(onEntry(EVER_A_MEMBER, {}, receipts.markPrinted)),
+  countReprint: minor(onEntry(EVER_A_MEMBER, { requestId: id }, receipts.countReprint)),
+  textReceipt: minor(
     onEntry(
-      EVER_A_MEMBER,
-      { contributionId: optional(readId), receiptSeq: optional(readWhole), announced: yesOrNo },
-      entries.markAnnounced,
-      'receiptSeq',
+      'record',
+      { requestId: id, reprint: field((value) => value === true), sentBefore: optional(readWhole) },
+      receipts.textReceipt,
     ),
   ),
   dismissMessage: minor(
-    queued('readAll', { messageId: id }, entries.dismissMessage, 'messages', ['messageId']),
+    queued('record', { messageId: id }, receipts.dismissMessage, 'messages', ['messageId']),
   ),
+
+  markAnnounced: onAnnouncement(
+    { announced: yesOrNo, marks: optional(readList(readId, announcing.MOST_MARKS)) },
+    announcing.markAnnounced,
+  ),
+  readNext: onAnnouncement({}, announcing.readNext),
 
   recordHandover: newRecord('handovers', schemas.handover, money.recordHandover),
   answerHandover: onHandover(

@@ -9,9 +9,18 @@
  */
 function createDraft(event, find) {
   const changes = new Map();
+  let eventChanges = null;
   return {
     event,
     changes,
+
+    /** Changes the event's settings or team. With no fields it only tells phones to read them again. */
+    changeEvent(fields = {}) {
+      eventChanges = { ...eventChanges, ...fields };
+    },
+
+    /** The event's changed fields, or null if it has not changed. */
+    eventChanges: () => eventChanges,
 
     /** A record as it stands after the changes so far, or null. */
     get(part, key) {

@@ -6,7 +6,6 @@ const { searchKey } = require('./names');
 
 /** From the most public to the most private. */
 const ANNOUNCE_CHOICES = ['full', 'name_only', 'none'];
-const CURRENCIES = ['USD', 'GBP', 'EUR', 'CAD', 'XOF', 'NGN', 'AUD', 'CHF', 'ZAR', 'CNY', 'AED'];
 
 // These are printed on receipts and exports, so the server and the app share their wording.
 const KIND_NAMES = { cedis: 'Cedis', in_kind: 'In kind', foreign: 'Foreign notes' };
@@ -51,21 +50,33 @@ const isQueried = (entry) => (entry.voidRequest ? hasOpenRequest(entry) : Boolea
 /** Whether the giver asked that the team not be told what they gave. */
 const isPrivate = (entry) => entry.announce !== 'full';
 
-/** The fields that say what was given. */
+/** The fields that say what was given. Money of either kind can come with an `item`. */
 const giftOf = ({ kind, amountPesewas, item, foreignCurrency, foreignAmount }) => ({
   kind,
   amountPesewas,
-  ...(kind === 'in_kind' && { item }),
+  ...(item && { item }),
   ...(kind === 'foreign' && { foreignCurrency, foreignAmount }),
 });
 
-/** `GHS 50.00`, `GBP 100.00` or `10 packs of water`, for an entry or its gift. */
-function describeGift(gift) {
-  if (gift.kind === 'in_kind') return gift.item;
+/** `GHS 50.00` or `GBP 100.00`, or null for a gift with no money. */
+function describeMoney(gift) {
+  if (gift.kind === 'in_kind') return null;
   // A malformed entry may have no currency.
   if (gift.kind === 'foreign') return formatMoney(gift.foreignAmount, gift.foreignCurrency ?? '?');
   return formatMoney(gift.amountPesewas);
 }
+
+/** `GHS 50.00`, `10 packs of water` or `GHS 70.00 + A goat`, for an entry or its gift. */
+const describeGift = (gift) => [describeMoney(gift), gift.item].filter(Boolean).join(' + ');
+
+/** Whether a slip or a marked copy of an entry's receipt has been made, so that another is a reprint. */
+const hasCopy = (entry) => Boolean(entry.printed || entry.reprintCount);
+
+/**
+ * The ids of the announcers' marks on an entry or an announcement. An undo names the marks that it
+ * takes off, so it never erases one that its user had not seen. A mark from format 1 has no id.
+ */
+const marksOf = ({ marks, announced }) => marks ?? (announced ? ['unnamed'] : []);
 
 /** What the whole team may see of an entry. What the giver withheld is null. */
 const teamView = (entry) => ({
@@ -80,15 +91,23 @@ const teamView = (entry) => ({
 /**
  * What the announcer reads out for an entry.
  * @returns {?{ receiptSeq: number, contributorName: string, gift: ?object, from: ?string,
- *   givenTo: ?string, queried: boolean, announced: boolean, markedAt: ?number }} null if there is
- *   nothing to announce
+ *   givenTo: ?string, queried: boolean, announced: boolean, marks: string[], markedAt: ?number,
+ *   nextAt: ?number }} null if there is nothing to announce. `nextAt` is when it was put first.
  */
 function announcementOf(entry) {
   if (!counts(entry) || entry.announce === 'none') return null;
-  const { receiptSeq, contributorName, gift } = teamView(entry);
-  const { from, givenTo, markedAt = null } = entry;
-  const marks = { queried: isQueried(entry), announced: Boolean(entry.announced), markedAt };
-  return { receiptSeq, contributorName, gift, from, givenTo, ...marks };
+  return {
+    receiptSeq: entry.receiptSeq,
+    contributorName: entry.contributorName,
+    gift: teamView(entry).gift,
+    from: entry.from,
+    givenTo: entry.givenTo,
+    queried: isQueried(entry),
+    announced: Boolean(entry.announced),
+    marks: marksOf(entry),
+    markedAt: entry.markedAt ?? null,
+    nextAt: entry.nextAt ?? null,
+  };
 }
 
 /** Same name and gift from the same collector within two minutes. */
@@ -102,7 +121,6 @@ const looksLikeDuplicate = (a, b) =>
 module.exports = {
   ANNOUNCE_CHOICES,
   CONFLICT_REASONS,
-  CURRENCIES,
   KINDS,
   KIND_NAMES,
   METHODS,
@@ -111,12 +129,15 @@ module.exports = {
   announcementOf,
   counts,
   describeGift,
+  describeMoney,
   giftOf,
+  hasCopy,
   hasOpenRequest,
   isPrivate,
   isQueried,
   linkedNumber,
   looksLikeDuplicate,
+  marksOf,
   numberOf,
   provisionalNumber,
   teamView,

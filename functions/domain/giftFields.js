@@ -3,19 +3,13 @@
 // bounds in firestore.rules.
 
 const { object } = require('yup');
-const {
-  ANNOUNCE_CHOICES,
-  CURRENCIES,
-  KINDS,
-  KIND_NAMES,
-  METHODS,
-  METHOD_NAMES,
-} = require('./entry');
+const { CURRENCIES, currencyIn, readForeignAmount, withoutSign } = require('./currencies');
+const { ANNOUNCE_CHOICES, KINDS, KIND_NAMES, METHODS, METHOD_NAMES } = require('./entry');
 const fields = require('./fields');
 const { LIMITS } = require('./limits');
-const { checkAmount, formatFigures, toHundredths } = require('./money');
+const { formatFigures } = require('./money');
 const { formatPhone, toE164 } = require('./phone');
-const { Refusal } = require('./refusal');
+const { Refusal, ensure } = require('./refusal');
 const { cleanText } = require('./text');
 
 const { always, field, optional, readChoice, readId, readName, readPesewas, readText } = fields;
@@ -28,7 +22,9 @@ const words = (most) => ({ read: readText(most), freeText: true });
 /**
  * In the CSV's order.
  * - `read` makes the clean value of what was typed, and `required` refuses a blank.
- * - `onlyIf` is `[another field, a test of its value]`; when it fails the value is `absent`.
+ * - `onlyIf` is `[another field, a test of its value]`. When it fails the value is `absent`, or is
+ *   merely optional if the field says `elseOptional`. Text typed there is refused as `elseRefused`.
+ * - `searched` is how a search matches it: as a `name`, whose spelling is forgiven, or as `text`.
  * - `blank` is what a new form starts with, and `typed` turns a value back into a form's text.
  * - `label` heads its CSV column, and its line `onReceipt`. `shown` words its value there.
  * - `freeText` is kept as it was sent even if the server would have read it differently.
@@ -40,7 +36,7 @@ const GIFT_FIELDS = [
     freeText: true,
     required: true,
     label: 'Contributor',
-    searched: true,
+    searched: 'name',
   },
   {
     name: 'contributorPhone',
@@ -74,11 +70,12 @@ const GIFT_FIELDS = [
     name: 'reference',
     ...words(LIMITS.reference),
     onlyIf: ['method', (method) => method && method !== 'cash'],
+    elseRefused: 'reference-for-cash',
     label: 'Reference',
     onReceipt: true,
-    searched: true,
+    searched: 'text',
   },
-  { name: 'from', ...words(LIMITS.name), label: 'From', onReceipt: true, searched: true },
+  { name: 'from', ...words(LIMITS.name), label: 'From', onReceipt: true, searched: 'name' },
   {
     name: 'kind',
     read: readChoice(KINDS),
@@ -92,26 +89,26 @@ const GIFT_FIELDS = [
     ...words(LIMITS.name),
     required: true,
     onlyIf: ofKind('in_kind'),
+    elseOptional: true,
     label: 'Item',
-    searched: true,
+    searched: 'text',
   },
   {
     name: 'foreignCurrency',
     read: readChoice(CURRENCIES),
     required: true,
     onlyIf: ofKind('foreign'),
-    blank: CURRENCIES[0],
     label: 'Foreign currency',
   },
   {
     name: 'foreignAmount',
-    read: (value) => (typeof value === 'number' ? checkAmount(value) : toHundredths(value)),
+    read: readForeignAmount,
     required: true,
     onlyIf: ofKind('foreign'),
     typed: formatFigures,
     label: 'Foreign amount',
   },
-  { name: 'note', ...words(LIMITS.note), label: 'Note', onReceipt: true },
+  { name: 'note', ...words(LIMITS.note), label: 'Note', onReceipt: true, searched: 'text' },
   { name: 'collectorId', read: readId, required: true },
   { name: 'announce', read: readChoice(ANNOUNCE_CHOICES), required: true, blank: 'full' },
   { name: 'replacesId', read: readId },
@@ -121,14 +118,33 @@ const GIFT_FIELDS = [
 const byName = (valueOf) =>
   Object.fromEntries(GIFT_FIELDS.map((each) => [each.name, valueOf(each)]));
 
-const giftSchema = object(
-  byName(({ read, required, onlyIf, absent = null }) => {
-    const schema = (required ? field : optional)(read);
-    if (!onlyIf) return schema;
-    const [other, test] = onlyIf;
-    return always(absent).when(other, ([value], unused) => (test(value) ? schema : unused));
-  }),
-);
+const isTyped = (value) => typeof value === 'string' && cleanText(value) !== '';
+
+/**
+ * A form's values with the choices that its text implies: an amount beside a gift in kind makes it
+ * cedis with an item, and a sign such as £ names the currency.
+ */
+function withImpliedChoices(typed) {
+  const { kind, amountPesewas, foreignAmount } = typed;
+  if (kind === 'in_kind' && isTyped(amountPesewas)) return { ...typed, kind: 'cedis' };
+  if (kind !== 'foreign' || !isTyped(foreignAmount)) return typed;
+  const foreignCurrency = typed.foreignCurrency || currencyIn(foreignAmount);
+  return { ...typed, foreignCurrency, foreignAmount: withoutSign(foreignAmount, foreignCurrency) };
+}
+
+function schemaOf({ read, required, onlyIf, absent = null, elseOptional, elseRefused }) {
+  const schema = (required ? field : optional)(read);
+  if (!onlyIf) return schema;
+  const unused = field((value) => {
+    ensure(!elseRefused || !isTyped(value), elseRefused);
+    return absent;
+  });
+  const otherwise = elseOptional ? optional(read) : unused;
+  const [other, test] = onlyIf;
+  return always(absent).when(other, ([value]) => (test(value) ? schema : otherwise));
+}
+
+const giftSchema = object(byName(schemaOf)).transform(withImpliedChoices);
 
 /**
  * A form's starting values.
@@ -148,8 +164,10 @@ const shownValue = ({ name, shown = String }, entry) => (entry[name] ? shown(ent
  */
 function readSentGift(sent) {
   let malformed = false;
-  const values = byName(({ name, read, required, freeText, onlyIf, absent = null }) => {
-    if (onlyIf && !onlyIf[1](sent[onlyIf[0]])) return absent;
+  const values = byName((row) => {
+    const { name, read, required, freeText, onlyIf, elseOptional, absent = null } = row;
+    const applies = !onlyIf || onlyIf[1](sent[onlyIf[0]]);
+    if (!applies && !elseOptional) return absent;
     const given = sent[name];
     let value = null;
     try {
@@ -160,10 +178,17 @@ function readSentGift(sent) {
     }
     // `read` takes "50" for fifty cedis, but a stored amount is a number of pesewas.
     if (value !== null && typeof value === typeof given) return value;
-    if (required) malformed = true;
+    if (required && applies) malformed = true;
     return absent;
   });
   return { values, malformed };
 }
 
-module.exports = { GIFT_FIELDS, formValuesOf, giftSchema, readSentGift, shownValue };
+module.exports = {
+  GIFT_FIELDS,
+  formValuesOf,
+  giftSchema,
+  readSentGift,
+  shownValue,
+  withImpliedChoices,
+};

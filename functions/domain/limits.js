@@ -20,6 +20,7 @@ const LIMITS = {
   bulkPesewas: 10_000_000_000,
   // From here up an amount is confirmed in words, because many people still speak in old cedis.
   confirmPesewas: 1_000_000,
+  confirmForeign: 100_000,
   duplicateMs: 2 * 60 * 1000,
   members: 100,
   membersEver: 500,
@@ -28,6 +29,8 @@ const LIMITS = {
   actionsAtOnce: 50,
   idsAtOnce: 500,
   pageRecords: 8000,
+  // Matches that the server gives for one search.
+  matches: 2000,
 };
 
 module.exports = { LIMITS };

@@ -16,4 +16,7 @@ const isWaiting = ({ status, dueAt }) => status === 'failed' && Boolean(dueAt);
 const isStillWanted = ({ purpose }, entry) =>
   purpose === 'void' || (entry.status === 'recorded' && !isQueried(entry));
 
-module.exports = { isStillWanted, isWaiting };
+/** Whether a message has gone, may have gone, or is about to: another would then be a second one. */
+const isSentOrGoing = ({ status, error }) => status !== 'failed' || error === 'unknown';
+
+module.exports = { isSentOrGoing, isStillWanted, isWaiting };

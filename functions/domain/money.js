@@ -57,10 +57,11 @@ function toPesewas(text, { most } = {}) {
   return toHundredths(figures, most);
 }
 
-function countInWords(count, unit) {
-  const words = toCardinal(count).replace(/\b(?!and\b)[a-z]/g, (letter) => letter.toUpperCase());
-  return `${words} ${unit}${count === 1 ? '' : 's'}`;
-}
+/** `One Hundred and Five` for 105. */
+const numberInWords = (count) =>
+  toCardinal(count).replace(/\b(?!and\b)[a-z]/g, (letter) => letter.toUpperCase());
+
+const countInWords = (count, unit) => `${numberInWords(count)} ${unit}${count === 1 ? '' : 's'}`;
 
 /** `Fifty Ghana Cedis Only` for 5000, as on a cheque. */
 function pesewasInWords(pesewas) {
@@ -77,6 +78,7 @@ module.exports = {
   checkAmount,
   formatFigures,
   formatMoney,
+  numberInWords,
   pesewasInWords,
   toHundredths,
   toPesewas,

@@ -39,8 +39,8 @@ const WORDING = {
     `Receipt ${receipt(values)} was replaced by ${values.replacedBy}: ${values.reason}`,
   voidDeclined: (values) => `Your request about ${receipt(values)} was declined.`,
   smsFailed: (values) => `The SMS about ${receipt(values)} did not reach the giver.`,
-  smsFailing: ({ error, number }) =>
-    `Text messages are failing because ${GENERAL_SMS_FAULTS[error]}. The latest was for ${number}. The receipts are not affected.`,
+  smsFailing: ({ error }) =>
+    `Text messages failed because ${GENERAL_SMS_FAULTS[error]}. The receipts are not affected. Open this to see any that are still unsent.`,
   senderRefused: ({ name, fallback }) =>
     `The sender name ${name} was refused, so messages come from ${fallback}. Networks accept only names registered with them beforehand.`,
   handoverRecorded: (values) => `${handover(values)} from you was recorded. Confirm or dispute it.`,

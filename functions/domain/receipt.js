@@ -9,6 +9,9 @@ const { formatDateTime } = require('./time');
 
 const GIFT_CAPTIONS = { in_kind: 'Gift in kind', foreign: 'Foreign notes, not converted' };
 
+const PROVISIONAL_NOTE =
+  'Your gift is recorded, and this is your receipt. Its permanent number will follow.';
+
 const DETAILS = GIFT_FIELDS.filter(({ onReceipt }) => onReceipt);
 
 /** The Verify page's address for an entry. Printed slips carry it, so its form never changes. */
@@ -22,7 +25,8 @@ function verifyLink(publicUrl, entry) {
 /**
  * @param {{ entry: object, event: object, publicUrl: string, reprint?: boolean }} source
  * @returns `marks` are the words stamped on every copy, for `isVoid`, `isProvisional` and
- *   `isReprint`. `lines` follow the gift, in order.
+ *   `isReprint`, and `note` explains them. `lines` follow the gift, in order. `address` is where to
+ *   type the number and the code.
  */
 function describeReceipt({ entry, event, publicUrl, reprint = false }) {
   const isVoid = entry.status === 'void';
@@ -43,6 +47,7 @@ function describeReceipt({ entry, event, publicUrl, reprint = false }) {
     isProvisional: provisional,
     isReprint: reprint,
     marks: [isVoid && 'VOID', provisional && 'PROVISIONAL', reprint && 'REPRINT'].filter(Boolean),
+    note: provisional ? PROVISIONAL_NOTE : null,
     eventName: event.name,
     contributor: entry.contributorName,
     gift: describeGift(entry),
@@ -50,11 +55,13 @@ function describeReceipt({ entry, event, publicUrl, reprint = false }) {
     lines: lines.filter(([, value]) => value).map(([label, value]) => ({ label, value })),
     code: entry.verifyCode ?? null,
     link: verifyLink(publicUrl, entry),
+    address: `${publicUrl.replace(/^https?:\/\//, '')}/verify`,
     labels: {
       number: 'Receipt',
       contributor: 'Received from',
       code: 'Verification code',
       scan: provisional ? 'Scan later for the permanent number' : 'Scan to verify this receipt',
+      type: entry.verifyCode ? 'or type its number and code at' : 'or type its number at',
     },
   };
 }

@@ -43,7 +43,8 @@ function latestOf(recent, changes) {
 }
 
 /**
- * The announcer's two lists: what is to be read, oldest first, and what was read, latest first.
+ * The announcer's two lists: what is to be read, oldest first after any that were put first, and
+ * what was read, latest first.
  * @param {{ entries: object[], announcements: object[] }} book
  * @returns {{ unread: object[], announced: object[] }} a row's `key` names it in `markAnnounced`
  */
@@ -56,8 +57,9 @@ function announcerListsOf({ entries, announcements }) {
     if (row) rows.push({ ...row, id: entry.id, key: { contributionId: entry.id } });
   }
   const placeOf = ({ receiptSeq }) => receiptSeq ?? Number.MAX_SAFE_INTEGER;
+  const inTurn = (a, b) => (b.nextAt ?? 0) - (a.nextAt ?? 0) || placeOf(a) - placeOf(b);
   return {
-    unread: rows.filter((row) => !row.announced).sort((a, b) => placeOf(a) - placeOf(b)),
+    unread: rows.filter((row) => !row.announced).sort(inTurn),
     announced: rows.filter((row) => row.announced).sort((a, b) => b.markedAt - a.markedAt),
   };
 }

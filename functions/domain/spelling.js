@@ -76,10 +76,21 @@ function isNear(a, b) {
   return !areDayNames && isOneSlip(a.word, b.word) && !/\d/.test(a.word + b.word);
 }
 
+/**
+ * Keys of which any two near words share one: the sound, and the word with each letter left out in
+ * turn. An index of them finds near words without comparing them all.
+ */
+function nearKeysOf({ word, sound }) {
+  const letters = [...word];
+  const canSlip = letters.length >= SHORTEST_SLIPPED && !/\d/.test(word);
+  const without = (at) => letters.filter((_, place) => place !== at).join('');
+  return [word, sound, ...(canSlip ? letters.map((_, at) => without(at)) : [])];
+}
+
 /** The words that are not titles, or all of them if that would leave none. */
 function withoutTitles(words) {
   const names = words.filter((word) => !TITLES.has(word));
   return names.length ? names : words;
 }
 
-module.exports = { isDayName, isNear, spellingOf, withoutTitles };
+module.exports = { isDayName, isNear, nearKeysOf, spellingOf, withoutTitles };

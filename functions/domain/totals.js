@@ -48,7 +48,7 @@ function tally(totals, entry, sign) {
   totals.totalPesewas += sign * pesewas;
   totals.contributionCount += sign;
   if (entry.kind === 'private') totals.privateCount += sign;
-  if (entry.kind === 'in_kind') totals.inKindCount += sign;
+  if (entry.item) totals.inKindCount += sign;
   if (entry.kind === 'foreign') {
     file(totals.foreign, entry.foreignCurrency, sign, 'amount', entry.foreignAmount);
   }
@@ -58,7 +58,7 @@ function tally(totals, entry, sign) {
 /** Like `tally`, for totals from which no withheld gift can be worked out. */
 function tallyForTeam(totals, entry, sign) {
   if (entry.status !== 'recorded') return;
-  const hidden = isPrivate(entry) && { kind: 'private', amountPesewas: 0 };
+  const hidden = isPrivate(entry) && { kind: 'private', amountPesewas: 0, item: null };
   tally(totals, { ...entry, voidRequest: null, ...hidden }, sign);
 }
 

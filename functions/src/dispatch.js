@@ -41,7 +41,7 @@ async function runAction(ctx, caller, { name, data, madeAt }) {
     }
   }
   request.data = parse(action.input, data);
-  return (action.effect ? applyEffect : HANDLERS[name])(ctx, request);
+  return (HANDLERS[name] ?? applyEffect)(ctx, request);
 }
 
 /**

@@ -10,6 +10,7 @@ const { drainEvent, numberContribution } = require('./entries/drain');
 const { searchEvents } = require('./entries/search');
 const { deleteEvent } = require('./events/deletion');
 const events = require('./events/events');
+const { addRecipient } = require('./events/recipients');
 const { markRead } = require('./inbox/post');
 const { deletionPage } = require('./pages/deletion');
 const { privacyPage } = require('./pages/privacy');
@@ -23,7 +24,10 @@ const { answerInvitation, cancelInvitation, inviteMember } = require('./team/inv
 const members = require('./team/members');
 const { reportSynced } = require('./team/synced');
 
-/** For each action in domain/actions.js that has no effect: `(ctx, request)`, as dispatch.js makes it. */
+/**
+ * For each action in domain/actions.js that needs more than its effect: `(ctx, request)`, as
+ * dispatch.js makes it.
+ */
 const HANDLERS = {
   requestCode,
   ...signIn,
@@ -36,6 +40,7 @@ const HANDLERS = {
   searchEvents,
   markRead,
   ...events,
+  addRecipient,
   deleteEvent,
   inviteMember,
   answerInvitation,

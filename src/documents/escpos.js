@@ -50,6 +50,7 @@ export function receiptBytes(receipt, paperMm) {
   const gift = printable(receipt.gift);
 
   stamp(slip, receipt.marks);
+  if (receipt.note) rule(slip.line(receipt.note));
   strong(slip, printable(receipt.eventName));
   slip.line(`${labels.number} ${printable(receipt.number)}`);
   rule(slip);
@@ -68,7 +69,8 @@ export function receiptBytes(receipt, paperMm) {
 
   stamp(slip, receipt.marks);
   if (receipt.code) strong(slip.line(labels.code), receipt.code, { width: 2 });
-  return slip.newline().qrcode(receipt.link, QR).line(labels.scan).cut('partial').encode();
+  slip.newline().qrcode(receipt.link, QR).line(labels.scan).line(labels.type).line(receipt.address);
+  return slip.cut('partial').encode();
 }
 
 /**

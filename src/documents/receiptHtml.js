@@ -68,6 +68,7 @@ export function receiptHtml(receipt) {
   <header>
     <h1>${cleanText(receipt.eventName)}</h1>
     <p>${labels.number} <strong>${number}</strong></p>
+    ${receipt.note && markup`<p>${receipt.note}</p>`}
   </header>
   <section>
     <p class="label">${labels.contributor}</p>
@@ -82,7 +83,7 @@ export function receiptHtml(receipt) {
     ${qrSvg(link)}
     <div>
       ${code && markup`<p class="label">${labels.code}</p><p class="code">${code}</p>`}
-      <a href="${link}">${labels.scan}</a>
+      <a href="${link}">${labels.scan}<br>${labels.type}<br><strong>${receipt.address}</strong></a>
     </div>
   </footer>
 </main>`;

@@ -2,10 +2,15 @@
 
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { isLinkFailure } from '../services/requests';
+import { selectHasPassed } from '../store/failures';
 import { useServices } from './useServices';
 
 const IDLE = { busy: null, done: null, error: null };
+
+// What was asked for has still not been done, so the user must not be left thinking that it has.
+const SIGNAL_IS_BACK = { code: 'signal-back' };
 
 /** Gives a function that says whether the user is still where this component is. */
 function useIsPresent() {
@@ -23,7 +28,7 @@ function useIsPresent() {
 /**
  * `run(thunk, name, onDone)` never rejects. `busy` and `done` hold the name, so that several buttons
  * can share one action. Whatever moves the user goes in `onDone`, which is given the thunk's result,
- * and is not called if they have gone elsewhere by then.
+ * and is not called if they have gone elsewhere by then. An `error` goes when its cause does.
  */
 export function useAction() {
   const dispatch = useDispatch();
@@ -31,6 +36,10 @@ export function useAction() {
   const isPresent = useIsPresent();
   const [state, setState] = useState(IDLE);
   const running = useRef(false);
+  const store = useStore();
+  const { failedIn, ...shown } = state;
+  const hasPassed = useSelector((now) => failedIn && selectHasPassed(now, failedIn, state.error));
+  if (hasPassed) shown.error = isLinkFailure(state.error) ? SIGNAL_IS_BACK : null;
 
   async function run(thunk, name = true, onDone = undefined) {
     if (running.current) return;
@@ -42,11 +51,13 @@ export function useAction() {
       if (isPresent()) onDone?.(result);
     } catch (error) {
       reportError(error);
-      setState({ ...IDLE, error });
+      setState({ ...IDLE, error, failedIn: store.getState() });
     } finally {
       running.current = false;
     }
   }
 
-  return { ...state, run, isPresent, clear: () => setState(IDLE) };
+  const clear = () => setState((now) => (now.busy ? now : IDLE));
+
+  return { ...shown, run, isPresent, clear };
 }

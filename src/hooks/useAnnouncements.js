@@ -1,16 +1,29 @@
-// The announcer's two lists, and the way to mark a gift. Keeps the screen awake.
+// The announcer's list, and the ways to mark its gifts. Keeps the screen awake.
 
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { searchEntries } from '../../functions/domain/search';
 import { selectAnnouncerLists } from '../store/book/reckonings';
-import { markAnnounced } from '../store/entries/operations';
+import { markAnnounced, readNext } from '../store/entries/operations';
 import { useAction } from './useAction';
 import { useBookStatus, useReckoning } from './useBook';
+import { useHeldList } from './useHeldList';
 import { useServices } from './useServices';
 
-export function useAnnouncements(eventId) {
-  const { keepAwake } = useServices();
-  const action = useAction();
+const MARK_LENGTH = 8;
+
+/**
+ * @param {{ list: 'unread' | 'announced', query: string, givenTo: ?string }} view
+ * @returns `rows` move only after one of this user's own steps, or `catchUp`. `last` is `{ rows,
+ *   mark }` for the marks that `undo` would take off.
+ */
+export function useAnnouncements(eventId, { list, query, givenTo }) {
+  const { keepAwake, newId } = useServices();
+  const { run, error } = useAction();
+  const lists = useReckoning(selectAnnouncerLists, eventId);
+  const status = useBookStatus(eventId, ['entries', 'announcements']);
+  const [steps, setSteps] = useState(0);
+  const [last, setLast] = useState(null);
 
   useFocusEffect(
     useCallback(() => {
@@ -19,10 +32,43 @@ export function useAnnouncements(eventId) {
     }, [keepAwake]),
   );
 
+  const live = useMemo(() => {
+    const theirs = lists[list].filter((row) => givenTo === null || (row.givenTo ?? '') === givenTo);
+    return searchEntries(theirs, query);
+  }, [lists, list, query, givenTo]);
+  const findGone = useCallback(
+    (id) => lists[list === 'unread' ? 'announced' : 'unread'].find((row) => row.id === id),
+    [lists, list],
+  );
+  const held = useHeldList(live, findGone, [steps, list, query, givenTo, status.whole].join('\n'));
+
+  const catchUp = () => setSteps((count) => count + 1);
+  const step = (thunk, undoable = null) =>
+    run(thunk, true, () => {
+      setLast(undoable);
+      catchUp();
+    });
+  const marking = (rows, announced, marksFor) =>
+    markAnnounced(rows.map((row) => ({ eventId, ...row.key, announced, marks: marksFor(row) })));
+
+  function mark(rows) {
+    const made = { rows, mark: newId().slice(0, MARK_LENGTH) };
+    step(
+      marking(rows, true, () => [made.mark]),
+      made,
+    );
+  }
+
   return {
-    ...useReckoning(selectAnnouncerLists, eventId),
-    ...useBookStatus(eventId, ['entries', 'announcements']),
-    error: action.error,
-    mark: ({ key }, announced) => action.run(markAnnounced({ eventId, ...key, announced })),
+    ...held,
+    ...status,
+    unreadCount: lists.unread.length,
+    error,
+    last,
+    catchUp,
+    mark,
+    undo: () => step(marking(last.rows, false, () => [last.mark])),
+    putBack: (row) => step(marking([row], false, ({ marks }) => marks)),
+    readNext: ({ key }) => step(readNext({ eventId, ...key }), last),
   };
 }

@@ -2,12 +2,15 @@
 
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
+import { isLargeForeign } from '../../functions/domain/currencies';
 import { looksLikeDuplicate } from '../../functions/domain/entry';
 import { parse } from '../../functions/domain/fields';
 import { formValuesOf } from '../../functions/domain/giftFields';
 import { LIMITS } from '../../functions/domain/limits';
 import { schemas } from '../../functions/domain/schemas';
+import { DOUBLE_TAP_MS } from '../constants/theme';
 import { selectLatestGifts } from '../store/book/reckonings';
+import { selectPinned } from '../store/book/selectors';
 import { dropUnfinished, keepUnfinished } from '../store/entries/unfinished';
 import { recordContribution } from '../store/entries/operations';
 import { readClock } from '../store/phone/operations';
@@ -27,13 +30,18 @@ export function useRecordForm({ eventId, uid, replacing, typed, id }) {
   const { haptics } = useServices();
   const needsReason = Boolean(replacing) && replacing.status !== 'void';
   const schema = needsReason ? 'correction' : 'entry';
-  const known = replacing
-    ? { ...replacing, replacesId: replacing.id, correctionReason: null }
-    : { collectorId: uid };
-  const form = useFields(schema, formValuesOf(known));
+  const [blank] = useState(() =>
+    formValuesOf(
+      replacing
+        ? { ...replacing, replacesId: replacing.id, correctionReason: null }
+        : { collectorId: uid, givenTo: selectPinned(store.getState(), eventId) },
+    ),
+  );
+  const form = useFields(schema, blank);
   const [asking, setAsking] = useState(null);
   const [error, setError] = useState(null);
   const taken = useRef(false);
+  const isFresh = useRef(true);
 
   const onOpened = useEffectEvent(() => {
     if (!typed) return;
@@ -43,11 +51,12 @@ export function useRecordForm({ eventId, uid, replacing, typed, id }) {
   const onClosed = useEffectEvent(() => {
     const values = form.getValues();
     const isCutShort = selectUid(store.getState()) !== uid && !taken.current;
-    const isTyped = JSON.stringify(values) !== JSON.stringify(formValuesOf(known));
+    const isTyped = JSON.stringify(values) !== JSON.stringify(blank);
     if (isCutShort && isTyped) dispatch(keepUnfinished(uid, { eventId, replacing, values }));
   });
   useEffect(() => {
     onOpened();
+    setTimeout(() => (isFresh.current = false), DOUBLE_TAP_MS);
     return () => onClosed();
   }, []);
 
@@ -71,8 +80,11 @@ export function useRecordForm({ eventId, uid, replacing, typed, id }) {
   function check(values) {
     const entry = { ...values, givenAt: dispatch(readClock()).time };
     const earlier = replacing ? [] : selectLatestGifts(store.getState(), eventId);
+    const isLarge =
+      values.amountPesewas >= LIMITS.confirmPesewas ||
+      isLargeForeign(values.foreignAmount, values.foreignCurrency);
     const kinds = [
-      values.amountPesewas >= LIMITS.confirmPesewas && 'large',
+      isLarge && 'large',
       earlier.some((each) => looksLikeDuplicate(entry, each)) && 'duplicate',
     ];
     proceed(values, kinds.filter(Boolean));
@@ -84,7 +96,8 @@ export function useRecordForm({ eventId, uid, replacing, typed, id }) {
     try {
       values = parse(schemas[schema], form.getValues());
     } catch {
-      form.handleSubmit(check)();
+      // Save appears under the thumb that tapped "Next contribution", and may get its second tap.
+      if (!isFresh.current || form.getValues('contributorName')) form.handleSubmit(check)();
       return;
     }
     check(values);

@@ -1,6 +1,7 @@
 // A form checked by one of the domain's schemas. What was typed stays as it is, whatever fails.
 
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { schemas } from '../../functions/domain/schemas';
 import { useAction } from './useAction';
@@ -15,6 +16,13 @@ export const useFields = (schema, defaultValues) =>
 export function useSchemaForm(schema, defaultValues, save, onSaved) {
   const fields = useFields(schema, defaultValues);
   const action = useAction();
+  // What was said of the last try is not true of what is typed now.
+  const onEdited = useEffectEvent(({ type }) => type === 'change' && action.clear());
+  const { subscribe } = fields;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: (edit) => onEdited(edit) }),
+    [subscribe],
+  );
   const submit = fields.handleSubmit(
     (values) =>
       action.run(save(values, action.isPresent), true, (result) => onSaved?.(result, fields)),

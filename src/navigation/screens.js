@@ -49,6 +49,7 @@ export const MAIN_SCREENS = {
   ),
   Conflicts: screen(() => require('../screens/main/contributions/ConflictsScreen')),
   Announce: screen(() => require('../screens/main/contributions/AnnounceScreen'), 'record'),
+  Unsent: screen(() => require('../screens/main/contributions/UnsentScreen'), 'record'),
   Attention: screen(() => require('../screens/main/events/AttentionScreen'), 'readAll'),
   Accounts: screen(() => require('../screens/main/accounts/AccountsScreen'), 'keepAccounts'),
   Collector: screen(() => require('../screens/main/accounts/CollectorScreen')),

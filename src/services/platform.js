@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { v4 as uuid } from 'uuid';
@@ -14,6 +15,9 @@ export const platform = {
   phoneName: Constants.deviceName,
   now: () => Date.now(),
   newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
+
+  /** Whether the keypad for amounts has a comma in place of a point, as in German or Dutch. */
+  hasCommaKeypad: () => getLocales()[0].decimalSeparator === ',',
 
   /** A view as a base64 PNG. */
   capture: (view) => captureRef(view, { format: 'png', result: 'base64' }),

@@ -50,10 +50,15 @@ export function createQueueStorage(storage, makeRoom) {
       return { items: items.sort((a, b) => a.seq - b.seq), unreadable };
     },
 
-    /** Refuses with `storage-full` if the item could not be written. */
-    async save(uid, item) {
-      const text = JSON.stringify({ format: FORMATS.queue, ...item });
-      const write = () => storage.setItem(prefixOf(uid) + item.id, text);
+    /** Takes an item or a list of them. Refuses with `storage-full` if they could not be written. */
+    async save(uid, items) {
+      const pairs = [items]
+        .flat()
+        .map((item) => [
+          prefixOf(uid) + item.id,
+          JSON.stringify({ format: FORMATS.queue, ...item }),
+        ]);
+      const write = () => storage.multiSet(pairs);
       try {
         await write().catch(() => makeRoom().then(write));
       } catch {

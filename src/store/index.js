@@ -31,14 +31,17 @@ function reducer(state, action) {
   return combined(signedOut.match(action) ? { phone: state.phone } : state, action);
 }
 
-/** Thunks are also given `inTurn(work)`, which lets one piece of work at a time use the queue. */
+/**
+ * Thunks are also given `inTurn(work)`, which lets one piece of work at a time use the queue, and
+ * `printInTurn(work)`, which does the same for receipts' slips.
+ */
 export const createStore = (services) =>
   configureStore({
     reducer,
     // Both checks walk the whole state on every action, which may hold 10,000 entries.
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: { ...services, inTurn: pLimit(1) } },
+        thunk: { extraArgument: { ...services, inTurn: pLimit(1), printInTurn: pLimit(1) } },
         immutableCheck: false,
         serializableCheck: false,
       }).prepend(createListenerMiddleware({ onError: services.reportError }).middleware),

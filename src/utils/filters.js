@@ -1,8 +1,8 @@
 // Narrows, orders and adds up a list of entries.
 
+import { wordsOf } from '../../functions/domain/search';
 import { SUBTOTALS } from '../../functions/domain/subtotals';
 import { DAY_MS } from '../../functions/domain/time';
-import { sumPesewas } from '../../functions/domain/totals';
 
 const is = (keyOf) => (wanted) => (entry) => keyOf(entry) === wanted;
 
@@ -12,7 +12,7 @@ const FILTERS = {
   method: is(SUBTOTALS.byMethod),
   givenTo: is(SUBTOTALS.byGivenTo),
   status: is((entry) => entry.status),
-  kind: is((entry) => entry.kind),
+  kind: (kind) => (entry) => (kind === 'in_kind' ? entry.item : entry.kind === kind),
   firstDay(day) {
     const start = Date.parse(day);
     return (entry) => entry.givenAt >= start;
@@ -35,11 +35,22 @@ const placeOf = ({ receiptSeq, status }) => receiptSeq ?? (status === 'void' ? 0
 export const newestFirst = (entries) =>
   [...entries].sort((a, b) => placeOf(b) - placeOf(a) || b.givenAt - a.givenAt);
 
+function byName(entries) {
+  const named = entries.map((entry) => [wordsOf(entry.contributorName ?? '').join(' '), entry]);
+  return named.sort(([a], [b]) => (a < b ? -1 : Number(a > b))).map(([, entry]) => entry);
+}
+
+/** Each order, as a function of a list that has the newest first. */
+export const ORDERS = {
+  time: (entries) => entries,
+  name: byName,
+  amount: (entries) => [...entries].sort((a, b) => b.amountPesewas - a.amountPesewas),
+};
+
 /** `{ [status]: pesewas }` for the statuses that occur, so that voids never swell a sum. */
 export function sumsByStatus(entries) {
-  const groups = {};
-  for (const entry of entries) (groups[entry.status] ??= []).push(entry);
-  return Object.fromEntries(
-    Object.entries(groups).map(([status, rows]) => [status, sumPesewas(rows)]),
-  );
+  const sums = {};
+  for (const { status, amountPesewas } of entries)
+    sums[status] = (sums[status] ?? 0) + amountPesewas;
+  return sums;
 }

@@ -1,7 +1,7 @@
 // Voids, requests and corrections. All the entries that a gift has had are its "versions", and these
 // steps keep at most one of them counting, in whatever order they come.
 
-const { ANNOUNCE_CHOICES, counts, hasOpenRequest } = require('../entry');
+const { ANNOUNCE_CHOICES, counts, hasOpenRequest, marksOf } = require('../entry');
 const { roleOf } = require('../roles');
 
 /** The reason for a correction that gave none. */
@@ -75,7 +75,9 @@ function replace(book, old, fresh, conflictReason) {
   book.put('entries', fresh.id, {
     replacesNo: old.receiptNo ?? null,
     announced: Boolean(old.announced),
+    marks: marksOf(old),
     markedAt: old.markedAt ?? null,
+    nextAt: old.nextAt ?? null,
   });
   enter(book, fresh, conflictReason);
 }

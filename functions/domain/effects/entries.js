@@ -3,7 +3,7 @@
 
 const { counts, hasOpenRequest, numberOf } = require('../entry');
 const { Refusal, ensure } = require('../refusal');
-const { can, canHandle } = require('../roles');
+const { canHandle } = require('../roles');
 const corrections = require('./corrections');
 const { addEntry } = require('./newEntry');
 
@@ -73,45 +73,10 @@ function keepSeparate(book, { contributionId }, by) {
   if (replacesId) book.put('entries', id, { replacesId: null, replacesNo: null });
 }
 
-/** Enough of an entry's latest reprints for a phone to know its own among them. */
-const REPRINTS_REMEMBERED = 10;
-
-function countReprint(book, { contributionId, requestId }, by) {
-  const { id, reprintCount, reprintIds } = openEntry(book, contributionId, by);
-  if (reprintIds?.includes(requestId)) return;
-  book.put('entries', id, {
-    reprintCount: (reprintCount ?? 0) + 1,
-    reprintIds: [...(reprintIds ?? []), requestId].slice(-REPRINTS_REMEMBERED),
-  });
-}
-
-/** An announcer knows other people's gifts only by `receiptSeq`; an unsynced one has only its id. */
-function markAnnounced(book, { contributionId, receiptSeq, announced }, { uid, at }) {
-  const key = contributionId ?? String(receiptSeq);
-  const entry = book.get('entries', key);
-  const isOwn = entry && canHandle(book.event, uid, entry);
-  ensure(isOwn || can(book.event, uid, 'announce'), 'not-allowed');
-  const part = entry ? 'entries' : 'announcements';
-  // The gift may have been corrected since it was read out.
-  const row = entry ? corrections.latestVersion(book, entry) : book.get(part, key);
-  if (row && Boolean(row.announced) !== announced) {
-    book.put(part, row.id, { announced, markedAt: at });
-  }
-}
-
-/** Takes a failed message off the organisers' list. */
-function dismissMessage(book, { messageId }) {
-  ensure(book.get('messages', messageId), 'not-found');
-  book.put('messages', messageId, { dismissed: true });
-}
-
 module.exports = {
   admitContribution,
   answerVoidRequest,
-  countReprint,
-  dismissMessage,
   keepSeparate,
-  markAnnounced,
   openEntry,
   recordContribution,
   requestVoid,

@@ -41,7 +41,9 @@ function applyEffect(ctx, request) {
   const { action, uid, data, requestId, timeMade } = request;
   return changeSettled(ctx, request, async (book) => {
     if (data.receiptSeq) await book.loadNumbered(data.receiptSeq);
-    for (const [part, id] of action.concerns(data)) await book.load(part, [id]);
+    for (const [part, id] of action.concerns(data)) {
+      if (part !== 'event') await book.load(part, [id]);
+    }
     if (requestId && !(await isFirstSending(ctx, book, requestId))) return;
     action.effect(book, data, { uid, at: timeMade(book.event) });
     giveNumbers(ctx, book);

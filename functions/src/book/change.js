@@ -21,7 +21,6 @@ function openDraft(ctx, { tx, event, ledger }) {
     ...createDraft(event, (part, key) => loaded.get(`${part}/${key}`)),
     tx,
     ledger,
-    eventChanges: null,
     writes: [],
 
     /** Reads records so that `get` finds them. An entry brings its gift's other versions with it. */
@@ -40,11 +39,6 @@ function openDraft(ctx, { tx, event, ledger }) {
       if (!entry) return;
       await book.load('entries', [entry.id]);
       keep('entries', receiptSeq, book.get('entries', entry.id));
-    },
-
-    /** Changes the event's settings or team. With no fields it only tells phones to read them again. */
-    changeEvent(fields = {}) {
-      book.eventChanges = { ...book.eventChanges, ...fields };
     },
 
     // For documents outside the book.
@@ -70,7 +64,8 @@ function writeRecord(ctx, { tx, event, ledger }, { part, before, after: { id, ..
 }
 
 async function save(ctx, book) {
-  const { tx, event, ledger, changes, eventChanges } = book;
+  const { tx, event, ledger, changes } = book;
+  const eventChanges = book.eventChanges();
   if (changes.size) await updateSummary(ctx, book);
   for (const change of changes.values()) writeRecord(ctx, book, change);
   if (eventChanges) {

@@ -2,7 +2,7 @@
 
 const { receiptNumber } = require('../../domain/receiptNumbers');
 const { sign } = require('../common/secrets');
-const { searchTermsOf } = require('./search');
+const { searchTermsOf } = require('./searchTerms');
 
 const CROCKFORD = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const CODE_LENGTH = 6;
@@ -22,7 +22,7 @@ function giveNumber(ctx, book, entry) {
     receiptSeq,
     receiptNo,
     verifyCode: verifyCodeOf(ctx, id),
-    searchTerms: searchTermsOf({ ...entry, receiptNo }),
+    searchTerms: searchTermsOf({ ...entry, receiptSeq }),
   });
   if (book.get('entries', replacesId)?.replacedById === id) {
     book.put('entries', replacesId, { replacedByNo: receiptNo });

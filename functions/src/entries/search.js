@@ -1,63 +1,45 @@
-// Search across a user's events, by index rather than by reading the ledgers.
+// Searches those of a user's events whose books are not on their phone.
 
 const { FieldPath } = require('firebase-admin/firestore');
-const { provisionalNumber } = require('../../domain/entry');
-const { searchKey } = require('../../domain/names');
-const { toE164 } = require('../../domain/phone');
+const { LIMITS } = require('../../domain/limits');
+const { pack } = require('../../domain/packing');
 const { ensure } = require('../../domain/refusal');
-const { can } = require('../../domain/roles');
-const { forPhone } = require('../book/views');
-const { isOutdated, migrateEvent } = require('../migrations');
+const { searchEntries } = require('../../domain/search');
+const { scopesOf, viewOf } = require('../book/views');
 const { eventsOf, matching, readAll } = require('../common/store');
-const { readProvisionalNumber, readReceiptNumber } = require('../../domain/receiptNumbers');
+const { isOutdated, migrateEvent } = require('../migrations');
+const { termsToAsk } = require('./searchTerms');
 
-const MOST = 50;
-const PHONE_LIKE = /^[+(]*(\d[ ().-]*){7,}$/;
-
-// A word is a field's name, which Firestore bounds, and one typed sign can unfold into many letters.
-const LONGEST_WORD = 60;
-
-const wordsOf = (text) =>
-  searchKey(text)
-    .split(' ')
-    .filter(Boolean)
-    .map((word) => [...word].slice(0, LONGEST_WORD).join(''));
-
-/** A map rather than a list: Firestore can match several of a map's keys in one query. */
-function searchTermsOf({ id, contributorName, contributorPhone, receiptNo }) {
-  const terms = [...wordsOf(contributorName), contributorPhone, receiptNo, provisionalNumber(id)];
-  return Object.fromEntries(terms.filter(Boolean).map((term) => [term, true]));
+async function candidatesIn(ctx, event, uid, terms) {
+  if (isOutdated(event)) await migrateEvent(ctx, event.id);
+  const entries = new Map();
+  for (const scope of scopesOf(event, uid).entries) {
+    const query = matching(ctx, 'contributions', { eventId: event.id, ...scope })
+      .where('searchTerms', 'array-contains-any', terms)
+      .select('phoneRow');
+    const found = await readAll(query.limit(LIMITS.matches + 1));
+    ensure(found.length <= LIMITS.matches, 'too-many-matches');
+    for (const { phoneRow } of found) {
+      const [part, entry] = viewOf(event, uid, 'entries', JSON.parse(phoneRow)) ?? [];
+      if (part === 'entries') entries.set(entry.id, { ...entry, eventId: event.id });
+    }
+  }
+  return [...entries.values()];
 }
 
-function termsOf(typed) {
-  if (PHONE_LIKE.test(typed)) return [toE164(typed)];
-  const number = readReceiptNumber(typed) ?? readProvisionalNumber(typed);
-  const terms = number ? [number] : [...new Set(wordsOf(typed))];
+/**
+ * Gives every match, or refuses: some of a person's gifts must not pass for all of them.
+ * @returns {{ entries: any[][] }} packed, each with its `eventId`
+ */
+async function searchEvents(ctx, { uid, data: { query, eventIds } }) {
+  const terms = termsToAsk(query);
   ensure(terms.length, 'name-no-letters');
-  return terms;
-}
-
-async function searchEvents(ctx, { uid, data }) {
-  const terms = termsOf(data.query);
   const events = await readAll(eventsOf(ctx, uid).select('format', new FieldPath('roster', uid)));
-  const found = await Promise.all(
-    events.map(async (event) => {
-      if (isOutdated(event)) await migrateEvent(ctx, event.id);
-      const scope = { eventId: event.id, ...(!can(event, uid, 'readAll') && { collectorId: uid }) };
-      const query = terms.reduce(
-        (narrowed, term) => narrowed.where(new FieldPath('searchTerms', term), '==', true),
-        matching(ctx, 'contributions', scope),
-      );
-      return readAll(query.limit(MOST + 1));
-    }),
-  );
-  const entries = found.flat().sort((a, b) => b.givenAt - a.givenAt);
-  return {
-    entries: entries
-      .slice(0, MOST)
-      .map((entry) => ({ ...forPhone(entry), eventId: entry.eventId })),
-    more: entries.length > MOST,
-  };
+  const wanted = events.filter(({ id }) => !eventIds || eventIds.includes(id));
+  const found = await Promise.all(wanted.map((event) => candidatesIn(ctx, event, uid, terms)));
+  const entries = searchEntries(found.flat(), query);
+  ensure(entries.length <= LIMITS.matches, 'too-many-matches');
+  return { entries: pack(entries) };
 }
 
-module.exports = { searchEvents, searchTermsOf };
+module.exports = { searchEvents };

@@ -7,7 +7,7 @@ const { recordRef } = require('../book/parts');
 const { isOutage } = require('../common/store');
 const { readArrival } = require('./arrival');
 const { giveNumbers } = require('./numbering');
-const { searchTermsOf } = require('./search');
+const { searchTermsOf } = require('./searchTerms');
 
 const isPending = (entry) => entry?.status === 'pending_sync';
 

@@ -2,24 +2,12 @@
 
 const { ensureSameValues } = require('../../domain/fields');
 const { FORMATS } = require('../../domain/formats');
-const { LIMITS } = require('../../domain/limits');
-const { searchKey } = require('../../domain/names');
-const { ensure } = require('../../domain/refusal');
 const { summaryOf } = require('../../domain/totals');
 const { changeBookFor } = require('../book/change');
 const { readEvent } = require('../book/open');
 const { eventRef, writeLedger } = require('../book/parts');
 const { sign } = require('../common/secrets');
-const {
-  countOf,
-  eventsOf,
-  matching,
-  membershipRef,
-  read,
-  readAll,
-  serverTime,
-  transact,
-} = require('../common/store');
+const { eventsOf, membershipRef, read, readAll, serverTime, transact } = require('../common/store');
 const { changeDrained } = require('../entries/drain');
 const { notices } = require('../inbox/notices');
 const { post, renameInInboxes, withdraw } = require('../inbox/post');
@@ -93,47 +81,11 @@ async function updateEvent(ctx, request) {
   await renameInInboxes(ctx, eventId);
 }
 
-/** A handler that saves a form's values on the event. */
-const setting =
-  (toFields = (values) => values) =>
-  (ctx, request) => {
-    const { eventId, ...values } = request.data;
-    return changeBookFor(ctx, request, async (book) =>
-      book.changeEvent(await toFields(values, book.event, ctx)),
-    );
-  };
-
-const sameName = (a) => (b) => searchKey(a) === searchKey(b);
-
-/** A name that already has gifts keeps its spelling, so that they stay under one heading. */
-async function spellingOf(ctx, event, name) {
-  for (const givenTo of event.recipientsEver.filter(sameName(name))) {
-    const gifts = matching(ctx, 'contributions', {
-      eventId: event.id,
-      givenTo,
-      status: 'recorded',
-    });
-    if (await countOf(gifts.limit(1))) return givenTo;
-  }
-  return name;
+/** Saves a form's values on the event. */
+function saveSetting(ctx, request) {
+  const { eventId, ...values } = request.data;
+  return changeBookFor(ctx, request, (book) => book.changeEvent(values));
 }
-
-async function withRecipient(values, event, ctx) {
-  if (event.recipients.some(sameName(values.name))) return {};
-  const name = await spellingOf(ctx, event, values.name);
-  const lists = {
-    recipients: [...event.recipients, name],
-    recipientsEver: [...new Set([...event.recipientsEver, name])],
-  };
-  for (const [list, names] of Object.entries(lists)) {
-    ensure(names.length <= LIMITS[list], 'too-many-recipients', { most: LIMITS[list] });
-  }
-  return lists;
-}
-
-const withoutRecipient = ({ name }, event) => ({
-  recipients: event.recipients.filter((each) => each !== name),
-});
 
 const setStatus = (status, tell) => (ctx, request) =>
   changeDrained(ctx, request, (book) => {
@@ -146,10 +98,8 @@ const setStatus = (status, tell) => (ctx, request) =>
 module.exports = {
   createEvent,
   updateEvent,
-  setSenderName: setting(),
-  setAutoSms: setting(),
-  addRecipient: setting(withRecipient),
-  removeRecipient: setting(withoutRecipient),
+  setSenderName: saveSetting,
+  setAutoSms: saveSetting,
   closeEvent: setStatus('closed', post),
   reopenEvent: setStatus('active', withdraw),
 };

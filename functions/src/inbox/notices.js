@@ -67,7 +67,9 @@ const notices = {
   smsFailed: (entry, error, now) =>
     error in GENERAL_SMS_FAULTS
       ? {
-          ...aboutEntry('sms_failed', 'smsFailing', entry, { error }),
+          kind: 'sms_failed',
+          message: 'smsFailing',
+          values: { error },
           topic: `${error} ${toDay(now)}`,
         }
       : aboutEntry('sms_failed', 'smsFailed', entry),

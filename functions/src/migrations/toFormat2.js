@@ -10,6 +10,7 @@ const { eventRef, writeLedger } = require('../book/parts');
 const { phoneRowOf } = require('../book/views');
 const store = require('../common/store');
 const { readArrival } = require('../entries/arrival');
+const { searchTermsOf } = require('../entries/searchTerms');
 
 const { deleteAll, inPages, matching, read, readAll, readEach, ref, transact } = store;
 
@@ -35,6 +36,7 @@ function upgradedEntry(ctx, event, entry, mark) {
     format: 2,
     givenAt,
     timeSource,
+    searchTerms: searchTermsOf({ ...entry, ...fields }),
   };
 }
 

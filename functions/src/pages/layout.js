@@ -35,8 +35,8 @@ const SIGNS = { good: '✓', waiting: '…', bad: '✕' };
 const note = (tone, title, text) =>
   markup`<p class="note ${tone}" role="status"><b><span aria-hidden="true">${SIGNS[tone]} </span>${title}</b>${text}</p>`;
 
-const input = (name, label, value, attributes) =>
-  markup`<label for="${name}">${label}</label><input id="${name}" name="${name}" value="${value}" required ${attributes}>`;
+const input = (name, label, value, attributes, required = true) =>
+  markup`<label for="${name}">${label}</label><input id="${name}" name="${name}" value="${value}" ${required && 'required'} ${attributes}>`;
 
 /** A field of a query or form as short text. One that is repeated or nested counts as absent. */
 const typed = (value) => (typeof value === 'string' ? value.slice(0, 64) : '');

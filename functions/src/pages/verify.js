@@ -1,6 +1,6 @@
 // The public Verify page. It shows nothing of the giver.
 
-const { FieldValue } = require('firebase-admin/firestore');
+const { FieldPath, FieldValue } = require('firebase-admin/firestore');
 const { TIME_NOTES } = require('../../domain/clock');
 const { describeGift, numberOf } = require('../../domain/entry');
 const { markup } = require('../../domain/html');
@@ -36,17 +36,18 @@ const VERDICTS = {
 const NOT_RECEIVED = [
   'waiting',
   'Not received yet',
-  'The collector’s phone sends it when it has signal. Keep the slip and scan it again later.',
+  'The collector’s phone sends it when it has signal. Keep the slip and check it again later.',
 ];
 const NO_MATCH = [
   'bad',
   'No match',
   'No receipt has that number and code. Check both and try again.',
 ];
-const PROVISIONAL = [
+const NO_CODE = ['waiting', 'The code is needed too', 'It is on the receipt, beside the QR code.'];
+const TWO_SLIPS = [
   'waiting',
-  'A provisional slip',
-  'A number that starts with P- has no code. Scan the QR code on the slip instead.',
+  'Scan this one',
+  'Two provisional slips have that number. Scan the QR code on yours.',
 ];
 const THROTTLED = ['bad', 'Too many tries', 'Please try again in an hour.'];
 
@@ -54,7 +55,8 @@ function form({ no, code }, message, status) {
   const plain = markup`autocapitalize="characters" autocomplete="off" spellcheck="false"`;
   const body = markup`${message && note(...message)}<form method="get">
 ${input('no', 'Receipt number', no, markup`placeholder="AMA-2027-00001" ${plain}`)}
-${input('code', 'Verification code', code, markup`placeholder="6 letters and digits" ${plain}`)}
+${input('code', 'Verification code', code, markup`placeholder="6 letters and digits" ${plain}`, false)}
+<small>A number that starts with P- has no code.</small>
 <button>Verify</button></form>`;
   return page(TITLE, body, status);
 }
@@ -75,6 +77,14 @@ ${entry.replacedByNo && markup`<dt>Replaced by</dt><dd>${entry.replacedByNo}</dd
   return page(TITLE, markup`${verdict}${facts}<a href="verify">Check another receipt</a>`);
 }
 
+/** A provisional number is the start of its entry's id. */
+function withProvisionalNumber(ctx, number) {
+  const start = number.slice(2).toLowerCase();
+  return matching(ctx, 'contributions', {})
+    .where(FieldPath.documentId(), '>=', start)
+    .where(FieldPath.documentId(), '<', `${start}~`);
+}
+
 async function verifyPage(ctx, { query, address }) {
   const id = typed(query.id).toLowerCase();
   if (UUID.test(id)) return result(ctx, await read(ref(ctx, 'contributions', id)));
@@ -82,21 +92,19 @@ async function verifyPage(ctx, { query, address }) {
   const asked = { no: typed(query.no), code: typed(query.code) };
   if (!id && !asked.no && !asked.code) return form(asked);
   const receiptNo = readReceiptNumber(asked.no) ?? '';
-  if (!receiptNo && readProvisionalNumber(asked.no)) return form(asked, PROVISIONAL);
+  const provisional = !receiptNo && readProvisionalNumber(asked.no);
+  const verifyCode = readVerifyCode(asked.code);
+  if (receiptNo && !verifyCode) return form(asked, NO_CODE, 400);
 
   const { target, expiresAt } = currentCounter(ctx, `verify from ${address}`, HOUR_MS);
-  const fields = {
-    receiptNo,
-    verifyCode: readVerifyCode(asked.code),
-  };
-  const [failures, [entry]] = await Promise.all([
-    read(target),
-    readAll(matching(ctx, 'contributions', fields).limit(1)),
-  ]);
+  const matches = provisional
+    ? withProvisionalNumber(ctx, provisional).limit(2)
+    : matching(ctx, 'contributions', { receiptNo, verifyCode }).limit(1);
+  const [failures, [entry, another]] = await Promise.all([read(target), readAll(matches)]);
   if (failures?.count >= ctx.settings.caps.verifyFailures) return form(asked, THROTTLED, 429);
-  if (entry) return result(ctx, entry);
+  if (entry) return another ? form(asked, TWO_SLIPS) : result(ctx, entry);
   await target.set({ count: FieldValue.increment(1), expiresAt }, { merge: true });
-  return form(asked, NO_MATCH, 404);
+  return form(asked, provisional ? NOT_RECEIVED : NO_MATCH, 404);
 }
 
 module.exports = { verifyPage };

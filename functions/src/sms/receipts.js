@@ -1,6 +1,7 @@
 // Decides when a giver is texted about a receipt.
 
 const { versionsOf } = require('../../domain/effects/corrections');
+const { receiptMessageId } = require('../../domain/effects/receipts');
 const { isQueried } = require('../../domain/entry');
 const { isGhanaMobile } = require('../../domain/phone');
 const { mayHaveGone, queueSms } = require('./log');
@@ -21,8 +22,6 @@ async function lastHeardBy(book, entry) {
     .at(-1);
 }
 
-const receiptLogId = (entry, request) => `${entry.id}_receipt_${request}`;
-
 function queueFor(ctx, book, { id: contributionId }, id, fields) {
   const { smsIds, collectorId, contributorPhone: to } = book.get('entries', contributionId);
   if (smsIds.includes(id)) return;
@@ -31,7 +30,7 @@ function queueFor(ctx, book, { id: contributionId }, id, fields) {
 }
 
 const queueReceipt = (ctx, book, entry, request, fields) =>
-  queueFor(ctx, book, entry, receiptLogId(entry, request), { purpose: 'receipt', ...fields });
+  queueFor(ctx, book, entry, receiptMessageId(entry, request), { purpose: 'receipt', ...fields });
 
 /**
  * Queues an entry's own message, once, when it is numbered and nobody doubts it. A giver who has an
@@ -46,7 +45,7 @@ async function textAutomatically(ctx, book, entry) {
   if (!corrects && !book.event.autoSms) return;
   // One that a request stopped has used up its id.
   const stopped = (await logsOf(book, [entry])).filter(
-    ({ id, error }) => id.startsWith(receiptLogId(entry, 'auto')) && error === 'voided',
+    ({ id, error }) => id.startsWith(receiptMessageId(entry, 'auto')) && error === 'voided',
   );
   queueReceipt(ctx, book, entry, `auto${stopped.length || ''}`, { corrects });
 }
@@ -57,4 +56,4 @@ async function textVoid(ctx, book, entry) {
   if (heard) queueFor(ctx, book, entry, `${entry.id}_void`, { purpose: 'void' });
 }
 
-module.exports = { logsOf, queueReceipt, receiptLogId, textAutomatically, textVoid };
+module.exports = { logsOf, queueReceipt, textAutomatically, textVoid };

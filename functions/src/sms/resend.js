@@ -1,14 +1,13 @@
 // "Send SMS" on a receipt.
 
 const { openEntry } = require('../../domain/effects/entries');
-const { isQueried } = require('../../domain/entry');
-const { isWaiting } = require('../../domain/messageState');
-const { isGhanaMobile } = require('../../domain/phone');
+const { ensureTextable, receiptMessageId } = require('../../domain/effects/receipts');
+const { isSentOrGoing, isWaiting } = require('../../domain/messageState');
 const { ensure } = require('../../domain/refusal');
 const { changeSettled } = require('../book/applyEffect');
 const { HOUR_MS } = require('../common/counters');
-const { hurrySms, mayHaveGone } = require('./log');
-const { logsOf, queueReceipt, receiptLogId } = require('./receipts');
+const { hurrySms } = require('./log');
+const { logsOf, queueReceipt } = require('./receipts');
 const { sendQueued } = require('./send');
 
 // A failure does not count towards the cap, but the entry lists each one, and that list has an end.
@@ -23,18 +22,19 @@ function ensureUnderCap(ctx, sends) {
   ensure(counted.length < most, 'sms-receipt-wait');
 }
 
-/** Queues a message, or sends at once the one that is waiting to be tried again. */
+/**
+ * Queues a message, or sends at once the one that is waiting to be tried again. `sentBefore` is how
+ * many the user knew of. If more have gone since, the giver has what was asked for.
+ */
 async function textReceipt(ctx, request) {
-  const { contributionId, requestId, reprint } = request.data;
+  const { contributionId, requestId, reprint, sentBefore } = request.data;
   const asked = `asked-${requestId}`;
   let waiting;
   await changeSettled(ctx, request, async (book) => {
     const entry = openEntry(book, contributionId, request);
-    const askedId = receiptLogId(entry, asked);
+    const askedId = receiptMessageId(entry, asked);
     if (entry.smsIds.includes(askedId)) return;
-    ensure(entry.status === 'recorded', 'not-recorded');
-    ensure(!isQueried(entry), 'void-requested');
-    ensure(isGhanaMobile(entry.contributorPhone), 'sms-not-ghana-mobile');
+    ensureTextable(entry);
     ensure(entry.smsIds.length < MOST_TRIES, 'sms-receipt-cap', { most: MOST_TRIES });
     const logs = await logsOf(book, [entry]);
     waiting = logs.find(isWaiting);
@@ -44,7 +44,8 @@ async function textReceipt(ctx, request) {
       book.put('entries', entry.id, { smsIds: [...entry.smsIds, askedId] });
       return;
     }
-    const sends = logs.filter((log) => log.status === 'queued' || mayHaveGone(log));
+    const sends = logs.filter(isSentOrGoing);
+    if (sends.length > (sentBefore ?? Infinity)) return;
     ensureUnderCap(ctx, sends);
     // A second message must not pass for a second gift.
     queueReceipt(ctx, book, entry, asked, { reprint: reprint || sends.length > 0 });

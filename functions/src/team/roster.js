@@ -8,7 +8,7 @@ const { countOf, eventsOf, membershipRef, read, ref } = require('../common/store
 
 /** Applies `{ [uid]: { name?, role?, status?, leftAt? } }` to the roster. Null takes a line out. */
 function saveRoster(book, changes, ownerId = book.event.ownerId) {
-  const roster = { ...book.event.roster, ...book.eventChanges?.roster };
+  const roster = { ...book.event.roster, ...book.eventChanges()?.roster };
   for (const [id, change] of Object.entries(changes)) {
     // A line's place tells namesakes apart, so each new one comes after all the others.
     const place = 1 + Math.max(0, ...Object.values(roster).map((line) => line.place ?? 0));

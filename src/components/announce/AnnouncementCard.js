@@ -1,46 +1,81 @@
 // One gift to read out, in large type.
 
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { describeGift } from '../../../functions/domain/entry';
-import { PALETTE } from '../../constants/theme';
+import { GAP, PALETTE } from '../../constants/theme';
+import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import IconButton from '../common/IconButton';
 import Stack from '../common/Stack';
 import Tag from '../common/Tag';
 
-export default function AnnouncementCard({ row, done, resting, onMark }) {
-  const { contributorName: name, from, gift, givenTo, queried } = row;
+function Gift({ row: { gift, from, givenTo, queried }, note }) {
+  const details = [
+    from && t('announce.from', { from }),
+    givenTo && t('announce.givenTo', { givenTo }),
+  ];
+  const warning = note || (queried && t('announce.queried'));
   return (
-    <Card testID="announcement">
-      <Stack gap="xs">
-        {queried ? <Tag tone="waiting" label={t('announce.queried')} /> : null}
-        <AppText type="figure">{name}</AppText>
-        {from ? (
-          <AppText type="title" color={PALETTE.muted}>
-            {t('announce.from', { from })}
-          </AppText>
-        ) : null}
-        {gift ? (
-          <AppText type="figure" color={PALETTE.brand}>
-            {describeGift(gift)}
-          </AppText>
-        ) : (
-          <Tag icon="eye-off-outline" label={t('announceChoices.name_only')} />
-        )}
-        {givenTo ? (
-          <AppText type="title" color={PALETTE.muted}>
-            {t('announce.givenTo', { givenTo })}
-          </AppText>
-        ) : null}
-      </Stack>
-      <Button
-        look={done ? 'outline' : 'solid'}
-        icon={done ? 'undo' : 'check'}
-        label={t(done ? 'announce.putBack' : 'announce.mark')}
-        resting={resting}
-        onPress={() => onMark(row, !done)}
-      />
+    <Stack grow gap={null}>
+      <AppText type="title" color={gift && !note ? PALETTE.brand : PALETTE.muted}>
+        {gift ? describeGift(gift) : t('announceChoices.name_only')}
+      </AppText>
+      {warning ? (
+        <Tag tone={note ? 'good' : 'waiting'} label={warning} />
+      ) : (
+        <AppText color={PALETTE.muted}>{details.filter(Boolean).join(', ')}</AppText>
+      )}
+    </Stack>
+  );
+}
+
+/**
+ * `done` is true on the list of those already read. `row` has only an id if its gift was withdrawn.
+ * The card never shrinks, and ignores taps just after its `place` changes.
+ */
+export default function AnnouncementCard({ row, place, done, onMark, onMore }) {
+  const resting = !useSteady(place);
+  const [minHeight, setMinHeight] = useState(0);
+  const name = row.contributorName;
+  const hasLeft = row.announced !== done;
+  return (
+    <Card
+      flush
+      style={[styles.card, hasLeft && styles.left, { minHeight }]}
+      onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+      testID={hasLeft ? 'announcement-gone' : 'announcement'}
+    >
+      <AppText type={name ? 'display' : 'body'} color={hasLeft ? PALETTE.muted : undefined}>
+        {name ?? t('announce.withdrawn')}
+      </AppText>
+      {name ? (
+        <Stack row gap={null}>
+          <Gift row={row} note={hasLeft && t(done ? 'announce.wasPutBack' : 'announce.wasRead')} />
+          {done || hasLeft ? null : (
+            <IconButton
+              icon="dots-vertical"
+              label={t('announce.more', { name })}
+              onPress={() => onMore(row)}
+            />
+          )}
+          <Button
+            look={place === 0 && !done && !hasLeft ? 'solid' : 'outline'}
+            icon={done ? 'undo' : 'check'}
+            aria-label={t(done ? 'announce.putBack' : 'announce.mark')}
+            resting={resting}
+            onPress={() => onMark(row)}
+          />
+        </Stack>
+      ) : null}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'center', paddingVertical: GAP.sm },
+  left: { backgroundColor: PALETTE.well },
+});

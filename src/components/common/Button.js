@@ -6,13 +6,22 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Tap from './Tap';
 
-/** A `resting` button ignores taps for now without looking any different. */
+/**
+ * A `resting` button ignores taps for now without looking any different. One with only an icon needs
+ * an `aria-label`.
+ */
 export default function Button(props) {
   const { label, icon, look = 'solid', busy, disabled, resting, grow, onPress, ...rest } = props;
   const color = look === 'solid' ? PALETTE.onDark : PALETTE.brand;
   return (
     <Tap
-      style={[styles.button, styles[look], grow && styles.grow, disabled && styles.disabled]}
+      style={[
+        styles.button,
+        styles[look],
+        !label && styles.wordless,
+        grow && styles.grow,
+        disabled && styles.disabled,
+      ]}
       disabled={Boolean(disabled || busy || resting)}
       aria-busy={Boolean(busy)}
       onPress={() => onPress()}
@@ -20,9 +29,11 @@ export default function Button(props) {
     >
       {busy ? <ActivityIndicator color={color} aria-hidden /> : null}
       {icon && !busy ? <Icon name={icon} size={20} color={color} /> : null}
-      <AppText type="strong" color={color} centred>
-        {label}
-      </AppText>
+      {label ? (
+        <AppText type="strong" color={color} centred>
+          {label}
+        </AppText>
+      ) : null}
     </Tap>
   );
 }
@@ -39,6 +50,7 @@ const styles = StyleSheet.create({
   },
   solid: { backgroundColor: PALETTE.brand },
   outline: { borderWidth: 1.5, borderColor: PALETTE.brand, backgroundColor: PALETTE.card },
+  wordless: { paddingHorizontal: GAP.xl },
   grow: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.5 },
 });

@@ -5,10 +5,11 @@ import { GAP, LIFT, PALETTE, RADIUS } from '../../constants/theme';
 import Heading from './Heading';
 import Tap from './Tap';
 
-export default function Card({ title, dense, style, children, ...rest }) {
+/** A `dense` one has less room inside. A `flush` one is a row of a list, with hardly any. */
+export default function Card({ title, dense, flush, style, children, ...rest }) {
   const Frame = rest.onPress ? Tap : View;
   return (
-    <Frame style={[styles.card, dense && styles.dense, style]} {...rest}>
+    <Frame style={[styles.card, dense && styles.dense, flush && styles.flush, style]} {...rest}>
       {title ? <Heading>{title}</Heading> : null}
       {children}
     </Frame>
@@ -24,4 +25,11 @@ const styles = StyleSheet.create({
     ...LIFT,
   },
   dense: { gap: GAP.xs, paddingVertical: GAP.md },
+  flush: {
+    gap: 0,
+    paddingHorizontal: GAP.md,
+    paddingVertical: GAP.xs,
+    borderRadius: RADIUS.field,
+    boxShadow: `0 1px 0 ${PALETTE.line}`,
+  },
 });

@@ -27,5 +27,5 @@ export default function CardList({ rows, renderRow, empty, ...rest }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GAP.lg, paddingTop: GAP.xs, paddingBottom: GAP.lg },
-  gap: { height: GAP.sm },
+  gap: { height: GAP.xs },
 });

@@ -7,8 +7,12 @@ import Header from './Header';
 
 const ROOM_FOR_FLOATING = 88;
 
-/** A `fixed` screen brings its own scrolling list. Other props go to the header. */
-export default function Screen({ children, footer, floating, fixed, refresh, hero, ...header }) {
+/**
+ * A `fixed` screen brings its own scrolling list; another's can be moved through the ref `scroller`.
+ * Other props go to the header.
+ */
+export default function Screen(props) {
+  const { children, footer, floating, fixed, refresh, hero, scroller, ...header } = props;
   const insets = useSafeAreaInsets();
   // Under a top screen the tab bar keeps clear of the home bar.
   const bottom = header.top ? 0 : insets.bottom;
@@ -20,6 +24,7 @@ export default function Screen({ children, footer, floating, fixed, refresh, her
           children
         ) : (
           <ScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             refreshControl={refresh && <RefreshControl colors={[PALETTE.brand]} {...refresh} />}
             tabIndex={0}

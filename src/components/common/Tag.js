@@ -6,10 +6,11 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Stack from './Stack';
 
-export default function Tag({ tone = 'plain', icon = TONES[tone].icon, label }) {
+/** A `whole` one keeps its width, and leaves the wrapping to the text beside it. */
+export default function Tag({ tone = 'plain', icon = TONES[tone].icon, label, whole }) {
   const { ink, wash } = TONES[tone];
   return (
-    <View style={styles.place}>
+    <View style={[styles.place, whole && styles.whole]}>
       <Stack row gap="xs" style={[styles.tag, { backgroundColor: wash }]}>
         <Icon name={icon} size={16} color={ink} />
         <AppText type="caption" color={ink}>
@@ -22,6 +23,7 @@ export default function Tag({ tone = 'plain', icon = TONES[tone].icon, label }) 
 
 const styles = StyleSheet.create({
   place: { flexDirection: 'row', flexShrink: 1 },
+  whole: { flexShrink: 0 },
   tag: {
     flexShrink: 1,
     paddingHorizontal: GAP.sm,

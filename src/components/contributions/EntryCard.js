@@ -1,48 +1,59 @@
 // One contribution in a list.
 
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
+  METHOD_NAMES,
   STATUS_NAMES,
   describeGift,
   hasOpenRequest,
   numberOf,
 } from '../../../functions/domain/entry';
 import { memberName } from '../../../functions/domain/event';
-import { formatDateTime } from '../../../functions/domain/time';
-import { PALETTE } from '../../constants/theme';
+import { formatDayAndTime } from '../../../functions/domain/time';
+import { GAP, PALETTE } from '../../constants/theme';
 import { t } from '../../i18n';
+import { dotted } from '../../utils/dotted';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import Stack from '../common/Stack';
 import Tag from '../common/Tag';
 
 const TONES = { pending_sync: 'waiting', conflict: 'waiting', proposed: 'waiting', void: 'bad' };
 
 /** In the team's view of an entry, the name and the gift are absent if the giver withheld them. */
-function EntryCard({ entry, roster, eventName, veil = String, onOpen, children }) {
-  const tone = TONES[entry.status];
-  const collector =
-    roster && t('contributions.by', { name: memberName({ roster }, entry.collectorId) });
+function EntryCard({ entry, roster, veil = String, onOpen, children }) {
+  const { status, from, givenTo, method } = entry;
+  const details = dotted(
+    from,
+    givenTo && `${t('contributions.to')} ${givenTo}`,
+    METHOD_NAMES[method],
+  );
+  const collector = roster && memberName({ roster }, entry.collectorId);
+  // In a list each line is cut short, so that the rows stay dense.
+  const lines = children ? undefined : 1;
   return (
-    <Card dense onPress={onOpen && (() => onOpen(entry))} testID="entry">
-      <Stack row spread gap="md" style={styles.top}>
+    <Card dense flush={!children} onPress={onOpen && (() => onOpen(entry))} testID="entry">
+      <View style={styles.top}>
         <AppText type="strong" numberOfLines={2}>
           {entry.contributorName ?? t('contributions.nameWithheld')}
         </AppText>
         <AppText
           type="strong"
           numberOfLines={2}
-          style={[styles.gift, entry.status === 'void' && styles.struck]}
+          style={[styles.gift, status === 'void' && styles.struck]}
         >
           {entry.kind ? veil(describeGift(entry)) : t('contributions.giftWithheld')}
         </AppText>
-      </Stack>
-      <AppText type="small" numberOfLines={3}>
-        {`${numberOf(entry)} · ${formatDateTime(entry.givenAt)}`}
-        {eventName || collector ? `\n${eventName ?? collector}` : ''}
+      </View>
+      {details ? (
+        <AppText type="small" color={PALETTE.ink} numberOfLines={lines}>
+          {details}
+        </AppText>
+      ) : null}
+      <AppText type="small" numberOfLines={lines}>
+        {dotted(numberOf(entry), formatDayAndTime(entry.givenAt), collector)}
       </AppText>
-      {tone ? <Tag tone={tone} label={STATUS_NAMES[entry.status]} /> : null}
+      {TONES[status] ? <Tag tone={TONES[status]} label={STATUS_NAMES[status]} /> : null}
       {hasOpenRequest(entry) ? (
         <Tag
           tone="waiting"
@@ -57,7 +68,7 @@ function EntryCard({ entry, roster, eventName, veil = String, onOpen, children }
 export default memo(EntryCard);
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
+  top: { flexDirection: 'row', justifyContent: 'space-between', gap: GAP.md },
   gift: { flexShrink: 0, maxWidth: '55%', color: PALETTE.brand, textAlign: 'right' },
   struck: { textDecorationLine: 'line-through' },
 });

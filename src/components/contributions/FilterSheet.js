@@ -1,21 +1,23 @@
-// The contributions list's filters. Each takes effect as it is chosen.
+// The contributions list's order and filters. Each takes effect as it is chosen.
 
-import { KIND_NAMES, METHOD_NAMES, STATUS_NAMES } from '../../../functions/domain/entry';
-import { membersOf } from '../../../functions/domain/event';
 import { t } from '../../i18n';
+import { ORDERS } from '../../utils/filters';
 import Button from '../common/Button';
 import Chips from '../common/Chips';
 import Sheet from '../common/Sheet';
 import DayPicker from '../forms/DayPicker';
 import FieldFrame from '../forms/FieldFrame';
-import { named, people, plain } from '../forms/options';
+import { worded } from '../forms/options';
+import { choicesFor } from './filterChoices';
 
-export default function FilterSheet({ event, readsAll, filters, shown, onChange, onClose }) {
-  const chips = (name, options) => (
+export default function FilterSheet(props) {
+  const { event, readsAll, filters, order, shown, onChange, onOrder, onClose } = props;
+  const choices = choicesFor(event);
+  const chips = (name) => (
     <FieldFrame label={t(`fields.${name}`)}>
       <Chips
         label={t(`fields.${name}`)}
-        options={[{ value: null, label: t('filters.all') }, ...options]}
+        options={[{ value: null, label: t('filters.all') }, ...choices[name]]}
         value={filters[name] ?? null}
         onChange={(value) => onChange({ ...filters, [name]: value })}
       />
@@ -44,18 +46,22 @@ export default function FilterSheet({ event, readsAll, filters, shown, onChange,
       closeLabel={t('filters.show', { count: shown })}
       onClose={onClose}
     >
-      {chips('status', named(STATUS_NAMES))}
-      {readsAll ? chips('collector', people(membersOf(event))) : null}
+      <FieldFrame label={t('filters.order')}>
+        <Chips
+          fill
+          label={t('filters.order')}
+          options={worded('filters.orders', Object.keys(ORDERS))}
+          value={order}
+          onChange={onOrder}
+        />
+      </FieldFrame>
+      {chips('status')}
+      {readsAll ? chips('collector') : null}
       {day('firstDay')}
       {day('lastDay')}
-      {chips('method', named(METHOD_NAMES))}
-      {chips('kind', named(KIND_NAMES))}
-      {event.recipientsEver.length
-        ? chips('givenTo', [
-            ...plain(event.recipientsEver),
-            { value: '', label: t('common.notStated') },
-          ])
-        : null}
+      {chips('method')}
+      {chips('kind')}
+      {event.recipientsEver.length ? chips('givenTo') : null}
       <Button look="outline" label={t('filters.clear')} onPress={() => onChange({})} />
     </Sheet>
   );

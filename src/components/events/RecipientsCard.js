@@ -1,8 +1,10 @@
 // The list of mourners that a gift can be given to.
 
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import { selectRecipients } from '../../store/book/selectors';
 import { addRecipient, removeRecipient } from '../../store/events/operations';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -10,9 +12,10 @@ import Card from '../common/Card';
 import IconButton from '../common/IconButton';
 import Notice from '../common/Notice';
 import Stack from '../common/Stack';
-import FormSheet from '../forms/FormSheet';
+import AddRecipientSheet from './AddRecipientSheet';
 
-export default function RecipientsCard({ event: { id: eventId, recipients } }) {
+export default function RecipientsCard({ event: { id: eventId } }) {
+  const recipients = useSelector((state) => selectRecipients(state, eventId));
   const [adding, setAdding] = useState(false);
   const { run, busy, error } = useAction();
   return (
@@ -37,16 +40,7 @@ export default function RecipientsCard({ event: { id: eventId, recipients } }) {
         onPress={() => setAdding(true)}
       />
       {adding ? (
-        <FormSheet
-          title={t('settings.addRecipient')}
-          label={t('common.add')}
-          schema="recipient"
-          field={{
-            name: 'name',
-            kind: 'name',
-            label: t('fields.name'),
-            placeholder: t('settings.recipientExample'),
-          }}
+        <AddRecipientSheet
           save={(values) => addRecipient({ eventId, ...values })}
           onClose={() => setAdding(false)}
         />

@@ -3,6 +3,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { PALETTE } from '../../constants/theme';
+import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import IconButton from '../common/IconButton';
 import FieldFrame from './FieldFrame';
@@ -21,10 +22,20 @@ const KINDS = {
   password: { autoCapitalize: 'none', icon: 'lock-outline' },
 };
 
-/** `hint` may be a function of what is typed. */
-export default function TextField({ control, name, label, kind, hint, onSubmit, ...rest }) {
+/** A comma with at most two digits after it, in an amount that has no point. */
+const DECIMAL_COMMA = /^([^.]*),(\d{0,2})$/;
+
+/**
+ * `hint` may be a function of what is typed. The keyboard's key is Next if there is an `onNext`, and
+ * otherwise runs `onSubmit`.
+ */
+export default function TextField(props) {
+  const { control, name, label, kind, hint, onNext, onSubmit, ...rest } = props;
+  const { hasCommaKeypad } = useServices();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
+  const isPoint = (text) => kind === 'amount' && DECIMAL_COMMA.test(text) && hasCommaKeypad();
+  const onKey = onNext ?? onSubmit;
   const [hidden, setHidden] = useState(kind === 'password');
   const reveal = kind === 'password' && (
     <IconButton
@@ -47,9 +58,13 @@ export default function TextField({ control, name, label, kind, hint, onSubmit, 
         invalid={fieldState.invalid}
         secureTextEntry={hidden}
         end={reveal}
-        onChangeText={onChange}
+        onChangeText={(text) =>
+          onChange(isPoint(text) ? text.replace(DECIMAL_COMMA, '$1.$2') : text)
+        }
         onBlur={onBlur}
-        onSubmitEditing={onSubmit && (() => onSubmit())}
+        onSubmitEditing={onKey && (() => onKey())}
+        enterKeyHint={onNext ? 'next' : 'done'}
+        submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
         {...KINDS[kind]}
         {...rest}
       />

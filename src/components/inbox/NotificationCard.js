@@ -39,6 +39,7 @@ const SCREENS_BY_MESSAGE = {
   invitationDeclined: 'Team',
   madeOwner: 'Team',
   roleChanged: 'Dashboard',
+  smsFailing: 'Unsent',
   newPhone: 'Phones',
   newPassword: 'ChangePassword',
 };

@@ -7,42 +7,55 @@ import { useEvent } from '../../hooks/useEvent';
 import { t } from '../../i18n';
 import { requestVoid, voidContribution } from '../../store/entries/operations';
 import Button from '../common/Button';
-import Stack from '../common/Stack';
+import MenuSheet from '../common/MenuSheet';
 import ReasonSheet from '../forms/ReasonSheet';
 
-export default function Corrections({ eventId, entry }) {
+export default function Corrections({ eventId, entry, resting }) {
   const navigation = useNavigation();
   const { may, takesEntries } = useEvent(eventId);
-  const [asking, setAsking] = useState(false);
-  const [words, operation] = may('void') ? ['void', voidContribution] : ['ask', requestVoid];
-  const { status, receiptNo, conflictReason, replacedById, voidRequest } = entry;
+  const [sheet, setSheet] = useState(null);
+  const [way, operation] = may('void') ? ['void', voidContribution] : ['ask', requestVoid];
+  const words = `corrections.${way}`;
+  const { status, receiptNo, conflictReason, replacedById } = entry;
   const stands = !['void', 'proposed'].includes(status) && !hasOpenRequest(entry);
   // A declined correction is void too, but its gift still counts under the old number.
   const wasInBooks = receiptNo || conflictReason || !entry.replacesId;
   const canReenter =
     status === 'void' ? wasInBooks && !replacedById : status === 'proposed' && !may('void');
 
+  const close = () => setSheet(null);
   const reenter = () => navigation.popTo('Record', { eventId, replacing: entry });
   const button = (label, onPress) => (
-    <Button grow look="outline" label={t(`corrections.${label}`)} onPress={onPress} />
+    <Button grow look="quiet" label={t(label)} resting={resting} onPress={onPress} />
   );
-  const link = (label, id) =>
-    id ? button(label, () => navigation.push('Receipt', { eventId, id })) : null;
+  const choice = (name, icon, onPress) => ({
+    icon,
+    title: t(`${words}.${name}`),
+    detail: t(`corrections.details.${name}`),
+    onPress,
+  });
 
   return (
-    <Stack row wrap>
-      {stands ? button(`${words}.only`, () => setAsking(true)) : null}
-      {stands && takesEntries ? button(`${words}.reenter`, reenter) : null}
-      {canReenter && takesEntries ? button('reenter', reenter) : null}
-      {link('openOld', entry.replacesId)}
-      {link('openNew', replacedById ?? (hasOpenRequest(entry) && voidRequest.replacementId))}
-      {asking ? (
-        <ReasonSheet
-          words={`corrections.${words}`}
-          save={({ reason }) => operation({ eventId, contributionId: entry.id, reason })}
-          onClose={() => setAsking(false)}
+    <>
+      {stands ? button(`${words}.open`, () => setSheet('choice')) : null}
+      {canReenter && takesEntries ? button('corrections.reenter', reenter) : null}
+      {sheet === 'choice' && stands ? (
+        <MenuSheet
+          title={t('corrections.title')}
+          choices={[
+            takesEntries && choice('reenter', 'pencil-outline', reenter),
+            choice('only', 'cancel', () => setSheet('reason')),
+          ]}
+          onClose={close}
         />
       ) : null}
-    </Stack>
+      {sheet === 'reason' ? (
+        <ReasonSheet
+          words={words}
+          save={({ reason }) => operation({ eventId, contributionId: entry.id, reason })}
+          onClose={close}
+        />
+      ) : null}
+    </>
   );
 }

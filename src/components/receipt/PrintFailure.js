@@ -2,11 +2,10 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { t } from '../../i18n';
+import { isPrinterFailure } from '../../store/failures';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import Stack from '../common/Stack';
-
-export const isPrinterFailure = (error) => String(error?.code).startsWith('printer-');
 
 export default function PrintFailure({ error, onShare }) {
   const navigation = useNavigation();

@@ -1,49 +1,63 @@
-// Getting a receipt to its giver: print, reprint, share and SMS.
+// Getting a receipt to its contributor: print, reprint, share and SMS.
 
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useSelector } from 'react-redux';
-import { isGhanaMobile } from '../../../functions/domain/phone';
-import { ensure } from '../../../functions/domain/refusal';
+import { useSelector, useStore } from 'react-redux';
+import { counts } from '../../../functions/domain/entry';
+import { formatPhone, isGhanaMobile } from '../../../functions/domain/phone';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { countReprint } from '../../store/entries/operations';
-import { textReceipt } from '../../store/messages/operations';
+import { selectSentCount, textReceipts } from '../../store/messages/operations';
 import { selectPreferences } from '../../store/phone/slice';
-import { printReceipt } from '../../store/printing/operations';
+import { countReprint, printReceipt } from '../../store/printing/operations';
+import Button from '../common/Button';
+import ConfirmSheet from '../common/ConfirmSheet';
 import Notice from '../common/Notice';
 import Tiles from '../common/Tiles';
-import PrintFailure, { isPrinterFailure } from './PrintFailure';
+import PrintFailure from './PrintFailure';
 import ShareSheet from './ShareSheet';
 
 /** `onReprint` marks the copy on the screen; it is absent for someone who may not reprint. */
 export default function ReceiptActions({ eventId, entry, receipt, card, justSaved, onReprint }) {
-  const { newId, printer } = useServices();
+  const store = useStore();
+  const { printer } = useServices();
   const preferences = useSelector(selectPreferences);
   const { run, busy, done, error } = useAction();
-  const [sharing, setSharing] = useState(false);
-  // Kept until the server answers, so that trying again after a lost reply sends one message.
-  const [requestId, setRequestId] = useState(newId);
-  const subject = { eventId, contributionId: entry.id };
-  const { isReprint } = receipt;
+  const [sheet, setSheet] = useState(null);
+  // The marked copy on the screen is one copy, however often it is shown or shared.
+  const [isCounted, setCounted] = useState(false);
   const canPrint = Boolean(preferences.printer) || !printer.supported;
+  const text = textReceipts(eventId, [entry], receipt.isReprint);
 
-  const print = () => run(printReceipt(eventId, entry.id, isReprint), 'print');
+  const print = (name, options) =>
+    run(printReceipt(eventId, entry.id, options), name, (printed) => {
+      if (!printed?.isReprint) return;
+      setCounted(true);
+      onReprint?.();
+    });
 
-  async function reprint(dispatch) {
-    // Trying again after the printer failed is still the same copy.
-    if (!(isReprint && isPrinterFailure(error))) await dispatch(countReprint(subject));
+  async function countCopy(dispatch) {
+    if (!isCounted) await dispatch(countReprint({ eventId, contributionId: entry.id }));
+    setCounted(true);
+  }
+
+  function reprint() {
     onReprint();
-    if (canPrint) await dispatch(printReceipt(eventId, entry.id, true));
+    if (canPrint) print('reprint', { reprint: true });
+    else run(countCopy, 'copy');
   }
 
-  async function sendSms(dispatch) {
-    ensure(entry.status === 'recorded', 'not-recorded');
-    await dispatch(textReceipt({ ...subject, requestId, reprint: isReprint }));
-    setRequestId(newId());
-  }
+  const share = (thunk) => async (dispatch) => {
+    await dispatch(thunk);
+    if (receipt.isReprint) await dispatch(countCopy);
+  };
 
-  const onShown = useEffectEvent(() => justSaved && canPrint && preferences.printOnSave && print());
+  const sendSms = () =>
+    selectSentCount(store.getState(), eventId, entry) ? setSheet('again') : run(text, 'sendSms');
+
+  const onShown = useEffectEvent(() => {
+    if (justSaved && canPrint && preferences.printOnSave) print('print', { onlyFirst: true });
+  });
   useEffect(() => {
     onShown();
   }, []);
@@ -54,27 +68,40 @@ export default function ReceiptActions({ eventId, entry, receipt, card, justSave
     busy: busy === action,
     onPress,
   });
-  const textable = onReprint && entry.status !== 'void' && isGhanaMobile(entry.contributorPhone);
+  const textable = onReprint && counts(entry) && isGhanaMobile(entry.contributorPhone);
+  const printShown = () => print('print', { reprint: receipt.isReprint });
+  const wasPrinted = ['print', 'reprint'].includes(done) && printer.supported;
+  const [openShare, close] = [() => setSheet('share'), () => setSheet(null)];
 
   return (
     <>
-      <Notice tone="good" text={done === 'print' && printer.supported && t('receipt.printed')} />
-      <Notice tone="good" text={done === 'sendSms' && t('receipt.smsQueued')} />
-      <PrintFailure error={error} onShare={() => setSharing(true)} />
+      <Notice tone="good" text={wasPrinted && t('receipt.printed')} />
+      <Notice text={done === 'copy' && t('receipt.noPrinter')}>
+        <Button look="outline" label={t('receipt.shareCopy')} onPress={openShare} />
+      </Notice>
+      <PrintFailure error={error} onShare={openShare} />
       <Tiles
         tiles={[
-          tile('print', 'printer-outline', print, printer.supported && 'printPos'),
-          tile('share', 'share-variant-outline', () => setSharing(true)),
-          textable && tile('sendSms', 'message-text-outline', () => run(sendSms, 'sendSms')),
-          onReprint && tile('reprint', 'content-copy', () => run(reprint, 'reprint')),
+          tile('print', 'printer-outline', printShown, printer.supported && 'printPos'),
+          tile('share', 'share-variant-outline', openShare),
+          textable && tile('sendSms', 'message-text-outline', sendSms),
+          onReprint && tile('reprint', 'content-copy', reprint),
         ]}
       />
-      {sharing ? (
+      {sheet === 'share' ? (
         <ShareSheet
           receipt={receipt}
           card={card}
-          onShare={(thunk) => run(thunk, 'share')}
-          onClose={() => setSharing(false)}
+          onShare={(thunk) => run(share(thunk), 'share')}
+          onClose={close}
+        />
+      ) : null}
+      {sheet === 'again' ? (
+        <ConfirmSheet
+          words="sms.again"
+          params={{ phone: formatPhone(entry.contributorPhone) }}
+          thunk={text}
+          onClose={close}
         />
       ) : null}
     </>

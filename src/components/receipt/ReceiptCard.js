@@ -34,6 +34,11 @@ export default function ReceiptCard({ receipt, withQr, ref }) {
             {mark}
           </AppText>
         ))}
+        {receipt.note ? (
+          <AppText type="small" centred>
+            {receipt.note}
+          </AppText>
+        ) : null}
         <View style={styles.gift}>
           <AppText type="label" centred>
             {labels.contributor}
@@ -61,7 +66,7 @@ export default function ReceiptCard({ receipt, withQr, ref }) {
             <Line prose label={labels.code} value={receipt.code} testID="receipt-code" />
           ) : null}
         </Stack>
-        <ReceiptQr link={withQr && receipt.link} caption={labels.scan} />
+        <ReceiptQr receipt={receipt} drawn={withQr} />
       </View>
     </Card>
   );

@@ -1,20 +1,24 @@
-// The QR code of a receipt's Verify link. Until it has a link, it only keeps its place.
+// How to verify a receipt: its QR code, and where to type its number and code.
 
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { t } from '../../i18n';
 import AppText from '../common/AppText';
 
-const SIZE = 176;
+const SIZE = 148;
 
-export default function ReceiptQr({ link, caption }) {
+/** Until it is `drawn`, the code only keeps its place. */
+export default function ReceiptQr({ receipt: { link, labels, address }, drawn }) {
   return (
     <View>
       <View style={styles.code} role="img" aria-label={t('receipt.qr')}>
-        {link ? <QRCode value={link} size={SIZE} quietZone={12} /> : null}
+        {drawn ? <QRCode value={link} size={SIZE} quietZone={12} /> : null}
       </View>
       <AppText type="small" centred>
-        {caption}
+        {`${labels.scan}\n${labels.type}`}
+      </AppText>
+      <AppText type="caption" centred>
+        {address}
       </AppText>
     </View>
   );

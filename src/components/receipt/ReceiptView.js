@@ -10,6 +10,7 @@ import { useReceipt } from '../../hooks/useReceipt';
 import { t } from '../../i18n';
 import Button from '../common/Button';
 import Screen from '../common/Screen';
+import Stack from '../common/Stack';
 import Waiting from '../common/Waiting';
 import Corrections from './Corrections';
 import EntryNotices from './EntryNotices';
@@ -28,8 +29,8 @@ export default function ReceiptView({ eventId, id, onNext }) {
   // A receipt can be opened from the inbox a moment before the book has it.
   const isAbsent = useDelayed(ARRIVAL_MS, whole && !entry);
   const card = useRef(null);
-  // "Next contribution" appears under the thumb that tapped Save, and must not take a second tap.
-  const settled = useDelayed(DOUBLE_TAP_MS);
+  // The last row appears under the thumb that tapped Save, and must not take a second tap.
+  const resting = !useDelayed(DOUBLE_TAP_MS) && Boolean(onNext);
   // The receipt is drawn first, and what can be done with it a frame later.
   const drawn = useDeferredValue(true, false);
 
@@ -41,7 +42,8 @@ export default function ReceiptView({ eventId, id, onNext }) {
     );
   }
 
-  const handles = drawn && event && canHandle(event, uid, entry);
+  const isTheirs = event && canHandle(event, uid, entry);
+  const handles = drawn && isTheirs;
   return (
     <Screen
       title={t('receipt.title')}
@@ -55,19 +57,21 @@ export default function ReceiptView({ eventId, id, onNext }) {
               receipt={receipt}
               card={card}
               justSaved={Boolean(onNext)}
-              onReprint={handles && (() => setReprint(true))}
+              onReprint={handles ? () => setReprint(true) : null}
             />
-            {onNext && takesEntries ? (
-              <Button icon="plus" label={t('receipt.next')} resting={!settled} onPress={onNext} />
-            ) : null}
+            <Stack row wrap>
+              {handles ? <Corrections eventId={eventId} entry={entry} resting={resting} /> : null}
+              {onNext && takesEntries ? (
+                <Button grow label={t('receipt.next')} resting={resting} onPress={onNext} />
+              ) : null}
+            </Stack>
           </>
         )
       }
     >
       <EntryNotices eventId={eventId} entry={entry} />
+      {isTheirs && entry.contributorPhone ? <SmsCard eventId={eventId} entry={entry} /> : null}
       <ReceiptCard ref={card} receipt={receipt} withQr={drawn} />
-      {handles && entry.contributorPhone ? <SmsCard eventId={eventId} entry={entry} /> : null}
-      {handles ? <Corrections eventId={eventId} entry={entry} /> : null}
     </Screen>
   );
 }

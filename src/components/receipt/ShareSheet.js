@@ -2,26 +2,20 @@
 
 import { t } from '../../i18n';
 import { shareReceiptImage, shareReceiptPdf } from '../../store/sharing/operations';
-import MenuRow from '../common/MenuRow';
-import Sheet from '../common/Sheet';
+import MenuSheet from '../common/MenuSheet';
 
 export default function ShareSheet({ receipt, card, onShare, onClose }) {
-  const share = (thunk) => {
-    onClose();
-    onShare(thunk);
-  };
-  return (
-    <Sheet title={t('receipt.shareTitle')} onClose={onClose}>
-      <MenuRow
-        icon="image-outline"
-        title={t('receipt.asImage')}
-        onPress={() => share(shareReceiptImage(receipt, card.current))}
-      />
-      <MenuRow
-        icon="file-pdf-box"
-        title={t('receipt.asPdf')}
-        onPress={() => share(shareReceiptPdf(receipt))}
-      />
-    </Sheet>
-  );
+  const choices = [
+    {
+      icon: 'image-outline',
+      title: t('receipt.asImage'),
+      onPress: () => onShare(shareReceiptImage(receipt, card.current)),
+    },
+    {
+      icon: 'file-pdf-box',
+      title: t('receipt.asPdf'),
+      onPress: () => onShare(shareReceiptPdf(receipt)),
+    },
+  ];
+  return <MenuSheet title={t('receipt.shareTitle')} choices={choices} onClose={onClose} />;
 }

@@ -1,13 +1,13 @@
-// The giver's phone, and what became of each message to it.
+// The contributor's phone, and what became of the latest messages to it.
 
 import { useEffect } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { formatPhone, isGhanaMobile } from '../../../functions/domain/phone';
-import { formatDateTime } from '../../../functions/domain/time';
+import { formatDayAndTime } from '../../../functions/domain/time';
 import { useBookStatus, useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
 import { selectMessagesAbout } from '../../store/book/reckonings';
-import { checkDelivery } from '../../store/messages/operations';
+import { checkDelivery, selectIsTextDue } from '../../store/messages/operations';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Stack from '../common/Stack';
@@ -15,6 +15,7 @@ import Tag from '../common/Tag';
 import { describeFailure } from './smsFailure';
 
 const TONES = {
+  unsynced: 'waiting',
   queued: 'waiting',
   waiting: 'waiting',
   sent: 'plain',
@@ -22,22 +23,28 @@ const TONES = {
   failed: 'bad',
 };
 const ASK_AFTER_MS = [2000, 10_000, 30_000];
+const SHOWN = 2;
 
 function Message({ log, entry }) {
   const { status, text } = log.error ? describeFailure(log, entry) : { status: log.status };
+  const about = t(`sms.about.${status === 'unsynced' ? status : log.purpose}`, {
+    sender: log.sender,
+    time: formatDayAndTime(log.at),
+  });
   return (
-    <Stack gap="xs">
-      <Tag tone={TONES[status]} label={t(`sms.status.${status}`)} />
-      <AppText type="small">
-        {t(`sms.about.${log.purpose}`, { sender: log.sender, time: formatDateTime(log.at) })}
-      </AppText>
+    <>
+      <Stack row>
+        <Tag whole tone={TONES[status]} label={t(`sms.status.${status}`)} />
+        <AppText type="small">{about}</AppText>
+      </Stack>
       {text ? <AppText type="caption">{text}</AppText> : null}
-    </Stack>
+    </>
   );
 }
 
 export default function SmsCard({ eventId, entry }) {
-  const { id, contributorPhone, receiptNo } = entry;
+  const { id, contributorPhone } = entry;
+  const isDue = useSelector((state) => selectIsTextDue(state, eventId, entry));
   const dispatch = useDispatch();
   const textable = isGhanaMobile(contributorPhone);
   const logs = useReckoning(selectMessagesAbout, eventId, id);
@@ -51,15 +58,14 @@ export default function SmsCard({ eventId, entry }) {
     return () => timers.forEach(clearTimeout);
   }, [dispatch, eventId, id, underWay]);
 
-  const nothing =
-    (!textable && 'ghanaOnly') ||
-    (!receiptNo && 'afterSync') ||
-    (whole ? 'none' : problem && 'unknown');
+  const nothing = !logs.length && (whole || !entry.revision ? 'none' : problem && 'unknown');
+  const note = textable ? (isDue && 'afterSync') || nothing : 'ghanaOnly';
 
   return (
-    <Card dense title={t('sms.title', { phone: formatPhone(contributorPhone) })} testID="sms">
-      {!logs.length && nothing ? <AppText type="small">{t(`sms.${nothing}`)}</AppText> : null}
-      {logs.map((log) => (
+    <Card dense testID="sms">
+      <AppText type="label">{t('sms.title', { phone: formatPhone(contributorPhone) })}</AppText>
+      {note ? <AppText type="small">{t(`sms.${note}`)}</AppText> : null}
+      {logs.slice(-SHOWN).map((log) => (
         <Message key={log.id} log={log} entry={entry} />
       ))}
     </Card>

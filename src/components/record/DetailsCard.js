@@ -1,28 +1,40 @@
-// A contribution's optional details, folded away until wanted.
+// A contribution's rarer details, folded away until wanted.
 
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { ANNOUNCE_CHOICES, KIND_NAMES, METHOD_NAMES } from '../../../functions/domain/entry';
+import { withImpliedChoices } from '../../../functions/domain/giftFields';
+import { useOnceTrue } from '../../hooks/useOnceTrue';
 import { t } from '../../i18n';
 import Card from '../common/Card';
+import Chips from '../common/Chips';
 import MenuRow from '../common/MenuRow';
 import ChoiceField from '../forms/ChoiceField';
-import { named, people, plain, worded } from '../forms/options';
+import FieldFrame from '../forms/FieldFrame';
+import { named, people, worded } from '../forms/options';
 import TextField from '../forms/TextField';
+import { chooseKind } from './GiftFields';
 
-function Details({ control, recipients, collectors }) {
-  const [kind, method, givenTo] = useWatch({ control, name: ['kind', 'method', 'givenTo'] });
-  // A name may have left the list since it was chosen.
-  const names = [...new Set([...recipients, givenTo])].filter(Boolean);
+function Details({ form, collectors, onKindChosen, onSubmit, children }) {
+  const { control, setFocus } = form;
+  const [kind, amountPesewas, method, reference] = useWatch({
+    control,
+    name: ['kind', 'amountPesewas', 'method', 'reference'],
+  });
+  const hasCedis = withImpliedChoices({ kind, amountPesewas }).kind === 'cedis';
+  const showsReference = useOnceTrue(reference) || (hasCedis && method !== 'cash');
   return (
     <>
-      <ChoiceField
-        control={control}
-        name="kind"
-        label={t('fields.kind')}
-        options={named(KIND_NAMES)}
-      />
-      {kind === 'cedis' ? (
+      <FieldFrame label={t('fields.kind')}>
+        <Chips
+          label={t('fields.kind')}
+          options={named(KIND_NAMES)}
+          value={kind}
+          onChange={onKindChosen}
+        />
+      </FieldFrame>
+      {hasCedis ? (
         <ChoiceField
           control={control}
           name="method"
@@ -30,29 +42,16 @@ function Details({ control, recipients, collectors }) {
           options={named(METHOD_NAMES)}
         />
       ) : null}
-      {kind === 'cedis' && method !== 'cash' ? (
+      {showsReference ? (
         <TextField
           control={control}
           name="reference"
           label={t('fields.reference')}
           placeholder={t('record.referenceExample')}
+          onNext={() => setFocus('note')}
         />
       ) : null}
-      {names.length ? (
-        <ChoiceField
-          control={control}
-          name="givenTo"
-          label={t('fields.givenTo')}
-          options={[{ value: '', label: t('common.notStated') }, ...plain(names)]}
-        />
-      ) : null}
-      <TextField
-        control={control}
-        name="from"
-        kind="name"
-        label={t('fields.from')}
-        placeholder={t('record.fromExample')}
-      />
+      <TextField control={control} name="note" label={t('fields.note')} onSubmit={onSubmit} />
       <ChoiceField
         control={control}
         name="announce"
@@ -67,26 +66,45 @@ function Details({ control, recipients, collectors }) {
           options={people(collectors)}
         />
       ) : null}
+      {children}
     </>
   );
 }
 
-export default function DetailsCard({ control, startsOpen, ...choices }) {
+/** `scroller` is the screen's, to bring into view whatever a tap here has opened. */
+export default function DetailsCard({ form, scroller, startsOpen, ...details }) {
   const [wanted, setWanted] = useState(startsOpen);
-  const { errors } = useFormState({ control, name: ['reference', 'from'] });
+  const { errors } = useFormState({ control: form.control, name: ['reference', 'note'] });
+  const hasFault = Boolean(errors.reference || errors.note);
   // A fault is never left folded out of sight.
-  if (!wanted && (errors.reference || errors.from)) setWanted(true);
+  if (!wanted && hasFault) setWanted(true);
+
+  const shown = useRef({ wanted, hasFault });
+  function onLayout({ nativeEvent: { layout } }) {
+    const isNew = (wanted && !shown.current.wanted) || (hasFault && !shown.current.hasFault);
+    shown.current = { wanted, hasFault };
+    if (isNew) scroller.current?.scrollTo({ y: layout.y });
+  }
+
+  function onKindChosen(kind) {
+    chooseKind(form, kind);
+    scroller.current?.scrollTo({ y: 0 });
+  }
+
   return (
-    <Card>
+    <Card onLayout={onLayout}>
       <MenuRow
         icon="tune-variant"
         title={t('record.more')}
-        detail={t(choices.collectors.length > 1 ? 'record.moreWithCollector' : 'record.moreDetail')}
+        detail={t(details.collectors.length > 1 ? 'record.moreWithCollector' : 'record.moreDetail')}
         end={wanted ? 'chevron-up' : 'chevron-down'}
         aria-expanded={wanted}
-        onPress={() => setWanted(!wanted)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setWanted(!wanted);
+        }}
       />
-      {wanted ? <Details control={control} {...choices} /> : null}
+      {wanted ? <Details form={form} onKindChosen={onKindChosen} {...details} /> : null}
     </Card>
   );
 }

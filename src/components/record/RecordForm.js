@@ -1,14 +1,16 @@
-// One giver's form. Name, amount and Save are the whole job; everything else is optional.
+// One contributor's form. Name, amount and Save are the whole job; everything else is optional.
 
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { numberOf } from '../../../functions/domain/entry';
 import { membersOf } from '../../../functions/domain/event';
+import { GAP } from '../../constants/theme';
 import { useEvent } from '../../hooks/useEvent';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { errorText, t } from '../../i18n';
+import { t } from '../../i18n';
 import { selectLatestGifts } from '../../store/book/reckonings';
-import { selectUnprinted } from '../../store/printing/slice';
+import { selectRecipients } from '../../store/book/selectors';
 import { usualAmounts } from '../../utils/usualAmounts';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -16,9 +18,13 @@ import Notice from '../common/Notice';
 import Screen from '../common/Screen';
 import LeaveGuard from '../forms/LeaveGuard';
 import TextField from '../forms/TextField';
+import UnprintedNotice from '../receipt/UnprintedNotice';
 import DetailsCard from './DetailsCard';
-import GiftFields from './GiftFields';
+import GiftFields, { focusGift } from './GiftFields';
+import NameField from './NameField';
 import QuestionSheet from './QuestionSheet';
+import RecipientField from './RecipientField';
+import TownAndPhone from './TownAndPhone';
 
 export default function RecordForm({ eventId, id, replacing, typed }) {
   const store = useStore();
@@ -30,10 +36,13 @@ export default function RecordForm({ eventId, id, replacing, typed }) {
     typed,
     id,
   });
-  const { control } = form;
+  const { control, setFocus } = form;
+  const scroller = useRef(null);
   // Worked out once per form, so that the chips never move under a thumb.
   const [amounts] = useState(() => usualAmounts(selectLatestGifts(store.getState(), eventId)));
-  const unprinted = useSelector(selectUnprinted);
+  const hasRecipients = useSelector((state) => selectRecipients(state, eventId)?.length > 0);
+  const showsRecipient = hasRecipients || Boolean(form.getValues('givenTo'));
+  const recipient = <RecipientField form={form} eventId={eventId} />;
   // A corrected gift stays with its collector, even one who has left.
   const isCollector = (member) =>
     member.status === 'active' || member.id === replacing?.collectorId;
@@ -44,8 +53,10 @@ export default function RecordForm({ eventId, id, replacing, typed }) {
     <Screen
       title={t('record.title')}
       subtitle={event.name}
+      scroller={scroller}
       footer={
         <>
+          <UnprintedNotice eventId={eventId} />
           <Notice error={error} />
           <Button icon="check" label={t('common.save')} onPress={submit} />
         </>
@@ -55,13 +66,7 @@ export default function RecordForm({ eventId, id, replacing, typed }) {
       <Notice
         text={replacing && t(`record.${outcome || 'replacing'}`, { number: numberOf(replacing) })}
       />
-      <Notice
-        tone="bad"
-        text={
-          unprinted && t('record.unprinted', { name: unprinted.name, cause: errorText(unprinted) })
-        }
-      />
-      <Card>
+      <Card dense style={styles.card}>
         {needsReason ? (
           <TextField
             control={control}
@@ -69,34 +74,28 @@ export default function RecordForm({ eventId, id, replacing, typed }) {
             label={t('fields.reason')}
             placeholder={t('record.reasonExample')}
             autoFocus
+            onNext={() => setFocus('contributorName')}
           />
         ) : null}
-        <TextField
-          control={control}
-          name="contributorName"
-          kind="name"
-          label={t('fields.contributorName')}
+        <NameField
+          form={form}
+          eventId={eventId}
           autoFocus={!needsReason}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmit={() => form.setFocus('amountPesewas')}
+          onNext={() => focusGift(form)}
         />
-        <GiftFields form={form} amounts={amounts} onSubmit={submit} />
-        <TextField
-          control={control}
-          name="contributorPhone"
-          kind="phone"
-          label={t('fields.contributorPhone')}
-          onSubmit={submit}
-        />
-        <TextField control={control} name="note" label={t('fields.note')} onSubmit={submit} />
+        <GiftFields form={form} amounts={amounts} onNext={() => setFocus('from')} />
+        {showsRecipient ? recipient : null}
+        <TownAndPhone form={form} eventId={eventId} onSubmit={submit} />
       </Card>
       <DetailsCard
-        control={control}
-        recipients={event.recipients}
+        form={form}
+        scroller={scroller}
         collectors={collectors}
         startsOpen={Boolean(replacing ?? typed)}
-      />
+        onSubmit={submit}
+      >
+        {!showsRecipient && may('manageEvent') ? recipient : null}
+      </DetailsCard>
       <LeaveGuard control={control} />
       {question ? (
         <QuestionSheet question={question} onConfirm={confirm} onCancel={cancel} />
@@ -104,3 +103,7 @@ export default function RecordForm({ eventId, id, replacing, typed }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: GAP.sm },
+});

@@ -11,7 +11,8 @@ import { worded } from '../forms/options';
 import Submit from '../forms/Submit';
 import TextField from '../forms/TextField';
 
-export default function InviteCard({ eventId }) {
+/** `invitations` are those that wait for an answer. */
+export default function InviteCard({ eventId, invitations }) {
   const form = useSchemaForm(
     'invitation',
     { phone: '', role: 'agent' },
@@ -28,7 +29,7 @@ export default function InviteCard({ eventId }) {
         options={worded('roles', ROLES)}
         hint={(role) => t(`team.roleHints.${role}`)}
       />
-      <Notice tone="good" text={form.done && t('team.invited')} />
+      <Notice tone="good" text={form.done && invitations.length > 0 && t('team.invited')} />
       <Submit form={form} icon="account-plus-outline" label={t('team.sendInvitation')} />
     </Card>
   );

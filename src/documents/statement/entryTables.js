@@ -1,17 +1,19 @@
-// The statement's lists of entries. Every gift is in exactly one, and again in the last if it is queried.
+// The statement's lists of entries. An entry is in two only if it is money with an item, or is queried.
 
 import {
   CONFLICT_REASONS,
   METHOD_NAMES,
   STATUS_NAMES,
   describeGift,
+  describeMoney,
   hasOpenRequest,
   numberOf,
 } from '../../../functions/domain/entry';
 import { memberName } from '../../../functions/domain/event';
 import { formatDate } from '../../../functions/domain/time';
+import { dotted } from '../../utils/dotted';
 import { figures, money, oneLine, words } from './table';
-import { dotted, voidNote } from './wording';
+import { voidNote } from './wording';
 
 /**
  * @param {object[]} entries in the order in which to list them
@@ -74,12 +76,17 @@ export function entryTables(event, entries, requests) {
       ),
       money('GHS', 10, (entry) => entry.amountPesewas),
     ),
-    list('Gifts in kind', recorded('in_kind'), givenTo, words('Gift', 22, describeGift)),
+    list(
+      'Gifts in kind',
+      withStatus('recorded').filter(({ item }) => item),
+      givenTo,
+      words('Gift', 22, (entry) => entry.item),
+    ),
     list(
       'Foreign money, not converted',
       recorded('foreign'),
       givenTo,
-      figures('Amount', 22, describeGift),
+      figures('Amount', 22, describeMoney),
     ),
     list(
       'Voided, not in the total',

@@ -3,9 +3,9 @@
 import { markup } from '../../../functions/domain/html';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatDate, formatDateTime } from '../../../functions/domain/time';
+import { dotted } from '../../utils/dotted';
 import { rowsThatFit } from './fit';
 import { briefTableHtml, fullTableHtml } from './table';
-import { dotted } from './wording';
 
 const figureHtml = ([label, pesewas]) =>
   markup`<div><p class="label">${label}</p><p class="sum">${formatMoney(pesewas)}</p></div>`;

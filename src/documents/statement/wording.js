@@ -10,9 +10,6 @@ export const formatCount = (count) => formatFigures(count * 100).slice(0, -3);
 export const countOf = (count, one, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
 
-/** The parts that have a value, in one line. */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
-
 /** Who voided an entry, a handover or an expense, and why. */
 export const voidNote = (event, { voidedBy, voidReason }) =>
   `Voided by ${memberName(event, voidedBy)}: ${voidReason}`;

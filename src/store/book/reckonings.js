@@ -10,6 +10,7 @@ import { can } from '../../../functions/domain/roles';
 import { subtotalsOf } from '../../../functions/domain/subtotals';
 import { thanksProgressOf } from '../../../functions/domain/thanks';
 import { newestFirst } from '../../utils/filters';
+import { upsert } from '../../utils/upsert';
 import { selectEvent, selectEvents } from '../events/selectors';
 import { selectUid } from '../session/slice';
 import { selectBook, selectDraft, selectIsWhole, selectStoredBook } from './selectors';
@@ -72,11 +73,25 @@ export const selectCollections = createSelector(
 export const selectMessagesAbout = createSelector(
   [
     (state, eventId) => selectStoredBook(state, eventId).rows?.messages ?? NONE,
+    selectDraft,
     (state, eventId, id) => id,
   ],
-  (messages, id) =>
-    messages.filter((each) => each.contributionId === id).sort((a, b) => a.at - b.at),
+  (stored, draft, id) => {
+    const isAbout = ({ contributionId }) => contributionId === id;
+    const queued = draft.changesTo('messages').map(({ after }) => after);
+    return upsert(stored.filter(isAbout), queued.filter(isAbout)).sort((a, b) => a.at - b.at);
+  },
 );
+
+/** Each gift whose contributor the user may read, oldest first, without copying any. */
+export const selectKnownGifts = (state, eventId) => {
+  const { entries = NONE, announcements = NONE } = selectStoredBook(state, eventId).rows ?? {};
+  const queued = selectEntryChanges(state, eventId).filter(({ before }) => !before);
+  return announcements.concat(
+    entries,
+    queued.map(({ after }) => after),
+  );
+};
 
 /** The latest gifts that the phone knows of, for the duplicate warning and the usual amounts. */
 export function selectLatestGifts(state, eventId) {

@@ -7,7 +7,7 @@ import { Refusal } from '../../../functions/domain/refusal';
 import { roleOf } from '../../../functions/domain/roles';
 import { selectEvent, selectEventOrTrace } from '../events/selectors';
 import { selectFeed } from '../feeds/slice';
-import { selectOnline } from '../phone/slice';
+import { selectOnline, selectPreferences } from '../phone/slice';
 import { inputOf, isEntry, selectWaiting } from '../queue/slice';
 import { selectUid } from '../session/slice';
 import { NO_ROWS, PARTS, blankBook } from './slice';
@@ -91,6 +91,18 @@ export const selectBook = createSelector([selectRows, selectDraft], (rows, draft
 
 /** One entry, by its id or its place in the run of receipts. Null if the phone lacks it. */
 export const selectEntry = (state, eventId, key) => selectDraft(state, eventId).get('entries', key);
+
+/** The names that a gift can be given to. */
+export function selectRecipients(state, eventId) {
+  const { event, eventChanges } = selectDraft(state, eventId);
+  return (eventChanges() ?? event).recipients;
+}
+
+/** The recipient that this phone has pinned, for as long as they are on the list. */
+export const selectPinned = (state, eventId) =>
+  selectRecipients(state, eventId)?.find(
+    (name) => name === selectPreferences(state).pinned[eventId],
+  );
 
 /** Whether the queue changes whether an entry that the server has counts, or is asked about. */
 export function selectHasUnsyncedChange(state, eventId, id) {

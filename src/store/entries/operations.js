@@ -1,7 +1,7 @@
 // Recording contributions, and what can be done about one. All of it works with no signal. Inputs
 // are those in functions/domain/actions.js.
 
-import { queuedAction } from '../queue/operations';
+import { queuedAction, queuedActions } from '../queue/operations';
 import { selectUid } from '../session/slice';
 
 /**
@@ -21,5 +21,7 @@ export const requestVoid = queuedAction('requestVoid');
 export const answerVoidRequest = queuedAction('answerVoidRequest');
 export const admitContribution = queuedAction('admitContribution');
 export const keepSeparate = queuedAction('keepSeparate');
-export const countReprint = queuedAction('countReprint');
-export const markAnnounced = queuedAction('markAnnounced');
+export const readNext = queuedAction('readNext');
+
+/** Takes a list of inputs. */
+export const markAnnounced = queuedActions('markAnnounced');

@@ -3,6 +3,7 @@
 import { upsert } from '../../utils/upsert';
 import { startEmptyBook } from '../book/storage';
 import { editRows } from '../feeds/operations';
+import { queuedAction } from '../queue/operations';
 import { serverAction } from '../server';
 import { selectUid } from '../session/slice';
 import { partingAction, serverActionOnceSynced } from '../sync/operations';
@@ -19,11 +20,8 @@ export const createEvent = (values) => async (dispatch, getState) => {
 export const updateEvent = serverAction('updateEvent');
 export const setSenderName = serverAction('setSenderName');
 export const setAutoSms = serverAction('setAutoSms');
-export const addRecipient = serverAction('addRecipient');
-export const removeRecipient = serverAction('removeRecipient');
+export const addRecipient = queuedAction('addRecipient');
+export const removeRecipient = queuedAction('removeRecipient');
 export const closeEvent = serverActionOnceSynced('closeEvent');
 export const deleteEvent = partingAction('deleteEvent');
 export const reopenEvent = serverAction('reopenEvent');
-
-/** Resolves to `{ entries, more }`. */
-export const searchEvents = serverAction('searchEvents');

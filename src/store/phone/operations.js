@@ -32,6 +32,12 @@ export const savePreferences =
     return dispatch(saveValue('preferences', selectPreferences(getState()))).catch(reportError);
   };
 
+/** With no `name` it takes the pin off. */
+export const pinRecipient = (eventId, name) => (dispatch, getState) =>
+  dispatch(
+    savePreferences({ pinned: { ...selectPreferences(getState()).pinned, [eventId]: name } }),
+  );
+
 /** Learns how wrong the phone's clock is from the time in an answer of the server. */
 export const checkClock =
   (serverTime) =>

@@ -8,7 +8,8 @@ export const phoneSlice = createSlice({
     online: true,
     // `{ offset, serverTime }`: how far behind the server's its clock was, and when that was.
     clock: null,
-    preferences: { printer: null, paperMm: 58, printOnSave: false, hideAmounts: false },
+    // `pinned` has, for each event, the recipient that its Record form starts with.
+    preferences: { printer: null, paperMm: 58, printOnSave: false, hideAmounts: false, pinned: {} },
     // The names of the stored values that were damaged.
     unreadable: [],
   },

@@ -8,13 +8,14 @@ import { applyItem, selectDraft, selectEntry } from '../book/selectors';
 import { selectEventOrTrace } from '../events/selectors';
 import { readClock } from '../phone/operations';
 import { selectUid } from '../session/slice';
-import { isEntry, itemSaved, itemsRemoved, seqTaken } from './slice';
+import { isEntry, itemsRemoved, itemsSaved, seqsTaken } from './slice';
 
-export const saveItem =
-  (uid, item) =>
+export const saveItems =
+  (uid, items) =>
   async (dispatch, getState, { queue }) => {
-    await queue.save(uid, item);
-    dispatch(itemSaved({ uid, item }));
+    if (!items.length) return;
+    await queue.save(uid, items);
+    dispatch(itemsSaved({ uid, items }));
   };
 
 export const removeItems =
@@ -26,53 +27,60 @@ export const removeItems =
   };
 
 /**
- * Tries an item on the phone's book, which refuses at once what the server surely would.
+ * Tries an item on a draft of the phone's book, which refuses at once what the server surely would.
  * @returns {?{ name: ?string, gift: ?object }} what it is about, for showing it if the book has gone
  */
-function rehearse(state, item) {
-  if (!item.eventId || isEntry(item)) return undefined;
-  const { event, get } = selectDraft(state, item.eventId);
-  const trial = createDraft(event, get);
-  applyItem(trial, item, selectUid(state));
+function rehearse(trial, item, uid) {
+  const { event } = trial;
+  applyItem(trial, item, uid);
   const record = trial.get(...ACTIONS[item.type].concerns(item.data)[0]) ?? {};
   const { contributorName, what, collectorId, kind, amountPesewas } = record;
   const gift = kind ? giftOf(record) : amountPesewas && { amountPesewas };
-  return { name: contributorName ?? what ?? (gift && memberName(event, collectorId)), gift };
+  const name = contributorName ?? what ?? item.data.name;
+  return { name: name ?? (gift && memberName(event, collectorId)), gift };
 }
 
 /**
- * Makes the operation for an action that works with no signal: a function from its input to a thunk.
- * An input with an `id` of its own makes one item, however often it is saved.
+ * Saves several actions in one event, all or none. An input with an `id` of its own makes one item,
+ * however often it is saved.
+ * @param {[type: string, input: object][]} actions
  */
-export const queuedAction =
-  (type) =>
-  (data) =>
+export const queueAll =
+  (actions) =>
   async (dispatch, getState, { newId }) => {
-    dispatch(seqTaken());
+    const firstSeq = getState().queue.lastSeq + 1;
+    dispatch(seqsTaken(actions.length));
     const state = getState();
     const uid = selectUid(state);
-    const { id = newId(), eventId = null } = data;
     const { time, source } = dispatch(readClock());
-    const item = {
-      id,
-      seq: state.queue.lastSeq,
-      type,
-      eventId,
-      eventName: eventId && selectEventOrTrace(state, eventId).name,
-      at: time,
-      timeSource: source,
-      data,
-    };
-    item.about = rehearse(state, item);
-    if (state.queue.items.some((each) => each.id === id)) return;
+    let trial;
+    const made = actions.map(([type, data], at) => {
+      const { id = newId(), eventId = null } = data;
+      const eventName = eventId && selectEventOrTrace(state, eventId).name;
+      const when = { at: time, timeSource: source };
+      const item = { id, seq: firstSeq + at, type, eventId, eventName, ...when, data };
+      if (!eventId || isEntry(item)) return item;
+      const { event, get } = selectDraft(state, eventId);
+      trial ??= createDraft(event, get);
+      return { ...item, about: rehearse(trial, item, uid) };
+    });
+    const saved = new Set(state.queue.items.map(({ id }) => id));
+    const items = made.filter(({ id }) => !saved.has(id));
     try {
-      await dispatch(saveItem(uid, item));
+      await dispatch(saveItems(uid, items));
     } catch (error) {
       // On iOS a write that failed stays in memory, and would reach the disk with the next one.
-      await dispatch(removeItems(uid, [id])).catch(() => {});
+      const ids = items.map(({ id }) => id);
+      await dispatch(removeItems(uid, ids)).catch(() => {});
       throw error;
     }
   };
+
+/** Makes the operation for an action that works with no signal: a function from its input to a thunk. */
+export const queuedAction = (type) => (data) => queueAll([[type, data]]);
+
+/** The same, from a list of inputs. */
+export const queuedActions = (type) => (list) => queueAll(list.map((data) => [type, data]));
 
 /** Whether the user may drop an item. An entry's slip may be printed, so it must be void or stranded. */
 export function selectIsDismissible(state, item) {

@@ -4,6 +4,7 @@
 
 import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { ACTIONS } from '../../../functions/domain/actions';
+import { upsert } from '../../utils/upsert';
 import { signedIn } from '../session/slice';
 
 export const queueSlice = createSlice({
@@ -17,13 +18,14 @@ export const queueSlice = createSlice({
     failures: {},
   },
   reducers: {
-    seqTaken(queue) {
-      queue.lastSeq += 1;
+    seqsTaken(queue, { payload: count }) {
+      queue.lastSeq += count;
     },
-    itemSaved(queue, { payload: { item } }) {
-      const others = original(queue).items.filter(({ id }) => id !== item.id);
-      queue.items = [...others, item].sort((a, b) => a.seq - b.seq);
-      delete queue.failures[item.id];
+    itemsSaved(queue, { payload: { items } }) {
+      queue.items = Object.freeze(
+        upsert(original(queue).items, items).sort((a, b) => a.seq - b.seq),
+      );
+      items.forEach(({ id }) => delete queue.failures[id]);
     },
     itemsRemoved(queue, { payload: { ids } }) {
       for (const list of ['items', 'unreadable']) {
@@ -44,7 +46,7 @@ export const queueSlice = createSlice({
     }),
 });
 
-export const { itemSaved, itemsFailed, itemsRemoved, seqTaken } = queueSlice.actions;
+export const { itemsFailed, itemsRemoved, itemsSaved, seqsTaken } = queueSlice.actions;
 
 const FAILURES_BEFORE_SHOWING = 3;
 

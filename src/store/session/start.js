@@ -5,6 +5,7 @@ import { dropUnfinished, loadUnfinished } from '../entries/unfinished';
 import { loadFeeds } from '../feeds/operations';
 import { loadValue } from '../phone/operations';
 import { clockChecked, preferencesChanged } from '../phone/slice';
+import { forgetUnprinted, loadUnprinted } from '../printing/unprinted';
 import { forgetLock, readLock } from './lock';
 import { signOut } from './signOut';
 import { selectUid, signedIn, signedOut } from './slice';
@@ -17,9 +18,10 @@ const ownerOf = (values, uid) => values.load(ownerName(uid)).catch(() => null);
 const forgetUser =
   (uid) =>
   (dispatch, getState, { queue, values }) =>
-    Promise.all([queue.clear(uid), dispatch(dropUnfinished(uid)), dispatch(forgetLock(uid))]).then(
-      () => values.remove(ownerName(uid)),
-    );
+    Promise.all([
+      queue.clear(uid),
+      ...[dropUnfinished, forgetUnprinted, forgetLock].map((forget) => dispatch(forget(uid))),
+    ]).then(() => values.remove(ownerName(uid)));
 
 /**
  * Notes whose the things under a uid are. A number's new account has the uid of its deleted one, and
@@ -57,7 +59,9 @@ export const enter =
     ]);
     dispatch(signedIn({ profile, locks, ...stored }));
     dispatch(takeStoredBooks(uid, notes));
-    await Promise.all([dispatch(loadFeeds(uid)), dispatch(loadUnfinished(uid))]);
+    await Promise.all(
+      [loadFeeds, loadUnfinished, loadUnprinted].map((load) => dispatch(load(uid))),
+    );
   };
 
 /** It needs no word from Firebase. A second call does nothing. */

@@ -9,7 +9,7 @@ import { resultOf } from '../../services/serverService';
 import { selectEntry } from '../book/selectors';
 import { keepRead } from '../inbox/operations';
 import { checkClock } from '../phone/operations';
-import { removeItems, saveItem } from '../queue/operations';
+import { removeItems, saveItems } from '../queue/operations';
 import { inputOf, isEntry, itemsFailed, selectUnreadable, selectWaiting } from '../queue/slice';
 import { online } from '../server';
 import { selectUid } from '../session/slice';
@@ -72,7 +72,7 @@ const settleItems =
       if (!refusal || refusal.code === item.refusal?.code) continue;
       const otherwise = refusal.code === 'not-allowed' && ACTIONS[item.type].otherwise;
       const change = otherwise ? { type: otherwise } : { refusal };
-      await dispatch(saveItem(uid, { ...item, ...change }));
+      await dispatch(saveItems(uid, [{ ...item, ...change }]));
     }
     for (const [{ id }, { failed, cause = 'server-fault' }] of outcomes) {
       if (failed) dispatch(itemsFailed({ uid, ids: [id], code: cause, at: now() }));

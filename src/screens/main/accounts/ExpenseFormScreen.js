@@ -6,13 +6,14 @@ import Card from '../../../components/common/Card';
 import Screen from '../../../components/common/Screen';
 import AmountField from '../../../components/forms/AmountField';
 import DayField from '../../../components/forms/DayField';
+import LargeAmountSheet from '../../../components/forms/LargeAmountSheet';
 import LeaveGuard from '../../../components/forms/LeaveGuard';
 import Submit from '../../../components/forms/Submit';
 import TextField from '../../../components/forms/TextField';
 import { useClock } from '../../../hooks/useClock';
 import { useEvent } from '../../../hooks/useEvent';
 import { useFormId } from '../../../hooks/useFormId';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useMoneyForm } from '../../../hooks/useMoneyForm';
 import { t } from '../../../i18n';
 import { recordExpense } from '../../../store/money/operations';
 
@@ -22,7 +23,7 @@ export default function ExpenseFormScreen({ navigation, route }) {
   const { time } = useClock();
   const id = useFormId();
   const blank = { what: '', amountPesewas: '', date: toDay(time), paidBy: memberName(event, uid) };
-  const form = useSchemaForm(
+  const form = useMoneyForm(
     'expense',
     blank,
     (values) => recordExpense({ id, eventId, ...values }),
@@ -48,6 +49,7 @@ export default function ExpenseFormScreen({ navigation, route }) {
         <DayField control={control} />
         <TextField control={control} name="paidBy" kind="name" label={t('fields.paidBy')} />
       </Card>
+      {form.question ? <LargeAmountSheet {...form.question} /> : null}
       <LeaveGuard control={control} />
     </Screen>
   );

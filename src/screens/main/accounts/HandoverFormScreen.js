@@ -12,12 +12,13 @@ import Chips from '../../../components/common/Chips';
 import Line from '../../../components/common/Line';
 import Screen from '../../../components/common/Screen';
 import AmountField from '../../../components/forms/AmountField';
+import LargeAmountSheet from '../../../components/forms/LargeAmountSheet';
 import LeaveGuard from '../../../components/forms/LeaveGuard';
 import { worded } from '../../../components/forms/options';
 import Submit from '../../../components/forms/Submit';
 import { useEvent } from '../../../hooks/useEvent';
 import { useFormId } from '../../../hooks/useFormId';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useMoneyForm } from '../../../hooks/useMoneyForm';
 import { t } from '../../../i18n';
 import { recordHandover } from '../../../store/money/operations';
 import { countedOf } from '../../../utils/denominations';
@@ -33,7 +34,7 @@ export default function HandoverFormScreen({ navigation, route }) {
   const save = (values) => async (dispatch) =>
     dispatch(recordHandover({ id, eventId, ...parse(schemas.handover, values) }));
   const leave = () => navigation.popTo('Collector', route.params);
-  const form = useSchemaForm('handover', { collectorId, amountPesewas: '' }, save, leave);
+  const form = useMoneyForm('handover', { collectorId, amountPesewas: '' }, save, leave);
   const submitCount = () =>
     form.run(save({ collectorId, counted, amountPesewas: sumCounted(counted) }), true, leave);
 
@@ -68,6 +69,7 @@ export default function HandoverFormScreen({ navigation, route }) {
           <AmountField control={form.control} autoFocus onSubmit={form.submit} />
         )}
       </Card>
+      {form.question ? <LargeAmountSheet {...form.question} /> : null}
       <LeaveGuard control={form.control} alsoTyped={counted.length > 0} />
     </Screen>
   );

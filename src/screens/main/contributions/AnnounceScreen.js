@@ -2,76 +2,108 @@
 
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import AnnounceFooter from '../../../components/announce/AnnounceFooter';
 import AnnouncementCard from '../../../components/announce/AnnouncementCard';
-import AppText from '../../../components/common/AppText';
-import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import CardList from '../../../components/common/CardList';
 import Chips from '../../../components/common/Chips';
 import EmptyState from '../../../components/common/EmptyState';
-import Notice from '../../../components/common/Notice';
+import MenuSheet from '../../../components/common/MenuSheet';
 import PartialTag from '../../../components/common/PartialTag';
 import Screen from '../../../components/common/Screen';
-import Stack from '../../../components/common/Stack';
 import Waiting from '../../../components/common/Waiting';
-import { DOUBLE_TAP_MS, GAP } from '../../../constants/theme';
+import Input from '../../../components/forms/Input';
+import { plain } from '../../../components/forms/options';
+import { GAP } from '../../../constants/theme';
 import { useAnnouncements } from '../../../hooks/useAnnouncements';
 import { useEvent } from '../../../hooks/useEvent';
 import { t } from '../../../i18n';
 
+const EVERY_GIFT = { query: '', givenTo: null };
+
 export default function AnnounceScreen({ route }) {
   const { eventId } = route.params;
   const { event, may } = useEvent(eventId);
-  const { unread, announced, whole, problem, error, mark } = useAnnouncements(eventId);
   const [list, setList] = useState('unread');
-  const [last, setLast] = useState(null);
-  // The next card slides under the thumb, and a double tap must not mark it before it is read.
-  const [resting, setResting] = useState(false);
+  // Null while the search is put away.
+  const [sought, setSought] = useState(null);
+  const [chosen, setChosen] = useState(null);
+  const announcements = useAnnouncements(eventId, { list, ...(sought ?? EVERY_GIFT) });
+  const { rows, unreadCount, whole, problem, mark, putBack, readNext } = announcements;
   const done = list === 'announced';
 
-  function onMark(row, isAnnounced) {
-    setResting(true);
-    setTimeout(() => setResting(false), DOUBLE_TAP_MS);
-    setLast(isAnnounced ? row : null);
-    mark(row, isAnnounced);
-  }
-
-  const scope = (!may('announce') && 'own') || (problem && 'noSignal');
+  const notes = [!may('announce') && 'own', problem && 'noSignal'].filter(Boolean);
+  const note = notes.map((each) => t(`announce.scope.${each}`)).join(' ');
+  const { last, isBehind, error } = announcements;
+  const isNarrowed = sought && (sought.query || sought.givenTo !== null);
   // With no signal there may be gifts that this phone has not heard of.
-  const emptiness = problem && !done ? 'noSignal' : list;
-  const options = [
-    {
-      value: 'unread',
-      label: t('announce.unread', { waiting: `${unread.length}${whole ? '' : '+'}` }),
-    },
-    { value: 'announced', label: t('announce.announced') },
-  ];
-  const undo = last && (
-    <Stack row spread>
-      <AppText numberOfLines={2}>{t('announce.last', { name: last.contributorName })}</AppText>
-      <Button
-        look="outline"
-        icon="undo"
-        label={t('announce.undo')}
-        resting={resting}
-        onPress={() => onMark(last, false)}
-      />
-    </Stack>
-  );
+  const emptiness = (isNarrowed && 'noMatches') || (problem && !done ? 'noSignal' : list);
+  const waiting = `${unreadCount}${whole ? '' : '+'}`;
+  const upToChosen = rows
+    .slice(0, rows.findIndex(({ id }) => id === chosen?.id) + 1)
+    .filter((row) => row.key && !row.announced && !row.queried);
 
   return (
-    <Screen fixed title={t('announce.title')} subtitle={event.name} footer={undo}>
-      <Card dense style={styles.switcher}>
-        <Chips fill label={t('announce.title')} options={options} value={list} onChange={setList} />
-        {scope ? <AppText type="small">{t(`announce.scope.${scope}`)}</AppText> : null}
+    <Screen
+      fixed
+      title={t('announce.title')}
+      subtitle={event.name}
+      actions={[
+        {
+          icon: sought ? 'close' : 'magnify',
+          label: t(sought ? 'announce.stopFinding' : 'announce.find'),
+          onPress: () => setSought(sought ? null : EVERY_GIFT),
+        },
+      ]}
+      footer={
+        (note || last || isBehind || error) && (
+          <AnnounceFooter announcements={announcements} note={note} />
+        )
+      }
+    >
+      <Card style={styles.tools}>
+        <Chips
+          fill
+          label={t('announce.title')}
+          options={[
+            { value: 'unread', label: t('announce.unread', { waiting }) },
+            { value: 'announced', label: t('announce.announced') },
+          ]}
+          value={list}
+          onChange={setList}
+        />
+        {sought ? (
+          <Input
+            icon="magnify"
+            label={t('contributions.search')}
+            placeholder={t('announce.searchHint')}
+            value={sought.query}
+            onChangeText={(query) => setSought({ ...sought, query })}
+          />
+        ) : null}
+        {sought && event.recipientsEver.length ? (
+          <Chips
+            oneLine
+            label={t('fields.givenTo')}
+            options={[{ value: null, label: t('filters.all') }, ...plain(event.recipientsEver)]}
+            value={sought.givenTo}
+            onChange={(givenTo) => setSought({ ...sought, givenTo })}
+          />
+        ) : null}
         <PartialTag whole={whole} problem={problem} />
-        <Notice error={error} />
       </Card>
       <CardList
         key={list}
-        rows={done ? announced : unread}
-        renderRow={(row) => (
-          <AnnouncementCard row={row} done={done} resting={resting} onMark={onMark} />
+        rows={rows}
+        renderRow={(row, place) => (
+          <AnnouncementCard
+            key={row.id}
+            row={row}
+            place={place}
+            done={done}
+            onMark={done ? putBack : () => mark([row])}
+            onMore={setChosen}
+          />
         )}
         empty={
           whole ? (
@@ -85,10 +117,30 @@ export default function AnnounceScreen({ route }) {
           )
         }
       />
+      {chosen ? (
+        <MenuSheet
+          title={chosen.contributorName}
+          choices={[
+            {
+              icon: 'arrow-collapse-up',
+              title: t('announce.readNext'),
+              detail: t('announce.readNextDetail'),
+              onPress: () => readNext(chosen).then(() => setSought(null)),
+            },
+            upToChosen.length > 1 && {
+              icon: 'check-all',
+              title: t('announce.upToHere'),
+              detail: t('announce.upToHereDetail', { count: upToChosen.length }),
+              onPress: () => mark(upToChosen),
+            },
+          ]}
+          onClose={() => setChosen(null)}
+        />
+      ) : null}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  switcher: { marginHorizontal: GAP.lg, marginBottom: GAP.sm },
+  tools: { gap: GAP.sm, marginHorizontal: GAP.lg, marginBottom: GAP.xs, padding: GAP.sm },
 });

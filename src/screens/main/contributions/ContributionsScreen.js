@@ -2,16 +2,19 @@
 
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Button from '../../../components/common/Button';
+import { searchEntries } from '../../../../functions/domain/search';
 import Card from '../../../components/common/Card';
 import CardList from '../../../components/common/CardList';
+import Chip from '../../../components/common/Chip';
 import EmptyState from '../../../components/common/EmptyState';
 import IconButton from '../../../components/common/IconButton';
 import Notice from '../../../components/common/Notice';
 import PartialTag from '../../../components/common/PartialTag';
 import Screen from '../../../components/common/Screen';
+import Strip from '../../../components/common/Strip';
 import Waiting from '../../../components/common/Waiting';
 import EntryCard from '../../../components/contributions/EntryCard';
+import { describeFilter } from '../../../components/contributions/filterChoices';
 import FilterSheet from '../../../components/contributions/FilterSheet';
 import ListTotals from '../../../components/contributions/ListTotals';
 import Input from '../../../components/forms/Input';
@@ -23,22 +26,25 @@ import { useWarmSearch } from '../../../hooks/useWarmSearch';
 import { t } from '../../../i18n';
 import { selectEntries } from '../../../store/book/reckonings';
 import { exportLedger } from '../../../store/sharing/operations';
-import { activeFilters, filterEntries } from '../../../utils/filters';
-import { searchEntries } from '../../../utils/search';
+import { ORDERS, activeFilters, filterEntries } from '../../../utils/filters';
 
 export default function ContributionsScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, may } = useEvent(eventId);
   const entries = useReckoning(selectEntries, eventId);
   const { whole, problem } = useBookStatus(eventId, ['entries']);
-  useWarmSearch(entries, whole);
+  useWarmSearch(eventId);
+  const [order, setOrder] = useState('time');
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(route.params.filters ?? {});
   const [filtering, setFiltering] = useState(false);
   const csv = useAction();
   const list = useRef(null);
 
-  const filtered = useMemo(() => filterEntries(entries, filters), [entries, filters]);
+  const filtered = useMemo(
+    () => ORDERS[order](filterEntries(entries, filters)),
+    [entries, filters, order],
+  );
   // The typed letter shows first, and the rows follow.
   const sought = useDeferredValue(query);
   const shown = useMemo(() => searchEntries(filtered, sought), [filtered, sought]);
@@ -46,11 +52,17 @@ export default function ContributionsScreen({ navigation, route }) {
     ({ id }) => navigation.navigate('Receipt', { eventId, id }),
     [navigation, eventId],
   );
-  const filterCount = activeFilters(filters).length;
+  const active = [
+    ...activeFilters(filters).map((name) => ({
+      label: describeFilter(event, name, filters[name]),
+      onPress: () => setFilters({ ...filters, [name]: null }),
+    })),
+    order !== 'time' && { label: t(`filters.sorted.${order}`), onPress: () => setOrder('time') },
+  ].filter(Boolean);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filters]);
+  }, [query, filters, order]);
 
   const nothing = entries.length ? 'noMatches' : 'none';
   const empty = !whole ? (
@@ -93,13 +105,17 @@ export default function ContributionsScreen({ navigation, route }) {
           }
         />
         {entries.length ? <ListTotals entries={shown} status={filters.status} /> : null}
-        {filterCount ? (
-          <Button
-            look="quiet"
-            icon="close"
-            label={t('filters.active', { count: filterCount })}
-            onPress={() => setFilters({})}
-          />
+        {active.length ? (
+          <Strip>
+            {active.map((chip) => (
+              <Chip
+                key={chip.label}
+                icon="close"
+                aria-label={t('filters.remove', chip)}
+                {...chip}
+              />
+            ))}
+          </Strip>
         ) : null}
         {entries.length ? <PartialTag whole={whole} problem={problem} /> : null}
         <Notice error={csv.error} />
@@ -116,7 +132,9 @@ export default function ContributionsScreen({ navigation, route }) {
           readsAll={may('readAll')}
           filters={filters}
           shown={shown.length}
+          order={order}
           onChange={setFilters}
+          onOrder={setOrder}
           onClose={() => setFiltering(false)}
         />
       ) : null}
@@ -125,5 +143,5 @@ export default function ContributionsScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  tools: { gap: GAP.sm, marginHorizontal: GAP.lg, marginBottom: GAP.sm },
+  tools: { gap: GAP.sm, marginHorizontal: GAP.lg, marginBottom: GAP.xs },
 });

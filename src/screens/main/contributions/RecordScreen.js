@@ -7,6 +7,8 @@ import RecordForm from '../../../components/record/RecordForm';
 import { useBeforeLeaving } from '../../../hooks/useBeforeLeaving';
 import { useEvent } from '../../../hooks/useEvent';
 import { useFormId } from '../../../hooks/useFormId';
+import { useOnceTrue } from '../../../hooks/useOnceTrue';
+import { useWarmSearch } from '../../../hooks/useWarmSearch';
 
 /**
  * One giver has one id, so a double tap is one entry. Their receipt takes the form's place the
@@ -15,9 +17,9 @@ import { useFormId } from '../../../hooks/useFormId';
 function Giver({ eventId, onNext, ...start }) {
   const id = useFormId();
   const { takesEntries } = useEvent(eventId);
-  const queued = useSelector((state) => state.queue.items.some((item) => item.id === id));
-  const [saved, setSaved] = useState(false);
-  if (queued && !saved) setSaved(true);
+  const saved = useOnceTrue(
+    useSelector((state) => state.queue.items.some((item) => item.id === id)),
+  );
 
   useBeforeLeaving(({ type }) => {
     const backToForm = saved && takesEntries && type === 'GO_BACK';
@@ -32,6 +34,7 @@ function Giver({ eventId, onNext, ...start }) {
 export default function RecordScreen({ navigation, route }) {
   const { replacing, typed } = route.params;
   const [turn, setTurn] = useState(0);
+  useWarmSearch(route.params.eventId);
 
   function next() {
     if (replacing || typed) navigation.setParams({ replacing: undefined, typed: undefined });

@@ -53,7 +53,7 @@ export default function DashboardScreen({ navigation, route }) {
       <TotalCard eventId={eventId} totals={totals} />
       <Notice text={event.status === 'closed' && t('dashboard.closed')} />
       <ClockNotice />
-      {may('readAll') ? <AttentionCard eventId={eventId} open={open} /> : null}
+      <AttentionCard eventId={eventId} open={open} />
       <DashboardActions may={may} uid={uid} open={open} />
       <RecentEntries
         event={event}

@@ -1,55 +1,64 @@
-// Searches all of the user's events on the server.
+// Finds a contributor in all of the user's events, with what they gave at each.
 
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { LIMITS } from '../../../../functions/domain/limits';
 import Card from '../../../components/common/Card';
+import CardList from '../../../components/common/CardList';
 import EmptyState from '../../../components/common/EmptyState';
 import Notice from '../../../components/common/Notice';
 import Screen from '../../../components/common/Screen';
-import EntryCard from '../../../components/contributions/EntryCard';
-import Submit from '../../../components/forms/Submit';
-import TextField from '../../../components/forms/TextField';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { t } from '../../../i18n';
-import { searchEvents } from '../../../store/events/operations';
+import ContributorCard from '../../../components/contributions/ContributorCard';
+import Input from '../../../components/forms/Input';
+import { GAP } from '../../../constants/theme';
+import { useSearch } from '../../../hooks/useSearch';
+import { errorText, t } from '../../../i18n';
+import { isLinkFailure } from '../../../services/requests';
 import { selectEvents } from '../../../store/events/selectors';
+
+function lackText(count, code) {
+  if (!code) return t('search.searching', { count });
+  return isLinkFailure({ code }) ? t('search.noSignal', { count }) : errorText({ code });
+}
 
 export default function SearchScreen({ navigation }) {
   const events = useSelector(selectEvents) ?? [];
-  const [found, setFound] = useState(null);
-  const form = useSchemaForm('search', { query: '' }, (values) => async (dispatch) => {
-    setFound(null);
-    setFound(await dispatch(searchEvents(values)));
-  });
+  const [query, setQuery] = useState('');
+  const { people, lacking, problem } = useSearch(query);
   const open = ({ eventId, id }) => navigation.navigate('Receipt', { eventId, id });
+  const nameOf = (eventId) => events.find(({ id }) => id === eventId)?.name;
+  const [title, text] = query.trim()
+    ? ['contributions.noMatches', 'search.none']
+    : ['search.startTitle', 'search.start'];
 
   return (
-    <Screen title={t('search.title')}>
-      <Card>
-        <TextField
-          control={form.control}
-          name="query"
+    <Screen
+      fixed
+      title={t('search.title')}
+      footer={lacking > 0 && <Notice tone="waiting" text={lackText(lacking, problem)} />}
+    >
+      <Card dense style={styles.tools}>
+        <Input
           icon="magnify"
           label={t('search.label')}
-          hint={t('search.hint')}
+          placeholder={t('contributions.searchHint')}
           enterKeyHint="search"
           autoFocus
-          onSubmit={form.submit}
+          maxLength={LIMITS.name}
+          value={query}
+          onChangeText={setQuery}
         />
-        <Submit form={form} label={t('search.button')} />
       </Card>
-      <Notice text={found?.more && t('search.more', { count: found.entries.length })} />
-      {found?.entries.map((entry) => (
-        <EntryCard
-          key={entry.id}
-          entry={entry}
-          eventName={events.find(({ id }) => id === entry.eventId)?.name}
-          onOpen={open}
-        />
-      ))}
-      {found?.entries.length === 0 ? (
-        <EmptyState icon="magnify" title={t('contributions.noMatches')} text={t('search.none')} />
-      ) : null}
+      <CardList
+        rows={people}
+        renderRow={(person) => <ContributorCard person={person} nameOf={nameOf} onOpen={open} />}
+        empty={lacking ? null : <EmptyState icon="magnify" title={t(title)} text={t(text)} />}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: { marginHorizontal: GAP.lg, marginBottom: GAP.xs },
+});

@@ -31,6 +31,7 @@ export default function TeamScreen({ navigation, route }) {
   const [leaving, setLeaving] = useState(false);
   const members = activeMembersOf(event);
   const chosen = manages && members.find(({ id }) => id === chosenId);
+  const invitations = memberships.filter(({ status }) => status === 'invited');
   const isOwner = event.ownerId === uid;
 
   const backToEvents = () => navigation.isFocused() && navigation.popToTop();
@@ -68,11 +69,8 @@ export default function TeamScreen({ navigation, route }) {
           ),
         )}
       </Card>
-      <InvitationsCard
-        event={event}
-        invitations={memberships.filter(({ status }) => status === 'invited')}
-      />
-      {manages ? <InviteCard eventId={eventId} /> : null}
+      <InvitationsCard event={event} invitations={invitations} />
+      {manages ? <InviteCard eventId={eventId} invitations={invitations} /> : null}
       {isOwner ? (
         <AppText type="small" centred>
           {t('team.ownerStays')}

@@ -1,0 +1,30 @@
+// The list of those to whom a gift can be given.
+
+const { LIMITS } = require('../limits');
+const { searchKey } = require('../names');
+const { ensure } = require('../refusal');
+
+/** A test for other spellings of a name that differ only in case, accents or punctuation. */
+const sameNameAs = (name) => (other) => searchKey(name) === searchKey(other);
+
+const listsOf = (book) => ({ ...book.event, ...book.eventChanges() });
+
+function addRecipient(book, { name }) {
+  const { recipients = [], recipientsEver = [] } = listsOf(book);
+  if (recipients.some(sameNameAs(name))) return;
+  const lists = {
+    recipients: [...recipients, name],
+    recipientsEver: [...new Set([...recipientsEver, name])],
+  };
+  for (const [list, names] of Object.entries(lists)) {
+    ensure(names.length <= LIMITS[list], 'too-many-recipients', { most: LIMITS[list] });
+  }
+  book.changeEvent(lists);
+}
+
+function removeRecipient(book, { name }) {
+  const { recipients = [] } = listsOf(book);
+  book.changeEvent({ recipients: recipients.filter((each) => each !== name) });
+}
+
+module.exports = { addRecipient, removeRecipient, sameNameAs };

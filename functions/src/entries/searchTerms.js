@@ -1,0 +1,51 @@
+// The index that search across events uses. It only narrows the entries down; domain/search.js then
+// decides which of them match.
+
+const { provisionalNumber } = require('../../domain/entry');
+const { readProvisionalNumber, readReceiptNumber } = require('../../domain/receiptNumbers');
+const { keysOf, readQuery } = require('../../domain/search');
+const { nearKeysOf, spellingOf } = require('../../domain/spelling');
+
+// Firestore takes 30 values in one query, and one typed sign can unfold into many letters.
+const MOST_ASKED = 30;
+const LONGEST_WORD = 20;
+// However a phone number is spelt, it ends alike.
+const PHONE_END = 7;
+
+const cut = (word) => [...word].slice(0, LONGEST_WORD).join('');
+const nearKeys = (word) => nearKeysOf(spellingOf(cut(word)));
+
+/** Each word run together with the next, for Osei Tutu and Oseitutu. */
+const pairsOf = (words) => words.slice(1).map((word, at) => cut(words[at] + word));
+
+/** @returns {string[]} what is stored with an entry as `searchTerms` */
+function searchTermsOf(entry) {
+  const { names, text } = keysOf(entry);
+  const words = names.map(({ word }) => word);
+  const terms = [
+    ...words.flatMap(nearKeys),
+    ...pairsOf(words),
+    ...text.split(' ').map(cut),
+    entry.contributorPhone?.slice(-PHONE_END),
+    entry.receiptSeq && `#${entry.receiptSeq}`,
+    provisionalNumber(entry.id),
+  ];
+  return [...new Set(terms.filter(Boolean))];
+}
+
+/** Terms of which every entry that has the query's whole words or whole number has one. */
+function termsToAsk(query) {
+  const { typed, needed, figures } = readQuery(query);
+  const [longest] = [...needed].sort((a, b) => b.length - a.length);
+  const [lastFigures] = /\d+$/.exec(readReceiptNumber(typed) ?? typed) ?? [];
+  const terms = [
+    readProvisionalNumber(typed),
+    lastFigures && `#${Number(lastFigures)}`,
+    ...(longest ? nearKeys(longest) : []),
+    ...figures.flatMap((each) => [each.replace(/ /g, '').slice(-PHONE_END), cut(each)]),
+    ...pairsOf(needed),
+  ];
+  return [...new Set(terms.filter(Boolean))].slice(0, MOST_ASKED);
+}
+
+module.exports = { searchTermsOf, termsToAsk };

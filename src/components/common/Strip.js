@@ -1,0 +1,21 @@
+// A row that scrolls sideways, so that however much it holds, nothing below it moves.
+
+import { ScrollView, StyleSheet } from 'react-native';
+import Stack from './Stack';
+
+export default function Strip(row) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+    >
+      <Stack row {...row} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 1, flexShrink: 1 },
+});

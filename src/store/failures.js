@@ -1,0 +1,20 @@
+// Tells when the cause of a failure has passed, so that its message can go.
+
+import { isLinkFailure } from '../services/requests';
+import { selectHasSignal } from './feeds/slice';
+import { selectPreferences } from './phone/slice';
+
+export const isPrinterFailure = (error) => String(error?.code).startsWith('printer-');
+
+/**
+ * @param {object} before the state when it failed
+ * @returns {boolean} whether the signal has come back, or the printer has worked or been changed
+ */
+export function selectHasPassed(state, before, error) {
+  if (isLinkFailure(error)) return selectHasSignal(state) && !selectHasSignal(before);
+  return (
+    isPrinterFailure(error) &&
+    (state.printing.printedCount > before.printing.printedCount ||
+      selectPreferences(state).printer !== selectPreferences(before).printer)
+  );
+}

@@ -1,0 +1,35 @@
+// Search across events: on the phone where it has the book, and on the server for the rest.
+
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { unpack } from '../../../functions/domain/packing';
+import { selectBook, selectIsWhole } from '../book/selectors';
+import { loadRows } from '../book/storage';
+import { selectEvents } from '../events/selectors';
+import { serverAction } from '../server';
+
+const selectEventIds = createSelector(selectEvents, (events) =>
+  [...(events ?? [])].sort((a, b) => b.date.localeCompare(a.date)).map(({ id }) => id),
+);
+
+export const loadAllBooks = () => async (dispatch, getState) => {
+  for (const eventId of selectEventIds(getState())) await dispatch(loadRows(eventId));
+};
+
+// These give the same list for as long as its parts are the same.
+const listOf = weakMapMemoize((...parts) => parts);
+const shelfOf = weakMapMemoize((entries, eventId) => ({ eventId, entries }));
+
+/** @returns {{ eventId: string, entries: object[] }[]} all that the phone has, latest event first */
+export const selectAllEntries = (state) =>
+  listOf(...selectEventIds(state).map((id) => shelfOf(selectBook(state, id).entries, id)));
+
+/** The ids of the events whose entries are not all on the phone. */
+export const selectAbsentEvents = (state) =>
+  listOf(...selectEventIds(state).filter((id) => !selectIsWhole(state, id, ['entries'])));
+
+/** Resolves to `{ query, entries }`, each entry with its `eventId`. */
+export const searchServer = (query, eventIds) => async (dispatch) => {
+  if (!query || !eventIds.length) return { query, entries: [] };
+  const { entries } = await dispatch(serverAction('searchEvents')({ query, eventIds }));
+  return { query, entries: unpack(entries) };
+};

@@ -1,0 +1,3 @@
+// Joins the parts that have a value into one line.
+
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

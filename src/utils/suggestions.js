@@ -1,0 +1,50 @@
+// What the Record form offers from earlier gifts. Each takes those gifts, oldest first.
+
+import { wordsOf } from '../../functions/domain/search';
+
+const MOST = 6;
+const SHORTEST = 3;
+// Towns come in waves, as each bus arrives.
+const LATELY = 100;
+
+/** The latest gifts that pass a test, one for each value of `nameOf`. */
+function latest(gifts, test, nameOf) {
+  const found = new Map();
+  for (let at = gifts.length - 1; at >= 0 && found.size < MOST; at -= 1) {
+    const gift = gifts[at];
+    if (gift.status !== 'void' && test(gift) && !found.has(nameOf(gift))) {
+      found.set(nameOf(gift), gift);
+    }
+  }
+  return [...found.values()];
+}
+
+/** A test of whether each typed word starts a word in one of a gift's fields. */
+function startsWords(typed, field) {
+  const starts = wordsOf(typed);
+  const hasAll = (words) => starts.every((start) => words.some((word) => word.startsWith(start)));
+  return (gift) => gift[field] && hasAll(wordsOf(gift[field]));
+}
+
+const keyOf = (text) => wordsOf(text ?? '').join(' ');
+
+/** One earlier gift of each contributor whose name is being typed. */
+export function suggestContributors(gifts, typed) {
+  if (keyOf(typed).length < SHORTEST) return [];
+  const personOf = ({ contributorName, from, contributorPhone }) =>
+    [keyOf(contributorName), keyOf(from), contributorPhone].join();
+  return latest(gifts, startsWords(typed, 'contributorName'), personOf);
+}
+
+/** The towns that start as typed or, before anything is typed, those that are commonest of late. */
+export function suggestTowns(gifts, typed) {
+  if (keyOf(typed)) {
+    const matches = latest(gifts, startsWords(typed, 'from'), ({ from }) => keyOf(from));
+    return matches.map(({ from }) => from);
+  }
+  const counts = new Map();
+  for (const { from, status } of gifts.slice(-LATELY).reverse()) {
+    if (from && status !== 'void') counts.set(from, (counts.get(from) ?? 0) + 1);
+  }
+  return [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a)).slice(0, MOST);
+}
