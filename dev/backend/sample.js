@@ -1,9 +1,22 @@
 // An invented funeral, half-way through its day.
 
 const { randomUUID } = require('node:crypto');
+const { handsOf } = require('../../functions/domain/accounts/parties');
 const { toDay } = require('../../functions/domain/time');
 const { inventGifts } = require('./gifts');
 const samplePeople = require('./samplePeople.json');
+
+async function seedAccounts(call, [organiser, agent]) {
+  const [from, date] = [handsOf(organiser.uid), toDay(Date.now())];
+  const move = (values) => call('recordMove', { date, to: from, ...values });
+  const expense = (what, amountPesewas, values) =>
+    call('recordExpense', { what, amountPesewas, date, paid: 'all', from, ...values });
+  await move({ from: handsOf(agent.uid), amountPesewas: '500' });
+  await move({ from: { kind: 'lender', name: 'Auntie Mansa' }, amountPesewas: '2000' });
+  await expense('Canopies and chairs', '1500');
+  await expense('Sound system', '800', { paid: 'part', paidPesewas: '300' });
+  await call('setKeeping', { name: 'Widow', keeps: true });
+}
 
 async function seedSample(world, cast = samplePeople) {
   const people = await Promise.all(cast.map(({ name, phone }) => world.person(name, phone)));
@@ -44,10 +57,7 @@ async function seedSample(world, cast = samplePeople) {
   for (let receiptSeq = 1; receiptSeq <= 38; receiptSeq += 1) {
     await call('markAnnounced', { receiptSeq, announced: true });
   }
-  await call('recordHandover', { collectorId: agent.uid, amountPesewas: '500' });
-  const paid = { date: toDay(Date.now()), paidBy: organiser.name };
-  await call('recordExpense', { what: 'Canopies and chairs', amountPesewas: '1500', ...paid });
-  await call('recordExpense', { what: 'Sound system', amountPesewas: '800', ...paid });
+  await seedAccounts(call, people);
   return { eventId, people };
 }
 

@@ -65,6 +65,7 @@ export const device = {
   sharing: {
     shareCsv: ({ name, text }) => share(name, text, 'text/csv'),
     shareImage: ({ name, base64 }) => share(name, toByteArray(base64), 'image/png'),
+    shareWorkbook: ({ name, bytes }) => share(name, bytes, 'application/octet-stream'),
     shareText: (text) => share('Text', text, 'text/plain'),
     // A phone turns this page into the PDF. Here the browser's own Print does.
     sharePdf: ({ name, html }) => share(name, html, 'text/html'),

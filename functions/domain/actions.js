@@ -2,6 +2,8 @@
 // dispatch and the access tests all read it.
 
 const { object } = require('yup');
+const { firstPaymentId } = require('./accounts/moves');
+const { readShares } = require('./accounts/shares');
 const announcing = require('./effects/announcing');
 const entries = require('./effects/entries');
 const money = require('./effects/money');
@@ -67,8 +69,13 @@ const onEntry = (who, input, effect, ...otherKeys) =>
     ...otherKeys,
   ]);
 
-const onHandover = (who, input, effect) =>
-  queued(who, { handoverId: id, ...input }, effect, 'handovers', ['handoverId']);
+const onMove = (who, input, effect) =>
+  queued(who, { moveId: id, ...input }, effect, 'moves', ['moveId']);
+
+const onExpense = (input, effect) =>
+  queued('keepAccounts', { expenseId: id, ...input }, effect, 'expenses', ['expenseId']);
+
+const onPlan = (input, effect) => queued('keepAccounts', input, effect, 'plans', ['eventId']);
 
 const minor = (row) => ({ ...row, minor: true });
 
@@ -88,8 +95,11 @@ const onRecipients = (effect) =>
     concerns: () => [['event', 'recipients']],
   });
 
-const newRecord = (part, schema, effect) =>
-  queued('keepAccounts', { id, ...schema.fields }, effect, part, ['id']);
+/** `otherOf(data)` gives `[part, key]` for a second record that it may concern. */
+const newRecord = (part, schema, effect, otherOf) => ({
+  ...queued('keepAccounts', { id, ...schema.fields }, effect),
+  concerns: (data) => [[part, data.id], otherOf(data)].filter(([, key]) => key),
+});
 
 /**
  * A row has `who` may ask, and the schema of its `input`. One that works with no signal also has an
@@ -120,11 +130,13 @@ const ACTIONS = {
   }),
   markRead: minor(general(SIGNED_IN, { ids: field(readList(readId, LIMITS.idsAtOnce)) })),
 
-  createEvent: general(SIGNED_IN, { id, ...schemas.event.fields }),
+  createEvent: general(SIGNED_IN, { id, ...schemas.event.fields, copyOf: optional(readId) }),
   updateEvent: online('manageEvent', {
     ...schemas.event.fields,
     changed: optional(readList(readChoice(Object.keys(schemas.event.fields)), 5)),
   }),
+  joinOccasion: online('manageEvent', { otherId: id }),
+  leaveOccasions: online('manageEvent'),
   deleteEvent: online('manageEvent'),
   setSenderName: online('manageEvent', schemas.sender.fields),
   setAutoSms: online('manageEvent', { autoSms: yesOrNo }),
@@ -202,17 +214,25 @@ const ACTIONS = {
   ),
   readNext: onAnnouncement({}, announcing.readNext),
 
-  recordHandover: newRecord('handovers', schemas.handover, money.recordHandover),
-  answerHandover: onHandover(
+  recordMove: newRecord('moves', schemas.move, money.recordMove, ({ from, to }) => [
+    'expenses',
+    to?.expenseId ?? from?.expenseId,
+  ]),
+  answerMove: onMove(
     EVER_A_MEMBER,
     { confirm: yesOrNo, reason: reason.when('confirm', { is: true, then: () => always(null) }) },
-    money.answerHandover,
+    money.answerMove,
   ),
-  voidHandover: onHandover('keepAccounts', { reason }, money.voidHandover),
-  recordExpense: newRecord('expenses', schemas.expense, money.recordExpense),
-  voidExpense: queued('keepAccounts', { expenseId: id, reason }, money.voidExpense, 'expenses', [
-    'expenseId',
+  statePocket: onMove('keepAccounts', schemas.pocket.fields, money.statePocket),
+  voidMove: onMove('keepAccounts', { reason }, money.voidMove),
+  recordExpense: newRecord('expenses', schemas.expense, money.recordExpense, (data) => [
+    'moves',
+    data.from && firstPaymentId(data.id),
   ]),
+  repriceExpense: onExpense(schemas.price.fields, money.repriceExpense),
+  voidExpense: onExpense({ reason }, money.voidExpense),
+  setKeeping: onPlan({ ...schemas.recipient.fields, keeps: yesOrNo }, money.setKeeping),
+  setShares: onPlan({ shares: field(readShares) }, money.setShares),
 };
 
 /**

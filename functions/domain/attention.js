@@ -51,13 +51,13 @@ function failedMessagesOf({ entries, messages }) {
 }
 
 /**
- * @param {{ entries: object[], handovers: object[], messages: object[] }} book
+ * @param {{ entries: object[], moves: object[], messages: object[] }} book
  * @returns {{ requests: { entry, proposal }[], doubles: { first, second }[], conflicts: object[],
  *   disputes: object[], failedMessages: { entry, message }[] }} a request's `proposal` is the entry
  *   that would take its place, if it is a correction
  */
 function attentionOf(book) {
-  const { entries, handovers } = book;
+  const { entries, moves } = book;
   const linked = correctedAmong(entries);
   return {
     requests: entries
@@ -65,7 +65,7 @@ function attentionOf(book) {
       .map((entry) => ({ entry, proposal: linked.get(entry.voidRequest.replacementId) })),
     doubles: doublesOf(linked),
     conflicts: entries.filter(({ status }) => status === 'conflict'),
-    disputes: handovers.filter(({ status }) => status === 'disputed'),
+    disputes: moves.filter(({ status }) => status === 'disputed'),
     failedMessages: failedMessagesOf(book),
   };
 }

@@ -16,12 +16,14 @@ const LIMITS = {
   codeDigits: 6,
   resendSeconds: 60,
   pesewas: 100_000_000,
-  // A handover or an expense can be the sum of many gifts.
+  // A move or an expense can be the sum of many gifts.
   bulkPesewas: 10_000_000_000,
   // From here up an amount is confirmed in words, because many people still speak in old cedis.
   confirmPesewas: 1_000_000,
   confirmForeign: 100_000,
   duplicateMs: 2 * 60 * 1000,
+  paymentsOfExpense: 100,
+  shares: 50,
   members: 100,
   membersEver: 500,
   events: 200,

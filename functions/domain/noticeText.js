@@ -1,7 +1,7 @@
 // The wording of inbox items. An item is stored as the name of its `message` and its `values`.
 
+const { describeSum } = require('./accounts/sums');
 const { describeGift } = require('./entry');
-const { formatMoney } = require('./money');
 
 /** Faults that stop every message alike. */
 const GENERAL_SMS_FAULTS = {
@@ -15,17 +15,20 @@ const GENERAL_SMS_FAULTS = {
 
 const receipt = ({ number, name, gift }) =>
   gift ? `${number} (${name}, ${describeGift(gift)})` : number;
-const handover = ({ pesewas }) => `A handover of ${formatMoney(pesewas)}`;
+const handover = (sum) => `A handover of ${describeSum(sum)}`;
+const yours = ({ side = 'from', ...sum }) => `${handover(sum)} ${side} you`;
 
 const WORDING = {
   invite: ({ person, role }) =>
     `${person ? `${person} invites you` : 'You are invited'} to join as an ${role}.`,
   invitationDeclined: ({ person }) => `${person ?? 'Someone'} declined the invitation.`,
+  addedToOccasion: ({ role }) =>
+    `This is a new occasion for your team. You are an ${role} here too.`,
   removed: () => 'You were removed from the team. What you collected stays in the books.',
   roleChanged: ({ role }) => `You are now an ${role}.`,
   madeOwner: () => 'You are now the owner of this event, and an organiser.',
-  holderDeleted: ({ formerName, pesewas }) =>
-    `A member who holds ${formatMoney(pesewas)} deleted their account. The accounts now call them “${formerName}”.`,
+  holderDeleted: ({ formerName, ...sum }) =>
+    `A member who holds ${describeSum(sum)} deleted their account. The accounts now call them “${formerName}”.`,
   eventDeleted: () => 'The owner deleted this event, which had no records.',
   admitted: (values) => `An organiser admitted a conflict. It now counts as ${receipt(values)}.`,
   newPhone: ({ phoneName }) =>
@@ -43,9 +46,9 @@ const WORDING = {
     `Text messages failed because ${GENERAL_SMS_FAULTS[error]}. The receipts are not affected. Open this to see any that are still unsent.`,
   senderRefused: ({ name, fallback }) =>
     `The sender name ${name} was refused, so messages come from ${fallback}. Networks accept only names registered with them beforehand.`,
-  handoverRecorded: (values) => `${handover(values)} from you was recorded. Confirm or dispute it.`,
+  handoverRecorded: (values) => `${yours(values)} was recorded. Confirm or dispute it.`,
   handoverDisputed: (values) => `${handover(values)} is disputed: ${values.reason}`,
-  handoverVoided: (values) => `${handover(values)} from you was voided: ${values.reason}`,
+  handoverVoided: (values) => `${yours(values)} was voided: ${values.reason}`,
 };
 
 /**

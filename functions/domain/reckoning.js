@@ -1,9 +1,10 @@
 // What the day's screens show, worked out from a book with the phone's queue applied to it. A
 // `change` is one of a draft's: an entry `before` and `after` the queue.
 
-const { cashPosition } = require('./cash');
-const { announcementOf, counts, teamView } = require('./entry');
-const { RECENT, tally, tallyForTeam, totalsOf } = require('./totals');
+const { accountOf, accountsOf, unagreedOf } = require('./accounts');
+const { handsOf, isPocket } = require('./accounts/parties');
+const { METHODS, announcementOf, counts, teamView } = require('./entry');
+const { RECENT, sumPesewas, tally, tallyForTeam, totalsOf } = require('./totals');
 
 const asRecorded = (entry) => ({ ...entry, status: 'recorded' });
 
@@ -64,21 +65,43 @@ function announcerListsOf({ entries, announcements }) {
   };
 }
 
+const countAndSum = (rows) => ({ count: rows.length, pesewas: sumPesewas(rows) });
+
 /**
- * A collector's position, with what else they would account for at the end of the day.
- * @returns `cashPosition`'s figures, the `totals` of their gifts, and the entries that are `unsynced`
+ * All that a collector would account for at the end of the day.
+ * @param {object} book with its `event`
+ * @returns {{ collectorId, collected, conflicts, totals, unsynced, pocket, received, handedOver,
+ *   paidOut, inHand, waiting, disputed }} `collected` has a `{ count, pesewas }` for each method, and
+ *   `conflicts` is one for what lies outside the total. `pocket` is their account. The four figures
+ *   after it are pesewas of cash alone, and the last two are sums.
  */
 function collectionsOf(book, collectorId) {
-  const position = cashPosition(book, collectorId);
+  const own = book.entries.filter((entry) => entry.collectorId === collectorId);
+  const gifts = own.filter(counts);
+  const pocket = accountOf(accountsOf([{ ...book, entries: own }]), handsOf(collectorId));
+  const cashOf = (test) =>
+    pocket.lines
+      .filter((line) => line.move && !line.isVoid && test(line))
+      .reduce((sum, { pesewas, cheques }) => sum + Math.abs(pesewas - cheques), 0);
+  const withMethod = (method) => gifts.filter((gift) => gift.method === method);
   const isUnsynced = (entry) =>
     [entry.collectorId, entry.recordedById].includes(collectorId) &&
     !entry.revision &&
     entry.status !== 'void';
   return {
-    ...position,
-    totals: totalsOf(position.gifts.map(asRecorded)),
+    collectorId,
+    collected: Object.fromEntries(METHODS.map((each) => [each, countAndSum(withMethod(each))])),
+    conflicts: countAndSum(own.filter(({ status }) => status === 'conflict')),
+    totals: totalsOf(gifts.map(asRecorded)),
     unsynced: book.entries.filter(isUnsynced),
+    pocket,
+    received: cashOf(({ side }) => side === 'to'),
+    handedOver: cashOf(({ side, move }) => side === 'from' && isPocket(move.to)),
+    paidOut: cashOf(({ side, move }) => side === 'from' && !isPocket(move.to)),
+    inHand: pocket.pesewas - pocket.cheques,
+    waiting: unagreedOf(pocket, 'waiting'),
+    disputed: unagreedOf(pocket, 'disputed'),
   };
 }
 
-module.exports = { announcerListsOf, collectionsOf, latestOf, unsyncedOf };
+module.exports = { announcerListsOf, asRecorded, collectionsOf, latestOf, unsyncedOf };

@@ -1,18 +1,9 @@
 // Each input's rules, declared once for the app's forms and the server's checks.
 
 const { object } = require('yup');
-const { DENOMINATIONS } = require('./cash');
+const { moneySchemas } = require('./accounts/schemas');
 const { EVENT_TYPES } = require('./event');
-const {
-  field,
-  optional,
-  readChoice,
-  readDay,
-  readId,
-  readName,
-  readPesewas,
-  readText,
-} = require('./fields');
+const { field, optional, readChoice, readDay, readName, readText } = require('./fields');
 const { giftSchema } = require('./giftFields');
 const { LIMITS } = require('./limits');
 const { toGhanaMobile } = require('./phone');
@@ -40,16 +31,6 @@ const readPassword = (least) => (value) => {
   return value;
 };
 const newPassword = field(readPassword(LIMITS.passwordMin));
-
-function readCounted(rows) {
-  ensure(Array.isArray(rows) && rows.length <= DENOMINATIONS.length, 'count-invalid');
-  return rows.map((row) => {
-    const { pesewas, count } = row ?? {};
-    ensure(DENOMINATIONS.includes(pesewas), 'count-invalid');
-    ensure(Number.isSafeInteger(count) && count > 0, 'count-invalid');
-    return { pesewas, count };
-  });
-}
 
 const schemas = {
   phone: object({ phone: mobile }),
@@ -83,17 +64,7 @@ const schemas = {
   correction: giftSchema.shape({ correctionReason: reason }),
   search: object({ query: field(readText(LIMITS.name)) }),
   reason: object({ reason }),
-  handover: object({
-    collectorId: field(readId),
-    amountPesewas: field(readPesewas(LIMITS.bulkPesewas)),
-    counted: optional(readCounted),
-  }),
-  expense: object({
-    what: field(readText(LIMITS.name)),
-    amountPesewas: field(readPesewas(LIMITS.bulkPesewas)),
-    date: field(readDay),
-    paidBy: name,
-  }),
+  ...moneySchemas,
 };
 
 module.exports = { DELETE_WORD, schemas };

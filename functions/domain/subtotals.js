@@ -39,4 +39,10 @@ function subtotalsOf(entries) {
   return { ...Object.fromEntries(sets), byDay };
 }
 
-module.exports = { SUBTOTALS, largestFirst, subtotalsOf };
+/** The same for several books, each with its `event`, and with `byOccasion` by the events' ids. */
+const subtotalsOfBooks = (books) => ({
+  ...subtotalsOf([].concat(...books.map(({ entries }) => entries))),
+  byOccasion: books.flatMap(({ event, entries }) => addUp(entries.filter(counts), () => event.id)),
+});
+
+module.exports = { SUBTOTALS, largestFirst, subtotalsOf, subtotalsOfBooks };

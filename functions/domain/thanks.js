@@ -22,14 +22,15 @@ const isUnthanked = ({ state }) => ['unsent', 'waiting', 'failed'].includes(stat
 
 /**
  * One row for each Ghanaian mobile that gave.
- * @param {{ entries: object[], messages: object[] }} book
+ * @param {{ entries: object[], messages: object[] }} book of one event, or of several occasions
  * @returns {{ to: string, contributorName: string, tries: number, state: string, error: ?string,
- *   waitingId: ?string }[]} `waitingId` names the giver's message that is to be tried again
+ *   waitingId: ?string, eventId: ?string }[]} `waitingId` names the giver's message that is to be
+ *   tried again. `eventId` is that message's, or else that of their last gift.
  */
 function giversToThank({ entries, messages }) {
   const givers = new Map();
-  for (const { contributorPhone: to, contributorName } of entries.filter(earnsThanks)) {
-    givers.set(to, { to, contributorName, sent: [] });
+  for (const { contributorPhone: to, contributorName, eventId } of entries.filter(earnsThanks)) {
+    givers.set(to, { to, contributorName, eventId, sent: [] });
   }
   for (const message of messages) {
     if (message.purpose === 'thanks') givers.get(message.to)?.sent.push(message);
@@ -37,8 +38,9 @@ function giversToThank({ entries, messages }) {
   return [...givers.values()].map(({ sent, ...giver }) => {
     const last = sent.sort((a, b) => a.at - b.at).at(-1);
     const state = stateOf(last);
-    const waitingId = state === 'waiting' ? last.id : null;
-    return { ...giver, tries: sent.length, state, error: last?.error ?? null, waitingId };
+    const waiting = state === 'waiting' && { waitingId: last.id, eventId: last.eventId };
+    const error = last?.error ?? null;
+    return { ...giver, tries: sent.length, state, error, waitingId: null, ...waiting };
   });
 }
 

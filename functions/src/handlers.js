@@ -8,8 +8,10 @@ const signIn = require('./accounts/signIn');
 const { readBook } = require('./book/readBook');
 const { drainEvent, numberContribution } = require('./entries/drain');
 const { searchEvents } = require('./entries/search');
+const { createEvent } = require('./events/creation');
 const { deleteEvent } = require('./events/deletion');
 const events = require('./events/events');
+const { joinOccasion, leaveOccasions } = require('./events/occasions');
 const { addRecipient } = require('./events/recipients');
 const { markRead } = require('./inbox/post');
 const { deletionPage } = require('./pages/deletion');
@@ -40,6 +42,9 @@ const HANDLERS = {
   searchEvents,
   markRead,
   ...events,
+  createEvent,
+  joinOccasion,
+  leaveOccasions,
   addRecipient,
   deleteEvent,
   inviteMember,

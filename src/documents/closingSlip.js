@@ -1,6 +1,7 @@
 // A collector's closing slip: what they took, what they hold, and each gift that is only on their
 // phone. If the phone is then lost, the slip is the record of those gifts.
 
+import { describeForeign, describeSum, isNothing } from '../../functions/domain/accounts/sums';
 import { TIME_NOTES } from '../../functions/domain/clock';
 import {
   METHODS,
@@ -35,6 +36,15 @@ function collectedLines({ collected, totals, conflicts }) {
   ].filter(Boolean);
 }
 
+const movedLines = ({ received, handedOver, paidOut }) =>
+  [
+    received && ['Received', received],
+    ['Handed over', handedOver],
+    paidOut && ['Paid out', paidOut],
+  ]
+    .filter(Boolean)
+    .map(([label, pesewas]) => [label, formatMoney(pesewas)]);
+
 const unsyncedLine = (event, collectorId) => (entry) => ({
   number: provisionalNumber(entry.id),
   gift: describeGift(entry),
@@ -50,15 +60,19 @@ const unsyncedLine = (event, collectorId) => (entry) => ({
 
 /**
  * A figure whose records are not all on the phone is left out, and the slip says so.
- * @param {{ event: object, collections: object, hasEntries: boolean, hasHandovers: boolean,
+ * @param {{ event: object, collections: object, hasEntries: boolean, hasMoves: boolean,
  *   checkedAt: ?number, clock: { time: number, source: ?string } }} source
  * @returns {{ title, eventName, collector, marks: string[], lines: [label, value][],
  *   inHand: ?[label, value], notes: string[], unsyncedTitle, unsynced: { number, gift, details }[] }}
  */
 export function describeClosing(source) {
-  const { event, collections, hasEntries, hasHandovers, checkedAt, clock } = source;
-  const { collectorId, handedOver, inHand, waiting, disputed, totals, unsynced } = collections;
-  const isWhole = hasEntries && hasHandovers;
+  const { event, collections, hasEntries, hasMoves, checkedAt, clock } = source;
+  const { collectorId, pocket, inHand, waiting, disputed, totals, unsynced } = collections;
+  const alsoHeld = [
+    ...(pocket.cheques ? [`${formatMoney(pocket.cheques)} in cheques`] : []),
+    ...describeForeign(pocket.foreign),
+  ].join(', ');
+  const isWhole = hasEntries && hasMoves;
   return {
     title: 'Closing slip',
     eventName: cleanText(event.name),
@@ -66,15 +80,16 @@ export function describeClosing(source) {
     marks: isWhole ? [] : ['INCOMPLETE'],
     lines: [
       ...(hasEntries ? collectedLines(collections) : []),
-      ...(hasHandovers ? [['Handed over', formatMoney(handedOver)]] : []),
+      ...(hasMoves ? movedLines(collections) : []),
     ],
     inHand: isWhole
-      ? [inHand < 0 ? 'Surplus handed over' : 'Cash in hand', formatMoney(Math.abs(inHand))]
+      ? [inHand < 0 ? 'Gave out more than was held' : 'Cash in hand', formatMoney(Math.abs(inHand))]
       : null,
     notes: [
       !isWhole && 'This phone lacks part of the books, so some figures are left out.',
-      waiting && `${formatMoney(waiting)} of the handovers is not yet confirmed.`,
-      disputed && `${formatMoney(disputed)} of the handovers is disputed.`,
+      isWhole && alsoHeld && `Also in hand: ${alsoHeld}.`,
+      !isNothing(waiting) && `${describeSum(waiting)} of the handovers is not yet confirmed.`,
+      !isNothing(disputed) && `${describeSum(disputed)} of the handovers is disputed.`,
       totals.requestCount &&
         `Gifts that count until an organiser answers a request: ${totals.requestCount}.`,
       collections.conflicts.count && 'Conflicts are outside the other figures.',

@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { LIMITS } from '../../functions/domain/limits';
 import { useSchemaForm } from './useSchemaForm';
 
+const SUMS = ['amountPesewas', 'chequesPesewas', 'arrivedPesewas'];
+
 /**
  * Takes what `useSchemaForm` does.
  * @returns that form, with `question`: the props of a LargeAmountSheet while one is to be shown
@@ -16,15 +18,19 @@ export function useMoneyForm(schema, defaultValues, save, onSaved) {
     setAsked(null);
     return form.run(save(values), true, onSaved);
   }
-  const check = (values) =>
-    values.amountPesewas >= LIMITS.confirmPesewas ? setAsked(values) : proceed(values);
+  function check(values) {
+    // A sum that the app filled in, or that was counted, was never said in old cedis.
+    const wasTyped = (name) => form.getValues(name) !== defaultValues[name] && !values.counted;
+    const amount = Math.max(...SUMS.filter(wasTyped).map((name) => values[name] ?? 0));
+    return amount >= LIMITS.confirmPesewas ? setAsked({ values, amount }) : proceed(values);
+  }
 
   return {
     ...form,
     submit: () => form.handleSubmit(check, form.clear)(),
     question: asked && {
-      amount: asked.amountPesewas,
-      onConfirm: () => proceed(asked),
+      amount: asked.amount,
+      onConfirm: () => proceed(asked.values),
       onCancel: () => setAsked(null),
     },
   };

@@ -1,16 +1,22 @@
-// What each action on a handover or an expense does to the book. Both are saved once, voided with a
-// reason, and never edited.
+// What each action on a move, an expense or the family's plan does to the book. Moves and expenses
+// are saved once, and voided with a reason.
 
+const { SIDES, firstPaymentId, isChange, sentOf } = require('../accounts/moves');
+const { isPocket, partyKey, supplierOf } = require('../accounts/parties');
+const { isNothing } = require('../accounts/sums');
 const { sumCounted } = require('../cash');
-const { memberNamed } = require('../event');
 const { ensureSameValues } = require('../fields');
+const { LIMITS } = require('../limits');
 const { ensure } = require('../refusal');
 
-function addRecord(book, part, { id, ...values }, state, { uid, at }) {
+/** Whether a record is in the book already. It must then be with the same values. */
+function isSaved(book, part, { id, ...values }) {
   const saved = book.get(part, id);
-  if (saved) ensureSameValues(saved, values);
-  else book.put(part, id, { ...values, ...state, recordedById: uid, createdAt: at });
+  if (saved) ensureSameValues({ ...saved, eventId: book.event.id }, values);
+  return Boolean(saved);
 }
+
+const stampOf = ({ uid, at }) => ({ recordedById: uid, createdAt: at });
 
 function openRecord(book, part, id) {
   const record = book.get(part, id);
@@ -23,39 +29,139 @@ function voidRecord(book, part, id, voidReason, { uid, at }) {
   book.put(part, id, { status: 'void', voidReason, voidedBy: uid, voidedAt: at });
 }
 
-function recordHandover(book, values, by) {
-  const { collectorId, counted, amountPesewas } = values;
-  ensure(Object.hasOwn(book.event.roster, collectorId), 'not-a-member');
+function ensurePossible(event, move) {
+  const { from, to, counted, amountPesewas, arrivedPesewas, owners } = move;
+  const sent = sentOf(move);
+  const isKnown = ({ memberId }) => !memberId || Object.hasOwn(event.roster, memberId);
+  ensure(isKnown(from) && isKnown(to), 'not-a-member');
+  ensure(isPocket(from) || isPocket(to) || from.kind === 'lender', 'choice-missing');
+  ensure(!isNothing(sent), 'amount-empty');
+  ensure(partyKey(from) !== partyKey(to) || arrivedPesewas, 'same-pocket');
   ensure(!counted || sumCounted(counted) === amountPesewas, 'count-invalid');
-  addRecord(
-    book,
-    'handovers',
-    values,
-    { status: collectorId === by.uid ? 'confirmed' : 'waiting' },
-    by,
-  );
+  if (!isChange(move)) {
+    ensure(!(arrivedPesewas > sent.pesewas), 'arrived-too-much');
+    return;
+  }
+  const [notes, ...others] = Object.values(sent.foreign);
+  const owned = (owners ?? []).reduce((sum, { amount }) => sum + amount, 0);
+  ensure(!sent.pesewas && !others.length && owned <= notes, 'change-one-currency');
 }
 
-function answerHandover(book, { handoverId, confirm, reason }, { uid }) {
-  const handover = openRecord(book, 'handovers', handoverId);
-  ensure(handover.collectorId === uid, 'not-allowed');
-  const status = confirm ? 'confirmed' : 'disputed';
-  if (handover.status === status) return;
-  ensure(handover.status !== 'void', 'already-void');
-  ensure(handover.status !== 'confirmed', 'already-answered');
-  book.put('handovers', handoverId, { status, ...(!confirm && { disputeReason: reason }) });
+/**
+ * A member is asked to agree when someone else says that money came into their hands, or left them
+ * for another pocket.
+ */
+function answersWanted(move, uid, sides = SIDES) {
+  const isAsked = (side) =>
+    move[side].kind === 'hands' &&
+    ![undefined, uid].includes(move[side].memberId) &&
+    isPocket(move.to);
+  return Object.fromEntries(sides.filter(isAsked).map((side) => [side, 'waiting']));
+}
+
+const withStatus = (answers) => ({
+  answers,
+  status:
+    ['disputed', 'waiting'].find((each) => Object.values(answers).includes(each)) ?? 'confirmed',
+});
+
+/** An expense lists its payments and refunds, so that voiding it can void them too. */
+function listPayment(book, { expenseId }, moveId) {
+  const { status, paymentIds } = openRecord(book, 'expenses', expenseId);
+  const most = LIMITS.paymentsOfExpense;
+  ensure(status !== 'void', 'already-void');
+  ensure(paymentIds.length < most, 'too-many-payments', { most });
+  book.put('expenses', expenseId, { paymentIds: [...paymentIds, moveId] });
+}
+
+function recordMove(book, move, by) {
+  if (isSaved(book, 'moves', move)) return;
+  ensurePossible(book.event, move);
+  const supplier = [move.from, move.to].find(({ kind }) => kind === 'expense');
+  if (supplier) listPayment(book, supplier, move.id);
+  book.put('moves', move.id, {
+    ...move,
+    ...withStatus(answersWanted(move, by.uid)),
+    ...stampOf(by),
+  });
+}
+
+function answerMove(book, { moveId, confirm, reason }, { uid }) {
+  const move = openRecord(book, 'moves', moveId);
+  const sides = SIDES.filter((side) => move.answers[side] && move[side].memberId === uid);
+  ensure(sides.length, 'not-allowed');
+  const [before, answer] = [move.answers[sides[0]], confirm ? 'confirmed' : 'disputed'];
+  if (before === answer) return;
+  ensure(move.status !== 'void', 'already-void');
+  ensure(before !== 'confirmed', 'already-answered');
+  const answers = { ...move.answers, ...Object.fromEntries(sides.map((side) => [side, answer])) };
+  book.put('moves', moveId, { ...withStatus(answers), ...(!confirm && { disputeReason: reason }) });
+}
+
+/** Says which pocket a record from format 1 left unstated. */
+function statePocket(book, { moveId, party }, { uid }) {
+  const before = openRecord(book, 'moves', moveId);
+  const side = SIDES.find((each) => before[each].kind === 'unstated');
+  if (!side && SIDES.some((each) => partyKey(before[each]) === partyKey(party))) return;
+  ensure(side, 'already-answered');
+  ensure(before.status !== 'void', 'already-void');
+  ensure(isPocket(party) || (side === 'from' && party.kind === 'lender'), 'choice-missing');
+  const move = { ...before, [side]: party };
+  ensurePossible(book.event, move);
+  const answers = { ...move.answers, ...answersWanted(move, uid, [side]) };
+  book.put('moves', moveId, { [side]: party, ...withStatus(answers) });
+}
+
+function recordExpense(book, { paid, paidPesewas, from, ...expense }, by) {
+  const { id, amountPesewas, date } = expense;
+  const payment = from && {
+    id: firstPaymentId(id),
+    from,
+    to: supplierOf(expense),
+    amountPesewas: paidPesewas ?? amountPesewas,
+    date,
+  };
+  if (isSaved(book, 'expenses', expense)) return;
+  ensure(!(paidPesewas > amountPesewas), 'paid-too-much');
+  if (payment) ensurePossible(book.event, payment);
+  book.put('expenses', id, { ...expense, status: 'recorded', paymentIds: [], ...stampOf(by) });
+  if (payment) recordMove(book, payment, by);
+}
+
+/** A budgeted price seldom stays as it was. The earlier ones stay on the record. */
+function repriceExpense(book, { expenseId, amountPesewas }) {
+  const expense = openRecord(book, 'expenses', expenseId);
+  if (expense.amountPesewas === amountPesewas) return;
+  ensure(expense.status !== 'void', 'already-void');
+  const earlierPrices = [...(expense.earlierPrices ?? []), expense.amountPesewas];
+  const most = LIMITS.paymentsOfExpense;
+  ensure(earlierPrices.length <= most, 'too-many-payments', { most });
+  book.put('expenses', expenseId, { amountPesewas, earlierPrices });
+}
+
+function voidExpense(book, { expenseId, reason }, by) {
+  const { paymentIds } = openRecord(book, 'expenses', expenseId);
+  voidRecord(book, 'expenses', expenseId, reason, by);
+  for (const id of paymentIds) if (book.get('moves', id)) voidRecord(book, 'moves', id, reason, by);
+}
+
+/** Says whether what is given to a recipient is theirs to keep. An event has one plan, under its id. */
+function setKeeping(book, { eventId, name, keeps }) {
+  const others = (book.get('plans', eventId)?.keepers ?? []).filter((each) => each !== name);
+  const most = LIMITS.recipientsEver;
+  ensure(others.length < most || !keeps, 'too-many-recipients', { most });
+  book.put('plans', eventId, { keepers: keeps ? [...others, name] : others });
 }
 
 module.exports = {
-  recordHandover,
-  answerHandover,
-  voidHandover: (book, { handoverId, reason }, by) =>
-    voidRecord(book, 'handovers', handoverId, reason, by),
-  recordExpense: (book, values, by) => {
-    // The id says whose name it is after they rename themselves, and among namesakes.
-    const paidById = memberNamed(book.event, values.paidBy, by.uid);
-    addRecord(book, 'expenses', values, { status: 'recorded', paidById }, by);
-  },
-  voidExpense: (book, { expenseId, reason }, by) =>
-    voidRecord(book, 'expenses', expenseId, reason, by),
+  answerMove,
+  recordExpense,
+  recordMove,
+  repriceExpense,
+  setKeeping,
+  setShares: (book, { eventId, shares }, { at }) =>
+    void book.put('plans', eventId, { shares, sharesAt: at }),
+  statePocket,
+  voidExpense,
+  voidMove: (book, { moveId, reason }, by) => voidRecord(book, 'moves', moveId, reason, by),
 };

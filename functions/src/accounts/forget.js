@@ -1,6 +1,8 @@
 // Takes a deleted user out of one event. Every step can be run again.
 
-const { cashPosition } = require('../../domain/cash');
+const { accountOf, accountsOf } = require('../../domain/accounts');
+const { handsOf } = require('../../domain/accounts/parties');
+const { isNothing, positivePart } = require('../../domain/accounts/sums');
 const { FORMER_MEMBER, memberName } = require('../../domain/event');
 const { roleOf } = require('../../domain/roles');
 const { changeBook } = require('../book/change');
@@ -16,7 +18,7 @@ const { saveMembers, saveRoster } = require('../team/roster');
 // Where a member's id stands in each part of the book.
 const MENTIONS = {
   entries: ['collectorId', 'recordedById', 'voidedBy', 'voidRequest.by'],
-  handovers: ['collectorId', 'recordedById', 'voidedBy'],
+  moves: ['from.memberId', 'to.memberId', 'recordedById', 'voidedBy'],
   expenses: ['recordedById', 'voidedBy', 'paidById'],
   messages: ['collectorId'],
 };
@@ -88,15 +90,15 @@ async function anonymise(ctx, eventId, uid, formerId) {
   const items = matching(ctx, 'notifications', { eventId, collectorId: uid });
   await writeEach(ctx, items, (batch, each) => batch.update(each, { collectorId: formerId }));
 
-  const theirs = (part) =>
-    readAll(matching(ctx, COLLECTIONS[part], { eventId, collectorId: formerId }));
-  const records = { entries: await theirs('entries'), handovers: await theirs('handovers') };
-  const { inHand } = cashPosition(records, formerId);
+  const read = (part, fields) => readAll(matching(ctx, COLLECTIONS[part], { eventId, ...fields }));
+  const [entries, moves] = [await read('entries', { collectorId: formerId }), await read('moves')];
   await changeBook(ctx, eventId, (book) => {
     const { event } = book;
+    const accounts = accountsOf([{ event, entries, moves, expenses: [], plans: [] }]);
+    const held = positivePart(accountOf(accounts, handsOf(formerId)));
     saveRoster(book, { [uid]: null });
-    const notice = notices.holderDeleted(formerId, memberName(event, formerId), inHand);
-    if (inHand > 0) post(ctx, book, event, organisersOf(event), notice);
+    const notice = notices.holderDeleted(formerId, memberName(event, formerId), held);
+    if (!isNothing(held)) post(ctx, book, event, organisersOf(event), notice);
   });
 }
 

@@ -23,7 +23,10 @@ function openDraft(ctx, { tx, event, ledger }) {
     ledger,
     writes: [],
 
-    /** Reads records so that `get` finds them. An entry brings its gift's other versions with it. */
+    /**
+     * Reads records so that `get` finds them. An entry brings its gift's other versions with it, and
+     * an expense its payments.
+     */
     async load(part, ids) {
       const wanted = [...new Set(ids)].filter((id) => !loaded.has(`${part}/${id}`));
       const refs = wanted.map((id) => recordRef(ctx, part, id));
@@ -32,6 +35,8 @@ function openDraft(ctx, { tx, event, ledger }) {
         .map((id) => loaded.get(`entries/${id}`))
         .filter((entry) => entry && entry.status !== 'pending_sync');
       if (settled.length) await book.load(part, settled.flatMap(linksOf));
+      const payments = wanted.flatMap((id) => loaded.get(`${part}/${id}`)?.paymentIds ?? []);
+      if (payments.length) await book.load('moves', payments);
     },
 
     async loadNumbered(receiptSeq) {

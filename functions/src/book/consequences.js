@@ -37,16 +37,19 @@ async function followEntry(ctx, book, change) {
   }
 }
 
-function followHandover(ctx, book, change) {
-  const { after: handover } = change;
+function followMove(ctx, book, change) {
+  const { before, after: move } = change;
   const { event } = book;
-  const { collectorId, voidedBy } = handover;
-  if (became(change, 'waiting')) {
-    post(ctx, book, event, [collectorId], notices.handoverRecorded(handover));
-  } else if (became(change, 'disputed')) {
-    post(ctx, book, event, organisersOf(event), notices.handoverDisputed(handover));
-  } else if (became(change, 'void') && collectorId !== voidedBy) {
-    post(ctx, book, event, [collectorId], notices.handoverVoided(handover));
+  for (const [side, answer] of Object.entries(move.answers)) {
+    const { memberId } = move[side];
+    const news = answer !== before?.answers[side] && answer;
+    if (news === 'waiting') {
+      post(ctx, book, event, [memberId], notices.handoverRecorded(move, side));
+    } else if (news === 'disputed') {
+      post(ctx, book, event, organisersOf(event), notices.handoverDisputed(move, side));
+    } else if (became(change, 'void') && memberId !== move.voidedBy) {
+      post(ctx, book, event, [memberId], notices.handoverVoided(move, side));
+    }
   }
 }
 
@@ -54,7 +57,7 @@ function followHandover(ctx, book, change) {
 async function followChanges(ctx, book) {
   const entries = book.changesTo('entries');
   for (const change of entries) await followEntry(ctx, book, change);
-  for (const change of book.changesTo('handovers')) followHandover(ctx, book, change);
+  for (const change of book.changesTo('moves')) followMove(ctx, book, change);
   const recorders = entries
     .filter((change) => became(change, 'conflict'))
     .map(({ after }) => after.recordedById);

@@ -5,8 +5,9 @@ const { matching, ref, refsOf } = require('../common/store');
 /** The collection that holds each part's records. */
 const COLLECTIONS = {
   entries: 'contributions',
-  handovers: 'handovers',
+  moves: 'moves',
   expenses: 'expenses',
+  plans: 'plans',
   messages: 'smsLogs',
 };
 

@@ -7,19 +7,19 @@ const EVERY_RECORD = [{}];
 
 /**
  * For each part, the filters of the queries that together find a reader's records. A former member
- * keeps sight of what they recorded and of the handovers that they must answer for.
+ * keeps sight of what they recorded and of the moves that name them.
  */
 function scopesOf(event, uid) {
   if (can(event, uid, 'readAll')) {
     const all = EVERY_RECORD;
-    return { entries: all, handovers: all, expenses: all, messages: all };
+    return { entries: all, moves: all, expenses: all, plans: all, messages: all };
   }
-  const theirs = [{ collectorId: uid }];
-  const whileMember = can(event, uid, 'record') ? theirs : [];
+  const whileMember = can(event, uid, 'record') ? [{ collectorId: uid }] : [];
   return {
     entries: can(event, uid, 'announce') ? EVERY_RECORD : [{ recordedById: uid }, ...whileMember],
-    handovers: theirs,
+    moves: [{ 'from.memberId': uid }, { 'to.memberId': uid }],
     expenses: [],
+    plans: [],
     messages: whileMember,
   };
 }
@@ -47,11 +47,13 @@ const phoneRowOf = (record) => JSON.stringify(forPhone(record));
  * @returns {?[part: string, row: object]} null if they may have none of it
  */
 function viewOf(event, uid, part, record) {
-  const within = (scope) =>
-    Object.entries(scope).every(([field, value]) => record[field] === value);
+  const valueAt = (path) => path.split('.').reduce((inner, field) => inner[field], record);
+  const within = (scope) => Object.entries(scope).every(([path, value]) => valueAt(path) === value);
   const isTheirs =
     part === 'entries' ? canHandle(event, uid, record) : scopesOf(event, uid)[part].some(within);
-  if (isTheirs) return [part, forPhone(record)];
+  // Whose the changed notes were tells what others gave to whom.
+  const hidden = record.owners && !can(event, uid, 'readAll') && { owners: null };
+  if (isTheirs) return [part, Object.assign(forPhone(record), hidden)];
   if (part !== 'entries' || !record.receiptSeq || !can(event, uid, 'announce')) return null;
   // Not the entry's own id, which opens its Verify page. A row with nothing more withdraws the gift.
   const row = { id: String(record.receiptSeq), revision: record.revision };

@@ -29,11 +29,15 @@ const deleteEvent = (ctx, request) =>
     const { event, tx } = book;
     ensure(event.ownerId === request.uid, 'not-allowed');
     const all = (collection) => matching(ctx, collection, { eventId: event.id });
-    for (const collection of Object.values(COLLECTIONS)) {
+    const { plans, ...ofMoney } = COLLECTIONS;
+    for (const collection of Object.values(ofMoney)) {
       ensure(!(await countOf(all(collection).limit(1), tx)), 'has-records');
     }
     const target = eventRef(ctx, event.id);
-    for (const query of [all('memberships'), all('notifications'), target.collection('book')]) {
+    for (const query of [
+      ...['memberships', 'notifications', plans].map(all),
+      target.collection('book'),
+    ]) {
       for (const doc of (await tx.get(query.select())).docs) book.delete(doc.ref);
     }
     book.delete(target);

@@ -1,6 +1,7 @@
 // Picks the three letters that start an event's receipt numbers.
 
 const { searchKey } = require('../../domain/names');
+const { eventsOf, readAll } = require('../common/store');
 
 const ALPHABET = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
@@ -35,4 +36,11 @@ function choosePrefix({ honoree, name }, taken) {
   throw new Error('A user cannot have as many events as there are prefixes.');
 }
 
-module.exports = { choosePrefix, tellingWords };
+/** A prefix for an event, unlike those of a user's other events. */
+async function prefixFor(ctx, uid, event) {
+  const events = await readAll(eventsOf(ctx, uid).select('receiptPrefix'));
+  const taken = events.filter(({ id }) => id !== event.id).map((other) => other.receiptPrefix);
+  return choosePrefix(event, taken);
+}
+
+module.exports = { choosePrefix, prefixFor, tellingWords };

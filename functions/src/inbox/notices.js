@@ -1,6 +1,7 @@
 // Inbox items, each as a kind, the name of its message and that message's values. One that names a
 // user does so in `person`, and has their id, so that deleting their account can take the name out.
 
+const { sentOf } = require('../../domain/accounts/moves');
 const { giftOf, numberOf } = require('../../domain/entry');
 const { GENERAL_SMS_FAULTS } = require('../../domain/noticeText');
 const { toDay } = require('../../domain/time');
@@ -13,13 +14,17 @@ const aboutEntry = (kind, message, entry, values) => ({
   values: { number: numberOf(entry), name: entry.contributorName, gift: giftOf(entry), ...values },
 });
 
-const aboutHandover = (message, { id, collectorId, amountPesewas }, reason = null) => ({
-  kind: 'handover',
-  message,
-  topic: id,
-  collectorId,
-  values: { pesewas: amountPesewas, reason },
-});
+/** About the member at one `side` of a move. */
+function aboutMove(message, move, side, reason = null) {
+  const { pesewas, foreign } = sentOf(move);
+  return {
+    kind: 'handover',
+    message,
+    topic: move.id,
+    collectorId: move[side].memberId,
+    values: { pesewas, foreign, side, reason },
+  };
+}
 
 const naming = ({ id, name } = {}, values) => ({
   personId: id,
@@ -35,17 +40,18 @@ const notices = {
     topic: guest.id,
     ...naming(guest),
   }),
-  // These three share a topic, so that only the latest stands.
+  // These share a topic, so that only the latest stands.
+  addedToOccasion: (role) => ({ kind: 'team', message: 'addedToOccasion', values: { role } }),
   removed: () => ({ kind: 'team', message: 'removed' }),
   roleChanged: (role) => ({ kind: 'team', message: 'roleChanged', values: { role } }),
   madeOwner: () => ({ kind: 'team', message: 'madeOwner' }),
   eventDeleted: () => ({ kind: 'team', message: 'eventDeleted' }),
-  holderDeleted: (collectorId, formerName, pesewas) => ({
+  holderDeleted: (collectorId, formerName, { pesewas, foreign }) => ({
     kind: 'handover',
     message: 'holderDeleted',
     topic: collectorId,
     collectorId,
-    values: { formerName, pesewas },
+    values: { formerName, pesewas, foreign },
   }),
   admitted: (entry) => aboutEntry('conflict', 'admitted', entry),
   newPhone: (topic, phoneName) => ({
@@ -79,10 +85,9 @@ const notices = {
     topic: `sender ${name}`,
     values: { name, fallback },
   }),
-  handoverRecorded: (handover) => aboutHandover('handoverRecorded', handover),
-  handoverDisputed: (handover) =>
-    aboutHandover('handoverDisputed', handover, handover.disputeReason),
-  handoverVoided: (handover) => aboutHandover('handoverVoided', handover, handover.voidReason),
+  handoverRecorded: (move, side) => aboutMove('handoverRecorded', move, side),
+  handoverDisputed: (move, side) => aboutMove('handoverDisputed', move, side, move.disputeReason),
+  handoverVoided: (move, side) => aboutMove('handoverVoided', move, side, move.voidReason),
 };
 
 module.exports = { notices };

@@ -1,12 +1,13 @@
-// Format 1 to 2. Totals leave the event, an entry gains its time and the announcer's mark, and every
-// record gains a revision. No entry's status changes: a gift that counts twice is left for an
-// organiser, who is shown it.
+// Format 1 to 2. Totals leave the event, an entry gains its time and the announcer's mark,
+// handovers and payments become moves, and every record gains a revision. No entry's status changes: a
+// gift that counts twice is left for an organiser, who is shown it.
 
 const { FieldValue } = require('firebase-admin/firestore');
+const fromFormat1 = require('../../domain/accounts/fromFormat1');
 const { withTimestamps } = require('../../domain/documents');
 const { memberNamed } = require('../../domain/event');
 const { summaryOf } = require('../../domain/totals');
-const { eventRef, writeLedger } = require('../book/parts');
+const { eventRef, recordRef, writeLedger } = require('../book/parts');
 const { phoneRowOf } = require('../book/views');
 const store = require('../common/store');
 const { readArrival } = require('../entries/arrival');
@@ -55,27 +56,46 @@ async function upgradeEntries(ctx, tx, event, refs) {
   });
 }
 
+const addMove = (ctx, tx, { id, ...move }) =>
+  tx.set(recordRef(ctx, 'moves', id), withTimestamps(move));
+
+async function upgradeHandovers(ctx, tx, refs) {
+  const handovers = (await readEach(refs, tx)).filter(Boolean);
+  handovers.forEach((handover) => addMove(ctx, tx, fromFormat1.moveOfHandover(handover)));
+  refs.forEach((each) => tx.delete(each));
+}
+
+async function upgradeExpenses(ctx, tx, event, refs) {
+  (await readEach(refs, tx)).forEach((expense, at) => {
+    if (expense.paymentIds) return;
+    const payment = fromFormat1.paymentOfExpense(expense);
+    const paidById = memberNamed(event, expense.paidBy, expense.recordedById);
+    addMove(ctx, tx, payment);
+    tx.update(refs[at], { paidById, paymentIds: [payment.id] });
+  });
+}
+
 async function toFormat2(ctx, event) {
   const all = (collection, fields) => matching(ctx, collection, { eventId: event.id, ...fields });
   const eachPage = (collection, work) =>
     inPages(all(collection), (refs) => whileOutdated(ctx, event, (tx) => work(tx, refs)));
 
   await eachPage('contributions', (tx, refs) => upgradeEntries(ctx, tx, event, refs));
+  await eachPage('handovers', (tx, refs) => upgradeHandovers(ctx, tx, refs));
+  await eachPage('expenses', (tx, refs) => upgradeExpenses(ctx, tx, event, refs));
 
   // Queries come in the order of their ids, so every run gives a record the same revision.
   const revisions = new Map();
   const latest = { entries: event.revision, totals: event.revision };
-  const others = { handovers: 'handovers', expenses: 'expenses', messages: 'smsLogs' };
+  const others = { moves: 'moves', expenses: 'expenses', messages: 'smsLogs' };
   for (const [part, collection] of Object.entries(others)) {
     await eachPage(collection, async (tx, refs) => {
       const records = await readEach(refs, tx);
       for (const [at, each] of refs.entries()) {
         if (!revisions.has(each.path))
           revisions.set(each.path, event.revision + revisions.size + 1);
-        const { revision, paidBy, recordedById } = records[at];
-        const payer = paidBy && { paidById: memberNamed(event, paidBy, recordedById) };
-        if (!revision)
-          update(tx, each, records[at], { ...payer, revision: revisions.get(each.path) });
+        const revision = revisions.get(each.path);
+        if (!records[at].revision) update(tx, each, records[at], { revision });
       }
     });
     latest[part] = event.revision + revisions.size;

@@ -1,30 +1,33 @@
-// The balance: the total raised and what this phone has yet to add to it, less expenses.
+// What one party holds or is owed.
 
+import { isCreditor, isPocket } from '../../../functions/domain/accounts/parties';
+import { describeForeign, negated } from '../../../functions/domain/accounts/sums';
 import { formatMoney } from '../../../functions/domain/money';
-import { useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
-import { selectBalance, selectTotals } from '../../store/book/reckonings';
 import Card from '../common/Card';
 import Figure from '../common/Figure';
 import Line from '../common/Line';
-import Tag from '../common/Tag';
-import OtherGifts from '../events/OtherGifts';
+import PocketTags from './PocketTags';
 
-export default function BalanceCard({ eventId }) {
-  const totals = useReckoning(selectTotals, eventId);
-  const { unsynced, spent, balance } = useReckoning(selectBalance, eventId);
-  const conflicts = { count: totals.conflictCount, amount: formatMoney(totals.conflictPesewas) };
+export default function BalanceCard({ account }) {
+  const { party } = account;
+  const isOwed = isCreditor(party) && account.pesewas <= 0;
+  const { pesewas, cheques, foreign } = isOwed ? negated(account) : account;
+  const debt = isOwed ? 'accounts.owed' : 'settle.overpaid';
+  const label = isPocket(party) ? 'accounts.inHand' : isCreditor(party) ? debt : 'settle.sharedOut';
   return (
     <Card dense>
-      <Figure label={t('accounts.balance')} value={formatMoney(balance)} testID="balance" />
-      {balance < 0 ? <Tag tone="bad" label={t('accounts.overspent')} /> : null}
-      <Line label={t('dashboard.total')} value={formatMoney(totals.totalPesewas)} testID="raised" />
-      {unsynced ? (
-        <Line label={t('book.unsynced')} value={formatMoney(unsynced)} testID="unsynced" />
+      <Figure label={t(label)} value={formatMoney(pesewas)} testID="held" />
+      {cheques ? (
+        <>
+          <Line label={t('moves.cash')} value={formatMoney(pesewas - cheques)} />
+          <Line label={t('moves.cheques')} value={formatMoney(cheques)} />
+        </>
       ) : null}
-      <Line label={t('accounts.lessExpenses')} value={formatMoney(spent)} testID="spent" />
-      <OtherGifts totals={totals} />
-      {conflicts.count ? <Tag tone="waiting" label={t('conflicts.sum', conflicts)} /> : null}
+      {describeForeign(foreign).map((notes) => (
+        <Line key={notes} label={t('moves.notes')} value={notes} />
+      ))}
+      {isPocket(party) ? <PocketTags pocket={account} /> : null}
     </Card>
   );
 }

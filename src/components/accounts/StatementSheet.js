@@ -1,40 +1,43 @@
-// Makes the statement, for the whole event or for one recipient.
+// Shares the accounts: as a statement, its first page, a short text or a workbook.
 
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
-import { selectSubtotals } from '../../store/book/reckonings';
-import { exportStatement } from '../../store/sharing/operations';
-import AppText from '../common/AppText';
+import { exportStatement, exportSummary, exportWorkbook } from '../../store/sharing/accounts';
 import Chips from '../common/Chips';
+import MenuRow from '../common/MenuRow';
 import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
 import { plain } from '../forms/options';
 
-export default function StatementSheet({ event, onClose }) {
+export default function StatementSheet({ scope, accounts, onClose }) {
   const { run, busy, error } = useAction();
   const [recipient, setRecipient] = useState(null);
-  const names = useReckoning(selectSubtotals, event.id)
-    .byGivenTo.map(({ key }) => key)
-    .filter(Boolean);
-  const onPress = () => run(exportStatement(event.id, recipient), true, onClose);
+  const names = [...new Set(accounts.gifts.map(({ givenTo }) => givenTo))].filter(Boolean);
+  const choice = (name, icon, thunk) => (
+    <MenuRow
+      icon={icon}
+      title={t(`statement.forms.${name}.title`)}
+      detail={t(busy === name ? 'statement.making' : `statement.forms.${name}.detail`)}
+      onPress={() => run(thunk, name, onClose)}
+    />
+  );
   return (
-    <Sheet
-      title={t('statement.title')}
-      onClose={onClose}
-      action={{ label: t('statement.make'), busy, onPress }}
-    >
-      <AppText>{t('statement.text')}</AppText>
+    <Sheet title={t('statement.title')} onClose={onClose}>
+      <Notice error={error} />
       {names.length ? (
         <Chips
+          oneLine
           label={t('statement.for')}
           options={[{ value: null, label: t('statement.whole') }, ...plain(names)]}
           value={recipient}
           onChange={setRecipient}
         />
       ) : null}
-      <Notice error={error} />
+      {choice('full', 'file-sign', exportStatement(scope, { recipient }))}
+      {choice('page', 'file-outline', exportStatement(scope, { recipient, firstPageOnly: true }))}
+      {recipient ? null : choice('text', 'message-text-outline', exportSummary(scope))}
+      {recipient ? null : choice('workbook', 'table-large', exportWorkbook(scope))}
     </Sheet>
   );
 }

@@ -7,9 +7,9 @@ import Sheet from './Sheet';
 export default function MenuSheet({ title, choices, onClose }) {
   return (
     <Sheet title={title} onClose={onClose}>
-      {choices.filter(Boolean).map(({ onPress, ...row }) => (
+      {choices.filter(Boolean).map(({ key, onPress, ...row }) => (
         <MenuRow
-          key={row.title}
+          key={key ?? row.title}
           onPress={() => {
             onClose();
             onPress();

@@ -17,7 +17,7 @@ export default function DashboardActions({ may, uid, open }) {
         tile('announce.title', 'bullhorn-outline', 'Announce'),
         may('keepAccounts')
           ? tile('accounts.title', 'scale-balance', 'Accounts')
-          : tile('collector.mine', 'wallet-outline', 'Collector', { collectorId: uid }),
+          : tile('collector.mine', 'wallet-outline', 'Movements', { collectorId: uid }),
         tile('team.title', 'account-group-outline', 'Team'),
         may('manageEvent') && tile('settings.title', 'cog-outline', 'EventSettings'),
       ]}

@@ -8,7 +8,8 @@ import { t } from '../../i18n';
 import AppText from '../common/AppText';
 import Sheet from '../common/Sheet';
 
-// A screen that has saved leaves by replacing itself, or by naming the screen to return to.
+// A screen that has saved leaves by replacing itself, by naming the screen to return to, or with an
+// action that says `isSaved`.
 const AFTER_SAVING = ['REPLACE', 'POP_TO'];
 
 /** `alsoTyped` is for text outside the form. */
@@ -18,7 +19,7 @@ export default function LeaveGuard({ control, alsoTyped = false }) {
   const [leaving, setLeaving] = useState(null);
 
   useBeforeLeaving((action) => {
-    const asks = (isDirty || alsoTyped) && !AFTER_SAVING.includes(action.type);
+    const asks = (isDirty || alsoTyped) && !AFTER_SAVING.includes(action.type) && !action.isSaved;
     if (asks) setLeaving(action);
     return asks;
   });

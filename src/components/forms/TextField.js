@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { PALETTE } from '../../constants/theme';
-import { useServices } from '../../hooks/useServices';
+import { useAmountTyping } from '../../hooks/useAmountTyping';
 import { t } from '../../i18n';
 import IconButton from '../common/IconButton';
 import FieldFrame from './FieldFrame';
@@ -22,19 +22,15 @@ const KINDS = {
   password: { autoCapitalize: 'none', icon: 'lock-outline' },
 };
 
-/** A comma with at most two digits after it, in an amount that has no point. */
-const DECIMAL_COMMA = /^([^.]*),(\d{0,2})$/;
-
 /**
  * `hint` may be a function of what is typed. The keyboard's key is Next if there is an `onNext`, and
  * otherwise runs `onSubmit`.
  */
 export default function TextField(props) {
   const { control, name, label, kind, hint, onNext, onSubmit, ...rest } = props;
-  const { hasCommaKeypad } = useServices();
+  const asAmount = useAmountTyping();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
-  const isPoint = (text) => kind === 'amount' && DECIMAL_COMMA.test(text) && hasCommaKeypad();
   const onKey = onNext ?? onSubmit;
   const [hidden, setHidden] = useState(kind === 'password');
   const reveal = kind === 'password' && (
@@ -58,9 +54,7 @@ export default function TextField(props) {
         invalid={fieldState.invalid}
         secureTextEntry={hidden}
         end={reveal}
-        onChangeText={(text) =>
-          onChange(isPoint(text) ? text.replace(DECIMAL_COMMA, '$1.$2') : text)
-        }
+        onChangeText={(text) => onChange(kind === 'amount' ? asAmount(text) : text)}
         onBlur={onBlur}
         onSubmitEditing={onKey && (() => onKey())}
         enterKeyHint={onNext ? 'next' : 'done'}

@@ -31,7 +31,7 @@ const SCREENS = {
   conflict: 'Conflicts',
   closed: 'Dashboard',
   sms_failed: 'EventSettings',
-  handover: 'Collector',
+  handover: 'Movements',
 };
 
 // These come before their kind's. An item about an event that the user no longer has opens nothing.
@@ -39,6 +39,7 @@ const SCREENS_BY_MESSAGE = {
   invitationDeclined: 'Team',
   madeOwner: 'Team',
   roleChanged: 'Dashboard',
+  addedToOccasion: 'Dashboard',
   smsFailing: 'Unsent',
   newPhone: 'Phones',
   newPassword: 'ChangePassword',

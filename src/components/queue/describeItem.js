@@ -3,16 +3,16 @@
 import { describeGift, provisionalNumber } from '../../../functions/domain/entry';
 import { t } from '../../i18n';
 import { isEntry } from '../../store/queue/slice';
+import { dotted } from '../../utils/dotted';
 
 /** @returns {{ title: string, detail: string }} what kind of thing it is, and which one */
 export function describeItem(item) {
   const { id, type, data } = item;
-  const { name, gift } = isEntry(item)
-    ? { name: data.contributorName, gift: data }
-    : (item.about ?? {});
-  const parts = [name, gift && describeGift(gift), isEntry(item) && provisionalNumber(id)];
+  const parts = isEntry(item)
+    ? [data.contributorName, describeGift(data), provisionalNumber(id)]
+    : [item.about?.name, item.about?.sum];
   return {
     title: t(`queue.types.${data.replacesId ? 'correction' : type}`),
-    detail: parts.filter(Boolean).join(' · '),
+    detail: dotted(...parts),
   };
 }

@@ -1,97 +1,90 @@
-// The first page's tables: where the money came from, who holds it and what was spent.
+// The statement's tables of money: where it came from, who holds it, and where it went.
 
-import { METHODS, METHOD_NAMES } from '../../../functions/domain/entry';
+import { chargeOf, moveName, sentOf, sideName } from '../../../functions/domain/accounts/moves';
+import { describeSum } from '../../../functions/domain/accounts/sums';
+import { METHOD_NAMES } from '../../../functions/domain/entry';
 import { memberName } from '../../../functions/domain/event';
-import { formatDate, formatDateTime } from '../../../functions/domain/time';
-import { count, money, oneLine, words } from './table';
+import { formatMoney } from '../../../functions/domain/money';
+import { formatDate } from '../../../functions/domain/time';
+import { dotted } from '../../utils/dotted';
+import { MOVE_STATUS_NAMES } from '../columns';
+import { count, money, oneLine, sums, words } from './table';
 import { voidNote } from './wording';
 
 const SUBTOTALS = {
   byGivenTo: ['By recipient', 'Given to', (key) => key || 'Not stated'],
-  byCollector: ['By collector', 'Collector', (key, event) => memberName(event, key)],
+  byCollector: ['By collector', 'Collector', (key, { event }) => memberName(event, key)],
   byMethod: ['By method', 'Method', (key) => METHOD_NAMES[key] ?? 'In kind, foreign'],
   byDay: ['By day', 'Day', (key) => formatDate(key)],
+  byOccasion: [
+    'By occasion',
+    'Occasion',
+    (key, { events }) => events.find(({ id }) => id === key).name,
+  ],
 };
 
-/** One of the sets that `subtotalsOf` gives. */
-export function subtotalTable(event, subtotals, set) {
+/** One of the sets that `subtotalsOfBooks` gives. `names` has the `event` and its `events`. */
+export function subtotalTable(names, subtotals, set) {
   const [title, head, nameOf] = SUBTOTALS[set];
   const columns = [
-    words(head, 49, (row) => nameOf(row.key, event)),
+    words(head, 49, (row) => nameOf(row.key, names)),
     count('Gifts', 16, (row) => row.count),
     money('GHS', 35, (row) => row.pesewas),
   ];
-  return { title, columns, rows: subtotals[set] };
+  return { title, columns, rows: subtotals[set].some(({ key }) => key) ? subtotals[set] : [] };
 }
 
-/** Each collector's subtotal by method, and what became of the cash. Those not square come first. */
-export function collectorTable(event, positions) {
-  const rows = positions
-    .map((position) => ({ ...position, name: memberName(event, position.collectorId) }))
-    .sort((a, b) => !a.inHand - !b.inHand || a.name.localeCompare(b.name));
-  const collectedBy =
-    (...methods) =>
-    (row) =>
-      methods.reduce((sum, method) => sum + row.collected[method].pesewas, 0);
-  const columns = [
-    words('Collector', 24, (row) => row.name),
-    money('Collected', 12, collectedBy(...METHODS)),
-    money('Mobile money', 14, collectedBy('mobile_money')),
-    money('Cheque, bank', 13, collectedBy('cheque', 'bank')),
-    money('Cash', 12, collectedBy('cash')),
-    money('Handed over', 13, (row) => row.handedOver),
-    money(
-      'Still held',
-      12,
-      (row) => row.inHand,
-      (row) => (row.inHand < 0 ? 'Surplus' : null),
-    ),
-  ];
-  return { title: 'By collector, in GHS', columns, rows };
-}
-
-export function handoverTable(event, handovers) {
-  const standing = {
-    waiting: () => 'Not yet confirmed',
-    disputed: (handover) => `Disputed: ${handover.disputeReason}`,
-    void: (handover) => voidNote(event, handover),
-  };
-  const columns = [
+/** One of the lists that `summarise` gives. */
+export const summaryTable = (list) => ({
+  ...list,
+  columns: [
     words(
-      'Collector',
-      42,
-      (row) => memberName(event, row.collectorId),
-      (row) => standing[row.status]?.(row),
+      '',
+      74,
+      (row) => row.name,
+      (row) => row.note,
     ),
-    oneLine('When', 37, (row) => formatDateTime(row.createdAt)),
-    money('GHS', 21, (row) => row.amountPesewas),
-  ];
-  const rows = [...handovers].sort((a, b) => a.createdAt - b.createdAt);
-  return {
-    title: 'Cash handovers',
-    columns,
-    rows,
-    share: 0.43,
-    empty: 'No cash has been handed over.',
+    money('GHS', 26, (row) => row.pesewas),
+  ],
+});
+
+export function moveTable(event, rows) {
+  const standing = (move) => {
+    if (move.status === 'void') return voidNote(event, move);
+    if (move.status === 'disputed') return `Disputed: ${move.disputeReason}`;
+    return move.status === 'waiting' ? MOVE_STATUS_NAMES.waiting : null;
   };
+  const details = (move) =>
+    dotted(
+      move.chequesPesewas && `${formatMoney(move.chequesPesewas)} in cheques`,
+      move.arrivedPesewas && `${formatMoney(move.arrivedPesewas)} arrived`,
+      chargeOf(move) && `charge ${formatMoney(chargeOf(move))}`,
+    );
+  const columns = [
+    oneLine('Date', 11, (move) => formatDate(move.date)),
+    words('What', 21, moveName, standing),
+    words('From', 21, (move) => sideName(event, move, 'from')),
+    words('To', 21, (move) => sideName(event, move, 'to')),
+    sums('Amount', 26, (move) => describeSum(sentOf(move)), details),
+  ];
+  return { title: 'Money movements', columns, rows };
 }
 
-export function expenseTable(event, expenses) {
-  const whyVoid = (row) => (row.status === 'void' ? voidNote(event, row) : null);
+/** `rows` are from `expenseRows`. */
+export function expenseTable(event, rows) {
+  const note = (row) =>
+    dotted(
+      row.status === 'void' && voidNote(event, row),
+      row.earlierPrices &&
+        `Earlier price: ${row.earlierPrices.map((each) => formatMoney(each)).join(', ')}`,
+    );
   const columns = [
-    words('What', 40, (row) => row.what, whyVoid),
-    words('Paid by', 25, (row) => row.paidBy),
-    oneLine('When', 19, (row) => formatDate(row.date)),
-    money('GHS', 16, (row) => row.amountPesewas),
+    oneLine('Date', 11, (row) => formatDate(row.date)),
+    words('What', 29, (row) => row.what, note),
+    words('Paid from', 24, (row) => row.paidFrom),
+    money('Agreed', 12, (row) => row.amountPesewas),
+    money('Paid', 12, (row) => row.paid),
+    money('Still owed', 12, (row) => row.owed),
   ];
-  const rows = [...expenses].sort(
-    (a, b) => a.date.localeCompare(b.date) || a.createdAt - b.createdAt,
-  );
-  return {
-    title: 'Expenses',
-    columns,
-    rows,
-    share: 0.57,
-    empty: 'No expenses have been recorded.',
-  };
+  return { title: 'Expenses, in GHS', columns, rows };
 }

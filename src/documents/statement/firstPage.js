@@ -4,7 +4,7 @@ import { markup } from '../../../functions/domain/html';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatDate, formatDateTime } from '../../../functions/domain/time';
 import { dotted } from '../../utils/dotted';
-import { rowsThatFit } from './fit';
+import { fitBand, rowsThatFit } from './fit';
 import { briefTableHtml, fullTableHtml } from './table';
 
 const figureHtml = ([label, pesewas]) =>
@@ -13,32 +13,39 @@ const figureHtml = ([label, pesewas]) =>
 const signatureHtml = (signer) =>
   markup`<div><strong>${signer}</strong><small>Name, signature and date</small></div>`;
 
-/** `figures` are `[label, pesewas]`; `bands` are rows of tables; the other lists are of text. */
-export function firstPage({ event, madeAt, heading, figures, remarks, warnings, bands, signers }) {
-  const about = dotted(
-    event.honoree && `In honour of ${event.honoree}`,
-    formatDate(event.date),
-    event.venue,
-  );
-  const made = `Made with Nkae from the entries as they stood on ${formatDateTime(madeAt)} GMT.`;
-  const lines = [heading, about, ...remarks, ...warnings];
-  const shown = rowsThatFit({ title: event.name, lines, bands });
+function describeEvents(events) {
+  if (events.length > 1)
+    return dotted(...events.map(({ name, date }) => `${name}, ${formatDate(date)}`));
+  const [{ honoree, date, venue }] = events;
+  return dotted(honoree && `In honour of ${honoree}`, formatDate(date), venue);
+}
+
+/**
+ * `figures` are `[label, pesewas]`, `bands` are rows of tables, and the other lists are of text. A
+ * `draft` says so in that sentence, and is not for signing.
+ */
+export function firstPage(page) {
+  const { title, events, madeAt, draft, heading, figures, remarks, warnings, signers } = page;
+  const about = describeEvents(events);
+  const made = `Made with Nkae from the books as they stood on ${formatDateTime(madeAt)} GMT.`;
+  const bands = page.bands.map(fitBand).filter(({ length }) => length);
+  const shown = rowsThatFit({ title, lines: [heading, about, ...remarks, ...warnings], bands });
   const bandHtml = (band, at) =>
     markup`<div class="band">${band.map((table, place) => briefTableHtml(table, shown[at][place]))}</div>`;
   const overleaf = bands.flatMap((band, at) =>
     band.filter((table, place) => shown[at][place] < table.rows.length),
   );
+  const signing = markup`<p>${made} We have examined this statement and accept it.</p>
+  <div class="band signatures">${signers.map(signatureHtml)}</div>`;
 
   return markup`<article>
-<header><p class="label">${heading}</p><h1>${event.name}</h1><p>${about}</p></header>
+${draft && markup`<p class="draft">${draft}</p>`}
+<header><p class="label">${heading}</p><h1>${title}</h1><p>${about}</p></header>
 <div class="figures">${figures.map(figureHtml)}</div>
 ${remarks.map((remark) => markup`<p>${remark}</p>`)}
 ${warnings.map((warning) => markup`<p class="warning">${warning}</p>`)}
 ${bands.map(bandHtml)}
-<footer class="whole">
-  <p>${made} We have examined this statement and accept it.</p>
-  <div class="band signatures">${signers.map(signatureHtml)}</div>
-</footer>
+<footer class="whole">${draft ? markup`<p>${made}</p>` : signing}</footer>
 </article>
 ${overleaf.map((table) => fullTableHtml({ ...table, title: `${table.title}: the full list` }))}`;
 }

@@ -6,8 +6,8 @@ const GUTTER = 6;
 const CELL_GAP = 2;
 const ROW_PADDING = 0.9;
 
-/** What is left after the fixed parts: headings, totals and, on the first page, signatures. */
-const ROOM = { firstPage: 152, listPage: 244 };
+/** What is left after the fixed parts, and what each band's headings and totals take of that. */
+const ROOM = { firstPage: 204, listPage: 244, band: 17.5 };
 
 const TYPE = {
   title: { letter: 3.5, line: 7.7 },
@@ -33,10 +33,12 @@ function heightOf(text, width, { letter, line }) {
   return lines * line;
 }
 
+const wraps = (column) => !column.kind || column.wraps;
+
 function rowHeight(columns, row, tableWidth) {
   const cellHeight = (column) => {
     const width = (tableWidth * column.width) / 100 - CELL_GAP;
-    const text = column.kind ? TYPE.text.line : heightOf(column.text(row), width, TYPE.text);
+    const text = wraps(column) ? heightOf(column.text(row), width, TYPE.text) : TYPE.text.line;
     return text + heightOf(column.note?.(row), width, TYPE.note);
   };
   return ROW_PADDING + Math.max(...columns.map(cellHeight));
@@ -44,12 +46,47 @@ function rowHeight(columns, row, tableWidth) {
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
+const widthIn = (band) => (PAGE_WIDTH - GUTTER * (band.length - 1)) / band.length;
+
+// A longer run of letters than this is no word, and may be broken.
+const LONGEST_WORD = 20;
+// The estimate of a word's width can be this far out, in a wider typeface.
+const SPARE = 1.2;
+
+/** The share of a table's width that a column needs for its longest word. */
+function needOf(column, rows, tableWidth) {
+  if (!wraps(column)) return column.width;
+  const texts = new Set(rows.map((row) => column.text(row) ?? ''));
+  const words = [...texts, column.head].flatMap((text) => text.split(' '));
+  const letters = words.reduce((most, word) => Math.max(most, lettersIn(word)), 0);
+  return (
+    (100 * (Math.min(letters, LONGEST_WORD) * TYPE.text.letter * SPARE + CELL_GAP)) / tableWidth
+  );
+}
+
+/** Widens each column that is too narrow for a word, at the cost of those with room to spare. */
+function fitColumns({ columns, rows }, tableWidth) {
+  const needs = columns.map((column) => needOf(column, rows, tableWidth));
+  const gaps = columns.map(({ width }, at) => needs[at] - width);
+  const [wanted, spare] = [1, -1].map((sign) => sum(gaps.map((gap) => Math.max(0, sign * gap))));
+  const moved = Math.min(wanted, spare);
+  return columns.map((column, at) => {
+    const change = moved && (gaps[at] * moved) / (gaps[at] > 0 ? wanted : spare);
+    return { ...column, width: Math.round(10 * (column.width + change)) / 10 };
+  });
+}
+
+/** Tables to go side by side: without the empty ones, and with columns that break no word. */
+export function fitBand(tables) {
+  const band = tables.filter(({ rows }) => rows.length);
+  return band.map((table) => ({ ...table, columns: fitColumns(table, widthIn(band)) }));
+}
+
 /** For each table in a band, how far down each of its rows ends. */
 const rowEnds = (band) =>
-  band.map(({ columns, rows, share = 1 / band.length }) => {
-    const width = (PAGE_WIDTH - GUTTER * (band.length - 1)) * share;
+  band.map(({ columns, rows }) => {
     let end = 0;
-    return rows.map((row) => (end += rowHeight(columns, row, width)));
+    return rows.map((row) => (end += rowHeight(columns, row, widthIn(band))));
   });
 
 /**

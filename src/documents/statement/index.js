@@ -1,77 +1,66 @@
-// The statement of accounts: a page to sign, and then every entry behind its figures.
+// The statement of accounts: a page to sign, and then every record behind its figures.
 
-import { attentionOf, notHeardFrom } from '../../../functions/domain/attention';
-import { balanceOf, cashPositions } from '../../../functions/domain/cash';
+import { counts } from '../../../functions/domain/entry';
 import { markup } from '../../../functions/domain/html';
-import { subtotalsOf } from '../../../functions/domain/subtotals';
+import { asRecorded } from '../../../functions/domain/reckoning';
+import { subtotalsOfBooks } from '../../../functions/domain/subtotals';
 import { countContributors, totalsOf } from '../../../functions/domain/totals';
-import { exportRows } from '../exportRows';
+import { expenseRows, exportRows, moveRows } from '../exportRows';
 import { printPage } from '../printPage';
-import { collectorTable, expenseTable, handoverTable, subtotalTable } from './accountTables';
+import { summarise } from '../summary';
+import { expenseTable, moveTable, subtotalTable, summaryTable } from './accountTables';
 import { entryTables } from './entryTables';
 import { firstPage } from './firstPage';
 import { checkNumbering } from './numbering';
-import { doubtsOn, lastHeard, remarksOn, warningsOn } from './remarks';
-import { STYLE } from './style';
+import { doubtsIn, lastHeard, remarksOn, unheardIn, unsettledIn } from './remarks';
+import { styleOf } from './style';
 import { fullTableHtml } from './table';
 
-const recount = (rows) => ({ ...totalsOf(rows), contributorCount: countContributors(rows) });
-
-function subtotalTables(event, rows, sets) {
-  const subtotals = subtotalsOf(rows);
-  return sets.map((set) => subtotalTable(event, subtotals, set));
-}
-
-function forEvent({ event, handovers, expenses }, rows, doubts) {
-  const summary = recount(rows);
-  const positions = cashPositions({ entries: rows, handovers });
-  const { raised, spent, balance } = balanceOf({ entries: rows, expenses });
-  const { verdict, faults } = checkNumbering(event, rows);
+function forEveryone({ books }, summary, subtotal) {
+  const { accounts, steps, held, belowZero, owed, overpaid, shares } = summary;
+  const checks = books.map(({ event, entries }) => {
+    const { verdict, faults } = checkNumbering(event, entries);
+    const words = [books.length > 1 && `${event.name}:`, verdict, ...faults];
+    return { isSound: !faults.length, text: words.filter(Boolean).join(' ') };
+  });
+  const numbering = (isSound) =>
+    checks.filter((each) => each.isSound === isSound).map(({ text }) => text);
   return {
-    rows,
-    requests: doubts.requests,
     heading: 'Statement of accounts',
-    figures: [
-      ['Total raised', raised],
-      ['Expenses', spent],
-      ['Balance', balance],
-    ],
-    remarks: remarksOn(summary).concat(faults.length ? [] : verdict),
-    warnings: [
-      ...doubtsOn(doubts),
-      ...warningsOn(summary, positions),
-      ...(faults.length ? [`${verdict} See the last page.`] : []),
-    ],
+    figures: summary.figures,
+    remarks: numbering(true),
+    warnings: numbering(false),
     bands: [
-      subtotalTables(event, rows, ['byGivenTo', 'byMethod', 'byDay']),
-      [collectorTable(event, positions)],
-      [handoverTable(event, handovers), expenseTable(event, expenses)],
+      [held, owed].map(summaryTable),
+      [belowZero, overpaid].map(summaryTable),
+      [steps, shares].map(summaryTable),
+      ['byGivenTo', 'byMethod', books.length > 1 ? 'byOccasion' : 'byDay'].map(subtotal),
     ],
     signers: ['Head of the family', 'Organiser', 'Witness'],
-    numbering: [verdict, ...faults],
+    tables: [
+      expenseTable(accounts.event, expenseRows(accounts)),
+      moveTable(accounts.event, moveRows(books)),
+      subtotal('byCollector'),
+    ],
   };
 }
 
-function forRecipient({ event, recipient }, everyRow, { unheard, ...doubts }) {
-  const isTheirs = (entry) => entry?.givenTo === recipient;
-  const rows = everyRow.filter(isTheirs);
-  const summary = recount(rows);
-  const requests = doubts.requests.filter(({ entry, proposal }) =>
-    [entry, proposal].some(isTheirs),
+function forRecipient({ recipient }, { accounts }, subtotal, totals) {
+  const account = accounts.creditors.find(
+    ({ party }) => party.kind === 'recipient' && party.name === recipient,
   );
-  const doubles = doubts.doubles.filter(({ first, second }) => [first, second].some(isTheirs));
+  const payments = account?.lines.filter(({ side }) => side).map(({ move }) => move) ?? [];
   return {
-    rows,
-    requests,
     heading: `Statement of gifts to ${recipient}`,
-    figures: [['Total given', summary.totalPesewas]],
-    remarks: remarksOn(summary),
-    warnings: [...doubtsOn({ requests, doubles, unheard }), ...warningsOn(summary)],
-    bands: [subtotalTables(event, rows, ['byCollector', 'byMethod', 'byDay'])],
-    signers: ['Recipient', 'Organiser', 'Witness'],
-    numbering: [
-      'The whole event shares one run of numbers, so this list skips those of gifts to others.',
+    figures: [
+      ['Total given', totals.totalPesewas],
+      ...(account ? [['Still owed to them', account.owed.pesewas]] : []),
     ],
+    remarks: ['Receipt numbers skip those of gifts to others.'],
+    warnings: [],
+    bands: [['byCollector', 'byMethod', 'byDay'].map(subtotal)],
+    signers: ['Recipient', 'Organiser', 'Witness'],
+    tables: [moveTable(accounts.event, payments)],
   };
 }
 
@@ -80,23 +69,40 @@ const listHtml = (title, lines) =>
   markup`<section class="whole"><h2>${title}</h2>${lines.map((line) => markup`<p>${line}</p>`)}</section>`;
 
 /**
- * Every figure is counted from the lists given, never taken from the server's totals.
- * @param {{ event, entries, handovers, expenses, syncedAt, recipient: ?string, madeAt: number }} book
- *   With a `recipient`, the statement holds only the gifts made to that person.
+ * Every figure is counted from the books given, never taken from the server's totals.
+ * @param {{ books: { event, entries, moves, expenses, plans, syncedAt }[], madeAt: number,
+ *   isDraft?: boolean, recipient?: ?string, firstPageOnly?: boolean }} source With a `recipient`, the
+ *   statement holds only the gifts made to that person.
  */
-export function statementHtml(book) {
-  const { event, handovers, syncedAt, recipient, madeAt } = book;
-  // An entry that the server has not taken is listed with the conflicts, outside every figure.
-  const entries = exportRows(book.entries).map((entry) =>
-    entry.status === 'pending_sync' ? { ...entry, status: 'conflict' } : entry,
-  );
-  const unheard = notHeardFrom(event, syncedAt, madeAt);
-  const doubts = { ...attentionOf({ entries, handovers, messages: [] }), unheard };
-  const lay = recipient == null ? forEvent : forRecipient;
-  const { rows, requests, numbering, ...page } = lay(book, entries, doubts);
-  const body = markup`${firstPage({ event, madeAt, ...page })}
-${entryTables(event, rows, requests).map(fullTableHtml)}
-${listHtml('Phones not heard from, and when each last synced', unheard.map(lastHeard))}
-${listHtml('Receipt numbers', numbering)}`;
-  return printPage({ title: `${page.heading}: ${event.name}`, style: STYLE, body });
+export function statementHtml(source) {
+  const { books, recipient, madeAt, firstPageOnly } = source;
+  const summary = summarise(source);
+  const { event } = summary.accounts;
+  const isListed = (entry) => recipient == null || entry.givenTo === recipient;
+  // In a draft, an entry that only lacks its number counts like any other.
+  const shown = (entry) =>
+    entry.status !== 'recorded' && counts(entry) ? asRecorded(entry) : entry;
+  const listed = books.map((book) => ({
+    ...book,
+    entries: exportRows(book.entries.filter(isListed)).map(shown),
+  }));
+  const entries = [].concat(...listed.map((book) => book.entries));
+  const totals = { ...totalsOf(entries), contributorCount: countContributors(entries) };
+  const subtotals = subtotalsOfBooks(listed);
+  const events = books.map((book) => book.event);
+  const subtotal = (set) => subtotalTable({ event, events }, subtotals, set);
+
+  const lay = recipient == null ? forEveryone : forRecipient;
+  const { tables, remarks, warnings, ...page } = lay(source, summary, subtotal, totals);
+  const first = firstPage({
+    ...{ ...page, title: event.name, events, madeAt, draft: summary.draft },
+    remarks: [...remarksOn(totals), ...remarks],
+    warnings: [...unsettledIn(source), ...warnings],
+  });
+  const rest =
+    !firstPageOnly &&
+    markup`${[...tables, ...entryTables(event, entries, doubtsIn(source).requests)].map(fullTableHtml)}
+${listHtml('Phones not heard from, and when each last synced', unheardIn(source).map(lastHeard))}`;
+  const title = `${page.heading}: ${event.name}`;
+  return printPage({ title, style: styleOf(source.isDraft), body: markup`${first}${rest}` });
 }

@@ -21,7 +21,9 @@ function allWell(last) {
 
 /** @returns `{ verdict, faults }`: one sentence, and a line for each kind of fault found. */
 export function checkNumbering(event, entries) {
-  const last = event.nextSeq - 1;
+  // A phone that has had no signal since the event was made, or since format 1, has no `nextSeq`.
+  const highest = entries.reduce((most, { receiptSeq }) => Math.max(most, receiptSeq ?? 0), 0);
+  const last = event.nextSeq ? event.nextSeq - 1 : highest;
   const uses = new Map();
   for (const { receiptSeq } of entries) {
     if (receiptSeq != null) uses.set(receiptSeq, (uses.get(receiptSeq) ?? 0) + 1);

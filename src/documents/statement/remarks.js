@@ -1,5 +1,8 @@
 // What the family should know before signing, in a few sentences under the main figures.
 
+import { sentOf } from '../../../functions/domain/accounts/moves';
+import { describeSum, totalOf } from '../../../functions/domain/accounts/sums';
+import { attentionOf, notHeardFrom } from '../../../functions/domain/attention';
 import { numberOf } from '../../../functions/domain/entry';
 import { formatMoney, pesewasInWords } from '../../../functions/domain/money';
 import { formatDateTime } from '../../../functions/domain/time';
@@ -33,37 +36,56 @@ function someOf(parts) {
 export const lastHeard = ({ name, syncedAt }) =>
   `${name} (${syncedAt ? formatDateTime(syncedAt) : 'never'})`;
 
+/** The members of any of the books' teams whose phones may hold more. */
+export function unheardIn({ books, madeAt }) {
+  const members = books.flatMap(({ event, syncedAt }) => notHeardFrom(event, syncedAt, madeAt));
+  return [...new Map(members.map((member) => [member.id, member])).values()];
+}
+
+/** What needs an organiser in the books, as `attentionOf` gives it, or in one recipient's part. */
+export function doubtsIn({ books, recipient }) {
+  const [entries, moves] = ['entries', 'moves'].map((part) =>
+    [].concat(...books.map((book) => book[part])),
+  );
+  const all = attentionOf({ entries, moves, messages: [] });
+  if (recipient == null) return { ...all, moves };
+  const isTheirs = (...some) => some.some((entry) => entry?.givenTo === recipient);
+  return {
+    requests: all.requests.filter(({ entry, proposal }) => isTheirs(entry, proposal)),
+    doubles: all.doubles.filter(({ first, second }) => isTheirs(first, second)),
+    conflicts: all.conflicts.filter((entry) => isTheirs(entry)),
+    moves: [],
+  };
+}
+
+const isUnstated = ({ from, to, status }) =>
+  status !== 'void' && [from.kind, to.kind].includes('unstated');
+
 /**
- * Why the total may yet change.
- * @param {{ requests: object[], doubles: object[], unheard: object[] }} doubts
+ * Why the figures may yet change, a sentence for each cause.
+ * @param {{ books: object[], madeAt: number, recipient?: ?string }} source
  */
-export function doubtsOn({ requests, doubles, unheard }) {
-  const queried = sumPesewas(requests.map(({ entry }) => entry));
+export function unsettledIn(source) {
+  const { requests, doubles, conflicts, moves } = doubtsIn(source);
+  const unheard = unheardIn(source);
+  const queried = requests.map(({ entry }) => entry);
   const pairs = doubles.map(({ first, second }) => `${numberOf(first)} and ${numberOf(second)}`);
+  const unagreed = [
+    [({ status }) => status === 'disputed', 'of handovers disputed'],
+    [({ status }) => status === 'waiting', 'of handovers not yet confirmed'],
+    [isUnstated, 'paid or handed over from or to someone not stated'],
+  ]
+    .map(([test, state]) => [moves.filter(test), state])
+    .filter(([some]) => some.length)
+    .map(([some, state]) => `${describeSum(totalOf(some.map(sentOf)))} ${state}`);
   return [
     requests.length &&
-      `Not yet answered: ${countOf(requests.length, 'request')} to void or correct ${formatMoney(queried)}. See “Open requests”.`,
+      `Not yet answered: ${countOf(requests.length, 'request')} to void or correct ${formatMoney(sumPesewas(queried))}: ${someOf(queried.map(numberOf))}.`,
     doubles.length && `One gift may be counted twice: ${someOf(pairs)}.`,
     unheard.length &&
       `Not heard from, so their phones may hold more. Last synced: ${someOf(unheard.map(lastHeard))}.`,
-  ].filter(Boolean);
-}
-
-/** What is not yet settled. One collector's surplus never cancels another's shortfall. */
-export function warningsOn({ conflictCount, conflictPesewas }, positions = []) {
-  const across = (amountOf) => positions.reduce((sum, row) => sum + Math.max(0, amountOf(row)), 0);
-  const cash = [
-    [across((row) => row.inHand), 'still held by collectors'],
-    [across((row) => -row.inHand), 'handed over in surplus'],
-    [across((row) => row.disputed), 'of handovers disputed'],
-    [across((row) => row.waiting), 'of handovers not yet confirmed'],
-  ]
-    .filter(([pesewas]) => pesewas)
-    .map(([pesewas, state]) => `${formatMoney(pesewas)} ${state}`);
-  const conflicts = countOf(conflictCount, 'open conflict');
-  return [
-    cash.length && `Cash to settle: ${cash.join('; ')}.`,
-    conflictCount &&
-      `Waiting for the organiser: ${conflicts}, with ${formatMoney(conflictPesewas)} not in the total.`,
+    unagreed.length && `To settle: ${unagreed.join('; ')}.`,
+    conflicts.length &&
+      `Waiting for the organiser: ${countOf(conflicts.length, 'open conflict')}, with ${formatMoney(sumPesewas(conflicts))} not in the total.`,
   ].filter(Boolean);
 }

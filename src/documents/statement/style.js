@@ -3,12 +3,12 @@
 import { markup } from '../../../functions/domain/html';
 import { PALETTE } from '../../constants/theme';
 
-export const STYLE = markup`
-@page { @bottom-center { content: 'Page ' counter(page) ' of ' counter(pages);
+export const styleOf = (isDraft) => markup`
+@page { @bottom-center { content: '${isDraft && 'DRAFT · '}Page ' counter(page) ' of ' counter(pages);
   color: ${PALETTE.muted}; font: 7.5pt Roboto, sans-serif; } }
 body { font-size: 8.5pt; line-height: 1.25; }
 small { display: block; color: ${PALETTE.muted}; font-size: 7.25pt; }
-article { break-after: page; }
+article + section { break-before: page; }
 .whole { break-inside: avoid; }
 
 header { padding-bottom: 3mm; border-bottom: 2.25pt double ${PALETTE.gold}; text-align: center; }
@@ -19,6 +19,8 @@ h2 { padding-bottom: 0.5mm; color: ${PALETTE.brand}; font-size: 10.5pt; }
 .figures div { flex: 1; text-align: center; }
 .figures div + div { border-left: 0.5pt solid ${PALETTE.gold}; }
 .sum { font-size: 15pt; font-weight: 700; white-space: nowrap; }
+.draft { margin-bottom: 3mm; padding: 1.5mm; border: 1.5pt solid ${PALETTE.night}; font-weight: 700;
+  text-align: center; }
 .warning { color: ${PALETTE.brand}; font-weight: 700; }
 
 section { margin-bottom: 7mm; }
@@ -30,11 +32,11 @@ th, tbody td { padding: 0.3mm 2mm 0.3mm 0; border-bottom: 0.5pt solid ${PALETTE.
 th { border-color: ${PALETTE.ink}; color: ${PALETTE.muted}; font-size: 7.5pt; }
 .line { white-space: nowrap; }
 tr .figure { padding-right: 0; text-align: right; white-space: nowrap; }
+tr .wraps { white-space: normal; }
 .void .figure { color: ${PALETTE.muted}; text-decoration: line-through; }
 .others { font-style: italic; white-space: nowrap; }
 .total { font-weight: 700; break-before: avoid; }
 .total td { border-color: ${PALETTE.gold}; background: ${PALETTE.ground}; }
-.empty { padding-top: 1mm; border-top: 0.5pt solid ${PALETTE.line}; color: ${PALETTE.muted}; }
 
 footer { margin-top: 5mm; }
 .signatures { margin-top: 13mm; }

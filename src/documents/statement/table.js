@@ -1,9 +1,9 @@
-// The statement's tables: `{ title, columns, rows }`, with `empty` wording and a `share` of a band.
+// The statement's tables: `{ title, columns, rows }`. One with no rows is left out.
 
 import { markup } from '../../../functions/domain/html';
 import { formatFigures } from '../../../functions/domain/money';
 import { cleanText } from '../../../functions/domain/text';
-import { rowsByPage } from './fit';
+import { fitBand, rowsByPage } from './fit';
 import { formatCount } from './wording';
 
 /** A column of text, with an optional smaller `note` below it. Widths are shares of 100. */
@@ -14,6 +14,9 @@ export const oneLine = (head, width, text) => ({ head, width, text, kind: 'line'
 
 /** A column of figures that has no total. */
 export const figures = (head, width, text) => ({ head, width, text, kind: 'figure' });
+
+/** A column of sums in words and figures, such as `GHS 50.00 + GBP 20.00`, which may wrap. */
+export const sums = (...column) => ({ ...words(...column), kind: 'figure wraps', wraps: true });
 
 const isVoid = (row) => row.status === 'void';
 
@@ -44,44 +47,35 @@ const bodyRow = (columns, row) =>
 function sumRow(kind, label, columns, rows) {
   const first = columns.findIndex((column) => column.total);
   if (first < 0 || !rows.length) return null;
-  const sums = columns
+  const totals = columns
     .slice(first)
     .map(({ total }) => markup`<td class="figure">${total?.(rows)}</td>`);
-  return markup`<tr class="${kind}"><td colspan="${first}">${label}</td>${sums}</tr>`;
+  return markup`<tr class="${kind}"><td colspan="${first}">${label}</td>${totals}</tr>`;
 }
 
-const emptyHtml = ({ title, empty = 'None.' }) =>
-  markup`<h2>${title}</h2><p class="empty">${empty}</p>`;
-
-const gridHtml = (title, columns, rows, sums) => markup`<h2>${title}</h2><table>
+const gridHtml = (title, columns, rows, lastRows) => markup`<h2>${title}</h2><table>
 <thead><tr>${columns.map(headCell)}</tr></thead>
-<tbody>${rows.map((row) => bodyRow(columns, row))}${sums}</tbody></table>`;
+<tbody>${rows.map((row) => bodyRow(columns, row))}${lastRows}</tbody></table>`;
 
 /** A table on the first page: its first `shown` rows, and any others summed in one line. */
-export function briefTableHtml(table, shown) {
-  const { title, columns, rows, share = 1 } = table;
+export function briefTableHtml({ title, columns, rows }, shown) {
   const others = rows.slice(shown);
-  const sums = [
+  const lastRows = [
     sumRow('others', `${formatCount(others.length)} more, overleaf`, columns, others),
     sumRow('total', 'Total', columns, rows),
   ];
-  const content = rows.length
-    ? gridHtml(title, columns, rows.slice(0, shown), sums)
-    : emptyHtml(table);
-  return markup`<section style="flex-grow:${share}">${content}</section>`;
+  return markup`<section>${gridHtml(title, columns, rows.slice(0, shown), lastRows)}</section>`;
 }
 
 /**
  * Every row, as one table to a page. iOS does not repeat a long table's headings, and Chromium's
  * time to print one grows faster than its length.
  */
-export function fullTableHtml(table) {
-  const { title, columns, rows } = table;
-  const pages = rowsByPage(table).map((page, at, { length }) => {
-    const total = at === length - 1 && sumRow('total', 'Total', columns, rows);
-    return gridHtml(at ? `${title} (continued)` : title, columns, page, total);
-  });
-  return (rows.length ? pages : [emptyHtml(table)]).map(
-    (content) => markup`<section class="whole">${content}</section>`,
+export const fullTableHtml = (table) =>
+  fitBand([table]).map(({ title, columns, rows }) =>
+    rowsByPage({ columns, rows }).map((page, at, { length }) => {
+      const total = at === length - 1 && sumRow('total', 'Total', columns, rows);
+      const grid = gridHtml(at ? `${title} (continued)` : title, columns, page, total);
+      return markup`<section class="whole">${grid}</section>`;
+    }),
   );
-}

@@ -10,6 +10,10 @@ import { withTimeout } from '../../utils/withTimeout';
 
 const CSV = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
 const PDF = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
+const XLSX = {
+  mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  UTI: 'org.openxmlformats.spreadsheetml.sheet',
+};
 const PNG = { mimeType: 'image/png', UTI: 'public.png' };
 
 // About 20 seconds for a receipt, and over 4 minutes for the 2 MB of a statement of 10,000 entries.
@@ -54,6 +58,8 @@ export const sharing = {
       const pdf = await makePdf(html);
       await pdf.move(file, { overwrite: true });
     }),
+
+  shareWorkbook: ({ name, bytes }) => share(name, XLSX, (file) => file.write(bytes)),
 
   shareImage: ({ name, base64 }) =>
     share(name, PNG, (file) => file.write(base64, { encoding: 'base64' })),

@@ -1,6 +1,8 @@
 // Brings a user's copies to the newest format, with no need of signal. Each format has its own keys,
 // and a migration removes the old ones last, so one that is cut short simply runs again.
 
+import { moveOfHandover, paymentOfExpense } from '../../../functions/domain/accounts/fromFormat1';
+import { firstPaymentId } from '../../../functions/domain/accounts/moves';
 import { unpack } from '../../../functions/domain/packing';
 import { can, roleOf } from '../../../functions/domain/roles';
 import { isWhole, totalsOf } from '../../../functions/domain/totals';
@@ -50,8 +52,19 @@ async function bookOf(read, uid, event) {
   const hasMarks = !(can(event, uid, 'announce')
     ? event.summary.contributionCount
     : entries.length);
-  const rows = { entries: entries.map(withMark), handovers, expenses, messages: null };
-  const whole = { ...rows, entries: hasEveryEntry(event, uid, entries), announcements: hasMarks };
+  const rows = {
+    entries: entries.map(withMark),
+    moves: [...(handovers ?? []).map(moveOfHandover), ...(expenses ?? []).map(paymentOfExpense)],
+    expenses: expenses?.map((each) => ({ ...each, paymentIds: [firstPaymentId(each.id)] })),
+    plans: [],
+    messages: null,
+  };
+  const whole = {
+    ...rows,
+    entries: hasEveryEntry(event, uid, entries),
+    moves: handovers && (expenses || !can(event, uid, 'keepAccounts')),
+    announcements: hasMarks,
+  };
   const { recent } = event.summary;
   const notes = {
     role,

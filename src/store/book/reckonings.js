@@ -3,12 +3,9 @@
 
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { attentionOf } from '../../../functions/domain/attention';
-import { balanceOf, cashPositions } from '../../../functions/domain/cash';
 import { counts, hasOpenRequest } from '../../../functions/domain/entry';
 import * as reckoning from '../../../functions/domain/reckoning';
 import { can } from '../../../functions/domain/roles';
-import { subtotalsOf } from '../../../functions/domain/subtotals';
-import { thanksProgressOf } from '../../../functions/domain/thanks';
 import { newestFirst } from '../../utils/filters';
 import { upsert } from '../../utils/upsert';
 import { selectEvent, selectEvents } from '../events/selectors';
@@ -41,33 +38,12 @@ export const selectEntries = (state, eventId) => sorted(selectBook(state, eventI
 /** Whether the event is known to have no record of any kind. */
 export const selectIsEmpty = (state, eventId) =>
   selectIsWhole(state, eventId) &&
-  Object.values(selectBook(state, eventId)).every(({ length }) => !length);
+  Object.entries(selectBook(state, eventId)).every(
+    ([part, rows]) => part === 'plans' || !rows.length,
+  );
 
 export const selectAttention = createSelector(selectBook, attentionOf);
 export const selectAnnouncerLists = createSelector(selectBook, reckoning.announcerListsOf);
-export const selectSubtotals = createSelector(selectBook, ({ entries }) => subtotalsOf(entries));
-export const selectThanksProgress = createSelector(selectBook, thanksProgressOf);
-
-/** `balanceOf`'s figures, and how much of what was raised is `unsynced`. */
-export const selectBalance = createSelector(
-  [selectBook, selectUnsynced],
-  (book, { added, removed }) => ({
-    ...balanceOf(book),
-    unsynced: added.totalPesewas - removed.totalPesewas,
-  }),
-);
-
-/** A member whose entries are all still on their own phone may have cash to hand over too. */
-export const selectPositions = createSelector(
-  [selectBook, (state, eventId) => selectEvent(state, eventId)?.memberIds],
-  cashPositions,
-);
-
-/** Also takes a collector's id. */
-export const selectCollections = createSelector(
-  [selectBook, (state, eventId, collectorId) => collectorId],
-  reckoning.collectionsOf,
-);
 
 /** The messages about one entry, oldest first. Also takes its id. */
 export const selectMessagesAbout = createSelector(

@@ -6,10 +6,10 @@ import { ensure } from '../../../functions/domain/refusal';
 import { closingSlipHtml, describeClosing } from '../../documents/closingSlip';
 import { closingSlipBytes, receiptBytes, testSlipBytes } from '../../documents/escpos';
 import { receiptHtml } from '../../documents/receiptHtml';
-import { selectCollections } from '../book/reckonings';
 import { selectEntry, selectIsWhole, selectStoredBook } from '../book/selectors';
 import { selectEventOrTrace } from '../events/selectors';
 import { selectHasSignal } from '../feeds/slice';
+import { selectCollections } from '../money/selectors';
 import { readClock } from '../phone/operations';
 import { selectPreferences } from '../phone/slice';
 import { queuedAction } from '../queue/operations';
@@ -107,7 +107,7 @@ export const readClosingSlip = (eventId, collectorId) => (dispatch, getState) =>
     event: selectEventOrTrace(state, eventId),
     collections: selectCollections(state, eventId, collectorId),
     hasEntries: selectIsWhole(state, eventId, ['entries']),
-    hasHandovers: selectIsWhole(state, eventId, ['handovers']),
+    hasMoves: selectIsWhole(state, eventId, ['moves']),
     checkedAt: selectStoredBook(state, eventId).checkedAt,
     clock: dispatch(readClock()),
   });

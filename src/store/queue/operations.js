@@ -1,9 +1,10 @@
 // Puts actions in the queue. Nothing is shown as saved until the phone has stored it.
 
+import { describeRoute, sentOf } from '../../../functions/domain/accounts/moves';
+import { describeSum } from '../../../functions/domain/accounts/sums';
 import { ACTIONS } from '../../../functions/domain/actions';
 import { createDraft } from '../../../functions/domain/draft';
-import { giftOf } from '../../../functions/domain/entry';
-import { memberName } from '../../../functions/domain/event';
+import { describeGift } from '../../../functions/domain/entry';
 import { applyItem, selectDraft, selectEntry } from '../book/selectors';
 import { selectEventOrTrace } from '../events/selectors';
 import { readClock } from '../phone/operations';
@@ -28,16 +29,16 @@ export const removeItems =
 
 /**
  * Tries an item on a draft of the phone's book, which refuses at once what the server surely would.
- * @returns {?{ name: ?string, gift: ?object }} what it is about, for showing it if the book has gone
+ * @returns {{ name: ?string, sum: ?string }} what it is about, for showing it if the book has gone
  */
 function rehearse(trial, item, uid) {
-  const { event } = trial;
   applyItem(trial, item, uid);
   const record = trial.get(...ACTIONS[item.type].concerns(item.data)[0]) ?? {};
-  const { contributorName, what, collectorId, kind, amountPesewas } = record;
-  const gift = kind ? giftOf(record) : amountPesewas && { amountPesewas };
-  const name = contributorName ?? what ?? item.data.name;
-  return { name: name ?? (gift && memberName(event, collectorId)), gift };
+  if (record.answers) {
+    return { name: describeRoute(trial.event, record), sum: describeSum(sentOf(record)) };
+  }
+  const sum = record.kind || record.amountPesewas ? describeGift(record) : null;
+  return { name: record.contributorName ?? record.what ?? item.data.name, sum };
 }
 
 /**

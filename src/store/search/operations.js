@@ -2,6 +2,7 @@
 
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { unpack } from '../../../functions/domain/packing';
+import { sameList } from '../../utils/sameList';
 import { selectBook, selectIsWhole } from '../book/selectors';
 import { loadRows } from '../book/storage';
 import { selectEvents } from '../events/selectors';
@@ -15,17 +16,15 @@ export const loadAllBooks = () => async (dispatch, getState) => {
   for (const eventId of selectEventIds(getState())) await dispatch(loadRows(eventId));
 };
 
-// These give the same list for as long as its parts are the same.
-const listOf = weakMapMemoize((...parts) => parts);
 const shelfOf = weakMapMemoize((entries, eventId) => ({ eventId, entries }));
 
 /** @returns {{ eventId: string, entries: object[] }[]} all that the phone has, latest event first */
 export const selectAllEntries = (state) =>
-  listOf(...selectEventIds(state).map((id) => shelfOf(selectBook(state, id).entries, id)));
+  sameList(...selectEventIds(state).map((id) => shelfOf(selectBook(state, id).entries, id)));
 
 /** The ids of the events whose entries are not all on the phone. */
 export const selectAbsentEvents = (state) =>
-  listOf(...selectEventIds(state).filter((id) => !selectIsWhole(state, id, ['entries'])));
+  sameList(...selectEventIds(state).filter((id) => !selectIsWhole(state, id, ['entries'])));
 
 /** Resolves to `{ query, entries }`, each entry with its `eventId`. */
 export const searchServer = (query, eventIds) => async (dispatch) => {

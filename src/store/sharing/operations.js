@@ -4,12 +4,10 @@ import { formatPhone } from '../../../functions/domain/phone';
 import { closingSlipHtml } from '../../documents/closingSlip';
 import { ledgerCsv } from '../../documents/csv';
 import { receiptHtml } from '../../documents/receiptHtml';
-import { statementHtml } from '../../documents/statement';
 import { t } from '../../i18n';
 import { safeFileName } from '../../utils/fileName';
 import { selectEntry } from '../book/selectors';
 import { selectEventOrTrace } from '../events/selectors';
-import { readClock } from '../phone/operations';
 import { readClosingSlip } from '../printing/operations';
 import { selectProfile } from '../session/slice';
 import { fetchWholeBook } from '../sync/operations';
@@ -36,14 +34,6 @@ export const exportRefused = (items) => (dispatch, getState) => {
     .map(({ id }) => selectEntry(getState(), eventId, id))
     .map((entry) => (entry.status === 'conflict' ? { ...entry, status: 'pending_sync' } : entry));
   return dispatch(shareCsv(selectEventOrTrace(getState(), eventId), entries));
-};
-
-/** `recipient` is a "Given to" name, or null for the whole event. */
-export const exportStatement = (eventId, recipient) => async (dispatch) => {
-  const book = await dispatch(fetchWholeBook(eventId));
-  const title = ['Statement', recipient, book.event.name].filter(Boolean).join(' ');
-  const madeAt = dispatch(readClock()).time;
-  await dispatch(sharePdf(title, statementHtml({ ...book, recipient, madeAt })));
 };
 
 export const shareClosingSlip = (eventId, collectorId) => (dispatch) => {

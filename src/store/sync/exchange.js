@@ -96,8 +96,8 @@ function entryOutcomes(entries, taken, page, arrived) {
 }
 
 /** Entries and damaged items that a page shows to have reached the server at some earlier try. */
-function foundIn(state, { entries, handovers, expenses }) {
-  const ids = new Set([...entries, ...handovers, ...expenses].map(({ id }) => id));
+function foundIn(state, { entries, moves, expenses }) {
+  const ids = new Set([...entries, ...moves, ...expenses].map(({ id }) => id));
   const unsure = [...selectWaiting(state).filter(isEntry), ...selectUnreadable(state)];
   return unsure.filter(({ id }) => ids.has(id));
 }

@@ -132,7 +132,7 @@ export const partingAction = (name) => (data, onParted) => async (dispatch, getS
 /**
  * An organiser's book as the server holds it now, checked against the server's totals. Refuses
  * rather than let part of it pass for the whole.
- * @returns {Promise<{ event, entries, handovers, expenses, messages, syncedAt }>}
+ * @returns {Promise<{ event, entries, moves, expenses, plans, messages, syncedAt }>}
  */
 export const fetchWholeBook = (eventId) => async (dispatch, getState) => {
   for (let tries = 0; tries < 2; tries += 1) {

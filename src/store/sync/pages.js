@@ -29,7 +29,7 @@ function urgentRecords(state, { eventId, items }, { lacks }) {
     ...(lacks.includes('entries') ? receipts : []).map(({ entryKey }) => ['entries', entryKey]),
     ...selectUnreadable(state)
       .slice(0, MOST_ASKED)
-      .flatMap(({ id }) => ['entries', 'handovers', 'expenses'].map((part) => [part, id])),
+      .flatMap(({ id }) => ['entries', 'moves', 'expenses'].map((part) => [part, id])),
   ];
 }
 

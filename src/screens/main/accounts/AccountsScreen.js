@@ -1,41 +1,64 @@
-// The accounts: the balance, who holds the cash, and where the money came from.
+// The accounts: what is in hand, owed and left, who holds it, and where it came from.
 
 import { useState } from 'react';
-import BalanceCard from '../../../components/accounts/BalanceCard';
-import CashCard from '../../../components/accounts/CashCard';
+import { useSelector } from 'react-redux';
+import FiguresCard from '../../../components/accounts/FiguresCard';
+import HoldersCard from '../../../components/accounts/HoldersCard';
+import MoveMenu from '../../../components/accounts/MoveMenu';
 import StatementSheet from '../../../components/accounts/StatementSheet';
 import Subtotals from '../../../components/accounts/Subtotals';
+import Card from '../../../components/common/Card';
+import Chips from '../../../components/common/Chips';
 import Screen from '../../../components/common/Screen';
 import Tiles from '../../../components/common/Tiles';
-import WhenWhole from '../../../components/common/WhenWhole';
-import { useBookStatus } from '../../../hooks/useBook';
-import { useEvent } from '../../../hooks/useEvent';
+import Waiting from '../../../components/common/Waiting';
+import { useAccounts } from '../../../hooks/useAccounts';
 import { t } from '../../../i18n';
+import { selectOccasions } from '../../../store/money/selectors';
 
 export default function AccountsScreen({ navigation, route }) {
   const { eventId } = route.params;
-  const { event } = useEvent(eventId);
-  const { whole } = useBookStatus(eventId, ['entries']);
-  const [making, setMaking] = useState(false);
-  const open = (screen, params) => navigation.navigate(screen, { eventId, ...params });
+  const hasOthers = useSelector((state) => selectOccasions(state, eventId).length > 1);
+  // One occasion's cash often pays for another's costs, so only together do they say who holds what.
+  const [wantsAll, setWantsAll] = useState(true);
+  const scope = { eventId, all: hasOthers && wantsAll };
+  const { accounts, whole, problem } = useAccounts(scope);
+  const [sheet, setSheet] = useState(null);
+  const open = (screen, params) => navigation.navigate(screen, { ...scope, ...params });
+  const shared = { scope, accounts, open, onClose: () => setSheet(null) };
+  const tile = (words, icon, onPress) => ({ label: t(`${words}.title`), icon, onPress });
 
   return (
-    <Screen title={t('accounts.title')} subtitle={event.name}>
-      <WhenWhole eventId={eventId} parts={['entries', 'expenses']}>
-        <BalanceCard eventId={eventId} />
-      </WhenWhole>
+    <Screen title={t('accounts.title')} subtitle={accounts.event.name}>
+      {hasOthers ? (
+        <Card dense>
+          <Chips
+            fill
+            label={t('occasions.title')}
+            options={[
+              { value: true, label: t('occasions.all') },
+              { value: false, label: t('occasions.this') },
+            ]}
+            value={wantsAll}
+            onChange={setWantsAll}
+          />
+        </Card>
+      ) : null}
+      {whole ? <FiguresCard {...shared} /> : <Waiting problem={problem} />}
       <Tiles
+        twoRows
         tiles={[
-          { icon: 'cart-outline', label: t('expenses.title'), onPress: () => open('Expenses') },
-          { icon: 'file-sign', label: t('statement.title'), onPress: () => setMaking(true) },
-          { icon: 'hand-heart-outline', label: t('thanks.title'), onPress: () => open('Thanks') },
+          tile('expenses', 'cart-outline', () => open('Expenses')),
+          tile('moves', 'swap-horizontal', () => setSheet('moves')),
+          tile('settle', 'handshake-outline', () => open('Settle')),
+          tile('statement', 'file-sign', () => setSheet('statement')),
+          tile('thanks', 'hand-heart-outline', () => open('Thanks')),
         ]}
       />
-      <CashCard event={event} onOpen={(collectorId) => open('Collector', { collectorId })} />
-      {whole ? (
-        <Subtotals event={event} onOpen={(filters) => open('Contributions', { filters })} />
-      ) : null}
-      {making ? <StatementSheet event={event} onClose={() => setMaking(false)} /> : null}
+      {whole ? <HoldersCard {...shared} /> : null}
+      {whole ? <Subtotals scope={scope} open={open} /> : null}
+      {sheet === 'moves' ? <MoveMenu {...shared} /> : null}
+      {sheet === 'statement' ? <StatementSheet {...shared} /> : null}
     </Screen>
   );
 }

@@ -1,56 +1,66 @@
-// Records an expense.
+// Records an expense: its agreed price, and what has been paid so far.
 
-import { memberName } from '../../../../functions/domain/event';
-import { toDay } from '../../../../functions/domain/time';
-import Card from '../../../components/common/Card';
-import Screen from '../../../components/common/Screen';
+import { useWatch } from 'react-hook-form';
+import { PAID } from '../../../../functions/domain/accounts/schemas';
+import MoneyFormScreen from '../../../components/accounts/MoneyFormScreen';
+import PartyField from '../../../components/accounts/PartyField';
 import AmountField from '../../../components/forms/AmountField';
+import ChoiceField from '../../../components/forms/ChoiceField';
 import DayField from '../../../components/forms/DayField';
-import LargeAmountSheet from '../../../components/forms/LargeAmountSheet';
-import LeaveGuard from '../../../components/forms/LeaveGuard';
-import Submit from '../../../components/forms/Submit';
+import { worded } from '../../../components/forms/options';
 import TextField from '../../../components/forms/TextField';
-import { useClock } from '../../../hooks/useClock';
-import { useEvent } from '../../../hooks/useEvent';
-import { useFormId } from '../../../hooks/useFormId';
 import { useMoneyForm } from '../../../hooks/useMoneyForm';
+import { useMoneyRecord } from '../../../hooks/useMoneyRecord';
 import { t } from '../../../i18n';
 import { recordExpense } from '../../../store/money/operations';
 
-export default function ExpenseFormScreen({ navigation, route }) {
-  const { eventId } = route.params;
-  const { event, uid } = useEvent(eventId);
-  const { time } = useClock();
-  const id = useFormId();
-  const blank = { what: '', amountPesewas: '', date: toDay(time), paidBy: memberName(event, uid) };
+export default function ExpenseFormScreen({ route }) {
+  const books = useMoneyRecord(route.params);
+  const { subject, today, own, leave } = books;
   const form = useMoneyForm(
     'expense',
-    blank,
-    (values) => recordExpense({ id, eventId, ...values }),
-    () => navigation.popTo('Expenses', { eventId }),
+    { what: '', amountPesewas: '', paid: 'all', paidPesewas: '', from: own, date: today },
+    (values) => recordExpense({ ...subject, ...values }),
+    leave,
   );
-  const { control } = form;
+  const { control, setFocus } = form;
+  const paid = useWatch({ control, name: 'paid' });
 
   return (
-    <Screen
-      title={t('expenses.add')}
-      subtitle={event.name}
-      footer={<Submit form={form} label={t('expenses.save')} />}
-    >
-      <Card>
-        <TextField
+    <MoneyFormScreen title={t('expenses.add')} label={t('expenses.save')} form={form} books={books}>
+      <TextField
+        control={control}
+        name="what"
+        label={t('fields.what')}
+        placeholder={t('expenses.example')}
+        autoFocus
+        onNext={() => setFocus('amountPesewas')}
+      />
+      <AmountField control={control} label={t('expenses.price')} />
+      <ChoiceField
+        control={control}
+        name="paid"
+        label={t('expenses.paidSoFar')}
+        options={worded('expenses.paidChoices', PAID)}
+      />
+      {paid === 'part' ? (
+        <AmountField
           control={control}
-          name="what"
-          label={t('fields.what')}
-          placeholder={t('expenses.example')}
+          name="paidPesewas"
+          label={t('expenses.amountPaid')}
           autoFocus
         />
-        <AmountField control={control} />
-        <DayField control={control} />
-        <TextField control={control} name="paidBy" kind="name" label={t('fields.paidBy')} />
-      </Card>
-      {form.question ? <LargeAmountSheet {...form.question} /> : null}
-      <LeaveGuard control={control} />
-    </Screen>
+      ) : null}
+      {paid === 'none' ? null : (
+        <PartyField
+          control={control}
+          name="from"
+          label={t('moves.paidFrom')}
+          choosing="payer"
+          {...books}
+        />
+      )}
+      <DayField control={control} />
+    </MoneyFormScreen>
   );
 }

@@ -3,6 +3,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { thanksWordingsOf } from '../../../../functions/domain/messages';
+import { combinedEvent } from '../../../../functions/domain/occasions';
 import { formatPhone } from '../../../../functions/domain/phone';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
@@ -17,12 +18,13 @@ import Stack from '../../../components/common/Stack';
 import Tag from '../../../components/common/Tag';
 import TitleAndDetail from '../../../components/common/TitleAndDetail';
 import Waiting from '../../../components/common/Waiting';
+import { useOccasions } from '../../../hooks/useAccounts';
 import { useAction } from '../../../hooks/useAction';
-import { useBookStatus, useReckoning } from '../../../hooks/useBook';
+import { useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
 import { t } from '../../../i18n';
-import { selectThanksProgress } from '../../../store/book/reckonings';
 import { checkThanks, sendThanks } from '../../../store/messages/operations';
+import { selectThanksProgress } from '../../../store/money/selectors';
 
 // Thanks go in a batch each minute, so a shorter pause is no sign of trouble.
 const STUCK_MS = 90_000;
@@ -31,12 +33,13 @@ export default function ThanksScreen({ route }) {
   const { eventId } = route.params;
   const dispatch = useDispatch();
   const { event } = useEvent(eventId);
-  const { whole, problem } = useBookStatus(eventId, ['entries', 'messages']);
-  const progress = useReckoning(selectThanksProgress, eventId);
+  const scope = { eventId, all: true };
+  const { occasions, whole, problem } = useOccasions(scope, ['entries', 'messages']);
+  const progress = useReckoning(selectThanksProgress, eventId, true);
   const { reach, unsent, queued, sent, waiting, waitingFor, failed, failures } = progress;
   const { run, busy, error } = useAction();
   const [picked, setPicked] = useState(null);
-  const header = { title: t('thanks.title'), subtitle: event.name };
+  const header = { title: t('thanks.title'), subtitle: combinedEvent(occasions).name };
 
   // If the count stands still, a message's trigger may have been lost.
   useEffect(() => {

@@ -1,7 +1,7 @@
 // What needs an organiser, apart from conflicts and failed messages, which have their own screens.
 
-import { memberName } from '../../../../functions/domain/event';
-import { formatMoney } from '../../../../functions/domain/money';
+import { describeRoute, sentOf } from '../../../../functions/domain/accounts/moves';
+import { describeSum } from '../../../../functions/domain/accounts/sums';
 import DoubleCard from '../../../components/attention/DoubleCard';
 import Requests from '../../../components/attention/Requests';
 import Card from '../../../components/common/Card';
@@ -37,13 +37,16 @@ export default function AttentionScreen({ navigation, route }) {
       ))}
       {disputes.length ? (
         <Card title={t('attention.disputes', { count: disputes.length })}>
-          {disputes.map(({ id, collectorId, amountPesewas, disputeReason }) => (
+          {disputes.map((move) => (
             <MenuRow
-              key={id}
+              key={move.id}
               icon="hand-coin-outline"
-              title={`${memberName(event, collectorId)}, ${formatMoney(amountPesewas)}`}
-              detail={disputeReason}
-              onPress={() => navigation.navigate('Collector', { eventId, collectorId })}
+              title={`${describeRoute(event, move)}, ${describeSum(sentOf(move))}`}
+              detail={move.disputeReason}
+              onPress={() => {
+                const party = move.answers.from === 'disputed' ? move.from : move.to;
+                navigation.navigate('Movements', { eventId, party });
+              }}
             />
           ))}
         </Card>

@@ -1,4 +1,4 @@
-// Creates an event, or changes the details of one.
+// Creates an event, by itself or as another occasion of the one that it is a `copyOf`, or changes the details of one.
 
 import { useState } from 'react';
 import { EVENT_TYPES } from '../../../../functions/domain/event';
@@ -26,30 +26,43 @@ const detailsOf = ({ name = '', type = 'funeral', honoree, date, venue }) => ({
   venue: venue ?? '',
 });
 
+/** The occasion that usually comes next, for the same person. */
+function following({ type, honoree }) {
+  const next = type === 'one_week' ? 'funeral' : 'thanksgiving';
+  const name = honoree ? t('occasions.name', { type: t(`eventTypes.${next}`), honoree }) : '';
+  return { name, type: next, honoree };
+}
+
 export default function EventFormScreen({ navigation, route }) {
-  const { eventId } = route.params ?? {};
+  const { eventId, copyOf } = route.params ?? {};
+  const earlier = useEvent(copyOf).event;
   const { event } = useEvent(eventId);
   const { time } = useClock();
   const id = useFormId();
 
-  const [opened] = useState(() => detailsOf(event ?? { date: toDay(time) }));
+  const [opened] = useState(() =>
+    detailsOf(event ?? { ...(earlier && following(earlier)), date: toDay(time) }),
+  );
 
   function save(values) {
-    if (!eventId) return createEvent({ id, ...values });
+    if (!eventId) return createEvent({ id, copyOf, ...values });
     // Another organiser may have changed the rest since this form was opened.
     const changed = Object.keys(opened).filter((name) => (values[name] ?? '') !== opened[name]);
     return updateEvent({ eventId, ...values, changed });
   }
+  // Back from the new event's dashboard leads to Events, and not into the earlier occasion.
+  function openAlone(made) {
+    navigation.popTo('Tabs');
+    navigation.navigate('Dashboard', { eventId: made.id });
+  }
   const form = useSchemaForm('event', opened, save, (made) =>
-    eventId
-      ? navigation.popTo('EventSettings', { eventId })
-      : navigation.replace('Dashboard', { eventId: made.id }),
+    eventId ? navigation.popTo('EventSettings', { eventId }) : openAlone(made),
   );
   const { control } = form;
 
   return (
     <Screen
-      title={t(eventId ? 'eventForm.edit' : 'events.new')}
+      title={t(eventId ? 'eventForm.edit' : copyOf ? 'occasions.add.title' : 'events.new')}
       footer={<Submit form={form} label={t('eventForm.save')} />}
     >
       <Card>

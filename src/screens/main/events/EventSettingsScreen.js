@@ -5,6 +5,7 @@ import Card from '../../../components/common/Card';
 import ConfirmSheet from '../../../components/common/ConfirmSheet';
 import MenuRow from '../../../components/common/MenuRow';
 import Screen from '../../../components/common/Screen';
+import OccasionsCard from '../../../components/events/OccasionsCard';
 import RecipientsCard from '../../../components/events/RecipientsCard';
 import SmsSettingsCard from '../../../components/events/SmsSettingsCard';
 import UnheardNotice from '../../../components/events/UnheardNotice';
@@ -53,6 +54,7 @@ export default function EventSettingsScreen({ navigation, route }) {
       </Card>
       <SmsSettingsCard event={event} />
       <RecipientsCard event={event} />
+      <OccasionsCard event={event} uid={uid} />
       {asking ? (
         <ConfirmSheet
           words={`settings.${asking}`}

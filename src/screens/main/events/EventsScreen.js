@@ -9,7 +9,7 @@ import EmptyState from '../../../components/common/EmptyState';
 import LostPreferences from '../../../components/common/LostPreferences';
 import Screen from '../../../components/common/Screen';
 import Waiting from '../../../components/common/Waiting';
-import EventCard from '../../../components/events/EventCard';
+import EventGroups from '../../../components/events/EventGroups';
 import Invitations from '../../../components/events/Invitations';
 import { worded } from '../../../components/forms/options';
 import UnfinishedNotice from '../../../components/record/UnfinishedNotice';
@@ -71,13 +71,7 @@ export default function EventsScreen({ navigation }) {
           onChange={setStatus}
         />
       </Card>
-      {shown.map((event) => (
-        <EventCard
-          key={event.id}
-          event={event}
-          onPress={() => navigation.navigate('Dashboard', { eventId: event.id })}
-        />
-      ))}
+      <EventGroups events={shown} />
       {shown.length ? null : (
         <EmptyState
           icon="book-outline"

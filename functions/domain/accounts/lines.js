@@ -1,0 +1,104 @@
+// Turns a book's records into lines: each a sum that one party gained, or lost if it is negative.
+// What a creditor has lost, the event owes.
+
+const { counts } = require('../entry');
+const { arrivedOf, isChange, isStanding, sentOf } = require('./moves');
+const { pocketOf, supplierOf } = require('./parties');
+const { divide } = require('./shares');
+const { addTo, emptySum, negated } = require('./sums');
+
+const recipientNamed = (name) => ({ kind: 'recipient', name });
+
+/** The gifts of money that count, added up by collector, form and recipient. */
+function groupGifts(entries) {
+  const groups = new Map();
+  for (const entry of entries) {
+    if (!counts(entry) || entry.kind === 'in_kind') continue;
+    const { collectorId, method, foreignCurrency: currency, givenTo } = entry;
+    const key = `${collectorId} ${method ?? currency} ${givenTo ?? ''}`;
+    if (!groups.has(key)) {
+      groups.set(key, { collectorId, method, currency, givenTo, count: 0, amount: 0 });
+    }
+    const group = groups.get(key);
+    group.count += 1;
+    group.amount += currency ? entry.foreignAmount : entry.amountPesewas;
+  }
+  return [...groups.values()].map(({ currency, amount, ...group }) => ({
+    ...group,
+    pesewas: currency ? 0 : amount,
+    cheques: group.method === 'cheque' ? amount : 0,
+    foreign: currency ? { [currency]: amount } : {},
+  }));
+}
+
+/** One line for all the gifts that reached a party in one way. Its `filters` list them. */
+function giftLines(gifts, keepers) {
+  const lines = new Map();
+  function add(party, filters, group, sign) {
+    const id = JSON.stringify(filters);
+    if (!lines.has(id)) lines.set(id, { id, party, filters, count: 0, ...emptySum() });
+    addTo(lines.get(id), group, sign).count += group.count;
+  }
+  for (const group of gifts) {
+    const { method, givenTo } = group;
+    const pocket = pocketOf(group);
+    const way = method ? { method } : { kind: 'foreign' };
+    add(pocket, { collector: pocket.memberId, ...way }, group, 1);
+    if (keepers.includes(givenTo)) {
+      add(recipientNamed(givenTo), { givenTo }, { ...group, cheques: 0 }, -1);
+    }
+  }
+  return [...lines.values()];
+}
+
+/** When a recipient's own notes are changed, they are owed the cedis in their place. */
+function ownersLines(move, keepers) {
+  const [currency] = Object.keys(move.foreign);
+  const owners = move.owners ?? [];
+  const amounts = owners.map(({ amount }) => amount);
+  return divide(move.arrivedPesewas, amounts)
+    .map((pesewas, at) => ({
+      id: `${move.id} ${at}`,
+      party: recipientNamed(owners[at].name),
+      move,
+      ...addTo(emptySum(), { pesewas: -pesewas, foreign: { [currency]: amounts[at] } }),
+    }))
+    .filter(({ party }) => keepers.includes(party.name));
+}
+
+const moveLines = (move, keepers) => [
+  { id: `${move.id} from`, party: move.from, move, side: 'from', ...negated(sentOf(move)) },
+  { id: `${move.id} to`, party: move.to, move, side: 'to', ...arrivedOf(move) },
+  ...(isChange(move) ? ownersLines(move, keepers) : []),
+];
+
+const priceLine = (expense) => ({
+  id: expense.id,
+  party: supplierOf(expense),
+  expense,
+  ...negated({ pesewas: expense.amountPesewas }),
+});
+
+/**
+ * @param {{ event: object, entries: object[], moves: object[], expenses: object[], plans: object[] }} book
+ * @returns {{ gifts: object[], lines: object[] }} `gifts` are sums with their `givenTo`. A line is a
+ *   sum with its `party`, its `eventId`, and the `filters`, `move` or `expense` behind it. One that
+ *   `isVoid` is only for showing.
+ */
+function linesOf({ event, entries, moves, expenses, plans }) {
+  const keepers = plans[0]?.keepers ?? [];
+  const gifts = groupGifts(entries);
+  const lines = [
+    ...giftLines(gifts, keepers),
+    ...expenses.map(priceLine),
+    ...moves.flatMap((move) => moveLines(move, keepers)),
+  ];
+  for (const line of lines) {
+    line.id = `${event.id} ${line.id}`;
+    line.eventId = event.id;
+    line.isVoid = !isStanding(line.move ?? line.expense ?? {});
+  }
+  return { gifts, lines };
+}
+
+module.exports = { linesOf };

@@ -1,0 +1,27 @@
+// One bereavement has several occasions, each an event with its own books. They share a `groupId`.
+
+const { can } = require('./roles');
+
+const inOrder = (a, b) => a.date.localeCompare(b.date) || a.createdAt - b.createdAt;
+
+/** An event and, if the user organises it, the other occasions that they organise, earliest first. */
+function occasionsOf(event, events, uid) {
+  const organises = (each) => can(each, uid, 'keepAccounts');
+  if (!event.groupId || !organises(event)) return [event];
+  const others = events.filter(({ id, groupId }) => groupId === event.groupId && id !== event.id);
+  return [event, ...others.filter(organises)].sort(inOrder);
+}
+
+/** What a group of occasions is called. */
+const groupName = (events) => events.find(({ honoree }) => honoree)?.honoree ?? events.at(-1).name;
+
+/** Stands for several occasions where one event is expected: it has a name and all their people. */
+function combinedEvent(events) {
+  if (events.length === 1) return events[0];
+  return {
+    name: `${groupName(events)}: all occasions`,
+    roster: Object.assign({}, ...events.map(({ roster }) => roster)),
+  };
+}
+
+module.exports = { combinedEvent, groupName, occasionsOf };

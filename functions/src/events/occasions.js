@@ -1,0 +1,54 @@
+// Groups events as the occasions of one bereavement. Their books and their teams stay separate.
+
+const { randomUUID } = require('node:crypto');
+const { ensureAllowed } = require('../../domain/actions');
+const { Refusal } = require('../../domain/refusal');
+const { changeBook, changeBookFor } = require('../book/change');
+const { readEvent } = require('../book/open');
+const { eventRef } = require('../book/parts');
+const { read } = require('../common/store');
+const { newMember } = require('../team/roster');
+
+/** Puts an event in a group, or else makes sure that it has one. Returns the group's id. */
+const groupEvent = (ctx, uid, eventId, wanted) =>
+  changeBook(ctx, eventId, (book) => {
+    ensureAllowed(book.event, uid, 'manageEvent');
+    const groupId = wanted ?? book.event.groupId ?? randomUUID();
+    if (groupId !== book.event.groupId) book.changeEvent({ groupId });
+    return groupId;
+  });
+
+async function joinOccasion(ctx, { uid, data: { eventId, otherId } }) {
+  ensureAllowed(await readEvent(ctx, otherId), uid, 'manageEvent');
+  await groupEvent(ctx, uid, otherId, await groupEvent(ctx, uid, eventId));
+}
+
+const leaveOccasions = (ctx, request) =>
+  changeBookFor(ctx, request, (book) => book.changeEvent({ groupId: null }));
+
+/**
+ * What a new occasion takes from an earlier one.
+ * @returns {Promise<{ settings: object, team: { userId, phone, member }[] }>} the team lacks the
+ *   caller, and anyone who can join no more events
+ */
+async function readOccasion(ctx, tx, uid, eventId) {
+  const event = await read(eventRef(ctx, eventId), tx);
+  ensureAllowed(event, uid, 'manageEvent');
+  const { groupId, smsSenderName, autoSms, recipients, memberIds, roster } = event;
+  async function copyMember(userId) {
+    const { role, place = 0 } = roster[userId];
+    try {
+      const { phone, member } = await newMember(ctx, tx, userId, role);
+      return [{ userId, phone, member: { ...member, place } }];
+    } catch (error) {
+      if (error instanceof Refusal) return [];
+      throw error;
+    }
+  }
+  return {
+    settings: { groupId, smsSenderName, autoSms, recipients, recipientsEver: recipients },
+    team: (await Promise.all(memberIds.filter((id) => id !== uid).map(copyMember))).flat(),
+  };
+}
+
+module.exports = { groupEvent, joinOccasion, leaveOccasions, readOccasion };

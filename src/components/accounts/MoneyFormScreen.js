@@ -1,0 +1,44 @@
+// The frame of a form that saves a money record.
+
+import { t } from '../../i18n';
+import Card from '../common/Card';
+import Chips from '../common/Chips';
+import Screen from '../common/Screen';
+import FieldFrame from '../forms/FieldFrame';
+import LargeAmountSheet from '../forms/LargeAmountSheet';
+import LeaveGuard from '../forms/LeaveGuard';
+import { people } from '../forms/options';
+import Submit from '../forms/Submit';
+
+/** `form` is from `useMoneyForm`, and `books` from `useMoneyRecord`. `above` goes over the button. */
+export default function MoneyFormScreen({ title, label, form, books, above, children }) {
+  const { event, occasions, chooseOccasion } = books;
+  return (
+    <Screen
+      title={title}
+      subtitle={event.name}
+      footer={
+        <>
+          {above}
+          <Submit form={form} label={label ?? t('common.save')} />
+        </>
+      }
+    >
+      <Card>
+        {children}
+        {occasions.length > 1 ? (
+          <FieldFrame label={t('occasions.booksOf')}>
+            <Chips
+              label={t('occasions.booksOf')}
+              options={people(occasions)}
+              value={event.id}
+              onChange={chooseOccasion}
+            />
+          </FieldFrame>
+        ) : null}
+      </Card>
+      {form.question ? <LargeAmountSheet {...form.question} /> : null}
+      <LeaveGuard control={form.control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+// The surplus or the deficit divided by the family's shares, and what is still due on each.
+
+import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../i18n';
+import { dotted } from '../../utils/dotted';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import DueRow from './DueRow';
+
+export default function SharesCard({ accounts: { surplus, sharedOut, shares }, open }) {
+  const whole = surplus + sharedOut;
+  if (!whole && !shares.length) return null;
+  const money = (pesewas) => formatMoney(Math.abs(pesewas));
+
+  function drawShare({ name, share, party, part, due }) {
+    const [side, words] = due < 0 ? ['from', 'receive'] : ['to', 'pay'];
+    const left = due ? t(`settle.left.${words}`, { amount: money(due) }) : t('settle.settled');
+    const record = () => open('PaymentForm', { [side]: party, due: { pesewas: Math.abs(due) } });
+    return (
+      <DueRow
+        key={name}
+        name={name}
+        detail={dotted(t('settle.share', { share, amount: money(part) }), due !== part && left)}
+        action={due !== 0 && { label: t(`settle.${words}`), onPress: record }}
+        testID="share"
+        onOpen={() => open('Movements', { party })}
+      />
+    );
+  }
+
+  return (
+    <Card
+      dense
+      title={t(whole < 0 ? 'settle.deficit' : 'settle.surplus', { amount: money(whole) })}
+    >
+      {shares.length ? null : <AppText type="small">{t('settle.sharesText')}</AppText>}
+      {shares.map(drawShare)}
+      <Button
+        look={shares.length ? 'quiet' : 'outline'}
+        label={t(shares.length ? 'settle.changeShares' : 'settle.divide')}
+        onPress={() => open('SharesForm')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+// Words and icons that the accounts' screens share.
+
+import { describeSum, isNothing } from '../../../functions/domain/accounts/sums';
+import { formatMoney } from '../../../functions/domain/money';
+import { t } from '../../i18n';
+
+const ICONS = {
+  mobile_money: 'cellphone',
+  bank: 'bank-outline',
+  unstated: 'help-circle-outline',
+  expense: 'cart-outline',
+};
+
+export const iconOf = (party) => ICONS[party?.kind] ?? 'account-outline';
+
+export const describeCheques = ({ cheques }) =>
+  cheques !== 0 && t('accounts.inCheques', { amount: formatMoney(cheques) });
+
+/** `Holds GHS 7,450.00 + GBP 200.00, with GHS 5,000.00 in cheques` */
+export function describeHolding(pocket) {
+  if (isNothing(pocket) && !pocket.cheques) return t('accounts.holdsNothing');
+  const sum = t('accounts.holds', { sum: describeSum(pocket) });
+  return [sum, describeCheques(pocket)].filter(Boolean).join(', ');
+}

@@ -1,0 +1,85 @@
+// The accounts in brief, as the statement's first page, the short text and the workbook all give them.
+
+import { accountsOf, surplusSteps, unagreedOf } from '../../functions/domain/accounts';
+import { describeForeign, describeSum, isNothing } from '../../functions/domain/accounts/sums';
+import { formatMoney } from '../../functions/domain/money';
+import { formatDateTime } from '../../functions/domain/time';
+import { dotted } from '../utils/dotted';
+
+const DEBTS = { lender: 'Loan or own money', expense: 'Expense', recipient: 'Their own gifts' };
+
+function pocketRow(pocket) {
+  const { name, pesewas, cheques, foreign } = pocket;
+  const unagreed = (answer, words) => {
+    const sum = unagreedOf(pocket, answer);
+    return !isNothing(sum) && `${describeSum(sum)} ${words}`;
+  };
+  const note = dotted(
+    pesewas < cheques && 'Below zero',
+    cheques && `${formatMoney(cheques)} in cheques`,
+    ...describeForeign(foreign).map((notes) => `and ${notes}`),
+    unagreed('disputed', 'disputed'),
+    unagreed('waiting', 'not yet confirmed'),
+  );
+  return { name, pesewas, foreign, note };
+}
+
+const debtRows = (creditors, sum) =>
+  creditors
+    .filter((account) => !isNothing(account[sum]))
+    .map(({ name, party, [sum]: { pesewas, foreign } }) => ({
+      name,
+      pesewas,
+      foreign,
+      note: dotted(DEBTS[party.kind], ...describeForeign(foreign).map((notes) => `and ${notes}`)),
+    }));
+
+function shareRow({ name, share, part, due }) {
+  const left = due
+    ? `${formatMoney(Math.abs(due))} to ${due < 0 ? 'pay in' : 'be paid'}`
+    : 'settled';
+  return { name, pesewas: Math.abs(part), note: `Share ${share} · ${left}` };
+}
+
+function draftNote(books) {
+  const since = Math.min(...books.map(({ checkedAt }) => checkedAt ?? 0));
+  const known = since ? ` It has what other phones had sent by ${formatDateTime(since)}.` : '';
+  return `DRAFT, made from one phone's books and not checked with the server.${known}`;
+}
+
+/**
+ * @param {{ books: object[], isDraft?: boolean }} source each book has its `event`
+ * @returns {{ accounts: object, draft: ?string, figures: [label, pesewas][], steps, held, belowZero,
+ *   owed, overpaid, shares }} the last six are `{ title, rows }`, and a row is `{ name, pesewas,
+ *   foreign?, note? }`. What is below zero is listed apart, so that it never hides what another holds.
+ */
+export function summarise({ books, isDraft }) {
+  const accounts = accountsOf(books);
+  const { inHand, owed, surplus, sharedOut, creditors } = accounts;
+  const pockets = accounts.pockets.map(pocketRow).filter(({ pesewas, note }) => pesewas || note);
+  const result = surplus < 0 ? 'Deficit' : 'Surplus';
+  const steps = surplusSteps(accounts).map(([name, pesewas]) => ({ name, pesewas }));
+  const shared = `Shares of the ${surplus + sharedOut < 0 ? 'deficit' : 'surplus'}`;
+  return {
+    accounts,
+    draft: isDraft ? draftNote(books) : null,
+    figures: [
+      ['In hand', inHand],
+      ['Still owed', owed],
+      [result, Math.abs(surplus)],
+    ],
+    steps: { title: `How the ${result.toLowerCase()} is reached`, rows: steps },
+    held: { title: 'Who holds the money', rows: pockets.filter(({ pesewas }) => pesewas >= 0) },
+    belowZero: {
+      title: 'Gave out more than they held',
+      rows: pockets.filter(({ pesewas }) => pesewas < 0),
+    },
+    owed: { title: 'Who is still owed', rows: debtRows(creditors, 'owed') },
+    overpaid: { title: 'Overpaid, and to come back', rows: debtRows(creditors, 'overpaid') },
+    shares: { title: shared, rows: accounts.shares.map(shareRow) },
+  };
+}
+
+/** A summary's lists in reading order, without the empty ones. */
+export const listsOf = ({ steps, held, belowZero, owed, overpaid, shares }) =>
+  [steps, held, belowZero, owed, overpaid, shares].filter(({ rows }) => rows.length);

@@ -1,0 +1,91 @@
+// The accounts as an Excel workbook. Amounts and dates are typed cells, and all else is plain text.
+
+import writeExcelFile from 'write-excel-file/universal-single-thread';
+import { cleanText } from '../../functions/domain/text';
+import { DAY_MS, formatDateTime, toDay } from '../../functions/domain/time';
+import { ENTRY_COLUMNS, EXPENSE_COLUMNS, moveColumns, text } from './columns';
+import { expenseRows, exportRows, moveRows } from './exportRows';
+import { unsettledIn } from './statement/remarks';
+import { listsOf, summarise } from './summary';
+
+const MINUTE_MS = 60_000;
+
+const CELLS = {
+  text: (words) => ({ type: String, value: cleanText(words), format: '@' }),
+  money: (hundredths) => ({ type: Number, value: hundredths / 100, format: '#,##0.00' }),
+  day: (when) => ({ type: Date, value: new Date(toDay(when)), format: 'd mmm yyyy' }),
+  time: (ms) => ({
+    type: Number,
+    value: ((ms % DAY_MS) - (ms % MINUTE_MS)) / DAY_MS,
+    format: 'hh:mm',
+  }),
+};
+
+const heading = (words) => ({ ...CELLS.text(words), fontWeight: 'bold' });
+
+// In letters.
+const NARROWEST = 13;
+const WIDEST = 40;
+
+function listSheet(sheet, event, columns, rows) {
+  const widths = columns.map(({ header }) => Math.max(NARROWEST, header.length + 2));
+  const cellsOf = (row) =>
+    columns.map(({ type, read }, at) => {
+      const value = read(row, event);
+      if (value?.length >= widths[at]) widths[at] = Math.min(WIDEST, value.length + 2);
+      return value ? CELLS[type](value) : null;
+    });
+  const headings = columns.map(({ header, type }) => ({
+    ...heading(header),
+    align: type === 'text' ? 'left' : 'right',
+  }));
+  const data = [headings, ...rows.map(cellsOf)];
+  return { sheet, data, columns: widths.map((width) => ({ width })), stickyRowsCount: 1 };
+}
+
+function summarySheet(source, summary) {
+  const sentence = (words) => [CELLS.text(words)];
+  const data = [
+    [heading(summary.accounts.event.name)],
+    sentence(`Accounts as of ${formatDateTime(source.madeAt)} GMT, in GHS`),
+    ...(summary.draft ? [[heading(summary.draft)]] : []),
+    [],
+    ...summary.figures.map(([label, pesewas]) => [heading(label), CELLS.money(pesewas)]),
+    ...listsOf(summary).flatMap(({ title, rows }) => [
+      [],
+      [heading(title)],
+      ...rows.map(({ name, pesewas, note }) => [
+        CELLS.text(name),
+        CELLS.money(pesewas),
+        note ? CELLS.text(note) : null,
+      ]),
+    ]),
+    [],
+    ...unsettledIn(source).map(sentence),
+  ];
+  return { sheet: 'Summary', data, columns: [WIDEST, 16, WIDEST].map((width) => ({ width })) };
+}
+
+/**
+ * @param {{ books: object[], madeAt: number, isDraft?: boolean }} source
+ * @returns {Promise<Uint8Array>}
+ */
+export async function workbookBytes(source) {
+  const { books } = source;
+  const summary = summarise(source);
+  const { event } = summary.accounts;
+  const names = new Map(books.map((book) => [book.event.id, book.event.name]));
+  const occasion = books.length > 1 ? [text('Occasion', ({ eventId }) => names.get(eventId))] : [];
+  const entries = books.flatMap((book) =>
+    exportRows(book.entries).map((entry) => ({ ...entry, eventId: book.event.id })),
+  );
+  const moves = moveRows(books);
+  const currencies = [...new Set(moves.flatMap(({ foreign }) => Object.keys(foreign ?? {})))];
+  const lists = [
+    ['Contributions', ENTRY_COLUMNS, entries],
+    ['Money movements', moveColumns(currencies), moves],
+    ['Expenses', EXPENSE_COLUMNS, expenseRows(summary.accounts)],
+  ].map(([sheet, columns, rows]) => listSheet(sheet, event, [...columns, ...occasion], rows));
+  const file = writeExcelFile([summarySheet(source, summary), ...lists]);
+  return new Uint8Array(await file.toArrayBuffer());
+}

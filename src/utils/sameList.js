@@ -1,0 +1,5 @@
+// Gives the same list for as long as its parts are the same, so that a selector's result is stable.
+
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+export const sameList = weakMapMemoize((...parts) => parts);
