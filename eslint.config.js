@@ -10,7 +10,7 @@ const FLOORS = [
   './src/hooks',
   './src/store',
   './src/services',
-  './src/documents',
+  ['./src/documents', './src/lists'],
   './src/utils',
   ['./src/constants', './src/config', './src/i18n'],
   './functions/domain',

@@ -31,6 +31,9 @@ const NOTES = {
 const CURRENCIES = Object.keys(NOTES);
 const CURRENCY_NAMES = Object.fromEntries(CURRENCIES.map((code) => [code, NOTES[code][0]]));
 
+/** The source of a pattern for any of their signs, names and codes. */
+const FOREIGN_SIGN = `(?:${CURRENCIES.map((code) => `${NOTES[code][1]}|${code}`).join('|')})`;
+
 const SIGNS = CURRENCIES.map((code) => {
   const sign = `(?:${NOTES[code][1]}|${code})`;
   return [code, new RegExp(`^${sign} ?(?=\\d)|(?<=\\d) ?${sign}$`, 'gi')];
@@ -65,6 +68,7 @@ const isLargeForeign = (hundredths, currency) =>
 module.exports = {
   CURRENCIES,
   CURRENCY_NAMES,
+  FOREIGN_SIGN,
   currencyIn,
   isLargeForeign,
   readForeignAmount,

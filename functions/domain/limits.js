@@ -33,6 +33,14 @@ const LIMITS = {
   pageRecords: 8000,
   // Matches that the server gives for one search.
   matches: 2000,
+  // A list that is brought in: its rows below the headings, and its size as saved and unpacked.
+  listRows: 10_000,
+  listColumns: 200,
+  listMegabytes: 5,
+  unpackedMegabytes: 50,
+  // The characters in one line of a pasted list, and in one mobile-money alert.
+  listLine: 400,
+  alert: 1000,
 };
 
 module.exports = { LIMITS };

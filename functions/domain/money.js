@@ -75,6 +75,7 @@ function pesewasInWords(pesewas) {
 }
 
 module.exports = {
+  CEDI,
   checkAmount,
   formatFigures,
   formatMoney,

@@ -1,23 +1,12 @@
 // An event's ledger as a CSV file that a spreadsheet opens without changing what it says.
 
 import { BYTE_ORDER_MARK, unparse } from 'papaparse';
-
+import { looksLikeValue } from '../../functions/domain/cells';
 import { formatFigures } from '../../functions/domain/money';
 import { cleanText } from '../../functions/domain/text';
 import { formatTime, toDay } from '../../functions/domain/time';
 import { ENTRY_COLUMNS } from './columns';
 import { exportRows } from './exportRows';
-
-// The only letters that a spreadsheet accepts in a date, a time, a sum of money or a power of ten.
-const MONTHS =
-  'jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?';
-const WEEKDAYS = '(mon|fri|sun)(day)?|tue(sday)?|wed(nesday)?|thu(rsday)?|sat(urday)?';
-const VALUE_WORD = new RegExp(`^(${MONTHS}|${WEEKDAYS}|[ap]m?|ghs?|[etz])$`, 'i');
-const CONSTANT = /^(true|false|#n\/a|#[a-z/0]+[!?])$/i;
-
-const looksLikeValue = (text) =>
-  CONSTANT.test(text) ||
-  (/\d/.test(text) && (text.match(/[a-z]+/gi) ?? []).every((word) => VALUE_WORD.test(word)));
 
 /**
  * Quotes do not stop a spreadsheet reading `000123` as 123 or `1/2` as a date. An apostrophe does,
