@@ -67,7 +67,10 @@ service cloud.firestore {
         'foreignCurrency', 'foreignAmount', 'announce', 'replacesId', 'held', 'status',
         'createdAt', 'deviceSeq', 'receivedAt'
       ];
-      let optionalKeys = ['correctionReason', 'givenAt', 'sentAt'];
+      let optionalKeys = [
+        'correctionReason', 'givenAt', 'sentAt', 'givenOn', 'paperNo', 'skipAnnouncing', 'skipSms',
+        'pledgeId', 'importId'
+      ];
       return entry.keys().hasAll(keys) && entry.keys().hasOnly(keys.concat(optionalKeys))
         && entry.format in [1, 2]
         && entry.status == 'pending_sync'
@@ -82,6 +85,12 @@ service cloud.firestore {
         && entry.announce in ['full', 'name_only', 'none']
         && (entry.replacesId == null || isUuid(entry.replacesId))
         && isOptionalText(entry.get('correctionReason', null), 140)
+        && isOptionalText(entry.get('givenOn', null), 10)
+        && isOptionalText(entry.get('paperNo', null), 12)
+        && isOptionalText(entry.get('pledgeId', null), 36)
+        && isOptionalText(entry.get('importId', null), 36)
+        && entry.get('skipAnnouncing', null) in [null, true]
+        && entry.get('skipSms', null) in [null, true]
         && entry.held is bool
         && entry.createdAt is timestamp
         && isOptionalTime(entry.get('givenAt', null))

@@ -1,7 +1,7 @@
 // Browser tests: the built dev entry in Chromium, against the emulators.
 
 const { defineConfig } = require('@playwright/test');
-const { APP_URL } = require('./dev/addresses');
+const { APP_PORT, APP_URL } = require('./dev/addresses');
 const { launchOptions, phoneOptions } = require('./dev/browser/chromium');
 
 // These wait on no timer and no long list, so one that fails can say so sooner.
@@ -9,7 +9,7 @@ const QUICK = 'trust*.spec.js';
 
 module.exports = defineConfig({
   testDir: 'test/e2e',
-  outputDir: '.local/results',
+  outputDir: `.local/results-${APP_PORT}`,
   reporter: 'list',
   fullyParallel: true,
   workers: '50%',

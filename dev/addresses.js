@@ -4,7 +4,8 @@ const { emulators } = require('../firebase.dev.json');
 const { REGION } = require('../functions/domain/region');
 
 const PROJECT = 'demo-nkae';
-const APP_PORT = 8081;
+// Each port has a build of its own, so that two runs of the browser tests can share the emulators.
+const APP_PORT = Number(process.env.APP_PORT ?? 8081);
 
 const hostOf = (name) => `${emulators[name].host}:${emulators[name].port}`;
 

@@ -2,6 +2,7 @@
 
 const { randomUUID } = require('node:crypto');
 const { handsOf } = require('../../functions/domain/accounts/parties');
+const { pack } = require('../../functions/domain/packing');
 const { toDay } = require('../../functions/domain/time');
 const { inventGifts } = require('./gifts');
 const samplePeople = require('./samplePeople.json');
@@ -16,6 +17,20 @@ async function seedAccounts(call, [organiser, agent]) {
   await expense('Canopies and chairs', '1500');
   await expense('Sound system', '800', { paid: 'part', paidPesewas: '300' });
   await call('setKeeping', { name: 'Widow', keeps: true });
+}
+
+/** Levies three of the family, and gives what the first two have paid. */
+async function seedLevies(call) {
+  const levies = ['Abena Boateng', 'Kojo Boateng', 'Yaa Boateng'].map((contributorName) => ({
+    id: randomUUID(),
+    contributorName,
+    amountPesewas: 50_000,
+  }));
+  await call('addPledges', { kind: 'levy', pledges: pack(levies) });
+  return ['500', '200'].map((amountPesewas, at) => {
+    const { id: pledgeId, contributorName } = levies[at];
+    return { contributorName, amountPesewas, pledgeId, skipAnnouncing: true };
+  });
 }
 
 async function seedSample(world, cast = samplePeople) {
@@ -51,6 +66,7 @@ async function seedSample(world, cast = samplePeople) {
     },
     { contributorName: 'Kɔfi Ɛdem', amountPesewas: '300', announce: 'name_only' },
   ]);
+  await world.record(eventId, organiser, await seedLevies(call));
   await call('setAutoSms', { autoSms: true });
 
   await call('voidContribution', { contributionId: mistyped, reason: 'Entered twice' });

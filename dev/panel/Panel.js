@@ -30,7 +30,7 @@ function openFile({ name, blob }) {
     href: URL.createObjectURL(blob),
     target: '_blank',
   });
-  if (['text/csv', 'text/plain'].includes(blob.type)) link.download = name;
+  if (!['text/html', 'image/png'].includes(blob.type)) link.download = name;
   link.click();
 }
 
@@ -65,6 +65,11 @@ export default function Panel({ state }) {
           {label}
         </label>
       ))}
+      <textarea
+        placeholder="The phone's clipboard"
+        value={state.copied}
+        onChange={({ target }) => desk.set({ copied: target.value })}
+      />
       {state.screenHidden ? <div>Hidden from the app switcher</div> : null}
       {state.backgroundTask ? (
         <button onClick={state.backgroundTask}>Run the background task</button>

@@ -1,5 +1,6 @@
 // Builds the dev entry, minified, for the browser tests and the benchmark.
 
+const { APP_PORT } = require('../addresses');
 const { localPath } = require('../backend/local');
 const { expo } = require('./processes');
 
@@ -8,7 +9,7 @@ const args = [
   '--platform',
   'web',
   '--output-dir',
-  localPath('web'),
+  localPath(`web-${APP_PORT}`),
   ...process.argv.slice(2),
   'dev',
 ];

@@ -10,6 +10,7 @@ export const desk = {
     printerOn: true,
     awake: false,
     screenHidden: false,
+    copied: '',
     prompt: null,
     backgroundTask: null,
     slips: [],

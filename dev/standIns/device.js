@@ -25,7 +25,23 @@ async function runBackgroundTask() {
 const share = async (name, content, type) =>
   desk.add('files', { name, blob: new Blob([content], { type }) });
 
+/** The browser's own file dialog. */
+async function pickFile(mostBytes) {
+  const input = Object.assign(document.createElement('input'), { type: 'file' });
+  await new Promise((resolve) => {
+    Object.assign(input, { onchange: resolve, oncancel: resolve }).click();
+  });
+  const [file] = input.files;
+  if (!file) return null;
+  const bytes = file.size > mostBytes ? null : new Uint8Array(await file.arrayBuffer());
+  return { name: file.name, bytes };
+}
+
 export const device = {
+  picker: { pickFile },
+
+  clipboard: { readText: async () => desk.state.copied },
+
   biometrics: {
     isEnrolled: async () => desk.state.enrolled,
     authenticate: (text) =>

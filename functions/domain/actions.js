@@ -7,6 +7,7 @@ const { readShares } = require('./accounts/shares');
 const announcing = require('./effects/announcing');
 const entries = require('./effects/entries');
 const money = require('./effects/money');
+const pledges = require('./effects/pledges');
 const receipts = require('./effects/receipts');
 const recipients = require('./effects/recipients');
 const {
@@ -17,10 +18,13 @@ const {
   readChoice,
   readId,
   readList,
+  readUuid,
   readWhole,
 } = require('./fields');
 const { LIMITS } = require('./limits');
 const { THANKS_WORDINGS } = require('./messages');
+const { pack, unpack } = require('./packing');
+const { PLEDGE_KINDS } = require('./pledges');
 const { ensure } = require('./refusal');
 const { PERMISSIONS, ROLES, can } = require('./roles');
 const { schemas } = require('./schemas');
@@ -79,14 +83,60 @@ const onPlan = (input, effect) => queued('keepAccounts', input, effect, 'plans',
 
 const minor = (row) => ({ ...row, minor: true });
 
+/** An action that also concerns the pledge that its input may name. */
+const orPledge = (row) => ({
+  ...row,
+  concerns: (data) => [
+    ...row.concerns(data),
+    ...(data.pledgeId ? [['pledges', data.pledgeId]] : []),
+  ],
+});
+
 const onAnnouncement = (input, effect) =>
   minor(
-    onEntry(
-      EVER_A_MEMBER,
-      { contributionId: optional(readId), receiptSeq: optional(readWhole), ...input },
-      effect,
-      'receiptSeq',
+    orPledge(
+      onEntry(
+        EVER_A_MEMBER,
+        {
+          contributionId: optional(readId),
+          receiptSeq: optional(readWhole),
+          pledgeId: optional(readId),
+          ...input,
+        },
+        effect,
+        'receiptSeq',
+      ),
     ),
+  );
+
+/** The rows of a packed list, which may be anything. */
+const rowsIn = (packed) =>
+  Array.isArray(packed) && packed.length && packed.every(Array.isArray) ? unpack(packed) : [];
+
+/** A packed list of new records, each with a UUID. */
+const packedList = (schema) =>
+  field((packed) => {
+    const read = (row) => ({ ...parse(schema, row), id: readUuid(row.id) });
+    const rows = readList(read, LIMITS.recordsAtOnce)(rowsIn(packed));
+    ensure(rows.length, 'malformed');
+    return pack(rows);
+  });
+
+/** An organiser's action on many records, whose ids are `idsOf(data)`. It is sent by itself. */
+const onMany = (input, effect, part, idsOf) => ({
+  ...queued('keepAccounts', input, effect),
+  concerns: (data) => idsOf(data).map((key) => [part, key]),
+  isLarge: true,
+});
+
+const voidingMany = (effect, part) =>
+  onMany({ ids: field(readList(readId, LIMITS.recordsAtOnce)), reason }, effect, part, ({ ids }) =>
+    [ids].flat(),
+  );
+
+const addingMany = (list, schema, input, effect, part) =>
+  onMany({ [list]: packedList(schema), ...input }, effect, part, (data) =>
+    rowsIn(data[list]).map((row) => row.id),
   );
 
 const onRecipients = (effect) =>
@@ -180,6 +230,8 @@ const ACTIONS = {
     ),
     uploaded: true,
   },
+  importGifts: addingMany('gifts', schemas.entry, {}, entries.importGifts, 'entries'),
+  voidContributions: voidingMany(entries.voidContributions, 'entries'),
   voidContribution: {
     ...onEntry('void', { reason }, entries.voidContribution),
     otherwise: 'requestVoid',
@@ -213,6 +265,20 @@ const ACTIONS = {
     announcing.markAnnounced,
   ),
   readNext: onAnnouncement({}, announcing.readNext),
+
+  notePledge: queued('record', { id, ...schemas.pledge.fields }, pledges.notePledge, 'pledges', [
+    'id',
+  ]),
+  addPledges: addingMany(
+    'pledges',
+    schemas.pledge,
+    { kind: field(readChoice(PLEDGE_KINDS)), importId: optional(readId) },
+    pledges.addPledges,
+    'pledges',
+  ),
+  voidPledges: voidingMany(pledges.voidPledges, 'pledges'),
+  linkPayment: orPledge(onEntry('keepAccounts', { pledgeId: id }, pledges.linkPayment)),
+  sendReminders: online('keepAccounts', { pledgeId: optional(readId) }),
 
   recordMove: newRecord('moves', schemas.move, money.recordMove, ({ from, to }) => [
     'expenses',

@@ -1,6 +1,6 @@
 // When something really happened, given a phone whose clock may be years out.
 
-const { DAY_MS } = require('./time');
+const { DAY_MS, toDay } = require('./time');
 
 /** Two clocks that agree this closely are both taken to be right. */
 const TOLERANCE_MS = 10 * 60 * 1000;
@@ -53,4 +53,14 @@ function giftTime(event, { createdAt, receivedAt, givenAt, sentAt }) {
   return { givenAt: time, timeSource: disagree(time, createdAt) ? 'corrected' : null };
 }
 
-module.exports = { TIME_NOTES, disagree, giftTime, timeMade, trueTime };
+/**
+ * An entry's times, given when it was entered and the day that its user gave, if any. Only an earlier
+ * day counts, and the gift's time is then the start of it.
+ * @returns {{ givenAt: number, givenOn: ?string, enteredAt: ?number }}
+ */
+const datedOn = (givenOn, enteredAt) =>
+  givenOn && givenOn < toDay(enteredAt)
+    ? { givenAt: Date.parse(givenOn), givenOn, enteredAt }
+    : { givenAt: enteredAt, givenOn: null, enteredAt: null };
+
+module.exports = { TIME_NOTES, datedOn, disagree, giftTime, timeMade, trueTime };

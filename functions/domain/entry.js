@@ -24,6 +24,7 @@ const CONFLICT_REASONS = {
     'It named a collector who is not on the team, or whom its recorder could not name.',
   'already-void': 'It corrects an entry that an organiser has voided.',
   'already-replaced': 'Someone else had already re-entered the same gift.',
+  'same-source': 'Another entry has the same transaction id, leaf or slip number.',
   'set-aside': 'The server could not number it when it arrived.',
   malformed: "Its details did not pass the server's checks. Void it and enter it again.",
 };
@@ -84,6 +85,7 @@ const teamView = (entry) => ({
   receiptNo: entry.receiptNo,
   collectorId: entry.collectorId,
   givenAt: entry.givenAt,
+  ...(entry.givenOn && { givenOn: entry.givenOn }),
   contributorName: entry.announce === 'none' ? null : entry.contributorName,
   gift: isPrivate(entry) ? null : giftOf(entry),
 });
@@ -95,7 +97,7 @@ const teamView = (entry) => ({
  *   nextAt: ?number }} null if there is nothing to announce. `nextAt` is when it was put first.
  */
 function announcementOf(entry) {
-  if (!counts(entry) || entry.announce === 'none') return null;
+  if (!counts(entry) || entry.announce === 'none' || entry.skipAnnouncing) return null;
   return {
     receiptSeq: entry.receiptSeq,
     contributorName: entry.contributorName,

@@ -72,6 +72,13 @@ function readId(value) {
   return value;
 }
 
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+function readUuid(value) {
+  ensure(typeof value === 'string' && UUID.test(value), 'id-invalid');
+  return value;
+}
+
 function readWhole(value) {
   ensure(Number.isSafeInteger(value) && value >= 0, 'malformed');
   return value;
@@ -105,6 +112,7 @@ function parse(schema, input) {
 }
 
 module.exports = {
+  UUID,
   always,
   ensureSameValues,
   field,
@@ -117,5 +125,6 @@ module.exports = {
   readName,
   readPesewas,
   readText,
+  readUuid,
   readWhole,
 };

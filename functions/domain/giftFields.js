@@ -10,11 +10,15 @@ const { LIMITS } = require('./limits');
 const { formatFigures } = require('./money');
 const { formatPhone, toE164 } = require('./phone');
 const { Refusal, ensure } = require('./refusal');
+const { readPaperNumber } = require('./sources');
 const { cleanText } = require('./text');
 
 const { always, field, optional, readChoice, readId, readName, readPesewas, readText } = fields;
 
 const ofKind = (wanted) => ['kind', (kind) => kind === wanted];
+
+/** A switch, which is stored only when it is on. */
+const FLAG = { read: (value) => value === true || null, typed: Boolean };
 
 /** Text in the user's own words. */
 const words = (most) => ({ read: readText(most), freeText: true });
@@ -111,6 +115,12 @@ const GIFT_FIELDS = [
   { name: 'note', ...words(LIMITS.note), label: 'Note', onReceipt: true, searched: 'text' },
   { name: 'collectorId', read: readId, required: true },
   { name: 'announce', read: readChoice(ANNOUNCE_CHOICES), required: true, blank: 'full' },
+  { name: 'givenOn', read: fields.readDay },
+  { name: 'paperNo', read: readPaperNumber },
+  { name: 'skipAnnouncing', ...FLAG },
+  { name: 'skipSms', ...FLAG },
+  { name: 'pledgeId', read: readId },
+  { name: 'importId', read: readId },
   { name: 'replacesId', read: readId },
   { name: 'correctionReason', read: readText(LIMITS.reason, LIMITS.reasonMin), freeText: true },
 ];

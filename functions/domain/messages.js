@@ -1,5 +1,6 @@
 // The wording of text messages: fixed templates in GSM-7, two segments at most.
 
+const { formatMoney } = require('./money');
 const { toPlainLetters } = require('./names');
 
 const TWO_SEGMENTS = 306;
@@ -60,4 +61,17 @@ const thanksMessage = (event, wording) => fit(THANKS[wording], [harmless(event.n
 const thanksWordingsOf = (event) =>
   THANKS_WORDINGS.map((key) => ({ key, text: thanksMessage(event, key) }));
 
-module.exports = { THANKS_WORDINGS, receiptMessage, thanksMessage, thanksWordingsOf };
+const reminderMessage = (event, pesewas) =>
+  fit(
+    (name) =>
+      `${name}: a gentle reminder that ${formatMoney(pesewas)} of your contribution is still to come. If you have paid it, please excuse this message. Thank you.`,
+    [harmless(event.name) || 'Nkae'],
+  );
+
+module.exports = {
+  THANKS_WORDINGS,
+  receiptMessage,
+  reminderMessage,
+  thanksMessage,
+  thanksWordingsOf,
+};

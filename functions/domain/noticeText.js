@@ -38,6 +38,7 @@ const WORDING = {
   conflict: () =>
     'Some entries could not go into the books. They are kept for an organiser to admit or void.',
   voided: (values) => `Receipt ${receipt(values)} was voided: ${values.reason}`,
+  manyVoided: ({ reason }) => `Many entries were voided at once: ${reason}`,
   corrected: (values) =>
     `Receipt ${receipt(values)} was replaced by ${values.replacedBy}: ${values.reason}`,
   voidDeclined: (values) => `Your request about ${receipt(values)} was declined.`,

@@ -5,7 +5,8 @@ const { STATUS_NAMES, describeGift, linkedNumber, numberOf } = require('./entry'
 const { memberName } = require('./event');
 const { GIFT_FIELDS, shownValue } = require('./giftFields');
 const { pesewasInWords } = require('./money');
-const { formatDateTime } = require('./time');
+const { isSlipNumber } = require('./sources');
+const { formatDate, formatDateTime } = require('./time');
 
 const GIFT_CAPTIONS = { in_kind: 'Gift in kind', foreign: 'Foreign notes, not converted' };
 
@@ -34,7 +35,9 @@ function describeReceipt({ entry, event, publicUrl, reprint = false }) {
   const lines = [
     ...DETAILS.map((field) => [field.label, shownValue(field, entry)]),
     ['Collector', memberName(event, entry.collectorId)],
-    ['Time', formatDateTime(entry.givenAt)],
+    ['Given on', entry.givenOn && formatDate(entry.givenOn)],
+    [entry.givenOn ? 'Entered' : 'Time', formatDateTime(entry.enteredAt ?? entry.givenAt)],
+    [isSlipNumber(entry.paperNo) ? 'Slip' : 'Leaf', entry.paperNo],
     ['Clock', TIME_NOTES[entry.timeSource]],
     ['Status', STATUS_NAMES[entry.status]],
     ['Void reason', isVoid && entry.voidReason],

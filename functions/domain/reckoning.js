@@ -4,6 +4,7 @@
 const { accountOf, accountsOf, unagreedOf } = require('./accounts');
 const { handsOf, isPocket } = require('./accounts/parties');
 const { METHODS, announcementOf, counts, teamView } = require('./entry');
+const { pledgeAnnouncementOf } = require('./pledges');
 const { RECENT, sumPesewas, tally, tallyForTeam, totalsOf } = require('./totals');
 
 const asRecorded = (entry) => ({ ...entry, status: 'recorded' });
@@ -46,18 +47,20 @@ function latestOf(recent, changes) {
 /**
  * The announcer's two lists: what is to be read, oldest first after any that were put first, and
  * what was read, latest first.
- * @param {{ entries: object[], announcements: object[] }} book
+ * @param {{ entries: object[], announcements: object[], pledges: object[] }} book
  * @returns {{ unread: object[], announced: object[] }} a row's `key` names it in `markAnnounced`
  */
-function announcerListsOf({ entries, announcements }) {
-  const rows = announcements
-    .filter(({ receiptSeq }) => receiptSeq)
-    .map((row) => ({ ...row, key: { receiptSeq: row.receiptSeq } }));
-  for (const entry of entries) {
-    const row = announcementOf(entry);
-    if (row) rows.push({ ...row, id: entry.id, key: { contributionId: entry.id } });
+function announcerListsOf({ entries, announcements, pledges }) {
+  const rows = [];
+  const add = (row, id, key) => row && rows.push({ ...row, id, key });
+  for (const row of announcements) {
+    const { id, receiptSeq, pledgeId } = row;
+    if (receiptSeq || pledgeId) add(row, id, pledgeId ? { pledgeId } : { receiptSeq });
   }
-  const placeOf = ({ receiptSeq }) => receiptSeq ?? Number.MAX_SAFE_INTEGER;
+  for (const entry of entries) add(announcementOf(entry), entry.id, { contributionId: entry.id });
+  for (const pledge of pledges)
+    add(pledgeAnnouncementOf(pledge), pledge.id, { pledgeId: pledge.id });
+  const placeOf = ({ receiptSeq, beforeSeq }) => receiptSeq ?? (beforeSeq ?? 1e9) - 0.5;
   const inTurn = (a, b) => (b.nextAt ?? 0) - (a.nextAt ?? 0) || placeOf(a) - placeOf(b);
   return {
     unread: rows.filter((row) => !row.announced).sort(inTurn),

@@ -2,14 +2,25 @@
 
 const { object } = require('yup');
 const { moneySchemas } = require('./accounts/schemas');
+const { ANNOUNCE_CHOICES } = require('./entry');
 const { EVENT_TYPES } = require('./event');
-const { field, optional, readChoice, readDay, readName, readText } = require('./fields');
+const {
+  field,
+  optional,
+  readChoice,
+  readDay,
+  readName,
+  readPesewas,
+  readText,
+} = require('./fields');
 const { giftSchema } = require('./giftFields');
 const { LIMITS } = require('./limits');
-const { toGhanaMobile } = require('./phone');
-const { ensure } = require('./refusal');
+const { toE164, toGhanaMobile } = require('./phone');
+const { PLEDGE_KINDS } = require('./pledges');
+const { Refusal, ensure } = require('./refusal');
 const { ROLES } = require('./roles');
 const { readSenderName } = require('./senderName');
+const { readPaperNumber } = require('./sources');
 const { cleanText } = require('./text');
 
 const DELETE_WORD = 'DELETE';
@@ -31,6 +42,30 @@ const readPassword = (least) => (value) => {
   return value;
 };
 const newPassword = field(readPassword(LIMITS.passwordMin));
+
+const giftAmount = field(readPesewas(LIMITS.pesewas));
+
+const PERSON = /^(?:\d{1,4}[.)] ?|[-*•] ?)?(.*?)[ ,:;–-]*(\+?\d[\d ()-]{5,})?$/;
+
+/** `[{ contributorName, contributorPhone }]` from a name on each line, with or without a phone. */
+function readPeople(text) {
+  const lines = String(text ?? '').split('\n');
+  ensure(lines.length <= LIMITS.listRows, 'list-too-long', { most: LIMITS.listRows });
+  const people = lines.flatMap((line, at) => {
+    try {
+      const [, typed, phone] = PERSON.exec(cleanText(line).slice(0, LIMITS.listLine));
+      if (!typed && !phone) return [];
+      return {
+        contributorName: readName(LIMITS.name)(typed),
+        contributorPhone: phone && toE164(phone),
+      };
+    } catch (error) {
+      throw error instanceof Refusal ? new Refusal('line-unreadable', { line: at + 1 }) : error;
+    }
+  });
+  ensure(people.length, 'name-empty');
+  return people;
+}
 
 const schemas = {
   phone: object({ phone: mobile }),
@@ -62,6 +97,21 @@ const schemas = {
   invitation: object({ phone: mobile, role: field(readChoice(ROLES)) }),
   entry: giftSchema,
   correction: giftSchema.shape({ correctionReason: reason }),
+  leaf: giftSchema.shape({
+    paperNo: field((value) => readPaperNumber(readText(LIMITS.reference)(value))),
+  }),
+  pledge: object({
+    contributorName: name,
+    contributorPhone: giftSchema.fields.contributorPhone,
+    amountPesewas: giftAmount,
+    from: giftSchema.fields.from,
+    announce: field((value) => readChoice(ANNOUNCE_CHOICES)(value ?? 'full')),
+  }),
+  levies: object({
+    kind: field(readChoice(PLEDGE_KINDS)),
+    people: field(readPeople),
+    amountPesewas: giftAmount,
+  }),
   search: object({ query: field(readText(LIMITS.name)) }),
   reason: object({ reason }),
   ...moneySchemas,

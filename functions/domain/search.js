@@ -5,6 +5,7 @@ const { provisionalNumber } = require('./entry');
 const { GIFT_FIELDS } = require('./giftFields');
 const { searchKey } = require('./names');
 const { numberPatternOf } = require('./searchNumbers');
+const { isSlipNumber } = require('./sources');
 const { isNear, spellingOf, withoutTitles } = require('./spelling');
 const { cleanText } = require('./text');
 
@@ -46,11 +47,13 @@ function keysOf(row) {
     const names = wordsIn(row, NAME_FIELDS);
     // An announcement has no number, and its id is no entry's.
     const provisional = row.recordedById && provisionalNumber(row.id);
+    const [slip, leaf] = isSlipNumber(row.paperNo) ? [row.paperNo] : [null, row.paperNo];
+    const paper = leaf ? ['leaf', leaf.toLowerCase()] : [];
     keys = {
       names: names.map(spelt),
       joined: names.join(''),
-      text: [...names, ...wordsIn(row, TEXT_FIELDS)].join(' '),
-      numbers: [row.receiptNo, row.contributorPhone, provisional].join(' '),
+      text: [...names, ...wordsIn(row, TEXT_FIELDS), ...paper].join(' '),
+      numbers: [row.receiptNo, row.contributorPhone, provisional, slip].join(' '),
     };
     keysByRow.set(row, keys);
   }

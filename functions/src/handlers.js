@@ -7,6 +7,7 @@ const { checkSession, listPhones, signOutPhone } = require('./accounts/sessions'
 const signIn = require('./accounts/signIn');
 const { readBook } = require('./book/readBook');
 const { drainEvent, numberContribution } = require('./entries/drain');
+const { importGifts } = require('./entries/importing');
 const { searchEvents } = require('./entries/search');
 const { createEvent } = require('./events/creation');
 const { deleteEvent } = require('./events/deletion');
@@ -18,6 +19,7 @@ const { deletionPage } = require('./pages/deletion');
 const { privacyPage } = require('./pages/privacy');
 const { verifyPage } = require('./pages/verify');
 const { checkDelivery, receiveReport } = require('./sms/delivery');
+const { sendReminders } = require('./sms/reminders');
 const { textReceipt } = require('./sms/resend');
 const { sendQueued } = require('./sms/send');
 const thanks = require('./sms/thanks');
@@ -54,7 +56,9 @@ const HANDLERS = {
   stopFormerMember,
   readBook,
   drainEvent,
+  importGifts,
   reportSynced,
+  sendReminders,
   textReceipt,
   checkDelivery,
   ...thanks,

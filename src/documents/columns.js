@@ -5,6 +5,7 @@ import { chargeOf, moveName, sideName } from '../../functions/domain/accounts/mo
 import { STATUS_NAMES, counts, linkedNumber, numberOf } from '../../functions/domain/entry';
 import { memberName } from '../../functions/domain/event';
 import { GIFT_FIELDS, shownValue } from '../../functions/domain/giftFields';
+import { PLEDGE_KIND_NAMES } from '../../functions/domain/pledges';
 
 const ofType = (type) => (header, read) => ({ header, type, read });
 export const [text, money, day, time] = ['text', 'money', 'day', 'time'].map(ofType);
@@ -37,11 +38,13 @@ const columnsOf = (field) =>
     },
   ];
 
+const WISHES = { name_only: 'Name only', none: 'Nothing' };
+
 export const ENTRY_COLUMNS = [
   { ...text('Receipt', numberOf), isOwnWording: true },
   text('Status', (entry) => STATUS_NAMES[entry.status]),
   day('Date', (entry) => entry.givenAt),
-  time('Time', (entry) => entry.givenAt),
+  time('Time', (entry) => !entry.givenOn && entry.givenAt),
   ...GIFT_FIELDS.filter(({ label }) => label).flatMap(columnsOf),
   member('Collector', 'collectorId'),
   member('Recorded by', 'recordedById'),
@@ -51,6 +54,9 @@ export const ENTRY_COLUMNS = [
   ].map((column) => ({ ...column, isOwnWording: true })),
   ...VOID_COLUMNS,
   ifCounted('Foreign, not counted', 'foreignAmount', false),
+  day('Entered on', (entry) => entry.enteredAt ?? entry.givenAt),
+  text('Leaf', (entry) => entry.paperNo),
+  text('Announce', (entry) => WISHES[entry.announce]),
 ];
 
 export const MOVE_STATUS_NAMES = {
@@ -79,6 +85,15 @@ export const moveColumns = (currencies) => [
   text('Dispute', (move) => move.status === 'disputed' && move.disputeReason),
   member('Recorded by', 'recordedById'),
   ...VOID_COLUMNS,
+];
+
+/** For the rows of `pledgeListOf`. */
+export const PLEDGE_COLUMNS = [
+  text('Expected from', (pledge) => pledge.contributorName),
+  text('Kind', (pledge) => PLEDGE_KIND_NAMES[pledge.kind]),
+  money('Expected (GHS)', (pledge) => pledge.amountPesewas),
+  money('Paid (GHS)', (pledge) => pledge.paid),
+  money('Owing (GHS)', (pledge) => pledge.owing),
 ];
 
 /** For expenses as `expenseRows` gives them. */

@@ -3,6 +3,7 @@
 import { accountsOf, surplusSteps, unagreedOf } from '../../functions/domain/accounts';
 import { describeForeign, describeSum, isNothing } from '../../functions/domain/accounts/sums';
 import { formatMoney } from '../../functions/domain/money';
+import { pledgeListOf } from '../../functions/domain/pledges';
 import { formatDateTime } from '../../functions/domain/time';
 import { dotted } from '../utils/dotted';
 
@@ -49,8 +50,8 @@ function draftNote(books) {
 
 /**
  * @param {{ books: object[], isDraft?: boolean }} source each book has its `event`
- * @returns {{ accounts: object, draft: ?string, figures: [label, pesewas][], steps, held, belowZero,
- *   owed, overpaid, shares }} the last six are `{ title, rows }`, and a row is `{ name, pesewas,
+ * @returns {{ accounts: object, pledges: object, draft: ?string, figures: [label, pesewas][], steps, held, belowZero,
+ *   owed, overpaid, shares, toCome }} the last seven are `{ title, rows }`, and a row is `{ name, pesewas,
  *   foreign?, note? }`. What is below zero is listed apart, so that it never hides what another holds.
  */
 export function summarise({ books, isDraft }) {
@@ -60,8 +61,15 @@ export function summarise({ books, isDraft }) {
   const result = surplus < 0 ? 'Deficit' : 'Surplus';
   const steps = surplusSteps(accounts).map(([name, pesewas]) => ({ name, pesewas }));
   const shared = `Shares of the ${surplus + sharedOut < 0 ? 'deficit' : 'surplus'}`;
+  const [entries, promised] = ['entries', 'pledges'].map((part) =>
+    [].concat(...books.map((book) => book[part] ?? [])),
+  );
+  const pledges = pledgeListOf({ entries, pledges: promised });
+  const owing = pledges.owing ? [{ name: 'Levies and pledges', pesewas: pledges.owing }] : [];
   return {
     accounts,
+    pledges,
+    toCome: { title: 'Still to come, and in no total', rows: owing },
     draft: isDraft ? draftNote(books) : null,
     figures: [
       ['In hand', inHand],
@@ -81,5 +89,5 @@ export function summarise({ books, isDraft }) {
 }
 
 /** A summary's lists in reading order, without the empty ones. */
-export const listsOf = ({ steps, held, belowZero, owed, overpaid, shares }) =>
-  [steps, held, belowZero, owed, overpaid, shares].filter(({ rows }) => rows.length);
+export const listsOf = ({ steps, held, belowZero, owed, overpaid, shares, toCome }) =>
+  [steps, held, belowZero, owed, overpaid, shares, toCome].filter(({ rows }) => rows.length);

@@ -3,7 +3,7 @@
 import writeExcelFile from 'write-excel-file/universal-single-thread';
 import { cleanText } from '../../functions/domain/text';
 import { DAY_MS, formatDateTime, toDay } from '../../functions/domain/time';
-import { ENTRY_COLUMNS, EXPENSE_COLUMNS, moveColumns, text } from './columns';
+import { ENTRY_COLUMNS, EXPENSE_COLUMNS, PLEDGE_COLUMNS, moveColumns, text } from './columns';
 import { expenseRows, exportRows, moveRows } from './exportRows';
 import { unsettledIn } from './statement/remarks';
 import { listsOf, summarise } from './summary';
@@ -86,6 +86,8 @@ export async function workbookBytes(source) {
     ['Money movements', moveColumns(currencies), moves],
     ['Expenses', EXPENSE_COLUMNS, expenseRows(summary.accounts)],
   ].map(([sheet, columns, rows]) => listSheet(sheet, event, [...columns, ...occasion], rows));
+  const { rows: pledges } = summary.pledges;
+  if (pledges.length) lists.push(listSheet('Levies', event, PLEDGE_COLUMNS, pledges));
   const file = writeExcelFile([summarySheet(source, summary), ...lists]);
   return new Uint8Array(await file.toArrayBuffer());
 }

@@ -7,10 +7,10 @@ import { useSchemaForm } from './useSchemaForm';
 const SUMS = ['amountPesewas', 'chequesPesewas', 'arrivedPesewas'];
 
 /**
- * Takes what `useSchemaForm` does.
+ * Takes what `useSchemaForm` does. `allTyped` says that the user typed the starting values too.
  * @returns that form, with `question`: the props of a LargeAmountSheet while one is to be shown
  */
-export function useMoneyForm(schema, defaultValues, save, onSaved) {
+export function useMoneyForm(schema, defaultValues, save, onSaved, { allTyped } = {}) {
   const form = useSchemaForm(schema, defaultValues, save, onSaved);
   const [asked, setAsked] = useState(null);
 
@@ -20,7 +20,8 @@ export function useMoneyForm(schema, defaultValues, save, onSaved) {
   }
   function check(values) {
     // A sum that the app filled in, or that was counted, was never said in old cedis.
-    const wasTyped = (name) => form.getValues(name) !== defaultValues[name] && !values.counted;
+    const wasTyped = (name) =>
+      allTyped || (form.getValues(name) !== defaultValues[name] && !values.counted);
     const amount = Math.max(...SUMS.filter(wasTyped).map((name) => values[name] ?? 0));
     return amount >= LIMITS.confirmPesewas ? setAsked({ values, amount }) : proceed(values);
   }

@@ -3,11 +3,27 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
+import { parse } from '../../functions/domain/fields';
 import { schemas } from '../../functions/domain/schemas';
 import { useAction } from './useAction';
 
 export const useFields = (schema, defaultValues) =>
   useForm({ resolver: yupResolver(schemas[schema]), defaultValues });
+
+/**
+ * Hands a form's clean values to `onValid` with no wait. The form's own submit takes a moment and draws
+ * every field twice, so it is used only when there is a fault to show.
+ */
+export function submitAtOnce(form, schema, onValid) {
+  let values;
+  try {
+    values = parse(schemas[schema], form.getValues());
+  } catch {
+    form.handleSubmit(onValid)();
+    return;
+  }
+  onValid(values);
+}
 
 /**
  * `submit` checks the fields, then runs the thunk that `save(values, isPresent)` makes of their clean

@@ -20,7 +20,7 @@ const { methodOf, plain } = require('./words');
  * @typedef {{ contributorName: string, kind: string, amountPesewas: number,
  *   contributorPhone: ?string, givenOn: ?string, from: ?string, givenTo: ?string, method: ?string,
  *   reference: ?string, note: ?string, item: ?string, foreignCurrency: ?string,
- *   foreignAmount: ?number, leaf: ?number, provisionalNo: ?string, receiptNo: ?string,
+ *   foreignAmount: ?number, leaf: ?(number | string), provisionalNo: ?string, receiptNo: ?string,
  *   collectorName: ?string, announce: ?string, replaces: ?string }} Gift null where it is not said
  */
 
@@ -67,10 +67,7 @@ function readCurrency(text) {
   return currency;
 }
 
-function readLeaf(text) {
-  ensure(LEAF.test(text), 'leaf-unreadable', { text });
-  return Number(LEAF.exec(text)[1]);
-}
+const readLeaf = (text) => (LEAF.test(text) ? Number(LEAF.exec(text)[1]) : FORM.paperNo(text));
 
 function readAnnounce(text) {
   const [choice] = ANNOUNCE.find(([, pattern]) => pattern.test(plain(text))) ?? [];

@@ -12,14 +12,15 @@ const MOST_MARKS = 10;
  * Sets the fields that `change(row)` gives. An announcer knows other people's gifts only by
  * `receiptSeq`; an unsynced one has only its id.
  */
-function changeGift(book, { contributionId, receiptSeq }, { uid }, change) {
-  const key = contributionId ?? String(receiptSeq);
-  const entry = book.get('entries', key);
-  const isOwn = entry && canHandle(book.event, uid, entry);
+function changeGift(book, { contributionId, receiptSeq, pledgeId }, { uid }, change) {
+  const key = pledgeId ?? contributionId ?? String(receiptSeq);
+  const ownPart = pledgeId ? 'pledges' : 'entries';
+  const record = book.get(ownPart, key);
+  const isOwn = record && canHandle(book.event, uid, record);
   ensure(isOwn || can(book.event, uid, 'announce'), 'not-allowed');
-  const part = entry ? 'entries' : 'announcements';
+  const part = record ? ownPart : 'announcements';
   // The gift may have been corrected since it was read out.
-  const row = entry ? latestVersion(book, entry) : book.get(part, key);
+  const row = part === 'entries' ? latestVersion(book, record) : book.get(part, key);
   const fields = row && change(row);
   if (fields) book.put(part, row.id, fields);
 }

@@ -1,8 +1,10 @@
 // Voids, requests and corrections. All the entries that a gift has had are its "versions", and these
 // steps keep at most one of them counting, in whatever order they come.
 
+const { datedOn } = require('../clock');
 const { ANNOUNCE_CHOICES, counts, hasOpenRequest, marksOf } = require('../entry');
 const { roleOf } = require('../roles');
+const { keysHeldBy, keysSoughtBy } = require('../sources');
 
 /** The reason for a correction that gave none. */
 const ENTERED_AGAIN = 'Entered again';
@@ -38,6 +40,29 @@ function latestVersion(book, entry) {
 /** The other version of an entry's gift that counts, if one does. */
 const rivalOf = (book, { id }) =>
   versionsOf(book, book.get('entries', id)).find((each) => each.id !== id && counts(each));
+
+/**
+ * The entry that already records this one's gift, by its transaction id, leaf or slip, if any does.
+ * @param {object} [old] the entry that it corrects, whose sources are not asked about again
+ */
+function twinOf(book, entry, old) {
+  const inherited = old ? [...keysSoughtBy(old), ...keysHeldBy(old)] : [];
+  return keysSoughtBy(entry)
+    .filter((key) => !inherited.includes(key))
+    .flatMap((key) =>
+      // A slip stands for its gift through every correction. Any other source may have been the mistake.
+      book
+        .withSource(key)
+        .map((each) => (key === entry.paperNo ? latestVersion(book, each) : each)),
+    )
+    .find((other) => other.id !== entry.id && (counts(other) || other.status === 'conflict'));
+}
+
+/** The times of a correction: those of the gift that it corrects, unless it gives another day. */
+const timesAfter = (old, { givenOn }) => ({
+  ...datedOn(givenOn, old.enteredAt ?? old.givenAt),
+  timeSource: old.timeSource ?? null,
+});
 
 /** Lets an entry count, or keeps it as a conflict. The server numbers what is left `pending_sync`. */
 function enter(book, entry, objection) {
@@ -79,7 +104,7 @@ function replace(book, old, fresh, conflictReason) {
     markedAt: old.markedAt ?? null,
     nextAt: old.nextAt ?? null,
   });
-  enter(book, fresh, conflictReason);
+  enter(book, fresh, conflictReason || (twinOf(book, fresh, old) && 'same-source'));
 }
 
 /** Makes an entry at least as private as a proposed correction of its gift. */
@@ -137,8 +162,7 @@ function admitEntry(book, entry, by) {
     return;
   }
   const old = latestVersion(book, named);
-  const { id: replacesId, givenAt, timeSource = null } = old;
-  const fresh = book.put('entries', entry.id, { replacesId, givenAt, timeSource });
+  const fresh = book.put('entries', entry.id, { replacesId: old.id, ...timesAfter(old, entry) });
   if (old.status === 'void') replace(book, old, fresh);
   else correctEntry(book, old, fresh, entry.correctionReason ?? ENTERED_AGAIN, by);
 }
@@ -156,6 +180,8 @@ module.exports = {
   openRequest,
   replace,
   rivalOf,
+  timesAfter,
+  twinOf,
   versionsOf,
   voidEntry,
 };

@@ -2,6 +2,7 @@
 // refuses before it changes anything, and running it a second time changes nothing more.
 
 const { counts, hasOpenRequest, numberOf } = require('../entry');
+const { unpack } = require('../packing');
 const { Refusal, ensure } = require('../refusal');
 const { canHandle } = require('../roles');
 const corrections = require('./corrections');
@@ -17,6 +18,20 @@ function openEntry(book, id, { uid }) {
 
 function recordContribution(book, entry, by) {
   if (!book.get('entries', entry.id)) addEntry(book, entry, by);
+}
+
+/** `gifts` are packed. The server writes them as a phone would, and then settles them as any others. */
+function importGifts(book, { gifts }, by) {
+  const stamp = { recordedById: by.uid, createdAt: by.at, givenAt: by.at };
+  for (const gift of unpack(gifts)) recordContribution(book, Object.assign(gift, stamp), by);
+}
+
+/** Voids many gifts, each in whichever version now stands. */
+function voidContributions(book, { ids, reason }, by) {
+  for (const entry of ids.map((id) => book.get('entries', id)).filter(Boolean)) {
+    const latest = corrections.latestVersion(book, book.get('entries', entry.id));
+    if (latest.status !== 'void') corrections.voidEntry(book, latest, reason, by);
+  }
 }
 
 /** A void entry may have been corrected. Its gift then still counts, which the caller must be told. */
@@ -76,9 +91,11 @@ function keepSeparate(book, { contributionId }, by) {
 module.exports = {
   admitContribution,
   answerVoidRequest,
+  importGifts,
   keepSeparate,
   openEntry,
   recordContribution,
   requestVoid,
   voidContribution,
+  voidContributions,
 };

@@ -8,25 +8,13 @@ const { sumCounted } = require('../cash');
 const { ensureSameValues } = require('../fields');
 const { LIMITS } = require('../limits');
 const { ensure } = require('../refusal');
+const { openRecord, stampOf, voidRecord } = require('./records');
 
 /** Whether a record is in the book already. It must then be with the same values. */
 function isSaved(book, part, { id, ...values }) {
   const saved = book.get(part, id);
   if (saved) ensureSameValues({ ...saved, eventId: book.event.id }, values);
   return Boolean(saved);
-}
-
-const stampOf = ({ uid, at }) => ({ recordedById: uid, createdAt: at });
-
-function openRecord(book, part, id) {
-  const record = book.get(part, id);
-  ensure(record, 'not-found');
-  return record;
-}
-
-function voidRecord(book, part, id, voidReason, { uid, at }) {
-  if (openRecord(book, part, id).status === 'void') return;
-  book.put(part, id, { status: 'void', voidReason, voidedBy: uid, voidedAt: at });
 }
 
 function ensurePossible(event, move) {

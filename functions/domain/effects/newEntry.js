@@ -1,5 +1,6 @@
 // What a new entry does to the book: it counts, becomes a conflict, or corrects an earlier one.
 
+const { datedOn } = require('../clock');
 const { can, roleOf } = require('../roles');
 const {
   ENTERED_AGAIN,
@@ -9,6 +10,8 @@ const {
   latestVersion,
   openRequest,
   replace,
+  timesAfter,
+  twinOf,
   voidEntry,
 } = require('./corrections');
 
@@ -27,8 +30,14 @@ function addGift(book, entry) {
   // Only an organiser can file cash under another's name, and only under one that the team knows.
   const known =
     can(event, recordedById, 'recordForOthers') && Object.hasOwn(event.roster, collectorId);
-  book.put('entries', id, { ...entry, collectorId: known ? collectorId : recordedById });
-  enter(book, entry, objectionToRecorder(event, entry) ?? (!named && 'collector-not-allowed'));
+  const objection = twinOf(book, entry) ? 'same-source' : objectionToRecorder(event, entry);
+  book.put('entries', id, {
+    ...entry,
+    ...datedOn(entry.givenOn, entry.givenAt),
+    collectorId: known ? collectorId : recordedById,
+    pledgeId: (can(event, recordedById, 'keepAccounts') && entry.pledgeId) || null,
+  });
+  enter(book, entry, objection ?? (!named && 'collector-not-allowed'));
 }
 
 function addCorrection(book, entry, named, by) {
@@ -42,8 +51,8 @@ function addCorrection(book, entry, named, by) {
     replacesNo: old.receiptNo ?? null,
     // It is the same gift, given at the same time, and its cash is still in the same hands.
     collectorId: mayName(event, entry) ? entry.collectorId : holderId,
-    givenAt: old.givenAt,
-    timeSource: old.timeSource ?? null,
+    ...timesAfter(old, entry),
+    pledgeId: old.pledgeId ?? null,
   });
   const objection = objectionToRecorder(event, entry);
   if (old.status === 'void') {

@@ -20,6 +20,7 @@ const MENTIONS = {
   entries: ['collectorId', 'recordedById', 'voidedBy', 'voidRequest.by'],
   moves: ['from.memberId', 'to.memberId', 'recordedById', 'voidedBy'],
   expenses: ['recordedById', 'voidedBy', 'paidById'],
+  pledges: ['recordedById', 'voidedBy'],
   messages: ['collectorId'],
 };
 

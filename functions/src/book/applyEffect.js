@@ -5,6 +5,7 @@ const { drain } = require('../entries/drain');
 const { giveNumbers } = require('../entries/numbering');
 const { changeBookFor } = require('./change');
 const { followChanges } = require('./consequences');
+const { COLLECTIONS } = require('./parts');
 
 const requestRef = (ctx, eventId, requestId) => ref(ctx, 'events', eventId, 'requests', requestId);
 
@@ -22,13 +23,13 @@ async function isFirstSending(ctx, book, requestId) {
 
 const UNSETTLED = new Error('An action concerns an entry that could not be settled.');
 
-/** Runs `decide(book)`. An action can outrun the trigger, so its entry is settled first. */
+/** Runs `decide(book)`. An action can outrun the trigger, so its entries are settled first. */
 function changeSettled(ctx, request, decide) {
-  const { eventId, contributionId: id } = request.data;
+  const { eventId, contributionId, ids = contributionId ? [contributionId] : [] } = request.data;
   const attempt = () =>
     changeBookFor(ctx, request, async (book) => {
-      if (id) await book.load('entries', [id]);
-      if (book.get('entries', id)?.status === 'pending_sync') throw UNSETTLED;
+      await book.load('entries', ids);
+      if (ids.some((id) => book.get('entries', id)?.status === 'pending_sync')) throw UNSETTLED;
       await decide(book);
     });
   return attempt().catch((error) => {
@@ -37,13 +38,20 @@ function changeSettled(ctx, request, decide) {
   });
 }
 
+async function loadConcerns(book, concerns) {
+  for (const part of Object.keys(COLLECTIONS)) {
+    const ids = concerns.filter(([each]) => each === part).map(([, id]) => id);
+    await book.load(part, ids);
+  }
+}
+
 function applyEffect(ctx, request) {
   const { action, uid, data, requestId, timeMade } = request;
   return changeSettled(ctx, request, async (book) => {
     if (data.receiptSeq) await book.loadNumbered(data.receiptSeq);
-    for (const [part, id] of action.concerns(data)) {
-      if (part !== 'event') await book.load(part, [id]);
-    }
+    await loadConcerns(book, action.concerns(data));
+    const proposal = book.get('entries', data.contributionId)?.voidRequest?.replacementId;
+    if (book.get('entries', proposal)) await book.loadTwins([book.get('entries', proposal)]);
     if (requestId && !(await isFirstSending(ctx, book, requestId))) return;
     action.effect(book, data, { uid, at: timeMade(book.event) });
     giveNumbers(ctx, book);

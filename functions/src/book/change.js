@@ -4,12 +4,16 @@
 const { withTimestamps } = require('../../domain/documents');
 const { createDraft } = require('../../domain/draft');
 const { linksOf } = require('../../domain/effects/corrections');
+const { isSlipNumber, keysHeldBy, keysSoughtBy, slipKeyOf } = require('../../domain/sources');
 const { inTurn } = require('../common/turns');
-const { readEach, serverTime } = require('../common/store');
+const { matching, readAll, readEach, serverTime } = require('../common/store');
 const { updateSummary } = require('../entries/summary');
 const { inBook } = require('./open');
 const { eventRef, numberedRef, recordRef, writeLedger } = require('./parts');
 const { phoneRowOf } = require('./views');
+
+// Firestore takes this many values in one query.
+const KEYS_AT_ONCE = 30;
 
 /** A draft of the book, with what only the server needs. Its writes wait until all reading is done. */
 function openDraft(ctx, { tx, event, ledger }) {
@@ -17,8 +21,14 @@ function openDraft(ctx, { tx, event, ledger }) {
   const keep = (part, key, record) =>
     loaded.set(`${part}/${key}`, record?.eventId === event.id ? record : null);
 
+  const bySource = new Map();
+
   const book = {
-    ...createDraft(event, (part, key) => loaded.get(`${part}/${key}`)),
+    ...createDraft(
+      event,
+      (part, key) => loaded.get(`${part}/${key}`),
+      (key) => bySource.get(key) ?? [],
+    ),
     tx,
     ledger,
     writes: [],
@@ -39,6 +49,29 @@ function openDraft(ctx, { tx, event, ledger }) {
       if (payments.length) await book.load('moves', payments);
     },
 
+    /** Reads the entries that may record the same gifts as these, so that `withSource` finds them. */
+    async loadTwins(entries) {
+      // An ordinary gift needs no query until some entry has been typed from a slip.
+      const sought = (entry) =>
+        keysSoughtBy(entry).filter((key) => ledger.latest.slips || key !== slipKeyOf(entry));
+      const keys = [...new Set(entries.flatMap(sought))];
+      while (keys.length) {
+        const some = keys.splice(0, KEYS_AT_ONCE);
+        const query = matching(ctx, 'contributions', { eventId: event.id })
+          .where('searchTerms', 'array-contains-any', some)
+          .select();
+        const ids = (await readAll(query, tx)).map(({ id }) => id);
+        await book.load('entries', ids);
+        const found = ids.map((id) => book.get('entries', id));
+        for (const key of some) {
+          bySource.set(
+            key,
+            found.filter((entry) => keysHeldBy(entry).includes(key)),
+          );
+        }
+      }
+    },
+
     async loadNumbered(receiptSeq) {
       const entry = await numberedRef(ctx, event.id, receiptSeq);
       if (!entry) return;
@@ -57,6 +90,7 @@ function openDraft(ctx, { tx, event, ledger }) {
 function writeRecord(ctx, { tx, event, ledger }, { part, before, after: { id, ...after } }) {
   ledger.revision += 1;
   ledger.latest[part] = ledger.revision;
+  if (isSlipNumber(after.paperNo)) ledger.latest.slips = ledger.revision;
   const changed = Object.entries(after).filter(([field, value]) => value !== before?.[field]);
   const fields = {
     ...withTimestamps(Object.fromEntries(changed)),

@@ -8,7 +8,10 @@ const { textAutomatically, textVoid } = require('../sms/receipts');
 
 const became = ({ before, after }, status) => after.status === status && before?.status !== status;
 
-async function followEntry(ctx, book, change) {
+// More voids than this at once are told as one item.
+const VOIDS_TOLD_SINGLY = 3;
+
+async function followEntry(ctx, book, change, isOneOfMany) {
   const { before, after: entry } = change;
   const { event } = book;
   const request = entry.voidRequest;
@@ -30,7 +33,7 @@ async function followEntry(ctx, book, change) {
     const successor = book.get('entries', entry.replacedById);
     const isCorrected = successor?.status === 'recorded';
     const notice = isCorrected ? notices.corrected(entry, successor) : notices.voided(entry);
-    post(ctx, book, event, readersOf(event, entry), notice);
+    if (isCorrected || !isOneOfMany) post(ctx, book, event, readersOf(event, entry), notice);
     // The successor's own message says what it replaces, unless it was numbered before this void.
     const isWrongNumber = successor && successor.contributorPhone !== entry.contributorPhone;
     if (!isWrongNumber && (!isCorrected || before.replacedById)) await textVoid(ctx, book, entry);
@@ -56,7 +59,16 @@ function followMove(ctx, book, change) {
 /** To be called once, after all of a transaction's effects. */
 async function followChanges(ctx, book) {
   const entries = book.changesTo('entries');
-  for (const change of entries) await followEntry(ctx, book, change);
+  const voids = entries
+    .filter((change) => became(change, 'void') && !change.after.replacedById)
+    .map(({ after }) => after)
+    .filter(({ receiptNo, conflictReason }) => receiptNo || conflictReason);
+  const areMany = voids.length > VOIDS_TOLD_SINGLY;
+  for (const change of entries) await followEntry(ctx, book, change, areMany);
+  if (areMany) {
+    const readers = voids.flatMap((entry) => readersOf(book.event, entry));
+    post(ctx, book, book.event, readers, notices.manyVoided(voids[0].voidReason));
+  }
   for (const change of book.changesTo('moves')) followMove(ctx, book, change);
   const recorders = entries
     .filter((change) => became(change, 'conflict'))

@@ -8,6 +8,7 @@ const COLLECTIONS = {
   moves: 'moves',
   expenses: 'expenses',
   plans: 'plans',
+  pledges: 'pledges',
   messages: 'smsLogs',
 };
 
@@ -21,7 +22,8 @@ const eventRef = (ctx, eventId) => ref(ctx, 'events', eventId);
 
 /**
  * What changes with every gift, apart from the event's settings and team. Only the server reads it:
- * `{ nextSeq, revision, latest, summary }`, where `latest` has each part's last revision.
+ * `{ nextSeq, revision, latest, summary }`, where `latest` has each part's last revision, and under
+ * `slips` that of the last entry typed from a provisional slip.
  */
 const ledgerRef = (ctx, eventId) => ref(ctx, 'events', eventId, 'book', 'ledger');
 

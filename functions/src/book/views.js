@@ -1,6 +1,7 @@
 // What each role may read of a book. Phones reach its records through nothing else.
 
 const { announcementOf } = require('../../domain/entry');
+const { pledgeAnnouncementOf } = require('../../domain/pledges');
 const { can, canHandle } = require('../../domain/roles');
 
 const EVERY_RECORD = [{}];
@@ -12,7 +13,7 @@ const EVERY_RECORD = [{}];
 function scopesOf(event, uid) {
   if (can(event, uid, 'readAll')) {
     const all = EVERY_RECORD;
-    return { entries: all, moves: all, expenses: all, plans: all, messages: all };
+    return { entries: all, moves: all, expenses: all, plans: all, pledges: all, messages: all };
   }
   const whileMember = can(event, uid, 'record') ? [{ collectorId: uid }] : [];
   return {
@@ -20,6 +21,7 @@ function scopesOf(event, uid) {
     moves: [{ 'from.memberId': uid }, { 'to.memberId': uid }],
     expenses: [],
     plans: [],
+    pledges: can(event, uid, 'announce') ? EVERY_RECORD : [{ recordedById: uid }],
     messages: whileMember,
   };
 }
@@ -50,11 +52,18 @@ function viewOf(event, uid, part, record) {
   const valueAt = (path) => path.split('.').reduce((inner, field) => inner[field], record);
   const within = (scope) => Object.entries(scope).every(([path, value]) => valueAt(path) === value);
   const isTheirs =
-    part === 'entries' ? canHandle(event, uid, record) : scopesOf(event, uid)[part].some(within);
+    part === 'entries' || part === 'pledges'
+      ? canHandle(event, uid, record)
+      : scopesOf(event, uid)[part].some(within);
   // Whose the changed notes were tells what others gave to whom.
   const hidden = record.owners && !can(event, uid, 'readAll') && { owners: null };
   if (isTheirs) return [part, Object.assign(forPhone(record), hidden)];
-  if (part !== 'entries' || !record.receiptSeq || !can(event, uid, 'announce')) return null;
+  if (!can(event, uid, 'announce') || record.skipAnnouncing) return null;
+  if (part === 'pledges') {
+    const { id, revision } = record;
+    return ['announcements', { id, revision, ...pledgeAnnouncementOf(record) }];
+  }
+  if (part !== 'entries' || !record.receiptSeq) return null;
   // Not the entry's own id, which opens its Verify page. A row with nothing more withdraws the gift.
   const row = { id: String(record.receiptSeq), revision: record.revision };
   return ['announcements', { ...row, ...announcementOf(record) }];

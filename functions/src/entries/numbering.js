@@ -29,8 +29,11 @@ function giveNumber(ctx, book, entry) {
   }
 }
 
-/** Numbers each entry that an effect has let into the books. */
+/** Numbers each entry that an effect has let into the books, and gives a new pledge its place. */
 function giveNumbers(ctx, book) {
+  for (const { before, after } of book.changesTo('pledges')) {
+    if (!before) book.put('pledges', after.id, { beforeSeq: book.ledger.nextSeq });
+  }
   for (const { after } of book.changesTo('entries')) {
     if (after.status === 'pending_sync') giveNumber(ctx, book, after);
   }

@@ -1,9 +1,9 @@
-// The index that search across events uses. It only narrows the entries down; domain/search.js then
-// decides which of them match.
+// The index that finds entries by their words, numbers and sources. For a search it only narrows them
+// down; domain/search.js then decides which match.
 
-const { provisionalNumber } = require('../../domain/entry');
 const { readProvisionalNumber, readReceiptNumber } = require('../../domain/receiptNumbers');
 const { keysOf, readQuery } = require('../../domain/search');
+const { keysHeldBy, sourcesOf } = require('../../domain/sources');
 const { nearKeysOf, spellingOf } = require('../../domain/spelling');
 
 // Firestore takes 30 values in one query, and one typed sign can unfold into many letters.
@@ -28,7 +28,7 @@ function searchTermsOf(entry) {
     ...text.split(' ').map(cut),
     entry.contributorPhone?.slice(-PHONE_END),
     entry.receiptSeq && `#${entry.receiptSeq}`,
-    provisionalNumber(entry.id),
+    ...keysHeldBy(entry),
   ];
   return [...new Set(terms.filter(Boolean))];
 }
@@ -38,8 +38,9 @@ function termsToAsk(query) {
   const { typed, needed, figures } = readQuery(query);
   const [longest] = [...needed].sort((a, b) => b.length - a.length);
   const [lastFigures] = /\d+$/.exec(readReceiptNumber(typed) ?? typed) ?? [];
+  const slip = readProvisionalNumber(typed);
   const terms = [
-    readProvisionalNumber(typed),
+    ...(slip ? [slip, ...sourcesOf({ paperNo: slip })] : []),
     lastFigures && `#${Number(lastFigures)}`,
     ...(longest ? nearKeys(longest) : []),
     ...figures.flatMap((each) => [each.replace(/ /g, '').slice(-PHONE_END), cut(each)]),

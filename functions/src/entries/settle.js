@@ -41,12 +41,21 @@ async function settleOne(ctx, book, id, underWay = []) {
   giveNumbers(ctx, book);
 }
 
+async function settleEach(ctx, book, ids) {
+  const cleaned = (id) => ({ ...readArrival(ctx, book.event, book.get('entries', id)).fields, id });
+  await book.loadTwins(ids.map(cleaned));
+  for (const id of ids) await settleOne(ctx, book, id);
+}
+
+const setEachAside = (ctx, book, ids) => ids.forEach((id) => keepAsConflict(ctx, book, id));
+
 const changePending = (ctx, eventId, ids, change) =>
   changeBook(ctx, eventId, async (book) => {
     // Their phones still hold them, and will learn that the event is gone.
     if (!book.event) return ids.forEach((id) => book.delete(recordRef(ctx, 'entries', id)));
     await book.load('entries', ids);
-    for (const id of ids) if (isPending(book.get('entries', id))) await change(ctx, book, id);
+    const pending = ids.filter((id) => isPending(book.get('entries', id)));
+    await change(ctx, book, pending);
     return followChanges(ctx, book);
   });
 
@@ -59,11 +68,11 @@ async function settle(ctx, eventId, ids) {
     if (isOutage(error)) throw error;
     return error;
   };
-  const fault = await changePending(ctx, eventId, ids, settleOne).catch(unlessOutage);
+  const fault = await changePending(ctx, eventId, ids, settleEach).catch(unlessOutage);
   if (!fault) return;
   if (ids.length === 1) {
     ctx.reportError(fault);
-    await changePending(ctx, eventId, ids, keepAsConflict).catch(unlessOutage);
+    await changePending(ctx, eventId, ids, setEachAside).catch(unlessOutage);
     return;
   }
   await settle(ctx, eventId, ids.slice(0, ids.length / 2));

@@ -64,6 +64,12 @@ const notices = {
   closed: () => ({ kind: 'closed', message: 'closed' }),
   conflict: () => ({ kind: 'conflict', message: 'conflict' }),
   voided: (entry) => aboutEntry('void', 'voided', entry, { reason: entry.voidReason }),
+  manyVoided: (reason) => ({
+    kind: 'void',
+    message: 'manyVoided',
+    topic: reason,
+    values: { reason },
+  }),
   corrected: (entry, { receiptNo }) =>
     aboutEntry('void', 'corrected', entry, { reason: entry.voidReason, replacedBy: receiptNo }),
   // Whoever asked may have no right to read the entry, as after a demotion. They get only its number.

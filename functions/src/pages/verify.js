@@ -2,11 +2,12 @@
 
 const { FieldPath, FieldValue } = require('firebase-admin/firestore');
 const { TIME_NOTES } = require('../../domain/clock');
-const { describeGift, numberOf } = require('../../domain/entry');
+const { describeGift, numberOf, provisionalNumber } = require('../../domain/entry');
+const { UUID } = require('../../domain/fields');
 const { markup } = require('../../domain/html');
 const { formatDate } = require('../../domain/time');
 const { readEvent } = require('../book/open');
-const { currentCounter } = require('../common/counters');
+const { HOUR_MS, currentCounter } = require('../common/counters');
 const { matching, read, readAll, ref } = require('../common/store');
 const {
   readProvisionalNumber,
@@ -16,8 +17,6 @@ const {
 const { input, note, page, typed } = require('./layout');
 
 const TITLE = 'Verify a receipt';
-const HOUR_MS = 60 * 60 * 1000;
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 const VERDICTS = {
   recorded: ['good', 'Valid', 'This gift is in the books.'],
@@ -77,17 +76,37 @@ ${entry.replacedByNo && markup`<dt>Replaced by</dt><dd>${entry.replacedByNo}</dd
   return page(TITLE, markup`${verdict}${facts}<a href="verify">Check another receipt</a>`);
 }
 
+/**
+ * The entries that a provisional slip may stand for, one for each event: its own or, unless that
+ * counts, one that was typed from it because its phone was lost.
+ * @param {object[]} own
+ */
+async function entriesForSlip(ctx, paperNo, own) {
+  if (own.length && own.every(({ receiptNo }) => receiptNo)) return own;
+  const typedIn = await readAll(
+    matching(ctx, 'contributions', { paperNo, status: 'recorded' }).limit(5),
+  );
+  const standInFor = (entry) => typedIn.find(({ eventId }) => eventId === entry.eventId) ?? entry;
+  return own.length ? own.map(standInFor) : typedIn.slice(0, 1);
+}
+
 /** A provisional number is the start of its entry's id. */
-function withProvisionalNumber(ctx, number) {
+async function withProvisionalNumber(ctx, number) {
   const start = number.slice(2).toLowerCase();
-  return matching(ctx, 'contributions', {})
+  const own = matching(ctx, 'contributions', {})
     .where(FieldPath.documentId(), '>=', start)
     .where(FieldPath.documentId(), '<', `${start}~`);
+  return entriesForSlip(ctx, number, await readAll(own.limit(2)));
+}
+
+async function withId(ctx, id) {
+  const own = await read(ref(ctx, 'contributions', id));
+  return (await entriesForSlip(ctx, provisionalNumber(id), own ? [own] : []))[0];
 }
 
 async function verifyPage(ctx, { query, address }) {
   const id = typed(query.id).toLowerCase();
-  if (UUID.test(id)) return result(ctx, await read(ref(ctx, 'contributions', id)));
+  if (UUID.test(id)) return result(ctx, await withId(ctx, id));
 
   const asked = { no: typed(query.no), code: typed(query.code) };
   if (!id && !asked.no && !asked.code) return form(asked);
@@ -98,9 +117,9 @@ async function verifyPage(ctx, { query, address }) {
 
   const { target, expiresAt } = currentCounter(ctx, `verify from ${address}`, HOUR_MS);
   const matches = provisional
-    ? withProvisionalNumber(ctx, provisional).limit(2)
-    : matching(ctx, 'contributions', { receiptNo, verifyCode }).limit(1);
-  const [failures, [entry, another]] = await Promise.all([read(target), readAll(matches)]);
+    ? withProvisionalNumber(ctx, provisional)
+    : readAll(matching(ctx, 'contributions', { receiptNo, verifyCode }).limit(1));
+  const [failures, [entry, another]] = await Promise.all([read(target), matches]);
   if (failures?.count >= ctx.settings.caps.verifyFailures) return form(asked, THROTTLED, 429);
   if (entry) return another ? form(asked, TWO_SLIPS) : result(ctx, entry);
   await target.set({ count: FieldValue.increment(1), expiresAt }, { merge: true });

@@ -5,7 +5,7 @@ const { matching, readAll } = require('../common/store');
 const { PER_MINUTE } = require('./log');
 const { sendQueued } = require('./send');
 
-const MOST_URGENT_FIRST = ['void', 'receipt', 'thanks'];
+const MOST_URGENT_FIRST = ['void', 'receipt', 'thanks', 'reminder'];
 const MOST_READ = 5000;
 const EVENTS_AT_ONCE = 20;
 // A run ends before the next minute's, which starts with the voids again.

@@ -42,7 +42,7 @@ async function textAutomatically(ctx, book, entry) {
   const heard = entry.replacesId && (await lastHeardBy(book, entry));
   const earlier = heard && heard.contributionId !== entry.id && heard.contributionId;
   const corrects = book.get('entries', earlier)?.receiptNo ?? null;
-  if (!corrects && !book.event.autoSms) return;
+  if (!corrects && (!book.event.autoSms || entry.skipSms)) return;
   // One that a request stopped has used up its id.
   const stopped = (await logsOf(book, [entry])).filter(
     ({ id, error }) => id.startsWith(receiptMessageId(entry, 'auto')) && error === 'voided',

@@ -12,12 +12,14 @@ const { matching, read, readAll, ref, transact } = require('../common/store');
 const { afterFailure } = require('./backOff');
 const { spendOnMessage } = require('./budget');
 const { recordOutcome, reportRefusedSender } = require('./outcome');
+const { composeReminder } = require('./reminders');
 
 /** A message that an earlier release queued has no `dueAt`. */
 const isDue = (ctx, log) => (log?.dueAt ? log.dueAt <= ctx.now() : log?.status === 'queued');
 
 /** Read after the claim: a void before it stops the receipt, and one after it is texted too. */
 async function compose(ctx, event, log) {
+  if (log.purpose === 'reminder') return composeReminder(ctx, event, log.to);
   if (log.purpose === 'thanks') {
     const gifts = matching(ctx, 'contributions', { eventId: event.id, contributorPhone: log.to });
     ensure((await readAll(gifts)).some(earnsThanks), 'voided');
@@ -55,7 +57,9 @@ async function transmit(ctx, event, log, { text, refund }) {
   }
   const { error, providerId } = answer;
   if (error) ctx.log(smsFailed(error, log.purpose));
-  const outcome = error ? afterFailure(ctx, log, error) : { status: 'sent', providerId };
+  // One that was held up went long after it was asked for.
+  const wentAt = log.failures && { wentAt: ctx.now() };
+  const outcome = error ? afterFailure(ctx, log, error) : { status: 'sent', providerId, ...wentAt };
   await recordOutcome(ctx, log, { ...outcome, sender });
   if (error && error !== 'unknown') await refund();
   if (sender !== log.sender) await reportRefusedSender(ctx, event, log.sender);

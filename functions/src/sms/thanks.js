@@ -1,14 +1,11 @@
-// Thank-you messages. A message's id holds its giver and which try it is, so none goes twice.
+// Thank-you messages.
 
 const { thanksWordingsOf } = require('../../domain/messages');
 const { occasionsOf } = require('../../domain/occasions');
 const { giversToThank, isUnthanked, thanksProgressOf } = require('../../domain/thanks');
-const { changeBookFor } = require('../book/change');
 const { TIMEOUT_SECONDS } = require('../common/context');
-const { MINUTE_MS } = require('../common/counters');
-const { shortDigest } = require('../common/secrets');
-const { PAGE, eventsOf, matching, readAll } = require('../common/store');
-const { PER_MINUTE, hurrySms, queueSms } = require('./log');
+const { eventsOf, matching, readAll } = require('../common/store');
+const { queueForEach } = require('./many');
 const { sendQueued } = require('./send');
 
 const NUDGED_AT_ONCE = 10;
@@ -42,41 +39,13 @@ async function thanksProgress(ctx, request) {
   return { wordings: thanksWordingsOf(event), ...thanksProgressOf(book) };
 }
 
-async function queueInPages(ctx, request, messages) {
-  for (let at = 0; at < messages.length; at += PAGE) {
-    const page = messages.slice(at, at + PAGE);
-    const ids = page.map(({ id }) => id);
-    await changeBookFor(ctx, request, async (book) => {
-      await book.load('messages', ids);
-      for (const { id, ...fields } of page) {
-        const stored = book.get('messages', id);
-        if (stored) hurrySms(ctx, book, stored, fields);
-        else queueSms(ctx, book, id, fields);
-      }
-    });
-  }
-}
-
 /**
- * Queues thanks for those who have none, and hurries any that wait. They come due a minute's worth
- * at a time, so that they do not fill the function that sends everyone's receipts.
+ * Queues thanks for those who have none, and hurries any that wait. Each goes in the book of an
+ * occasion at which they gave, so that no team learns of another's contributors.
  */
 async function sendThanks(ctx, request) {
-  const { wording } = request.data;
   const givers = giversToThank(await readThanks(ctx, request)).filter(isUnthanked);
-  const messages = givers.map(({ to, tries, waitingId, eventId }, place) => ({
-    eventId,
-    id: waitingId ?? `${shortDigest(`phone:${to}`)}_thanks_${eventId}_${tries + 1}`,
-    purpose: 'thanks',
-    to,
-    wording,
-    dueAt: ctx.now() + Math.floor(place / PER_MINUTE) * MINUTE_MS,
-  }));
-  // Each goes in the book of an occasion at which they gave, so that no team learns of another's givers.
-  for (const eventId of new Set(messages.map((message) => message.eventId))) {
-    const own = messages.filter((message) => message.eventId === eventId);
-    await queueInPages(ctx, { ...request, data: { eventId } }, own);
-  }
+  await queueForEach(ctx, request, givers, { purpose: 'thanks', wording: request.data.wording });
 }
 
 module.exports = { sendThanks, thanksProgress };

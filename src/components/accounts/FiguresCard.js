@@ -6,7 +6,11 @@ import { describeForeign, totalOf } from '../../../functions/domain/accounts/sum
 import { formatMoney } from '../../../functions/domain/money';
 import { useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
-import { selectConflictTotals, selectUnsyncedPesewas } from '../../store/money/selectors';
+import {
+  selectConflictTotals,
+  selectPledgeList,
+  selectUnsyncedPesewas,
+} from '../../store/money/selectors';
 import { dotted } from '../../utils/dotted';
 import Card from '../common/Card';
 import Figure from '../common/Figure';
@@ -30,6 +34,7 @@ export default function FiguresCard({ scope: { eventId, all }, accounts, open })
   const [explaining, setExplaining] = useState(false);
   const conflicts = useReckoning(selectConflictTotals, eventId, all);
   const unsynced = useReckoning(selectUnsyncedPesewas, eventId, all);
+  const { owing } = useReckoning(selectPledgeList, eventId, all);
   const result = [t(surplus < 0 ? 'accounts.deficit' : 'accounts.surplus'), Math.abs(surplus)];
   const tags = [
     ifAny('accounts.unsynced', unsynced),
@@ -66,6 +71,15 @@ export default function FiguresCard({ scope: { eventId, all }, accounts, open })
           testID="owed"
           onPress={() => open('Settle')}
         />
+        {owing ? (
+          <SumRow
+            title={t('pledges.toCome')}
+            note={t('pledges.outside')}
+            value={formatMoney(owing)}
+            testID="to-come"
+            onPress={() => open('Pledges')}
+          />
+        ) : null}
       </Stack>
       {tags.filter(Boolean).map((label) => (
         <Tag key={label} tone="waiting" label={label} />

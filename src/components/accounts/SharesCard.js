@@ -1,14 +1,18 @@
 // The surplus or the deficit divided by the family's shares, and what is still due on each.
 
 import { formatMoney } from '../../../functions/domain/money';
+import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import { levyShares } from '../../store/pledges/operations';
 import { dotted } from '../../utils/dotted';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import Notice from '../common/Notice';
 import DueRow from './DueRow';
 
-export default function SharesCard({ accounts: { surplus, sharedOut, shares }, open }) {
+export default function SharesCard({ eventId, accounts: { surplus, sharedOut, shares }, open }) {
+  const { run, error } = useAction();
   const whole = surplus + sharedOut;
   if (!whole && !shares.length) return null;
   const money = (pesewas) => formatMoney(Math.abs(pesewas));
@@ -36,6 +40,14 @@ export default function SharesCard({ accounts: { surplus, sharedOut, shares }, o
     >
       {shares.length ? null : <AppText type="small">{t('settle.sharesText')}</AppText>}
       {shares.map(drawShare)}
+      <Notice error={error} />
+      {whole < 0 && shares.some(({ due }) => due < 0) ? (
+        <Button
+          look="outline"
+          label={t('settle.levy')}
+          onPress={() => run(levyShares(eventId, shares), true, () => open('Pledges'))}
+        />
+      ) : null}
       <Button
         look={shares.length ? 'quiet' : 'outline'}
         label={t(shares.length ? 'settle.changeShares' : 'settle.divide')}

@@ -13,7 +13,8 @@ import IconButton from '../common/IconButton';
 import Stack from '../common/Stack';
 import Tag from '../common/Tag';
 
-function Gift({ row: { gift, from, givenTo, queried }, note }) {
+function Gift({ row: { gift, from, givenTo, queried, pledgeId }, note }) {
+  const given = gift ? describeGift(gift) : t('announceChoices.name_only');
   const details = [
     from && t('announce.from', { from }),
     givenTo && t('announce.givenTo', { givenTo }),
@@ -22,7 +23,7 @@ function Gift({ row: { gift, from, givenTo, queried }, note }) {
   return (
     <Stack grow gap={null}>
       <AppText type="title" color={gift && !note ? PALETTE.brand : PALETTE.muted}>
-        {gift ? describeGift(gift) : t('announceChoices.name_only')}
+        {pledgeId ? t(gift ? 'announce.pledges' : 'announce.aPledge', { gift: given }) : given}
       </AppText>
       {warning ? (
         <Tag tone={note ? 'good' : 'waiting'} label={warning} />

@@ -10,7 +10,8 @@ import {
   numberOf,
 } from '../../../functions/domain/entry';
 import { memberName } from '../../../functions/domain/event';
-import { formatDayAndTime } from '../../../functions/domain/time';
+import { isSlipNumber } from '../../../functions/domain/sources';
+import { formatDate, formatDayAndTime } from '../../../functions/domain/time';
 import { GAP, PALETTE } from '../../constants/theme';
 import { t } from '../../i18n';
 import { dotted } from '../../utils/dotted';
@@ -22,12 +23,14 @@ const TONES = { pending_sync: 'waiting', conflict: 'waiting', proposed: 'waiting
 
 /** In the team's view of an entry, the name and the gift are absent if the giver withheld them. */
 function EntryCard({ entry, roster, veil = String, onOpen, children }) {
-  const { status, from, givenTo, method } = entry;
+  const { status, from, givenTo, method, paperNo } = entry;
   const details = dotted(
+    paperNo && (isSlipNumber(paperNo) ? paperNo : `${t('paperBook.leaf')} ${paperNo}`),
     from,
     givenTo && `${t('contributions.to')} ${givenTo}`,
     METHOD_NAMES[method],
   );
+  const when = (entry.givenOn ? formatDate : formatDayAndTime)(entry.givenAt);
   const collector = roster && memberName({ roster }, entry.collectorId);
   // In a list each line is cut short, so that the rows stay dense.
   const lines = children ? undefined : 1;
@@ -51,7 +54,7 @@ function EntryCard({ entry, roster, veil = String, onOpen, children }) {
         </AppText>
       ) : null}
       <AppText type="small" numberOfLines={lines}>
-        {dotted(numberOf(entry), formatDayAndTime(entry.givenAt), collector)}
+        {dotted(numberOf(entry), when, collector)}
       </AppText>
       {TONES[status] ? <Tag tone={TONES[status]} label={STATUS_NAMES[status]} /> : null}
       {hasOpenRequest(entry) ? (

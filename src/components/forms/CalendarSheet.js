@@ -11,7 +11,7 @@ const LOCALE = 'en-GB';
 registerTranslation(LOCALE, enGB);
 
 // The calendar works in the phone's own zone, so days go in and come out by that zone too.
-export default function CalendarSheet({ title, day, onPick, onClose }) {
+export default function CalendarSheet({ title, day, lastDay, onPick, onClose }) {
   return (
     <Sheet title={title} onClose={onClose}>
       <View style={styles.calendar}>
@@ -21,6 +21,7 @@ export default function CalendarSheet({ title, day, onPick, onClose }) {
           startYear={2000}
           endYear={2099}
           date={day ? parseISO(day) : undefined}
+          validRange={lastDay && { endDate: parseISO(lastDay) }}
           onChange={({ date }) => onPick(lightFormat(date, 'yyyy-MM-dd'))}
         />
       </View>

@@ -5,11 +5,11 @@ import { t } from '../../i18n';
 import DayPicker from './DayPicker';
 import FieldFrame from './FieldFrame';
 
-export default function DayField({ control }) {
-  const { field, fieldState } = useController({ control, name: 'date' });
+export default function DayField({ control, name = 'date', label = t('fields.date'), ...picker }) {
+  const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame label={t('fields.date')} error={fieldState.error}>
-      <DayPicker label={t('fields.date')} value={field.value} onChange={field.onChange} />
+    <FieldFrame label={label} error={fieldState.error}>
+      <DayPicker label={label} value={field.value} onChange={field.onChange} {...picker} />
     </FieldFrame>
   );
 }

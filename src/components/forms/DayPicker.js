@@ -5,7 +5,7 @@ import { formatDate } from '../../../functions/domain/time';
 import CalendarSheet from './CalendarSheet';
 import PickerBox from './PickerBox';
 
-export default function DayPicker({ label, value, placeholder, onChange }) {
+export default function DayPicker({ label, value, placeholder, lastDay, onChange }) {
   const [open, setOpen] = useState(false);
   const pick = (day) => {
     setOpen(false);
@@ -21,7 +21,13 @@ export default function DayPicker({ label, value, placeholder, onChange }) {
         onPress={() => setOpen(true)}
       />
       {open ? (
-        <CalendarSheet title={label} day={value} onPick={pick} onClose={() => setOpen(false)} />
+        <CalendarSheet
+          title={label}
+          day={value}
+          lastDay={lastDay}
+          onPick={pick}
+          onClose={() => setOpen(false)}
+        />
       ) : null}
     </>
   );

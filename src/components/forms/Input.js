@@ -2,7 +2,7 @@
 
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { FIELD_BOX, PALETTE, TARGET, TYPE } from '../../constants/theme';
+import { FIELD_BOX, GAP, PALETTE, TARGET, TYPE } from '../../constants/theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -30,7 +30,7 @@ export default function Input({ label, icon, prefix, end, invalid, large, onBlur
         autoCorrect={false}
         maxFontSizeMultiplier={2}
         placeholderTextColor={PALETTE.hint}
-        style={[styles.input, large && styles.large]}
+        style={[styles.input, large && styles.large, rest.multiline && styles.tall]}
         onFocus={() => setFocused(true)}
         onBlur={() => {
           setFocused(false);
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
     color: PALETTE.ink,
     fontSize: TYPE.body.fontSize,
   },
+  tall: { height: 3 * TARGET, paddingVertical: GAP.sm, textAlignVertical: 'top' },
   large: { fontSize: TYPE.title.fontSize, fontWeight: TYPE.title.fontWeight },
 });

@@ -13,6 +13,8 @@ const KINDS = {
   name: { autoCapitalize: 'words' },
   phone: { inputMode: 'tel', icon: 'phone-outline', placeholder: '024 123 4567' },
   amount: { inputMode: 'decimal', large: true },
+  paperNo: { autoCapitalize: 'characters' },
+  lines: { multiline: true, enterKeyHint: 'enter', submitBehavior: 'newline' },
   code: {
     inputMode: 'numeric',
     autoComplete: 'one-time-code',

@@ -15,8 +15,12 @@ import FieldFrame from '../forms/FieldFrame';
 import { named, people, worded } from '../forms/options';
 import TextField from '../forms/TextField';
 import { chooseKind } from './GiftFields';
+import GivenOnField from './GivenOnField';
+import PasteAlert from './PasteAlert';
 
-function Details({ form, collectors, onKindChosen, onSubmit, children }) {
+const TYPED = ['reference', 'note', 'paperNo'];
+
+function Details({ form, collectors, showTop, onSubmit, children }) {
   const { control, setFocus } = form;
   const [kind, amountPesewas, method, reference] = useWatch({
     control,
@@ -31,7 +35,10 @@ function Details({ form, collectors, onKindChosen, onSubmit, children }) {
           label={t('fields.kind')}
           options={named(KIND_NAMES)}
           value={kind}
-          onChange={onKindChosen}
+          onChange={(chosen) => {
+            chooseKind(form, chosen);
+            showTop();
+          }}
         />
       </FieldFrame>
       {hasCedis ? (
@@ -51,7 +58,10 @@ function Details({ form, collectors, onKindChosen, onSubmit, children }) {
           onNext={() => setFocus('note')}
         />
       ) : null}
+      <PasteAlert form={form} onFilled={showTop} />
       <TextField control={control} name="note" label={t('fields.note')} onSubmit={onSubmit} />
+      <GivenOnField control={control} />
+      <TextField control={control} name="paperNo" kind="paperNo" label={t('fields.paperNo')} />
       <ChoiceField
         control={control}
         name="announce"
@@ -74,8 +84,8 @@ function Details({ form, collectors, onKindChosen, onSubmit, children }) {
 /** `scroller` is the screen's, to bring into view whatever a tap here has opened. */
 export default function DetailsCard({ form, scroller, startsOpen, ...details }) {
   const [wanted, setWanted] = useState(startsOpen);
-  const { errors } = useFormState({ control: form.control, name: ['reference', 'note'] });
-  const hasFault = Boolean(errors.reference || errors.note);
+  const { errors } = useFormState({ control: form.control, name: TYPED });
+  const hasFault = TYPED.some((name) => errors[name]);
   // A fault is never left folded out of sight.
   if (!wanted && hasFault) setWanted(true);
 
@@ -86,10 +96,7 @@ export default function DetailsCard({ form, scroller, startsOpen, ...details }) 
     if (isNew) scroller.current?.scrollTo({ y: layout.y });
   }
 
-  function onKindChosen(kind) {
-    chooseKind(form, kind);
-    scroller.current?.scrollTo({ y: 0 });
-  }
+  const showTop = () => scroller.current?.scrollTo({ y: 0 });
 
   return (
     <Card onLayout={onLayout}>
@@ -104,7 +111,7 @@ export default function DetailsCard({ form, scroller, startsOpen, ...details }) 
           setWanted(!wanted);
         }}
       />
-      {wanted ? <Details form={form} onKindChosen={onKindChosen} {...details} /> : null}
+      {wanted ? <Details form={form} showTop={showTop} {...details} /> : null}
     </Card>
   );
 }

@@ -1,19 +1,19 @@
 // The check before saving a very large amount, or what looks like the same gift twice.
 
-import { describeGift } from '../../../functions/domain/entry';
+import { describeGift, numberOf } from '../../../functions/domain/entry';
 import { t } from '../../i18n';
 import AppText from '../common/AppText';
 import Sheet from '../common/Sheet';
 import LargeAmountSheet from '../forms/LargeAmountSheet';
 
-export default function QuestionSheet({ question: { kind, values }, onConfirm, onCancel }) {
-  const name = values.contributorName;
+export default function QuestionSheet({ kind, values, twin, onConfirm, onCancel }) {
+  const earlier = twin ?? values;
   if (kind === 'large') {
     return (
       <LargeAmountSheet
         amount={values.foreignAmount ?? values.amountPesewas}
         currency={values.foreignCurrency}
-        name={name}
+        name={values.contributorName}
         onConfirm={onConfirm}
         onCancel={onCancel}
       />
@@ -21,12 +21,18 @@ export default function QuestionSheet({ question: { kind, values }, onConfirm, o
   }
   return (
     <Sheet
-      title={t('record.duplicate.title')}
+      title={t(`record.${kind}.title`)}
       closeLabel={t('record.goBack')}
       onClose={onCancel}
       action={{ label: t('record.duplicate.confirm'), onPress: onConfirm }}
     >
-      <AppText>{t('record.duplicate.text', { name, gift: describeGift(values) })}</AppText>
+      <AppText>
+        {t(`record.${kind}.text`, {
+          name: earlier.contributorName,
+          gift: describeGift(earlier),
+          number: numberOf(earlier),
+        })}
+      </AppText>
     </Sheet>
   );
 }

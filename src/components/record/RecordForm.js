@@ -22,18 +22,20 @@ import UnprintedNotice from '../receipt/UnprintedNotice';
 import DetailsCard from './DetailsCard';
 import GiftFields, { focusGift } from './GiftFields';
 import NameField from './NameField';
+import PledgeInstead, { PledgeNoted } from './PledgeInstead';
 import QuestionSheet from './QuestionSheet';
 import RecipientField from './RecipientField';
 import TownAndPhone from './TownAndPhone';
 
-export default function RecordForm({ eventId, id, replacing, typed }) {
+export default function RecordForm({ eventId, id, replacing, typed, preset, pledged }) {
   const store = useStore();
   const { event, uid, may, takesEntries } = useEvent(eventId);
-  const { form, needsReason, error, submit, question, confirm, cancel } = useRecordForm({
+  const { form, needsReason, error, submit, question } = useRecordForm({
     eventId,
     uid,
     replacing,
     typed,
+    preset,
     id,
   });
   const { control, setFocus } = form;
@@ -57,6 +59,7 @@ export default function RecordForm({ eventId, id, replacing, typed }) {
       footer={
         <>
           <UnprintedNotice eventId={eventId} />
+          {pledged ? <PledgeNoted key={id} name={pledged.name} /> : null}
           <Notice error={error} />
           <Button icon="check" label={t('common.save')} onPress={submit} />
         </>
@@ -66,6 +69,7 @@ export default function RecordForm({ eventId, id, replacing, typed }) {
       <Notice
         text={replacing && t(`record.${outcome || 'replacing'}`, { number: numberOf(replacing) })}
       />
+      <Notice text={preset && t('pledges.paying')} />
       <Card dense style={styles.card}>
         {needsReason ? (
           <TextField
@@ -95,11 +99,10 @@ export default function RecordForm({ eventId, id, replacing, typed }) {
         onSubmit={submit}
       >
         {!showsRecipient && may('manageEvent') ? recipient : null}
+        {replacing || preset ? null : <PledgeInstead form={form} eventId={eventId} />}
       </DetailsCard>
       <LeaveGuard control={control} />
-      {question ? (
-        <QuestionSheet question={question} onConfirm={confirm} onCancel={cancel} />
-      ) : null}
+      {question ? <QuestionSheet {...question} /> : null}
     </Screen>
   );
 }

@@ -5,8 +5,10 @@ import { describeSum } from '../../../functions/domain/accounts/sums';
 import { METHOD_NAMES } from '../../../functions/domain/entry';
 import { memberName } from '../../../functions/domain/event';
 import { formatMoney } from '../../../functions/domain/money';
+import { PLEDGE_KIND_NAMES } from '../../../functions/domain/pledges';
 import { formatDate } from '../../../functions/domain/time';
 import { dotted } from '../../utils/dotted';
+import { ORDERS } from '../../utils/filters';
 import { MOVE_STATUS_NAMES } from '../columns';
 import { count, money, oneLine, sums, words } from './table';
 import { voidNote } from './wording';
@@ -69,6 +71,19 @@ export function moveTable(event, rows) {
   ];
   return { title: 'Money movements', columns, rows };
 }
+
+/** `rows` are from `pledgeListOf`. */
+export const pledgeTable = (rows) => ({
+  title: 'Levies and pledges, in GHS',
+  rows: ORDERS.name(rows),
+  columns: [
+    words('Name', 52, (row) => row.contributorName),
+    words('Kind', 12, (row) => PLEDGE_KIND_NAMES[row.kind]),
+    money('Expected', 12, (row) => row.amountPesewas),
+    money('Paid', 12, (row) => row.paid),
+    money('Owing', 12, (row) => row.owing),
+  ],
+});
 
 /** `rows` are from `expenseRows`. */
 export function expenseTable(event, rows) {

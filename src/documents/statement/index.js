@@ -2,13 +2,14 @@
 
 import { counts } from '../../../functions/domain/entry';
 import { markup } from '../../../functions/domain/html';
+import { formatMoney } from '../../../functions/domain/money';
 import { asRecorded } from '../../../functions/domain/reckoning';
 import { subtotalsOfBooks } from '../../../functions/domain/subtotals';
 import { countContributors, totalsOf } from '../../../functions/domain/totals';
 import { expenseRows, exportRows, moveRows } from '../exportRows';
 import { printPage } from '../printPage';
 import { summarise } from '../summary';
-import { expenseTable, moveTable, subtotalTable, summaryTable } from './accountTables';
+import { expenseTable, moveTable, pledgeTable, subtotalTable, summaryTable } from './accountTables';
 import { entryTables } from './entryTables';
 import { firstPage } from './firstPage';
 import { checkNumbering } from './numbering';
@@ -17,7 +18,8 @@ import { styleOf } from './style';
 import { fullTableHtml } from './table';
 
 function forEveryone({ books }, summary, subtotal) {
-  const { accounts, steps, held, belowZero, owed, overpaid, shares } = summary;
+  const { accounts, steps, held, belowZero, owed, overpaid, shares, pledges } = summary;
+  const toCome = `Levies and pledges still to come, and in no total: ${formatMoney(pledges.owing)}.`;
   const checks = books.map(({ event, entries }) => {
     const { verdict, faults } = checkNumbering(event, entries);
     const words = [books.length > 1 && `${event.name}:`, verdict, ...faults];
@@ -28,7 +30,7 @@ function forEveryone({ books }, summary, subtotal) {
   return {
     heading: 'Statement of accounts',
     figures: summary.figures,
-    remarks: numbering(true),
+    remarks: [...(pledges.owing ? [toCome] : []), ...numbering(true)],
     warnings: numbering(false),
     bands: [
       [held, owed].map(summaryTable),
@@ -40,6 +42,7 @@ function forEveryone({ books }, summary, subtotal) {
     tables: [
       expenseTable(accounts.event, expenseRows(accounts)),
       moveTable(accounts.event, moveRows(books)),
+      pledgeTable(pledges.rows),
       subtotal('byCollector'),
     ],
   };

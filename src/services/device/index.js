@@ -3,9 +3,11 @@
 import { backgroundTask } from './backgroundTask';
 import { biometrics } from './biometrics';
 import { bluetooth } from './bluetooth';
+import { clipboard } from './clipboard';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { notifier } from './notifier';
+import { picker } from './picker';
 import { screenGuard } from './screenGuard';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
@@ -18,6 +20,8 @@ export const device = {
   keepAwake,
   screenGuard,
   sharing,
+  picker,
+  clipboard,
   bluetooth,
   backgroundTask,
 };

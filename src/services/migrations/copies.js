@@ -57,6 +57,7 @@ async function bookOf(read, uid, event) {
     moves: [...(handovers ?? []).map(moveOfHandover), ...(expenses ?? []).map(paymentOfExpense)],
     expenses: expenses?.map((each) => ({ ...each, paymentIds: [firstPaymentId(each.id)] })),
     plans: [],
+    pledges: [],
     messages: null,
   };
   const whole = {

@@ -3,8 +3,10 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { ACTIONS } from '../../../functions/domain/actions';
 import { createDraft } from '../../../functions/domain/draft';
+import { provisionalNumber } from '../../../functions/domain/entry';
 import { Refusal } from '../../../functions/domain/refusal';
 import { roleOf } from '../../../functions/domain/roles';
+import { isSlipNumber, sourcesOf } from '../../../functions/domain/sources';
 import { selectEvent, selectEventOrTrace } from '../events/selectors';
 import { selectFeed } from '../feeds/slice';
 import { selectOnline, selectPreferences } from '../phone/slice';
@@ -48,6 +50,20 @@ const indexOf = weakMapMemoize((rows) => {
   return index;
 });
 
+const ownNumbersOf = ({ id }) => [provisionalNumber(id)];
+
+const entriesBy = weakMapMemoize((entries, keysOf) => {
+  const index = new Map();
+  const mayHaveKeys = (entry) => keysOf === ownNumbersOf || entry.reference || entry.paperNo;
+  for (const entry of entries.filter(mayHaveKeys)) {
+    for (const key of keysOf(entry)) index.set(key, [...(index.get(key) ?? []), entry]);
+  }
+  return index;
+});
+
+const findBySource = (entries) => (key) =>
+  entriesBy(entries, isSlipNumber(key) ? ownNumbersOf : sourcesOf).get(key) ?? [];
+
 /** Runs a queued item's effect on a draft. */
 export function applyItem(draft, item, uid) {
   const { type, at, timeSource, data } = item;
@@ -61,7 +77,8 @@ const selectRows = (state, eventId) => selectStoredBook(state, eventId).rows ?? 
 export const selectDraft = createSelector(
   [selectRows, selectEventOrTrace, selectWaiting, selectUid],
   (rows, event, items, uid) => {
-    const draft = createDraft(event, (part, key) => indexOf(rows[part]).get(key));
+    const find = (part, key) => indexOf(rows[part] ?? NO_ROWS.entries).get(key);
+    const draft = createDraft(event, find, findBySource(rows.entries));
     for (const item of items.filter(({ eventId }) => eventId === event.id)) {
       try {
         applyItem(draft, item, uid);

@@ -2,7 +2,15 @@
 
 import { createSlice } from '@reduxjs/toolkit';
 
-export const PARTS = ['entries', 'announcements', 'moves', 'expenses', 'plans', 'messages'];
+export const PARTS = [
+  'entries',
+  'announcements',
+  'moves',
+  'expenses',
+  'plans',
+  'pledges',
+  'messages',
+];
 
 export const NO_ROWS = Object.freeze(Object.fromEntries(PARTS.map((part) => [part, []])));
 

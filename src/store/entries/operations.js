@@ -1,7 +1,7 @@
 // Recording contributions, and what can be done about one. All of it works with no signal. Inputs
 // are those in functions/domain/actions.js.
 
-import { queuedAction, queuedActions } from '../queue/operations';
+import { queuedAction, queuedActions, queuedInParts } from '../queue/operations';
 import { selectUid } from '../session/slice';
 
 /**
@@ -17,6 +17,8 @@ export const recordContribution =
   };
 
 export const voidContribution = queuedAction('voidContribution');
+export const voidContributions = ({ ids, ...input }) =>
+  queuedInParts('voidContributions', ids, (some) => ({ ...input, ids: some }));
 export const requestVoid = queuedAction('requestVoid');
 export const answerVoidRequest = queuedAction('answerVoidRequest');
 export const admitContribution = queuedAction('admitContribution');

@@ -10,6 +10,7 @@ import { serverAction } from '../server';
 /** Whether an entry is going to be texted, unasked, once it has its number. */
 export const selectIsTextDue = (state, eventId, entry) =>
   entry.status === 'pending_sync' &&
+  !entry.skipSms &&
   !isQueried(entry) &&
   Boolean(selectEvent(state, eventId)?.autoSms);
 

@@ -5,6 +5,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { accountsOf } from '../../../functions/domain/accounts';
 import { notHeardFrom } from '../../../functions/domain/attention';
 import { occasionsOf } from '../../../functions/domain/occasions';
+import { pledgeListOf } from '../../../functions/domain/pledges';
 import { collectionsOf } from '../../../functions/domain/reckoning';
 import { subtotalsOfBooks } from '../../../functions/domain/subtotals';
 import { thanksProgressOf } from '../../../functions/domain/thanks';
@@ -15,7 +16,7 @@ import { selectBook, selectIsWhole, selectStoredBook } from '../book/selectors';
 import { selectEventOrTrace, selectEvents } from '../events/selectors';
 import { selectUid } from '../session/slice';
 
-const MONEY_PARTS = ['entries', 'moves', 'expenses', 'plans'];
+const MONEY_PARTS = ['entries', 'moves', 'expenses', 'plans', 'pledges'];
 
 export function selectOccasions(state, eventId, all = true) {
   const others = (all && selectEvents(state)) || [];
@@ -44,6 +45,10 @@ export const selectSubtotals = createSelector(selectBooks, subtotalsOfBooks);
 
 export const selectConflictTotals = createSelector(selectBooks, (books) =>
   totalsOf(allOf(books, 'entries').filter(({ status }) => status === 'conflict')),
+);
+
+export const selectPledgeList = createSelector(selectBooks, (books) =>
+  pledgeListOf({ entries: allOf(books, 'entries'), pledges: allOf(books, 'pledges') }),
 );
 
 export const selectThanksProgress = createSelector(selectBooks, (books) =>

@@ -5,6 +5,7 @@ import { describeSum } from '../../../functions/domain/accounts/sums';
 import { ACTIONS } from '../../../functions/domain/actions';
 import { createDraft } from '../../../functions/domain/draft';
 import { describeGift } from '../../../functions/domain/entry';
+import { LIMITS } from '../../../functions/domain/limits';
 import { applyItem, selectDraft, selectEntry } from '../book/selectors';
 import { selectEventOrTrace } from '../events/selectors';
 import { readClock } from '../phone/operations';
@@ -60,9 +61,9 @@ export const queueAll =
       const eventName = eventId && selectEventOrTrace(state, eventId).name;
       const when = { at: time, timeSource: source };
       const item = { id, seq: firstSeq + at, type, eventId, eventName, ...when, data };
-      if (!eventId || isEntry(item)) return item;
-      const { event, get } = selectDraft(state, eventId);
-      trial ??= createDraft(event, get);
+      if (!eventId || isEntry(item) || ACTIONS[type].isLarge) return item;
+      const { event, get, withSource } = selectDraft(state, eventId);
+      trial ??= createDraft(event, get, withSource);
       return { ...item, about: rehearse(trial, item, uid) };
     });
     const saved = new Set(state.queue.items.map(({ id }) => id));
@@ -82,6 +83,17 @@ export const queuedAction = (type) => (data) => queueAll([[type, data]]);
 
 /** The same, from a list of inputs. */
 export const queuedActions = (type) => (list) => queueAll(list.map((data) => [type, data]));
+
+/**
+ * The same for an action on many records, which goes in parts that the server can take at once.
+ * @param {(rows: any[]) => object} inputOf the input for one part
+ */
+export function queuedInParts(type, rows, inputOf) {
+  const size = LIMITS.recordsAtOnce;
+  const length = Math.ceil(rows.length / size);
+  const parts = Array.from({ length }, (_, at) => rows.slice(at * size, (at + 1) * size));
+  return queuedActions(type)(parts.map((part) => inputOf(part)));
+}
 
 /** Whether the user may drop an item. An entry's slip may be printed, so it must be void or stranded. */
 export function selectIsDismissible(state, item) {

@@ -2,7 +2,7 @@
 // An item is `{ id, seq, type, eventId, eventName, at, timeSource, data, about?, refusal? }`. Its
 // type is a row of ACTIONS, and `at` and `timeSource` are what `readClock` gave when it was made.
 
-import { createSelector, createSlice, original } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original, weakMapMemoize } from '@reduxjs/toolkit';
 import { ACTIONS } from '../../../functions/domain/actions';
 import { upsert } from '../../utils/upsert';
 import { signedIn } from '../session/slice';
@@ -68,10 +68,14 @@ export const selectRefused = createSelector(selectItems, (items) =>
   items.filter((item) => item.refusal),
 );
 
-/** How many of the waiting items move money. */
-export const selectUnsyncedCount = createSelector(
-  selectWaiting,
-  (items) => items.filter(movesMoney).length,
+/** How many records an item stands for. */
+export const sizeOf = weakMapMemoize(({ type, data }) =>
+  ACTIONS[type].isLarge ? ACTIONS[type].concerns(data).length : 1,
+);
+
+/** How many of the waiting records move money. */
+export const selectUnsyncedCount = createSelector(selectWaiting, (items) =>
+  items.filter(movesMoney).reduce((count, item) => count + sizeOf(item), 0),
 );
 
 /** Whether the queue is about to change an event's money. */

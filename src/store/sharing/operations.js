@@ -3,19 +3,22 @@
 import { formatPhone } from '../../../functions/domain/phone';
 import { closingSlipHtml } from '../../documents/closingSlip';
 import { ledgerCsv } from '../../documents/csv';
+import { pledgeText } from '../../documents/pledgeText';
 import { receiptHtml } from '../../documents/receiptHtml';
 import { t } from '../../i18n';
 import { safeFileName } from '../../utils/fileName';
 import { selectEntry } from '../book/selectors';
 import { selectEventOrTrace } from '../events/selectors';
+import { selectCollections, selectPledgeList } from '../money/selectors';
+import { readClock } from '../phone/operations';
 import { readClosingSlip } from '../printing/operations';
 import { selectProfile } from '../session/slice';
 import { fetchWholeBook } from '../sync/operations';
 
 const shareCsv =
-  (event, entries) =>
+  (event, entries, title = event.name) =>
   (dispatch, getState, { sharing }) =>
-    sharing.shareCsv({ name: safeFileName(event.name, 'csv'), text: ledgerCsv(event, entries) });
+    sharing.shareCsv({ name: safeFileName(title, 'csv'), text: ledgerCsv(event, entries) });
 
 const sharePdf =
   (title, html) =>
@@ -27,14 +30,31 @@ export const exportLedger = (eventId) => async (dispatch) => {
   await dispatch(shareCsv(event, entries));
 };
 
+/** Only the server can make an entry a conflict, whatever the phone expects of it. */
+const asUnsynced = (entry) =>
+  entry.status === 'conflict' ? { ...entry, status: 'pending_sync' } : entry;
+
 /** Queued entries that the server will not take, so that their record is not lost. */
 export const exportRefused = (items) => (dispatch, getState) => {
   const [{ eventId }] = items;
-  const entries = items
-    .map(({ id }) => selectEntry(getState(), eventId, id))
-    .map((entry) => (entry.status === 'conflict' ? { ...entry, status: 'pending_sync' } : entry));
+  const entries = items.map(({ id }) => selectEntry(getState(), eventId, id)).map(asUnsynced);
   return dispatch(shareCsv(selectEventOrTrace(getState(), eventId), entries));
 };
+
+/** The gifts that are only on this phone, as a list that an organiser can bring in. */
+export const exportUnsynced = (eventId, collectorId) => (dispatch, getState) => {
+  const event = selectEventOrTrace(getState(), eventId);
+  const { unsynced } = selectCollections(getState(), eventId, collectorId);
+  return dispatch(shareCsv(event, unsynced.map(asUnsynced), `Not synced ${event.name}`));
+};
+
+export const sharePledges =
+  (eventId) =>
+  (dispatch, getState, { sharing }) => {
+    const event = selectEventOrTrace(getState(), eventId);
+    const { rows } = selectPledgeList(getState(), eventId);
+    return sharing.shareText(pledgeText(event, rows, dispatch(readClock()).time));
+  };
 
 export const shareClosingSlip = (eventId, collectorId) => (dispatch) => {
   const slip = dispatch(readClosingSlip(eventId, collectorId));

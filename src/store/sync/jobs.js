@@ -1,7 +1,7 @@
 // Chooses what to ask of the server next. A job is `{ eventId, items }`: some of one event's queue,
 // or none when its book only needs bringing up to date.
 
-import { recordsOf } from '../../../functions/domain/actions';
+import { ACTIONS, recordsOf } from '../../../functions/domain/actions';
 import { selectStoredBook } from '../book/selectors';
 import { selectEvent, selectEvents } from '../events/selectors';
 import { isEntry, selectWaiting } from '../queue/slice';
@@ -65,7 +65,7 @@ function nextItems(state, mayGo) {
   const held = new Set();
   const actedOn = new Set();
   for (const item of selectWaiting(state)) {
-    if (batch.length === state.sync.batchSize) break;
+    if (batch.length === state.sync.batchSize || ACTIONS[batch.at(-1)?.type]?.isLarge) break;
     const records = recordsOf(item.type, item.data).map((record) => `${item.eventId}/${record}`);
     // A batch's entries are written before its actions are called.
     const waits = (record) => held.has(record) || (isEntry(item) && actedOn.has(record));

@@ -1,6 +1,7 @@
 // Asks for a page of a book's changes, and takes it in.
 
 import { ACTIONS } from '../../../functions/domain/actions';
+import { LIMITS } from '../../../functions/domain/limits';
 import { unpack } from '../../../functions/domain/packing';
 import { ensure } from '../../../functions/domain/refusal';
 import { upsert } from '../../utils/upsert';
@@ -9,11 +10,11 @@ import { PARTS } from '../book/slice';
 import { keepBook, loadRows } from '../book/storage';
 import { selectEvent } from '../events/selectors';
 import { editRows } from '../feeds/operations';
-import { selectUnreadable, selectWaiting } from '../queue/slice';
+import { selectUnreadable, selectWaiting, sizeOf } from '../queue/slice';
 import { selectIsFollowed } from './jobs';
 import { FIRST_PAGE } from './slice';
 
-// Of failed items, and of damaged ones. Together they stay within what one request may name.
+// Of failed items, and of damaged ones.
 const MOST_ASKED = 50;
 
 /**
@@ -45,8 +46,8 @@ export function selectPageRequest(state, job) {
     after: book.cursor,
     seen: book.revision,
     syncedAfter: Math.max(0, ...Object.values(book.syncedAt)),
-    limit: items.length ? Math.min(pageSize, FIRST_PAGE) : followedLimit,
-    also: urgentRecords(state, job, book),
+    limit: items.length ? Math.min(pageSize, FIRST_PAGE) + sizeOf(items.at(-1)) - 1 : followedLimit,
+    also: urgentRecords(state, job, book).slice(0, LIMITS.idsAtOnce),
   };
 }
 

@@ -51,6 +51,7 @@ export default function AccountsScreen({ navigation, route }) {
           tile('expenses', 'cart-outline', () => open('Expenses')),
           tile('moves', 'swap-horizontal', () => setSheet('moves')),
           tile('settle', 'handshake-outline', () => open('Settle')),
+          tile('pledges', 'calendar-clock', () => open('Pledges')),
           tile('statement', 'file-sign', () => setSheet('statement')),
           tile('thanks', 'hand-heart-outline', () => open('Thanks')),
         ]}

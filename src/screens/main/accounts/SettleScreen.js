@@ -51,7 +51,7 @@ export default function SettleScreen({ navigation, route }) {
             </Card>
           ) : null}
           <KeepersCard scope={scope} accounts={accounts} />
-          <SharesCard accounts={accounts} open={open} />
+          <SharesCard eventId={scope.eventId} accounts={accounts} open={open} />
         </>
       ) : (
         <Waiting problem={problem} />

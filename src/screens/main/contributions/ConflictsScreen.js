@@ -19,6 +19,7 @@ import Waiting from '../../../components/common/Waiting';
 import AdmitButton from '../../../components/contributions/AdmitButton';
 import EntryCard from '../../../components/contributions/EntryCard';
 import FormerFilers from '../../../components/contributions/FormerFilers';
+import RepeatedGifts, { Twin } from '../../../components/contributions/RepeatedGifts';
 import VoidButton from '../../../components/forms/VoidButton';
 import { GAP } from '../../../constants/theme';
 import { useAction } from '../../../hooks/useAction';
@@ -64,6 +65,7 @@ export default function ConflictsScreen({ route }) {
           onPress={() => reopening.run(reopenEvent({ eventId }))}
         />
       ) : null}
+      {may('void') ? <RepeatedGifts eventId={eventId} conflicts={conflicts} /> : null}
       {may('manageTeam') ? (
         <FormerFilers event={event} filerIds={conflicts.map(({ recordedById }) => recordedById)} />
       ) : null}
@@ -74,6 +76,7 @@ export default function ConflictsScreen({ route }) {
     <EntryCard key={entry.id} entry={entry} roster={event?.roster}>
       <Stack>
         <AppText type="small">{CONFLICT_REASONS[entry.conflictReason]}</AppText>
+        <Twin eventId={eventId} entry={entry} />
         {may('admit') && !mustReopen ? (
           <AdmitButton eventId={eventId} entry={entry} place={place} />
         ) : null}

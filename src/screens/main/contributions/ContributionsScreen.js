@@ -30,7 +30,7 @@ import { ORDERS, activeFilters, filterEntries } from '../../../utils/filters';
 
 export default function ContributionsScreen({ navigation, route }) {
   const { eventId } = route.params;
-  const { event, may } = useEvent(eventId);
+  const { event, may, takesEntries } = useEvent(eventId);
   const entries = useReckoning(selectEntries, eventId);
   const { whole, problem } = useBookStatus(eventId, ['entries']);
   useWarmSearch(eventId);
@@ -81,6 +81,12 @@ export default function ContributionsScreen({ navigation, route }) {
       title={t(may('readAll') ? 'contributions.title' : 'contributions.own')}
       subtitle={event.name}
       actions={[
+        takesEntries &&
+          !may('keepAccounts') && {
+            icon: 'notebook-outline',
+            label: t('paperBook.title'),
+            onPress: () => navigation.navigate('PaperBook', { eventId }),
+          },
         may('export') && {
           icon: 'tray-arrow-up',
           label: t('contributions.export'),

@@ -22,7 +22,7 @@ function Giver({ eventId, onNext, ...start }) {
   );
 
   useBeforeLeaving(({ type }) => {
-    const backToForm = saved && takesEntries && type === 'GO_BACK';
+    const backToForm = saved && takesEntries && !start.preset && type === 'GO_BACK';
     if (backToForm) onNext();
     return backToForm;
   });
@@ -32,14 +32,18 @@ function Giver({ eventId, onNext, ...start }) {
 }
 
 export default function RecordScreen({ navigation, route }) {
-  const { replacing, typed } = route.params;
+  const { replacing, typed, preset, pledged } = route.params;
   const [turn, setTurn] = useState(0);
   useWarmSearch(route.params.eventId);
 
   function next() {
-    if (replacing || typed) navigation.setParams({ replacing: undefined, typed: undefined });
+    if (preset) {
+      navigation.pop();
+      return;
+    }
+    if (replacing || typed || pledged) navigation.replaceParams({ eventId: route.params.eventId });
     setTurn(turn + 1);
   }
 
-  return <Giver key={`${turn} ${replacing?.id}`} {...route.params} onNext={next} />;
+  return <Giver key={`${turn} ${(replacing ?? pledged)?.id}`} {...route.params} onNext={next} />;
 }

@@ -54,7 +54,7 @@ export default function DashboardScreen({ navigation, route }) {
       <Notice text={event.status === 'closed' && t('dashboard.closed')} />
       <ClockNotice />
       <AttentionCard eventId={eventId} open={open} />
-      <DashboardActions may={may} uid={uid} open={open} />
+      <DashboardActions may={may} uid={uid} takesEntries={takesEntries} open={open} />
       <RecentEntries
         event={event}
         uid={uid}

@@ -1,0 +1,35 @@
+// What each action on a levy or a pledge does to the book. Both are records in `pledges`.
+
+const { unpack } = require('../packing');
+const { ensure } = require('../refusal');
+const { openEntry } = require('./entries');
+const { latestVersion } = require('./corrections');
+const { openRecord, stampOf, voidRecord } = require('./records');
+
+function addPledge(book, pledge, by) {
+  if (book.get('pledges', pledge.id)) return;
+  book.put('pledges', pledge.id, { ...pledge, status: 'recorded', ...stampOf(by) });
+}
+
+/** One that is made at the table is announced. */
+const notePledge = (book, values, by) => addPledge(book, { ...values, kind: 'pledge' }, by);
+
+/** `pledges` are packed. */
+function addPledges(book, { kind, importId, pledges }, by) {
+  const shared = { kind, importId, skipAnnouncing: true };
+  for (const pledge of unpack(pledges)) addPledge(book, { ...pledge, ...shared }, by);
+}
+
+/** Their payments stay, as ordinary contributions. */
+function voidPledges(book, { ids, reason }, by) {
+  for (const id of ids) if (book.get('pledges', id)) voidRecord(book, 'pledges', id, reason, by);
+}
+
+/** Counts a contribution that was recorded by itself towards a levy or a pledge. */
+function linkPayment(book, { contributionId, pledgeId }, by) {
+  const { id } = latestVersion(book, openEntry(book, contributionId, by));
+  ensure(openRecord(book, 'pledges', pledgeId).status !== 'void', 'already-void');
+  book.put('entries', id, { pledgeId });
+}
+
+module.exports = { addPledges, linkPayment, notePledge, voidPledges };

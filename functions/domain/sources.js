@@ -1,0 +1,81 @@
+// A transaction id, a paper leaf and a provisional number each name one gift in an event. This gives
+// them as keys, by which an entry finds any other that records the same gift.
+
+const { provisionalNumber } = require('./entry');
+const { readProvisionalNumber, squeeze } = require('./receiptNumbers');
+const { ensure } = require('./refusal');
+
+const LABELS = /^(?:FINANCIAL|TRANSACTION|TRANS|TXN|TRX|MOMO|REFERENCE|REF|ID|NO)+/;
+const PHONE = /^(?:0|233)[25]\d{8}$/;
+const LEAF = /^(?:NO)?([A-Z]{0,3})0*(\d{1,9})$/;
+
+/** What a network or a bank calls a transfer, however it was typed. Null for any other reference. */
+function transactionIdOf(reference) {
+  const id = typeof reference === 'string' ? squeeze(reference).replace(LABELS, '') : '';
+  const isId = id.length >= 9 && id.replace(/\D/g, '').length >= 6 && !/[A-Z]{5}/.test(id);
+  // A spreadsheet drops the zeros that Telecel's ids start with.
+  return isId && !PHONE.test(id) ? id.replace(/^0+/, '') : null;
+}
+
+/** `12` or `B12` for a leaf of a paper book, or `P-1A2B3C4D` for a provisional slip. */
+function readPaperNumber(text) {
+  const slip = /^\s*P/i.test(text) && readProvisionalNumber(text.replace(/O/gi, '0'));
+  if (slip) return slip;
+  ensure(!/^\s*P-/i.test(text), 'slip-number-invalid');
+  const [, letters, digits] = LEAF.exec(squeeze(text)) ?? [];
+  ensure(digits && !/\d\D+\d/.test(text), 'leaf-unreadable', { text });
+  return letters + digits;
+}
+
+const isSlipNumber = (paperNo) => Boolean(paperNo?.startsWith('P-'));
+
+function sourcesOf({ method, reference, paperNo }) {
+  const transactionId = reference && method !== 'cheque' && transactionIdOf(reference);
+  return [transactionId && `id:${transactionId}`, paperNo && `paper:${paperNo}`].filter(Boolean);
+}
+
+/** The keys by which an entry is found. */
+const keysHeldBy = (entry) => [provisionalNumber(entry.id), ...sourcesOf(entry)];
+
+/** The key of an entry that was typed from this one's own slip. */
+const slipKeyOf = ({ id }) => `paper:${provisionalNumber(id)}`;
+
+/** The keys of which any other entry of the same gift holds one. */
+const keysSoughtBy = (entry) => [
+  ...sourcesOf(entry),
+  ...(isSlipNumber(entry.paperNo) ? [entry.paperNo] : []),
+  slipKeyOf(entry),
+];
+
+/**
+ * The leaves that are missing between the first and the last of each book.
+ * @returns {string[]} such as `7` and `B9 to B12`
+ */
+function leafGapsOf(entries) {
+  const leaves = entries
+    .filter(({ paperNo }) => paperNo && !isSlipNumber(paperNo))
+    .map(({ paperNo }) => LEAF.exec(paperNo))
+    .map(([, letters, digits]) => ({ letters, number: Number(digits) }))
+    .sort((a, b) => a.letters.localeCompare(b.letters) || a.number - b.number);
+  return leaves.slice(1).flatMap(({ letters, number }, at) => {
+    const [first, last] = [leaves[at].number + 1, number - 1];
+    if (letters !== leaves[at].letters || first > last) return [];
+    return first === last ? letters + first : `${letters}${first} to ${letters}${last}`;
+  });
+}
+
+/** The number after a leaf's. After a slip's there is only its start to offer. */
+const nextPaperNumber = (paperNo) =>
+  isSlipNumber(paperNo) ? 'P-' : paperNo.replace(/\d+$/, (digits) => Number(digits) + 1);
+
+module.exports = {
+  isSlipNumber,
+  keysHeldBy,
+  keysSoughtBy,
+  leafGapsOf,
+  nextPaperNumber,
+  readPaperNumber,
+  slipKeyOf,
+  sourcesOf,
+  transactionIdOf,
+};

@@ -1,0 +1,190 @@
+// Shows what a list would add to the books, before anything is saved.
+
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { METHOD_NAMES } from '../../../functions/domain/entry';
+import { memberName } from '../../../functions/domain/event';
+import { formatMoney } from '../../../functions/domain/money';
+import { asRecorded } from '../../../functions/domain/reckoning';
+import { formatDate } from '../../../functions/domain/time';
+import { totalsOf } from '../../../functions/domain/totals';
+import { GAP } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { useBeforeLeaving } from '../../hooks/useBeforeLeaving';
+import { useBookStatus } from '../../hooks/useBook';
+import { useEvent } from '../../hooks/useEvent';
+import { useFormId } from '../../hooks/useFormId';
+import { ROW_STATES, usePreview } from '../../hooks/usePreview';
+import { useSteady } from '../../hooks/useSteady';
+import { t } from '../../i18n';
+import { importList } from '../../store/lists/operations';
+import { dotted } from '../../utils/dotted';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import CardList from '../common/CardList';
+import Chips from '../common/Chips';
+import ConfirmSheet from '../common/ConfirmSheet';
+import Figure from '../common/Figure';
+import MenuRow from '../common/MenuRow';
+import Notice from '../common/Notice';
+import PartialTag from '../common/PartialTag';
+import Screen from '../common/Screen';
+import OtherGifts from '../events/OtherGifts';
+import ChoiceField from '../forms/ChoiceField';
+import { worded } from '../forms/options';
+import ChoicesSheet from './ChoicesSheet';
+import ColumnsSheet from './ColumnsSheet';
+import ListRow, { nameOfRow } from './ListRow';
+import RowSheet from './RowSheet';
+
+const TOTALS_NAMED = 3;
+
+function TotalsCheck({ totals }) {
+  const wrong = totals.filter(({ stated, sum }) => stated !== sum);
+  if (!wrong.length) return <Notice tone="good" text={totals.length > 0 && t('lists.agrees')} />;
+  const describe = (total) =>
+    t('lists.differs', {
+      row: nameOfRow(total),
+      stated: formatMoney(total.stated),
+      sum: formatMoney(total.sum),
+    });
+  return <Notice tone="waiting" text={wrong.slice(0, TOTALS_NAMED).map(describe).join('\n')} />;
+}
+
+/** It takes the place of the button that leaves rows out, and must not get that one's second tap. */
+const SaveButton = (button) => <Button resting={!useSteady(true)} {...button} />;
+
+/** `onClose(isSaved)` returns to choosing a list. */
+export default function Preview({ eventId, source, onClose }) {
+  const { event, uid, takesEntries } = useEvent(eventId);
+  const status = useBookStatus(eventId, ['entries', 'pledges']);
+  const usual = { collectorId: uid, givenOn: '', method: 'cash', announces: false, texts: false };
+  const { control } = useForm({ defaultValues: { as: 'gifts', importId: useFormId(), ...usual } });
+  const choices = useWatch({ control });
+  const preview = usePreview(eventId, source, choices.as);
+  const { lists, totals, fields } = preview;
+  const { run, busy, error } = useAction();
+  const [wanted, setWanted] = useState(null);
+  // The name of a dialog, or a row.
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+
+  useBeforeLeaving(({ type }) => {
+    if (type === 'GO_BACK' && preview.isEdited) setSheet('leave');
+    else if (type === 'GO_BACK') onClose();
+    return type === 'GO_BACK';
+  });
+
+  const states = ROW_STATES.filter((state) => lists[state].length);
+  const shown = states.includes(wanted) ? wanted : states[0];
+  const gifts = lists.toAdd.map(({ gift }) => gift);
+  const sums = totalsOf(gifts.map((gift) => asRecorded({ ...gift, collectorId: uid })));
+  const count = gifts.length;
+  const isShut = choices.as === 'gifts' && !takesEntries;
+  const { collectorId, givenOn, method } = choices;
+
+  const top = (
+    <Card style={styles.top}>
+      <Figure
+        label={t('lists.sum', { count })}
+        value={formatMoney(sums.totalPesewas)}
+        testID="list-sum"
+      />
+      <OtherGifts totals={sums} />
+      <TotalsCheck totals={totals} />
+      <ChoiceField
+        control={control}
+        name="as"
+        label={t('lists.as')}
+        options={worded('lists.kinds', ['gifts', 'levy', 'pledge'])}
+      />
+      {choices.as === 'gifts' ? (
+        <MenuRow
+          icon="tune-variant"
+          title={t('lists.choices')}
+          detail={dotted(
+            memberName(event, collectorId),
+            givenOn ? formatDate(givenOn) : t('common.today'),
+            METHOD_NAMES[method],
+          )}
+          onPress={() => setSheet('choices')}
+        />
+      ) : null}
+      {fields ? (
+        <MenuRow
+          icon="table-column"
+          title={t('lists.columns')}
+          detail={t('lists.columnsUsed', {
+            used: fields.filter(Boolean).length,
+            all: fields.length,
+          })}
+          onPress={() => setSheet('columns')}
+        />
+      ) : null}
+      <Chips
+        label={t('lists.rows')}
+        options={states.map((value) => ({
+          value,
+          label: t(`lists.states.${value}`, { rows: lists[value].length }),
+        }))}
+        value={shown}
+        onChange={setWanted}
+      />
+    </Card>
+  );
+  const next = lists.toMend.length ? (
+    <Button
+      look="outline"
+      label={t('lists.leaveAllOut', { count: lists.toMend.length })}
+      onPress={() => preview.leaveOut(lists.toMend)}
+    />
+  ) : (
+    <SaveButton
+      label={count ? t(`lists.add.${choices.as}`, { count }) : t('lists.nothing')}
+      disabled={!count || isShut || !status.whole}
+      busy={busy}
+      onPress={() => run(importList(eventId, gifts, choices), true, () => onClose(true))}
+    />
+  );
+
+  return (
+    <Screen
+      fixed
+      title={t('lists.preview')}
+      subtitle={event.name}
+      footer={
+        <>
+          <PartialTag {...status} />
+          <Notice error={error} text={isShut && t('dashboard.closed')} />
+          {next}
+        </>
+      }
+    >
+      <CardList
+        rows={lists[shown] ?? []}
+        ListHeaderComponent={top}
+        renderRow={(row) => <ListRow row={row} onOpen={setSheet} />}
+      />
+      {sheet?.id ? <RowSheet row={sheet} preview={preview} onClose={closeSheet} /> : null}
+      {sheet === 'choices' ? (
+        <ChoicesSheet event={event} control={control} onClose={closeSheet} />
+      ) : null}
+      {sheet === 'columns' ? (
+        <ColumnsSheet
+          columns={source.columns}
+          fields={fields}
+          onAssign={preview.assign}
+          onClose={closeSheet}
+        />
+      ) : null}
+      {sheet === 'leave' ? (
+        <ConfirmSheet words="leave" thunk={() => onClose()} onClose={closeSheet} />
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { marginBottom: GAP.sm },
+});

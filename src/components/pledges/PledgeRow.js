@@ -1,0 +1,58 @@
+// One levy or pledge: what is expected, paid and owing.
+
+import { StyleSheet } from 'react-native';
+import { isWaiting } from '../../../functions/domain/messageState';
+import { formatFigures, formatMoney } from '../../../functions/domain/money';
+import { PLEDGE_KIND_NAMES } from '../../../functions/domain/pledges';
+import { formatDate } from '../../../functions/domain/time';
+import { PALETTE } from '../../constants/theme';
+import { t } from '../../i18n';
+import { dotted } from '../../utils/dotted';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import IconButton from '../common/IconButton';
+import Stack from '../common/Stack';
+import Tap from '../common/Tap';
+
+function describeReminder(message) {
+  if (!message || message.error === 'voided') return null;
+  if (message.status === 'queued' || isWaiting(message)) return t('pledges.reminders.waiting');
+  if (message.error)
+    return t('pledges.reminders.failed', { cause: t(`sms.errors.${message.error}`) });
+  return t('pledges.reminders.sent', { date: formatDate(message.wentAt ?? message.at) });
+}
+
+/** `reminder` is the latest message to its phone. */
+export default function PledgeRow({ pledge, reminder, onPay, onMore }) {
+  const { contributorName: name, kind, amountPesewas, paid, owing, unsynced } = pledge;
+  const details = dotted(
+    `${PLEDGE_KIND_NAMES[kind]} ${formatFigures(amountPesewas)}`,
+    t('pledges.paidPart', { amount: formatFigures(paid) }),
+    unsynced && t('book.unsynced'),
+    owing && describeReminder(reminder),
+  );
+  return (
+    <Card flush style={styles.card} testID="pledge">
+      <Tap style={styles.words} onPress={() => (owing ? onPay : onMore)(pledge)}>
+        <Stack row spread>
+          <AppText type="strong">{name}</AppText>
+          <AppText type="strong" color={owing ? PALETTE.brand : PALETTE.good} style={styles.sum}>
+            {owing ? formatMoney(owing) : t('pledges.paid')}
+          </AppText>
+        </Stack>
+        <AppText type="small">{details}</AppText>
+      </Tap>
+      <IconButton
+        icon="dots-vertical"
+        label={t('announce.more', { name })}
+        onPress={() => onMore(pledge)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: 0 },
+  words: { flex: 1, justifyContent: 'center' },
+  sum: { flexShrink: 0 },
+});

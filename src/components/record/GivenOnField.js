@@ -1,0 +1,18 @@
+// The day of a gift: today, or an earlier one.
+
+import { toDay } from '../../../functions/domain/time';
+import { useClock } from '../../hooks/useClock';
+import { t } from '../../i18n';
+import DayField from '../forms/DayField';
+
+export default function GivenOnField(field) {
+  return (
+    <DayField
+      name="givenOn"
+      label={t('fields.givenOn')}
+      placeholder={t('common.today')}
+      lastDay={toDay(useClock().time)}
+      {...field}
+    />
+  );
+}

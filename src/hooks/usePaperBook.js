@@ -1,0 +1,48 @@
+// Typing up a paper book: each line is saved as a contribution, and the next is ready at once.
+
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { formValuesOf } from '../../functions/domain/giftFields';
+import { isSlipNumber, nextPaperNumber } from '../../functions/domain/sources';
+import { recordContribution } from '../store/entries/operations';
+import { useEvent } from './useEvent';
+import { useQuestions } from './useQuestions';
+import { submitAtOnce, useFields } from './useSchemaForm';
+import { useServices } from './useServices';
+
+/** @returns `ids` are the entries saved in this sitting, latest first. */
+export function usePaperBook(eventId) {
+  const dispatch = useDispatch();
+  const { haptics, newId } = useServices();
+  const { uid } = useEvent(eventId);
+  const form = useFields(
+    'leaf',
+    formValuesOf({ collectorId: uid, skipAnnouncing: true, skipSms: true }),
+  );
+  const [ids, setIds] = useState([]);
+  const [error, setError] = useState(null);
+
+  async function save(values) {
+    const typed = form.getValues();
+    // Before the save has ended, since the next name is already being typed.
+    const paperNo = nextPaperNumber(values.paperNo);
+    const blank = { ...typed, paperNo, contributorName: '', amountPesewas: '' };
+    form.reset(blank, { keepFieldsRef: true });
+    form.setFocus(isSlipNumber(values.paperNo) ? 'paperNo' : 'contributorName');
+    try {
+      await dispatch(recordContribution(values));
+      haptics.saved();
+      setIds((saved) => [values.id, ...saved]);
+      setError(null);
+    } catch (failure) {
+      form.reset(typed, { keepDefaultValues: true, keepFieldsRef: true });
+      setError(failure);
+    }
+  }
+  const { check, question } = useQuestions(save);
+
+  const submit = () =>
+    submitAtOnce(form, 'leaf', (values) => check({ ...values, id: newId(), eventId }));
+
+  return { form, ids, error, question, submit };
+}

@@ -1,0 +1,53 @@
+// Notes a promise made at the table. It is announced as a pledge, and gets no receipt.
+
+import { ANNOUNCE_CHOICES } from '../../../../functions/domain/entry';
+import MoneyFormScreen from '../../../components/accounts/MoneyFormScreen';
+import AppText from '../../../components/common/AppText';
+import AmountField from '../../../components/forms/AmountField';
+import ChoiceField from '../../../components/forms/ChoiceField';
+import { worded } from '../../../components/forms/options';
+import TextField from '../../../components/forms/TextField';
+import { useEvent } from '../../../hooks/useEvent';
+import { useFormId } from '../../../hooks/useFormId';
+import { useMoneyForm } from '../../../hooks/useMoneyForm';
+import { t } from '../../../i18n';
+import { notePledge } from '../../../store/pledges/operations';
+
+export default function PledgeFormScreen({ navigation, route }) {
+  const { eventId, typed } = route.params;
+  const { event } = useEvent(eventId);
+  const id = useFormId();
+  const form = useMoneyForm(
+    'pledge',
+    typed,
+    (values) => (dispatch) =>
+      dispatch(notePledge({ id, eventId, ...values })).then(() => values.contributorName),
+    (name) => navigation.popTo('Record', { eventId, pledged: { id, name } }),
+    { allTyped: true },
+  );
+  const { control } = form;
+  const text = (name, kind) => (
+    <TextField control={control} name={name} kind={kind} label={t(`fields.${name}`)} />
+  );
+
+  return (
+    <MoneyFormScreen
+      title={t('pledges.note')}
+      label={t('pledges.saveOne')}
+      form={form}
+      books={{ event, occasions: [event] }}
+    >
+      <AppText type="small">{t('pledges.insteadDetail')}</AppText>
+      {text('contributorName', 'name')}
+      <AmountField control={control} />
+      {text('from', 'name')}
+      {text('contributorPhone', 'phone')}
+      <ChoiceField
+        control={control}
+        name="announce"
+        label={t('fields.announce')}
+        options={worded('announceChoices', ANNOUNCE_CHOICES)}
+      />
+    </MoneyFormScreen>
+  );
+}

@@ -1,0 +1,5 @@
+// Reads what the user has copied, only when they tap Paste.
+
+import { getStringAsync } from 'expo-clipboard';
+
+export const clipboard = { readText: () => getStringAsync() };

@@ -1,0 +1,30 @@
+// What to ask before a gift is saved.
+
+import { isLargeForeign } from '../../../functions/domain/currencies';
+import { twinOf } from '../../../functions/domain/effects/corrections';
+import { looksLikeDuplicate } from '../../../functions/domain/entry';
+import { LIMITS } from '../../../functions/domain/limits';
+import { selectLatestGifts } from '../book/reckonings';
+import { selectDraft } from '../book/selectors';
+import { readClock } from '../phone/operations';
+
+/**
+ * @param {{ id: string, eventId: string }} values with the Record form's clean values
+ * @returns {{ kind: 'large' | 'source' | 'duplicate', values: object, twin?: object }[]}
+ */
+export const questionsAbout = (values) => (dispatch, getState) => {
+  const { eventId, replacesId, paperNo } = values;
+  const draft = selectDraft(getState(), eventId);
+  const twin = twinOf(draft, values, draft.get('entries', replacesId));
+  const entry = { ...values, givenAt: dispatch(readClock()).time };
+  const isLarge =
+    values.amountPesewas >= LIMITS.confirmPesewas ||
+    isLargeForeign(values.foreignAmount, values.foreignCurrency);
+  // A leaf of its own shows that it is another gift.
+  const isAlike =
+    !replacesId &&
+    !paperNo &&
+    selectLatestGifts(getState(), eventId).some((each) => looksLikeDuplicate(entry, each));
+  const kinds = [isLarge && 'large', twin ? 'source' : isAlike && 'duplicate'];
+  return kinds.filter(Boolean).map((kind) => ({ kind, values, twin }));
+};

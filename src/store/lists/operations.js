@@ -1,0 +1,143 @@
+// Reading a list of gifts from a file or the clipboard, and putting it in the books.
+
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { provisionalNumber } from '../../../functions/domain/entry';
+import { memberNamed } from '../../../functions/domain/event';
+import { LIMITS } from '../../../functions/domain/limits';
+import { pack } from '../../../functions/domain/packing';
+import { Refusal, ensure } from '../../../functions/domain/refusal';
+import { sameNameAs } from '../../../functions/domain/effects/recipients';
+import { transactionIdOf } from '../../../functions/domain/sources';
+import { toDay } from '../../../functions/domain/time';
+import { openFile, openText, readRows } from '../../lists';
+import { likenessOf, paperNumberOf } from '../../lists/repeats';
+import { idFrom } from '../../utils/idFrom';
+import { selectBook, selectDraft } from '../book/selectors';
+import { voidContributions } from '../entries/operations';
+import { readClock } from '../phone/operations';
+import { addPledges, voidPledges } from '../pledges/operations';
+import { queuedInParts } from '../queue/operations';
+
+/** Resolves to a source, as in src/lists, or to null if the user chose no file. */
+export const pickList =
+  () =>
+  async (dispatch, getState, { picker }) => {
+    const most = LIMITS.listMegabytes;
+    const file = await picker.pickFile(most * 2 ** 20);
+    ensure(!file || file.bytes, 'list-too-large', { most });
+    return file && openFile(file.bytes, file.name);
+  };
+
+export const readCopiedList =
+  () =>
+  async (dispatch, getState, { clipboard }) => {
+    const text = await clipboard.readText();
+    ensure(text.trim(), 'nothing-copied');
+    return openText(text);
+  };
+
+/** Resolves to the one gift in the text that the user has copied. */
+export const readCopiedGift = () => async (dispatch) => {
+  const today = toDay(dispatch(readClock()).time);
+  const { rows } = readRows(await dispatch(readCopiedList()), { today });
+  const [row, another] = rows.filter(({ skipped }) => !skipped);
+  ensure(!another, 'alerts-several');
+  if (row?.fault && row.typed.method) throw new Refusal(row.fault.code, row.fault.params);
+  ensure(row?.gift?.method === 'mobile_money', 'alert-no-gift');
+  return row.gift;
+};
+
+/**
+ * Gives each row an id that follows from what it says, so that a list which two phones bring in counts
+ * once. One that is in the book is passed over, since the user has said that this row is another gift.
+ */
+function withIds(state, eventId, part, rows) {
+  const { get } = selectDraft(state, eventId);
+  const tries = new Map();
+  return rows.map((row) => {
+    const says = [
+      part,
+      eventId,
+      likenessOf(row),
+      row.givenOn,
+      row.reference,
+      paperNumberOf(row),
+    ].join();
+    let id;
+    do {
+      tries.set(says, (tries.get(says) ?? 0) + 1);
+      id = idFrom(says, tries.get(says));
+    } while (get(part, id));
+    return { ...row, id };
+  });
+}
+
+/** Makes the function from a list's gift to an entry's values. */
+function entryMaker(state, eventId, choices) {
+  const { event } = selectDraft(state, eventId);
+  const { entries } = selectBook(state, eventId);
+  const collectorNamed = weakMapMemoize((name) => name && memberNamed(event, name));
+  const recipientNamed = weakMapMemoize(
+    (name) => name && event.recipientsEver.findLast(sameNameAs(name)),
+  );
+  const numbered = (number) =>
+    entries.find((each) => [each.receiptNo, provisionalNumber(each.id)].includes(number));
+
+  return ({ collectorName, replaces, receiptNo, provisionalNo, leaf, ...gift }) => {
+    const guessed = transactionIdOf(gift.reference) ? 'mobile_money' : choices.method;
+    const method = gift.kind === 'cedis' ? (gift.method ?? guessed) : null;
+    // Cash has no reference, and nothing that a list says is dropped.
+    const stray = method === 'cash' && gift.reference;
+    const corrected = provisionalNo && replaces && numbered(replaces);
+    return {
+      ...gift,
+      ...(stray && {
+        reference: null,
+        note: `${gift.note ?? ''} ${stray}`.trim().slice(0, LIMITS.note),
+      }),
+      method,
+      givenOn: gift.givenOn ?? (choices.givenOn || null),
+      givenTo: recipientNamed(gift.givenTo) ?? gift.givenTo,
+      collectorId: collectorNamed(collectorName) ?? choices.collectorId,
+      announce: gift.announce ?? 'full',
+      paperNo: paperNumberOf({ provisionalNo, leaf }),
+      replacesId: corrected?.id,
+      importId: choices.importId,
+      skipAnnouncing: !choices.announces || null,
+      skipSms: !choices.texts || null,
+    };
+  };
+}
+
+/**
+ * Saves a list on the phone, all of it or none.
+ * @param {import('../../lists/typed').Gift[]} gifts
+ * @param {{ as: 'gifts' | 'levy' | 'pledge', importId: string, collectorId: string, method: string,
+ *   givenOn: ?string, announces: boolean, texts: boolean }} choices the middle three are for rows that
+ *   do not say
+ */
+export const importList = (eventId, gifts, choices) => (dispatch, getState) => {
+  const { as, importId } = choices;
+  const state = getState();
+  const part = as === 'gifts' ? 'entries' : 'pledges';
+  if (selectBook(state, eventId)[part].some((record) => record.importId === importId)) return null;
+  const rows = withIds(state, eventId, part, gifts);
+  if (as === 'gifts') {
+    const entries = rows.map(entryMaker(state, eventId, choices));
+    return dispatch(
+      queuedInParts('importGifts', entries, (some) => ({ eventId, gifts: pack(some) })),
+    );
+  }
+  const pledges = rows.map(({ id, contributorName, contributorPhone, amountPesewas, from }) => ({
+    id,
+    contributorName,
+    contributorPhone,
+    amountPesewas,
+    from,
+  }));
+  return dispatch(addPledges({ eventId, kind: as, importId, pledges }));
+};
+
+/** Voids all that still stands of one of `selectImports`. */
+export const voidImport = (eventId, { part, ids }, reason) =>
+  (part === 'entries' ? voidContributions : voidPledges)({ eventId, ids, reason });

@@ -1,0 +1,39 @@
+// Levies and pledges. All but reminders work with no signal. Inputs are those in
+// functions/domain/actions.js, with lists that are not yet packed or split.
+
+import { parse } from '../../../functions/domain/fields';
+import { pack } from '../../../functions/domain/packing';
+import { schemas } from '../../../functions/domain/schemas';
+import { queueAll, queuedAction, queuedInParts } from '../queue/operations';
+import { serverActionOnceSynced } from '../sync/operations';
+
+export const notePledge = queuedAction('notePledge');
+export const linkPayment = queuedAction('linkPayment');
+
+// A payment that is still on this phone would otherwise be asked for again.
+export const sendReminders = serverActionOnceSynced('sendReminders');
+
+export const addPledges = ({ pledges, ...input }) =>
+  queuedInParts('addPledges', pledges, (some) => ({ ...input, pledges: pack(some) }));
+
+export const voidPledges = ({ ids, ...input }) =>
+  queuedInParts('voidPledges', ids, (some) => ({ ...input, ids: some }));
+
+/**
+ * Turns what each still has to pay of a deficit into a levy. The shares then go, since each payment
+ * would change the deficit that they divide.
+ */
+export const levyShares =
+  (eventId, shares) =>
+  (dispatch, getState, { newId }) => {
+    const levies = shares
+      .filter(({ due }) => due < 0)
+      .map(({ name, due }) => parse(schemas.pledge, { contributorName: name, amountPesewas: -due }))
+      .map((levy) => ({ ...levy, id: newId() }));
+    return dispatch(
+      queueAll([
+        ['addPledges', { eventId, kind: 'levy', pledges: pack(levies) }],
+        ['setShares', { eventId, shares: [] }],
+      ]),
+    );
+  };
