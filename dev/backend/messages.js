@@ -1,6 +1,8 @@
-// What the stand-in gateway has sent. A file, since each emulated function is a process of its own.
+// What the stand-in gateway has sent, and the numbers for which it is down. Files, since each
+// emulated function is a process of its own.
 
-const { appendFileSync, readFileSync, writeFileSync } = require('node:fs');
+const { appendFileSync, existsSync, readFileSync, rmSync, writeFileSync } = require('node:fs');
+const { toE164 } = require('../../functions/domain/phone');
 const { localPath } = require('./local');
 
 const file = () => localPath('messages.jsonl');
@@ -20,4 +22,15 @@ const readMessages = () =>
 
 const clearMessages = () => writeFileSync(file(), '');
 
-module.exports = { clearMessages, keepMessage, readMessages };
+const outageFile = (to) => localPath(`outage${to}`);
+
+const isDownFor = (to) => existsSync(outageFile(to));
+
+/** Only these numbers are affected, so other tests can run meanwhile. Gives a function that ends it. */
+function startOutage(numbers) {
+  const files = numbers.map((number) => outageFile(toE164(number)));
+  files.forEach((each) => writeFileSync(each, ''));
+  return () => files.forEach((each) => rmSync(each, { force: true }));
+}
+
+module.exports = { clearMessages, isDownFor, keepMessage, readMessages, startOutage };

@@ -215,6 +215,12 @@ class Phone {
     return this.id('receipt-number').textContent();
   }
 
+  /** On a receipt, takes one way of putting it right, such as Void or Report and re-enter. */
+  async putRight(way) {
+    await this.tap(/^(Void or correct|A mistake\?)$/);
+    await this.page.getByRole('dialog').getByText(way, { exact: true }).click();
+  }
+
   /** Gives the reason that a dialog asks for. */
   async giveReason(reason, button) {
     await this.fill({ Reason: reason });

@@ -4,7 +4,7 @@ const { onRequest } = require('firebase-functions/https');
 const { REGION } = require('../../functions/domain/region');
 const { createFunctions } = require('../../functions/src/createFunctions');
 const { APP_URL } = require('../addresses');
-const { keepMessage, readMessages } = require('../backend/messages');
+const { isDownFor, keepMessage, readMessages } = require('../backend/messages');
 const { devSettings } = require('../backend/settings');
 const { createFakeGateway } = require('../standIns/gateway');
 
@@ -12,7 +12,7 @@ module.exports = {
   ...createFunctions({
     setUp: () => ({
       settings: devSettings(),
-      gateway: createFakeGateway(keepMessage),
+      gateway: createFakeGateway(keepMessage, isDownFor),
       // No real person's data is here, so a fault is shown whole.
       reportError: console.error,
     }),

@@ -95,7 +95,7 @@ test('Check 6: agent role limits', async ({ funeral, newPhone }) => {
   await agent.tap('Record');
   await agent.save('Kofi Mensah', '50');
   await agent.receiptNumber();
-  await expect(agent.button('Report a mistake')).toBeVisible();
+  await expect(agent.button('A mistake?')).toBeVisible();
   await expect(agent.button(/void|settings/i)).toHaveCount(0);
 });
 
@@ -104,7 +104,8 @@ test('Check 7: voiding', async ({ funeral, world, browser }) => {
   const [id] = await world.record(funeral.eventId, funeral.agent, gifts);
   const phone = await funeral.open();
   await expect(phone.id('total')).toHaveText('GHS 70.00');
-  await phone.tap(/^Kofi Mensah/, 'Void');
+  await phone.tap(/^Kofi Mensah/);
+  await phone.putRight('Void');
   await phone.giveReason('no', 'Void entry');
   await phone.sees('Use at least 5 characters.');
   await phone.giveReason('wrong amount', 'Void entry');
