@@ -10,6 +10,7 @@ export default function Strip(row) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
+      testID="strip"
     >
       <Stack row {...row} />
     </ScrollView>

@@ -17,6 +17,8 @@ export async function look(phone, name, ...words) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   const spilling = await page.evaluate(() =>
     [...document.querySelectorAll('[dir], input')]
+      // A strip scrolls sideways, so only its frame must fit.
+      .map((each) => each.closest('[data-testid="strip"]') ?? each)
       .filter(
         (each) => each.checkVisibility() && each.getBoundingClientRect().right > innerWidth + 1,
       )
