@@ -27,11 +27,23 @@ jest.mock('firebase/auth', () => ({
 const never = () => new Promise(() => {});
 const nothing = async () => null;
 
-const DEVICE = {
-  notifier: { cancel: nothing, clear: nothing },
-  sharing: { clear: nothing },
-  bluetooth: {},
-};
+export const PRINTER = { address: '00:11:22:33:44:55', name: 'POS-58' };
+
+/** A printer and a share sheet, which add to these lists. */
+const outputsTo = (slips, shared) => ({
+  bluetooth: {
+    supported: true,
+    requestPermission: async () => true,
+    isOn: async () => true,
+    paired: async () => [PRINTER],
+    write: async (address, base64) => void slips.push(atob(base64)),
+  },
+  sharing: {
+    clear: nothing,
+    shareCsv: async (file) => void shared.push(file),
+    sharePdf: async (file) => void shared.push(file),
+  },
+});
 
 const wrapEach = (service, wrap) =>
   Object.fromEntries(Object.entries(service).map(([name, step]) => [name, wrap(step)]));
@@ -54,6 +66,8 @@ export async function createPhone(world, person, stored) {
   const secrets = new Map();
   const callsByLife = [];
   const late = [];
+  const slips = [];
+  const shared = [];
   let fault = null;
   let life;
 
@@ -84,7 +98,8 @@ export async function createPhone(world, person, stored) {
     },
   };
   const device = {
-    ...DEVICE,
+    ...outputsTo(slips, shared),
+    notifier: { cancel: nothing, clear: nothing },
     backgroundTask: { setWanted: async (wanted) => void (phone.wantsWaking = wanted) },
     biometrics: { authenticate: async () => true },
     screenGuard: { set: async (hidden) => void (phone.isGuarded = hidden) },
@@ -149,6 +164,10 @@ export async function createPhone(world, person, stored) {
   const phone = {
     person,
     disk,
+    device,
+    /** The text of each slip that it printed, and each file that it shared. */
+    slips,
+    shared,
     clockError: 0,
     /** If set, `(send, { url, options })` carries every request in place of the faults. */
     carry: null,

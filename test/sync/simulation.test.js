@@ -2,7 +2,7 @@
 
 import { ACTIONS } from '../../functions/domain/actions';
 import { simulate } from '../support/simulation';
-import { QUEUED } from '../support/simulation/acts';
+import { QUEUED } from '../support/simulation/inputs';
 
 test('the simulation uses every action that has an effect', () => {
   const withEffects = Object.keys(ACTIONS).filter((name) => ACTIONS[name].effect);

@@ -1,10 +1,13 @@
 // A funeral at which everything goes wrong. A seed gives a story; the books must survive it.
 
 import * as fc from 'fast-check';
+import { moveOfHandover } from '../../../functions/domain/accounts/fromFormat1';
+import { changeBook } from '../../../functions/src/book/change';
 import { createPhone } from '../phone';
 import { isolatedWorld, setScene } from '../server';
-import { QUEUED, actsOn } from './acts';
+import { actsOn } from './acts';
 import { checkEnd, checkMoment } from './checks';
+import { QUEUED } from './inputs';
 
 const weighted = (weights) =>
   fc.oneof(
@@ -16,14 +19,18 @@ const step = fc.record({
     ...Object.fromEntries(Object.keys(QUEUED).map((type) => [type, 2])),
     recordContribution: 12,
     answerVoidRequest: 7,
+    admitContribution: 4,
+    recordMove: 6,
+    answerMove: 4,
+    sameSource: 4,
     correct: 10,
     reenter: 3,
     rush: 1,
     markRead: 1,
-    sync: 10,
-    refresh: 8,
-    goodSignal: 4,
-    triggers: 5,
+    sync: 15,
+    refresh: 11,
+    goodSignal: 6,
+    triggers: 7,
     late: 3,
     restart: 1,
     signOutAndIn: 2,
@@ -46,6 +53,16 @@ const step = fc.record({
 
 const story = fc.array(step, { minLength: 70, maxLength: 90 });
 
+/** Only format 1 left moves with a pocket that is not stated. */
+function addUnstatedMove(world, eventId, { uid }) {
+  const handover = { collectorId: uid, recordedById: uid, amountPesewas: 99, status: 'confirmed' };
+  const move = moveOfHandover({ ...handover, createdAt: Date.now() });
+  return changeBook(world.ctx, eventId, (book) => void book.put('moves', 'old', move));
+}
+
+// Saved before the story begins, so that there is something to pay, reprice and void.
+const OPENING = ['recordExpense', 'addPledges', 'recordMove'];
+
 async function play(steps) {
   const world = isolatedWorld();
   try {
@@ -56,9 +73,11 @@ async function play(steps) {
     const phones = await Promise.all(
       [organiser, treasurer, agent, announcer].map((person) => createPhone(world, person)),
     );
+    await addUnstatedMove(world, eventId, organiser);
     await Promise.all(phones.map((phone) => phone.open(eventId)));
     const funeral = { world, eventId, phones, saved: [], began: Date.now() };
     const acts = actsOn(funeral);
+    for (const act of OPENING) await acts[act]({ phone: phones[0], picks: steps[0].picks });
     for (const { act, who, racing, ...given } of steps) {
       const race = racing === 'yes' && act !== 'triggers' && acts.triggers(given);
       await Promise.all([acts[act]({ ...given, phone: phones[who] }), race]);
