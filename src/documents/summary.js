@@ -7,7 +7,7 @@ import { pledgeListOf } from '../../functions/domain/pledges';
 import { formatDateTime } from '../../functions/domain/time';
 import { dotted } from '../utils/dotted';
 
-const DEBTS = { lender: 'Loan or own money', expense: 'Expense', recipient: 'Their own gifts' };
+const DEBTS = { lender: 'Loan or own money', recipient: 'Their own gifts' };
 
 function pocketRow(pocket) {
   const { name, pesewas, cheques, foreign } = pocket;
@@ -16,7 +16,7 @@ function pocketRow(pocket) {
     return !isNothing(sum) && `${describeSum(sum)} ${words}`;
   };
   const note = dotted(
-    pesewas < cheques && 'Below zero',
+    Math.min(pesewas - cheques, cheques, ...Object.values(foreign)) < 0 && 'Below zero',
     cheques && `${formatMoney(cheques)} in cheques`,
     ...describeForeign(foreign).map((notes) => `and ${notes}`),
     unagreed('disputed', 'disputed'),
@@ -39,7 +39,8 @@ function shareRow({ name, share, part, due }) {
   const left = due
     ? `${formatMoney(Math.abs(due))} to ${due < 0 ? 'pay in' : 'be paid'}`
     : 'settled';
-  return { name, pesewas: Math.abs(part), note: `Share ${share} · ${left}` };
+  const progress = due !== part && left;
+  return { name, pesewas: Math.abs(part), note: `Share ${share} · ${left}`, progress };
 }
 
 function draftNote(books) {
@@ -50,9 +51,10 @@ function draftNote(books) {
 
 /**
  * @param {{ books: object[], isDraft?: boolean }} source each book has its `event`
- * @returns {{ accounts: object, pledges: object, draft: ?string, figures: [label, pesewas][], steps, held, belowZero,
- *   owed, overpaid, shares, toCome }} the last seven are `{ title, rows }`, and a row is `{ name, pesewas,
- *   foreign?, note? }`. What is below zero is listed apart, so that it never hides what another holds.
+ * @returns {{ accounts: object, pledges: object, draft: ?string, figures: [label, pesewas][], steps,
+ *   held, belowZero, owed, overpaid, shares, toCome }} the last seven are `{ title, rows }`, and a row
+ *   is `{ name, pesewas, foreign?, note? }`. A share has its `progress` once any of it is paid. What is
+ *   below zero is listed apart, so that it never hides what another holds.
  */
 export function summarise({ books, isDraft }) {
   const accounts = accountsOf(books);
@@ -76,7 +78,7 @@ export function summarise({ books, isDraft }) {
       ['Still owed', owed],
       [result, Math.abs(surplus)],
     ],
-    steps: { title: `How the ${result.toLowerCase()} is reached`, rows: steps },
+    steps: { title: `How the ${result.toLowerCase()} is reached`, rows: steps, result },
     held: { title: 'Who holds the money', rows: pockets.filter(({ pesewas }) => pesewas >= 0) },
     belowZero: {
       title: 'Gave out more than they held',

@@ -7,16 +7,16 @@ import { formatDateTime } from '../../functions/domain/time';
 import { unsettledIn } from './statement/remarks';
 import { listsOf, summarise } from './summary';
 
+const lineOf = (row) =>
+  `• ${row.name}: ${describeSum(row)}${row.progress ? ` (${row.progress})` : ''}`;
+
 /** @param {{ books: object[], madeAt: number, isDraft?: boolean }} source */
 export function summaryText(source) {
   const summary = summarise(source);
   const paragraphs = [
     [summary.accounts.event.name, `Accounts as of ${formatDateTime(source.madeAt)}`, summary.draft],
     summary.figures.map(([label, pesewas]) => `${label}: ${formatMoney(pesewas)}`),
-    ...listsOf(summary).map(({ title, rows }) => [
-      title.toUpperCase(),
-      ...rows.map((row) => `• ${row.name}: ${describeSum(row)}`),
-    ]),
+    ...listsOf(summary).map(({ title, rows }) => [title.toUpperCase(), ...rows.map(lineOf)]),
     unsettledIn(source),
   ];
   return paragraphs

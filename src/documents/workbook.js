@@ -10,14 +10,21 @@ import { listsOf, summarise } from './summary';
 
 const MINUTE_MS = 60_000;
 
+// The indent keeps a figure off the text in the next column.
+const [LEFT, RIGHT] = [{ align: 'left' }, { align: 'right', indent: 1 }];
+
+// Without a named typeface, bold cells get another one than the rest.
+const FONT = { fontFamily: 'Calibri', fontSize: 11 };
+
 const CELLS = {
   text: (words) => ({ type: String, value: cleanText(words), format: '@' }),
-  money: (hundredths) => ({ type: Number, value: hundredths / 100, format: '#,##0.00' }),
-  day: (when) => ({ type: Date, value: new Date(toDay(when)), format: 'd mmm yyyy' }),
+  money: (hundredths) => ({ type: Number, value: hundredths / 100, format: '#,##0.00', ...RIGHT }),
+  day: (when) => ({ type: Date, value: new Date(toDay(when)), format: 'd mmm yyyy', ...LEFT }),
   time: (ms) => ({
     type: Number,
     value: ((ms % DAY_MS) - (ms % MINUTE_MS)) / DAY_MS,
     format: 'hh:mm',
+    ...LEFT,
   }),
 };
 
@@ -28,7 +35,7 @@ const NARROWEST = 13;
 const WIDEST = 40;
 
 function listSheet(sheet, event, columns, rows) {
-  const widths = columns.map(({ header }) => Math.max(NARROWEST, header.length + 2));
+  const widths = columns.map(({ header }) => Math.max(NARROWEST, header.length + 4));
   const cellsOf = (row) =>
     columns.map(({ type, read }, at) => {
       const value = read(row, event);
@@ -37,7 +44,7 @@ function listSheet(sheet, event, columns, rows) {
     });
   const headings = columns.map(({ header, type }) => ({
     ...heading(header),
-    align: type === 'text' ? 'left' : 'right',
+    ...(type === 'money' ? RIGHT : LEFT),
   }));
   const data = [headings, ...rows.map(cellsOf)];
   return { sheet, data, columns: widths.map((width) => ({ width })), stickyRowsCount: 1 };
@@ -88,6 +95,6 @@ export async function workbookBytes(source) {
   ].map(([sheet, columns, rows]) => listSheet(sheet, event, [...columns, ...occasion], rows));
   const { rows: pledges } = summary.pledges;
   if (pledges.length) lists.push(listSheet('Levies', event, PLEDGE_COLUMNS, pledges));
-  const file = writeExcelFile([summarySheet(source, summary), ...lists]);
+  const file = writeExcelFile([summarySheet(source, summary), ...lists], FONT);
   return new Uint8Array(await file.toArrayBuffer());
 }

@@ -24,6 +24,8 @@ export function entryTables(event, entries, requests) {
     entries.filter((entry) => entry.status === 'recorded' && entry.kind === kind);
   const withStatus = (status) => entries.filter((entry) => entry.status === status);
 
+  const entered = (entry) =>
+    entry.givenOn && entry.enteredAt && `Entered ${formatDate(entry.enteredAt)}`;
   const replaces = (entry) => entry.replacesNo && `Replaces ${entry.replacesNo}`;
   const replacedBy = (entry) => entry.replacedByNo && `Replaced by ${entry.replacedByNo}`;
   const queried = (entry) => hasOpenRequest(entry) && 'REQUEST OPEN';
@@ -49,7 +51,7 @@ export function entryTables(event, entries, requests) {
         'Contributor',
         24,
         (entry) => entry.contributorName,
-        (entry) => dotted(entry.from, replaces(entry), queried(entry)),
+        (entry) => dotted(entry.from, entered(entry), replaces(entry), queried(entry)),
       ),
       words('Collector', 17, (entry) => memberName(event, entry.collectorId)),
       ...columns,

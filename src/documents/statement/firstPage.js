@@ -20,25 +20,36 @@ function describeEvents(events) {
   return dotted(honoree && `In honour of ${honoree}`, formatDate(date), venue);
 }
 
+/** As much of some bands as fits: how many rows of each table are `shown`, and the tables `cut`. */
+function layOut(title, lines, tables) {
+  const bands = tables.map(fitBand).filter(({ length }) => length);
+  const shown = rowsThatFit({ title, lines, bands });
+  const cut = bands.flatMap((band, at) =>
+    band.filter((table, place) => shown[at][place] < table.rows.length),
+  );
+  return { bands, shown, cut };
+}
+
 /**
- * `figures` are `[label, pesewas]`, `bands` are rows of tables, and the other lists are of text. A
- * `draft` says so in that sentence, and is not for signing.
+ * `figures` are `[label, pesewas]`, `bands` are rows of tables, and the other lists are of text. The
+ * `extras` are a last band, if there is room for it. A `draft` says so in that sentence, and is not
+ * for signing.
+ * @returns {{ html: object, leftOut: object[] }}
  */
 export function firstPage(page) {
   const { title, events, madeAt, draft, heading, figures, remarks, warnings, signers } = page;
   const about = describeEvents(events);
   const made = `Made with Nkae from the books as they stood on ${formatDateTime(madeAt)} GMT.`;
-  const bands = page.bands.map(fitBand).filter(({ length }) => length);
-  const shown = rowsThatFit({ title, lines: [heading, about, ...remarks, ...warnings], bands });
+  const lines = [heading, about, ...remarks, ...warnings];
+  const whole = layOut(title, lines, [...page.bands, page.extras]);
+  const leftOut = whole.cut.length ? page.extras : [];
+  const { bands, shown, cut } = leftOut.length ? layOut(title, lines, page.bands) : whole;
   const bandHtml = (band, at) =>
     markup`<div class="band">${band.map((table, place) => briefTableHtml(table, shown[at][place]))}</div>`;
-  const overleaf = bands.flatMap((band, at) =>
-    band.filter((table, place) => shown[at][place] < table.rows.length),
-  );
   const signing = markup`<p>${made} We have examined this statement and accept it.</p>
   <div class="band signatures">${signers.map(signatureHtml)}</div>`;
 
-  return markup`<article>
+  const html = markup`<article>
 ${draft && markup`<p class="draft">${draft}</p>`}
 <header><p class="label">${heading}</p><h1>${title}</h1><p>${about}</p></header>
 <div class="figures">${figures.map(figureHtml)}</div>
@@ -47,5 +58,6 @@ ${warnings.map((warning) => markup`<p class="warning">${warning}</p>`)}
 ${bands.map(bandHtml)}
 <footer class="whole">${draft ? markup`<p>${made}</p>` : signing}</footer>
 </article>
-${overleaf.map((table) => fullTableHtml({ ...table, title: `${table.title}: the full list` }))}`;
+${cut.map((table) => fullTableHtml({ ...table, title: `${table.title}: the full list` }))}`;
+  return { html, leftOut };
 }

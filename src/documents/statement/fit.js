@@ -53,20 +53,35 @@ const LONGEST_WORD = 20;
 // The estimate of a word's width can be this far out, in a wider typeface.
 const SPARE = 1.2;
 
+/** The width of the longest word in some texts. A line can end after a hyphen. */
+function widestWord(texts, { letter }) {
+  const words = [...new Set(texts)].flatMap((text) => (text || '').match(/[^ -]+-?/g) ?? []);
+  const letters = words.reduce((most, word) => Math.max(most, lettersIn(word)), 0);
+  return Math.min(letters, LONGEST_WORD) * letter * SPARE;
+}
+
 /** The share of a table's width that a column needs for its longest word. */
 function needOf(column, rows, tableWidth) {
   if (!wraps(column)) return column.width;
-  const texts = new Set(rows.map((row) => column.text(row) ?? ''));
-  const words = [...texts, column.head].flatMap((text) => text.split(' '));
-  const letters = words.reduce((most, word) => Math.max(most, lettersIn(word)), 0);
-  return (
-    (100 * (Math.min(letters, LONGEST_WORD) * TYPE.text.letter * SPARE + CELL_GAP)) / tableWidth
+  const { head, text, note } = column;
+  const widest = Math.max(
+    widestWord([head, ...rows.map(text)], TYPE.text),
+    widestWord(note ? rows.map(note) : [], TYPE.note),
   );
+  return (100 * (widest + CELL_GAP)) / tableWidth;
+}
+
+/** The columns that have something in them, sharing the whole width. */
+function filledColumns({ columns, rows }) {
+  const filled = columns.filter(({ text, note }) => rows.some((row) => text(row) || note?.(row)));
+  const scale = 100 / sum(filled.map(({ width }) => width));
+  return filled.map((column) => ({ ...column, width: column.width * scale }));
 }
 
 /** Widens each column that is too narrow for a word, at the cost of those with room to spare. */
-function fitColumns({ columns, rows }, tableWidth) {
-  const needs = columns.map((column) => needOf(column, rows, tableWidth));
+function fitColumns(table, tableWidth) {
+  const columns = filledColumns(table);
+  const needs = columns.map((column) => needOf(column, table.rows, tableWidth));
   const gaps = columns.map(({ width }, at) => needs[at] - width);
   const [wanted, spare] = [1, -1].map((sign) => sum(gaps.map((gap) => Math.max(0, sign * gap))));
   const moved = Math.min(wanted, spare);
@@ -96,7 +111,8 @@ const rowEnds = (band) =>
  */
 export function rowsThatFit({ title, lines, bands }) {
   const prose = sum(lines.map((line) => heightOf(line, PAGE_WIDTH, TYPE.text)));
-  const room = ROOM.firstPage - heightOf(title, PAGE_WIDTH, TYPE.title) - prose;
+  const headings = heightOf(title, PAGE_WIDTH, TYPE.title) + bands.length * ROOM.band;
+  const room = ROOM.firstPage - headings - prose;
   const ends = bands.map(rowEnds);
   const heights = ends.map((band) => Math.max(0, ...band.flatMap((rows) => rows.slice(-1))));
 

@@ -1,5 +1,6 @@
 // The statement of accounts: a page to sign, and then every record behind its figures.
 
+import { describeForeign, totalOf } from '../../../functions/domain/accounts/sums';
 import { counts } from '../../../functions/domain/entry';
 import { markup } from '../../../functions/domain/html';
 import { formatMoney } from '../../../functions/domain/money';
@@ -35,9 +36,10 @@ function forEveryone({ books }, summary, subtotal) {
     bands: [
       [held, owed].map(summaryTable),
       [belowZero, overpaid].map(summaryTable),
-      [steps, shares].map(summaryTable),
-      ['byGivenTo', 'byMethod', books.length > 1 ? 'byOccasion' : 'byDay'].map(subtotal),
+      // A lone step is the total raised, which the remarks give.
+      [...(steps.rows.length > 1 ? [steps] : []), shares].map(summaryTable),
     ],
+    extras: ['byGivenTo', 'byMethod', books.length > 1 ? 'byOccasion' : 'byDay'].map(subtotal),
     signers: ['Head of the family', 'Organiser', 'Witness'],
     tables: [
       expenseTable(accounts.event, expenseRows(accounts)),
@@ -46,6 +48,20 @@ function forEveryone({ books }, summary, subtotal) {
       subtotal('byCollector'),
     ],
   };
+}
+
+/** What became of the foreign notes that a recipient keeps, which their figures in cedis leave out. */
+function notesOf(account) {
+  if (!account) return [];
+  const changes = account.lines.filter(({ move, side, isVoid }) => move && !side && !isVoid);
+  const { pesewas, foreign } = totalOf(changes);
+  const [changed, owed] = [foreign, account.owed.foreign].map((notes) =>
+    describeForeign(notes).join(' and '),
+  );
+  return [
+    changed && `${changed} of their notes became ${formatMoney(-pesewas)}, which is theirs too.`,
+    owed && `Also still owed to them: ${owed}.`,
+  ].filter(Boolean);
 }
 
 function forRecipient({ recipient }, { accounts }, subtotal, totals) {
@@ -59,9 +75,10 @@ function forRecipient({ recipient }, { accounts }, subtotal, totals) {
       ['Total given', totals.totalPesewas],
       ...(account ? [['Still owed to them', account.owed.pesewas]] : []),
     ],
-    remarks: ['Receipt numbers skip those of gifts to others.'],
+    remarks: [...notesOf(account), 'Receipt numbers skip those of gifts to others.'],
     warnings: [],
     bands: [['byCollector', 'byMethod', 'byDay'].map(subtotal)],
+    extras: [],
     signers: ['Recipient', 'Organiser', 'Witness'],
     tables: [moveTable(accounts.event, payments)],
   };
@@ -102,10 +119,11 @@ export function statementHtml(source) {
     remarks: [...remarksOn(totals), ...remarks],
     warnings: [...unsettledIn(source), ...warnings],
   });
+  const lists = entryTables(event, entries, doubtsIn(source).requests);
   const rest =
     !firstPageOnly &&
-    markup`${[...tables, ...entryTables(event, entries, doubtsIn(source).requests)].map(fullTableHtml)}
+    markup`${[...tables, ...first.leftOut, ...lists].map(fullTableHtml)}
 ${listHtml('Phones not heard from, and when each last synced', unheardIn(source).map(lastHeard))}`;
   const title = `${page.heading}: ${event.name}`;
-  return printPage({ title, style: styleOf(source.isDraft), body: markup`${first}${rest}` });
+  return printPage({ title, style: styleOf(source.isDraft), body: markup`${first.html}${rest}` });
 }

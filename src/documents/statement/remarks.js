@@ -9,9 +9,9 @@ import { formatDateTime } from '../../../functions/domain/time';
 import { sumPesewas } from '../../../functions/domain/totals';
 import { countOf } from './wording';
 
-/** The total in words, and what lies outside it. */
+/** The total in figures and words, and what lies outside it. */
 export function remarksOn(summary) {
-  const { contributionCount, contributorCount, inKindCount, voidCount } = summary;
+  const { totalPesewas, contributionCount, contributorCount, inKindCount, voidCount } = summary;
   const outside = [
     inKindCount && countOf(inKindCount, 'gift in kind', 'gifts in kind'),
     ...summary.foreign.map(({ key, amount }) => formatMoney(amount, key)),
@@ -19,9 +19,9 @@ export function remarksOn(summary) {
   ].filter(Boolean);
   const givers = `${countOf(contributionCount, 'contribution')} from ${countOf(contributorCount, 'contributor')}`;
   return [
-    `${givers}: ${pesewasInWords(summary.totalPesewas)}.`,
-    outside.length && `Not in the total: ${outside.join('; ')}.`,
-  ].filter(Boolean);
+    `Total raised: ${formatMoney(totalPesewas)} (${pesewasInWords(totalPesewas)}).`,
+    outside.length ? `${givers}. Not in the total: ${outside.join('; ')}.` : `${givers}.`,
+  ];
 }
 
 // The first page has room for only so many names and numbers.

@@ -58,11 +58,11 @@ const gridHtml = (title, columns, rows, lastRows) => markup`<h2>${title}</h2><ta
 <tbody>${rows.map((row) => bodyRow(columns, row))}${lastRows}</tbody></table>`;
 
 /** A table on the first page: its first `shown` rows, and any others summed in one line. */
-export function briefTableHtml({ title, columns, rows }, shown) {
+export function briefTableHtml({ title, columns, rows, result = 'Total' }, shown) {
   const others = rows.slice(shown);
   const lastRows = [
     sumRow('others', `${formatCount(others.length)} more, overleaf`, columns, others),
-    sumRow('total', 'Total', columns, rows),
+    sumRow('total', result, columns, rows),
   ];
   return markup`<section>${gridHtml(title, columns, rows.slice(0, shown), lastRows)}</section>`;
 }
