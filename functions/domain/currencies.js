@@ -36,7 +36,7 @@ const FOREIGN_SIGN = `(?:${CURRENCIES.map((code) => `${NOTES[code][1]}|${code}`)
 
 const SIGNS = CURRENCIES.map((code) => {
   const sign = `(?:${NOTES[code][1]}|${code})`;
-  return [code, new RegExp(`^${sign} ?(?=\\d)|(?<=\\d) ?${sign}$`, 'gi')];
+  return [code, new RegExp(`^(?:${sign} ?){1,2}(?=\\d)|(?<=\\d) ?${sign}$`, 'gi')];
 });
 
 /** Typed text without one currency's sign or name. Another's is left, to be refused. */
@@ -50,7 +50,10 @@ const currenciesIn = (text) =>
 
 /** The currency that text such as `£100` names, or null. A bare `$` is the US dollar. */
 function currencyIn(text) {
-  const named = currenciesIn(text);
+  const all = currenciesIn(text);
+  // Of `$20 CAD`, only one currency accounts for both signs.
+  const left = all.map((code) => withoutSign(text, code).length);
+  const named = all.filter((_, at) => left[at] === Math.min(...left));
   return named.length === 1 || named[0] === 'USD' ? named[0] : null;
 }
 

@@ -45,7 +45,9 @@ const newPassword = field(readPassword(LIMITS.passwordMin));
 
 const giftAmount = field(readPesewas(LIMITS.pesewas));
 
-const PERSON = /^(?:\d{1,4}[.)] ?|[-*•] ?)?(.*?)[ ,:;–-]*(\+?\d[\d ()-]{5,})?$/;
+// A number or a bullet, a name, and a phone. Years, as in Old Students 1990-95, belong to the name.
+const PERSON =
+  /^(?:\d{1,4}[.)] ?|[-*•] ?)?(\D*(?:19|20)\d\d(?: ?[-–/] ?(?:(?:19|20)\d\d|\d\d))?\b\)?|.*?)[ ,:;–-]*(\(?\+?\d[\d ()-]{5,})?$/;
 
 /** `[{ contributorName, contributorPhone }]` from a name on each line, with or without a phone. */
 function readPeople(text) {
@@ -57,7 +59,7 @@ function readPeople(text) {
       if (!typed && !phone) return [];
       return {
         contributorName: readName(LIMITS.name)(typed),
-        contributorPhone: phone && toE164(phone),
+        contributorPhone: phone && toE164(phone.replace(/^\((.*)\)$/, '$1')),
       };
     } catch (error) {
       throw error instanceof Refusal ? new Refusal('line-unreadable', { line: at + 1 }) : error;

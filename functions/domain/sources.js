@@ -4,21 +4,27 @@
 const { provisionalNumber } = require('./entry');
 const { readProvisionalNumber, squeeze } = require('./receiptNumbers');
 const { ensure } = require('./refusal');
+const { cleanText } = require('./text');
 
-const LABELS = /^(?:FINANCIAL|TRANSACTION|TRANS|TXN|TRX|MOMO|REFERENCE|REF|ID|NO)+/;
-const PHONE = /^(?:0|233)[25]\d{8}$/;
+const WALLETS = 'MTN|TELECEL|VODAFONE|AIRTELTIGO|ATMONEY|MOMO|MOBILE|MONEY|CASH';
+const LABELS = new RegExp(
+  `^(?:${WALLETS}|FINANCIAL|TRANSACTION|TRANS|TXN|TRX|REFERENCE|REF|ID|NUMBER|NO)+`,
+);
+const PHONE = /^(?:0|233)?[25]\d{8}$/;
 const LEAF = /^(?:NO)?([A-Z]{0,3})0*(\d{1,9})$/;
 
 /** What a network or a bank calls a transfer, however it was typed. Null for any other reference. */
 function transactionIdOf(reference) {
   const id = typeof reference === 'string' ? squeeze(reference).replace(LABELS, '') : '';
-  const isId = id.length >= 9 && id.replace(/\D/g, '').length >= 6 && !/[A-Z]{5}/.test(id);
   // A spreadsheet drops the zeros that Telecel's ids start with.
-  return isId && !PHONE.test(id) ? id.replace(/^0+/, '') : null;
+  const bare = id.replace(/^0+/, '');
+  const isId = id.length >= 9 && bare.replace(/\D/g, '').length >= 6 && !/[A-Z]{5}/.test(id);
+  return isId && !PHONE.test(id) ? bare : null;
 }
 
 /** `12` or `B12` for a leaf of a paper book, or `P-1A2B3C4D` for a provisional slip. */
-function readPaperNumber(text) {
+function readPaperNumber(typed) {
+  const text = cleanText(typed);
   const slip = /^\s*P/i.test(text) && readProvisionalNumber(text.replace(/O/gi, '0'));
   if (slip) return slip;
   ensure(!/^\s*P-/i.test(text), 'slip-number-invalid');
@@ -39,6 +45,8 @@ const keysHeldBy = (entry) => [provisionalNumber(entry.id), ...sourcesOf(entry)]
 
 /** The key of an entry that was typed from this one's own slip. */
 const slipKeyOf = ({ id }) => `paper:${provisionalNumber(id)}`;
+
+const isSlipKey = (key) => key.startsWith('paper:P-');
 
 /** The keys of which any other entry of the same gift holds one. */
 const keysSoughtBy = (entry) => [
@@ -69,6 +77,7 @@ const nextPaperNumber = (paperNo) =>
   isSlipNumber(paperNo) ? 'P-' : paperNo.replace(/\d+$/, (digits) => Number(digits) + 1);
 
 module.exports = {
+  isSlipKey,
   isSlipNumber,
   keysHeldBy,
   keysSoughtBy,

@@ -42,6 +42,8 @@ const SAME_SOUNDS = [
   [/u/g, 'o'],
   [/(ey|ie|y)$/, 'i'],
   [/(.)\1+/g, '$1'],
+  // Agyapong and Agyepong, Muhammad and Mohammed.
+  [/(?<=[aeio].*)e(?=[^aeio])/g, 'a'],
 ];
 
 /** Equal for the usual spellings of one name. A day name's starts with `=`. */

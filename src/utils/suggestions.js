@@ -42,9 +42,12 @@ export function suggestTowns(gifts, typed) {
     const matches = latest(gifts, startsWords(typed, 'from'), ({ from }) => keyOf(from));
     return matches.map(({ from }) => from);
   }
-  const counts = new Map();
+  const towns = new Map();
   for (const { from, status } of gifts.slice(-LATELY).reverse()) {
-    if (from && status !== 'void') counts.set(from, (counts.get(from) ?? 0) + 1);
+    if (!from || status === 'void') continue;
+    if (!towns.has(keyOf(from))) towns.set(keyOf(from), { from, count: 0 });
+    towns.get(keyOf(from)).count += 1;
   }
-  return [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a)).slice(0, MOST);
+  const commonest = [...towns.values()].sort((a, b) => b.count - a.count);
+  return commonest.slice(0, MOST).map(({ from }) => from);
 }

@@ -53,10 +53,12 @@ function giftLines(gifts, keepers) {
 
 /** When a recipient's own notes are changed, they are owed the cedis in their place. */
 function ownersLines(move, keepers) {
-  const [currency] = Object.keys(move.foreign);
+  const [[currency, notes]] = Object.entries(move.foreign);
   const owners = move.owners ?? [];
   const amounts = owners.map(({ amount }) => amount);
-  return divide(move.arrivedPesewas, amounts)
+  const unowned = amounts.reduce((left, amount) => left - amount, notes);
+  return divide(move.arrivedPesewas, [...amounts, unowned])
+    .slice(0, -1)
     .map((pesewas, at) => ({
       id: `${move.id} ${at}`,
       party: recipientNamed(owners[at].name),

@@ -19,12 +19,23 @@ function notesByOwner({ gifts, pockets }, currency) {
   return [...owners].map(([name, amount]) => ({ name, amount })).filter(({ amount }) => amount > 0);
 }
 
-/** A move's `owners`: an amount of notes, taken from each of these owners in proportion. */
-function takenFrom(owners, amount) {
+const sumOf = (owners) => owners.reduce((sum, { amount }) => sum + amount, 0);
+
+function inProportion(owners, amount) {
   const weights = owners.map((owner) => owner.amount);
-  return divide(amount, weights)
+  return divide(Math.min(amount, sumOf(owners)), weights)
     .map((part, at) => ({ name: owners[at].name, amount: part }))
     .filter((owner) => owner.amount);
+}
+
+/**
+ * A move's `owners`: an amount of notes, taken in proportion from those who are `chosen` and then from
+ * the other owners. Nobody gives more than they have.
+ */
+function takenFrom(owners, amount, chosen = []) {
+  const first = inProportion(chosen, amount);
+  const others = owners.filter((owner) => !chosen.includes(owner));
+  return [...first, ...inProportion(others, amount - sumOf(first))];
 }
 
 module.exports = { notesByOwner, takenFrom };

@@ -28,7 +28,7 @@ export default function ChangeFormScreen({ route }) {
     const [[currency, amount] = []] = Object.entries(values.foreign ?? {});
     const all = notesByOwner(accounts, currency);
     const chosen = all.filter(({ name }) => `${currency} ${name}` === whose);
-    const owners = all.length ? takenFrom(chosen.length ? chosen : all, amount) : null;
+    const owners = all.length ? takenFrom(all, amount, chosen) : null;
     return recordMove({ ...subject, ...values, owners });
   }
   const blank = { from, foreign: {}, arrivedPesewas: '', to: from, date: today };
