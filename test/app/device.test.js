@@ -1,5 +1,7 @@
 // What the device adapters decide, with the phone's side stood in for.
 
+import { getStringAsync } from 'expo-clipboard';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as Notifications from 'expo-notifications';
@@ -9,12 +11,14 @@ import { NativeModules, PermissionsAndroid, Platform, Share } from 'react-native
 import Classic from 'react-native-bluetooth-classic';
 import { device } from '../../src/services/device';
 
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+jest.mock('expo-document-picker');
 jest.mock('expo-local-authentication');
 jest.mock('expo-notifications', () => require('./notificationsMock'));
 jest.mock('expo-print');
 jest.mock('expo-sharing');
 
-const { biometrics, bluetooth, notifier, sharing } = device;
+const { biometrics, bluetooth, clipboard, notifier, picker, sharing } = device;
 
 describe('biometrics', () => {
   test.each([
@@ -89,6 +93,12 @@ describe('sharing', () => {
     await sharing.shareCsv({ name: 'Ama.csv', text: '\ufeffɔ' });
     expect(lastShared().name).toBe('Ama.csv');
     expect([...(await lastShared().bytes())]).toEqual([0xef, 0xbb, 0xbf, 0xc9, 0x94]);
+  });
+
+  test('a workbook keeps its bytes, and is offered as Excel’s', async () => {
+    await sharing.shareWorkbook({ name: 'Ama.xlsx', bytes: Uint8Array.of(0x50, 0x4b, 0, 0xff) });
+    expect([...(await lastShared().bytes())]).toEqual([0x50, 0x4b, 0, 0xff]);
+    expect(shareAsync.mock.lastCall[1].mimeType).toMatch(/spreadsheetml.sheet$/);
   });
 
   test('an image is written as bytes', async () => {
@@ -171,6 +181,42 @@ describe('sharing', () => {
     printAsync.mockRejectedValueOnce(new Error('job failed'));
     await expect(sharing.printPage('<p>')).rejects.toThrow('job failed');
   });
+});
+
+describe('picker', () => {
+  function choose(text) {
+    const copy = new File(Paths.cache, 'picked');
+    copy.write(text);
+    getDocumentAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ name: 'Gifts.csv', uri: copy.uri }],
+    });
+    return copy;
+  }
+
+  test('gives a file’s own name and bytes, and deletes only the copy that it asked for', async () => {
+    const copy = choose('Aɔ');
+    const { name, bytes } = await picker.pickFile(3);
+    expect([name, [...bytes], copy.exists]).toEqual(['Gifts.csv', [0x41, 0xc9, 0x94], false]);
+    expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: true });
+  });
+
+  test('neither reads nor keeps a file that is too large', async () => {
+    const copy = choose('Kofi');
+    expect(await picker.pickFile(3)).toEqual({ name: 'Gifts.csv', bytes: null });
+    expect(copy.exists).toBe(false);
+  });
+
+  test('gives null when the user chooses none', async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+    expect(await picker.pickFile(3)).toBeNull();
+  });
+});
+
+test('the clipboard is read only when asked', async () => {
+  expect(getStringAsync).not.toHaveBeenCalled();
+  getStringAsync.mockResolvedValue('Kɔfi 200');
+  expect(await clipboard.readText()).toBe('Kɔfi 200');
 });
 
 describe('bluetooth', () => {

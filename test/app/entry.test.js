@@ -126,7 +126,8 @@ test('it unlocks, opens an event from storage, records, and prints through the r
   await act(async () => addEventListener.mock.lastCall[0]({ isConnected: true }));
   await waitFor(() => expect(fetch).toHaveBeenCalled(), { timeout: 60_000 });
   expect(getAuth().currentUser.uid).toBe(uid);
-  expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('outbox'))).toHaveLength(8);
+  // The stored queue's seven, the new gift, and that its slip was printed.
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('outbox'))).toHaveLength(9);
   expect(notificationAsync).toHaveBeenCalledTimes(1);
   expect(registerTaskAsync).toHaveBeenCalled();
   expect(captureException.mock.calls).toEqual([]);

@@ -1,5 +1,7 @@
 // Builders of an event's books, as the app holds them once the server has settled them.
 
+import { firstPaymentId } from '../../functions/domain/accounts/moves';
+import { handsOf, supplierOf } from '../../functions/domain/accounts/parties';
 import { FORMATS } from '../../functions/domain/formats';
 import { toHundredths } from '../../functions/domain/money';
 import { toE164 } from '../../functions/domain/phone';
@@ -9,12 +11,13 @@ import story from '../cases/funeral-day.json';
 
 export const PUBLIC_URL = 'https://nkae.example';
 export const MORNING = Date.UTC(2027, 0, 7, 9);
-const MINUTE = 60_000;
+export const DAY = '2027-01-07';
+export const MINUTE = 60_000;
 
 /** The user ids of the people in the funeral-day case. */
 export const PEOPLE = { organiser: 'organiser', 'agent A': 'agentA', 'agent B': 'agentB' };
 
-const idOf = (place) => `${place.toString(16).padStart(8, '0')}-0000-4000-8000-000000000000`;
+export const idOf = (place) => `${place.toString(16).padStart(8, '0')}-0000-4000-8000-000000000000`;
 const receiptNoOf = (seq) => `AMA-2027-${String(seq).padStart(5, '0')}`;
 
 /** With `nextSeq` from the totals, as the statement is given it. */
@@ -117,26 +120,59 @@ const BY_ORGANISER = {
   createdAt: MORNING,
 };
 
-export const aHandover = (overrides) => ({
+/** The two ends of a move. */
+export const BANK = { kind: 'bank' };
+export const MOBILE_MONEY = { kind: 'mobile_money' };
+export const [person, lender, recipient, sharer] = ['hands', 'lender', 'recipient', 'share'].map(
+  (kind) => (name) => ({ kind, name }),
+);
+
+/** GHS 50.00 in cash from agent A to the organiser. Its `status` is also the agent's answer. */
+export const aHandover = ({ collectorId = 'agentA', status = 'confirmed', ...overrides } = {}) => ({
   ...BY_ORGANISER,
   id: 'handover1',
-  collectorId: 'agentA',
+  from: handsOf(collectorId),
+  to: handsOf('organiser'),
   amountPesewas: 5000,
-  counted: null,
-  status: 'confirmed',
-  disputeReason: null,
+  date: DAY,
+  status,
+  answers: status === 'void' ? {} : { from: status },
   ...overrides,
 });
 
+/** An agreed price, with nothing paid. */
 export const anExpense = (overrides) => ({
   ...BY_ORGANISER,
   id: 'expense1',
   what: 'Canopies and chairs',
   amountPesewas: 2000,
-  date: '2027-01-07',
-  paidBy: 'Wɔfa Yaw',
+  date: DAY,
   status: 'recorded',
   ...overrides,
+});
+
+/** The organiser's payment of an expense in full, which is void if that is. */
+export const aPayment = ({ what, ...expense }, overrides) => ({
+  ...expense,
+  id: firstPaymentId(expense.id),
+  from: handsOf('organiser'),
+  to: supplierOf({ id: expense.id, what }),
+  status: expense.status === 'void' ? 'void' : 'confirmed',
+  answers: {},
+  ...overrides,
+});
+
+/** An event's whole book, with every phone just heard from. */
+export const aBook = ({ event = anEvent(), ...parts } = {}) => ({
+  event,
+  entries: [],
+  moves: [],
+  expenses: [],
+  plans: [],
+  pledges: [],
+  messages: [],
+  syncedAt: Object.fromEntries(Object.keys(event.roster).map((id) => [id, MORNING])),
+  ...parts,
 });
 
 /** The receipt of `anEntry(overrides)`. */
@@ -159,7 +195,7 @@ const FATES = {
   },
 };
 
-/** The funeral-day case as it stands at the end: `{ event, entries, handovers, expenses }`. */
+/** The funeral-day case's book, as it stands at the end. */
 export function funeralDay() {
   const entries = story.entries.map((told, at) =>
     anEntry({
@@ -198,5 +234,6 @@ export function funeralDay() {
   );
   const nextSeq = entries.filter((entry) => entry.receiptNo).length + 1;
   const event = anEvent({ status: 'closed', nextSeq });
-  return { event, entries, handovers, expenses };
+  const payments = expenses.map((expense) => aPayment(expense));
+  return aBook({ event, entries, expenses, moves: [...handovers, ...payments] });
 }

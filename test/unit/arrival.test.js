@@ -27,6 +27,7 @@ test.each([
   { contributorName: '🙏' },
   { note: 'a'.repeat(141) },
   { correctionReason: 'oops' },
+  { item: 'A goat' },
   inKind('A goat'),
   foreign('GBP', 10000),
 ])('%j is kept as it was receipted', (sent) => {
@@ -38,7 +39,7 @@ test.each([
   ['contributorPhone', 7],
   ['from', '\u200b'],
   ['replacesId', '../users/x'],
-  ['item', 'A goat'],
+  ['foreignCurrency', 'GBP'],
 ])('an optional %s of %j is dropped, and the gift stands', (name, value) => {
   expect(arrivalOf({ [name]: value })).toMatchObject({
     malformed: false,
@@ -76,7 +77,7 @@ test('the statement lists a malformed entry outside the total', () => {
     keptAsConflict({ contributorName: 7, amountPesewas: 'x', createdAt: null }),
   ];
   const { first, rest } = readStatement({ entries });
-  expect(first).toContain('Total raised\nGHS 0.00');
+  expect(first).toContain('Total raised: GHS 0.00');
   expect(first).toContain('2 open conflicts, with GHS 50.00 not in the total');
   expect(rest).toContain('GHS 0.00 | Its details did not pass');
 });

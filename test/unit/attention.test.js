@@ -15,7 +15,7 @@ import {
 const HOUR = 3_600_000;
 const NOTHING = { requests: [], doubles: [], conflicts: [], disputes: [], failedMessages: [] };
 
-const attention = (book) => attentionOf({ entries: [], handovers: [], messages: [], ...book });
+const attention = (book) => attentionOf({ entries: [], moves: [], messages: [], ...book });
 
 test('settled books need nothing', () => {
   expect(attention(funeralDay())).toEqual(NOTHING);
@@ -33,7 +33,7 @@ test('open requests, conflicts and disputes are each listed once', () => {
     aHandover({ status }),
   );
   expect(
-    attention({ entries: [proposal, corrected, doubted, declined, conflict], handovers }),
+    attention({ entries: [proposal, corrected, doubted, declined, conflict], moves: handovers }),
   ).toEqual({
     ...NOTHING,
     requests: [{ entry: corrected, proposal }, { entry: doubted }],

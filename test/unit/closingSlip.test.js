@@ -2,16 +2,21 @@
 
 import * as fc from 'fast-check';
 import { decodeSlip } from '../../dev/standIns/decodeSlip';
+import { handsOf } from '../../functions/domain/accounts/parties';
 import { LIMITS } from '../../functions/domain/limits';
 import { collectionsOf } from '../../functions/domain/reckoning';
 import { closingSlipHtml, describeClosing } from '../../src/documents/closingSlip';
 import { PAPER_COLUMNS, closingSlipBytes } from '../../src/documents/escpos';
 import {
+  BANK,
   MORNING,
+  aBook,
   aCorrection,
   aHandover,
+  aPayment,
   anEntry,
   anEvent,
+  anExpense,
   foreign,
   inKind,
   voided,
@@ -22,12 +27,12 @@ const EVENING = MORNING + 9 * 3_600_000;
 
 const unsynced = (start, fields) => anEntry({ id: `${start}-0000`, receiptSeq: null, ...fields });
 
-const slipOf = ({ entries = [], handovers = [], ...source }) =>
+const slipOf = ({ entries = [], moves = [], ...source }) =>
   describeClosing({
     event: anEvent(),
-    collections: collectionsOf({ entries, handovers }, 'agentA'),
+    collections: collectionsOf(aBook({ entries, moves }), 'agentA'),
     hasEntries: true,
-    hasHandovers: true,
+    hasMoves: true,
     checkedAt: MORNING,
     clock: { time: EVENING, source: null },
     ...source,
@@ -45,7 +50,7 @@ const DAY = {
     unsynced('0000000c', inKind('A goat')),
     unsynced('0000000d', voided('Entered twice')),
   ],
-  handovers: [
+  moves: [
     aHandover({ amountPesewas: 20000 }),
     aHandover({ amountPesewas: 3000, status: 'waiting' }),
     aHandover({ amountPesewas: 100, status: 'disputed' }),
@@ -75,6 +80,7 @@ describe('the figures', () => {
       ],
       inHand: ['Cash in hand', 'GHS 339.00'],
       notes: [
+        'Also in hand: GBP 100.00.',
         'GHS 30.00 of the handovers is not yet confirmed.',
         'GHS 1.00 of the handovers is disputed.',
         'Gifts that count until an organiser answers a request: 1.',
@@ -84,6 +90,30 @@ describe('the figures', () => {
       ],
       unsyncedTitle: 'Gifts only on this phone: 4',
     });
+  });
+
+  test('follow cash that was received or paid out, and keep cheques and notes apart', () => {
+    const [from, to] = ['organiser', 'agentA'].map(handsOf);
+    const slip = slipOf({
+      entries: [
+        anEntry({ amountPesewas: 90000 }),
+        anEntry({ receiptSeq: 2, amountPesewas: 70000, method: 'cheque' }),
+        anEntry({ receiptSeq: 3, ...foreign('GBP', 50000) }),
+      ],
+      moves: [
+        aHandover({ from, to, amountPesewas: 10000 }),
+        aPayment(anExpense({ amountPesewas: 40000 }), { from: to }),
+        aHandover({ to: BANK, amountPesewas: 5000, chequesPesewas: 20000 }),
+        aHandover({ amountPesewas: null, foreign: { GBP: 10000 } }),
+      ],
+    });
+    expect(slip.lines.slice(3)).toEqual([
+      ['Received', 'GHS 100.00'],
+      ['Handed over', 'GHS 50.00'],
+      ['Paid out', 'GHS 400.00'],
+    ]);
+    expect(slip.inHand).toEqual(['Cash in hand', 'GHS 550.00']);
+    expect(slip.notes[0]).toBe('Also in hand: GHS 500.00 in cheques, GBP 400.00.');
   });
 
   test('of an empty day are zero', () => {
@@ -97,16 +127,16 @@ describe('the figures', () => {
     });
   });
 
-  test('call more handed over than collected a surplus', () => {
-    expect(slipOf({ handovers: [aHandover()] }).inHand).toEqual([
-      'Surplus handed over',
+  test('say when more was given out than was held', () => {
+    expect(slipOf({ moves: [aHandover()] }).inHand).toEqual([
+      'Gave out more than was held',
       'GHS 50.00',
     ]);
   });
 
   test.each([
     ['hasEntries', ['Handed over']],
-    ['hasHandovers', ['Cash (1)']],
+    ['hasMoves', ['Cash (1)']],
   ])(
     'are left out where the book is not whole (%s), but unsynced gifts are not',
     (part, labels) => {
@@ -169,7 +199,7 @@ describe.each([58, 80])('on %i mm paper', (paperMm) => {
     const { texts } = print(
       slipOf({
         entries: [...entries, unsynced('0000000a', largest)],
-        handovers: [aHandover({ amountPesewas: LIMITS.bulkPesewas })],
+        moves: [aHandover({ amountPesewas: LIMITS.bulkPesewas })],
       }),
     );
     expect(texts).toEqual(
@@ -185,7 +215,7 @@ describe.each([58, 80])('on %i mm paper', (paperMm) => {
   });
 
   test('an incomplete slip has a black band that says so, and no cash in hand', () => {
-    const { texts, bands } = print(slipOf({ ...DAY, hasHandovers: false }));
+    const { texts, bands } = print(slipOf({ ...DAY, hasMoves: false }));
     expect(bands).toEqual(['CLOSING SLIP', 'INCOMPLETE']);
     expect(texts).not.toContain('Cash in hand');
   });

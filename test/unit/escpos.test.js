@@ -38,6 +38,8 @@ describe.each([58, 80])('on %i mm paper', (paperMm) => {
       'Verification code',
       '7K2M9Q',
       'Scan to verify this receipt',
+      'or type its number and code at',
+      'nkae.example/verify',
     ]);
     expect(blocksOf(slip)).toEqual([
       { qr: `${PUBLIC_URL}/verify?no=AMA-2027-00001&code=7K2M9Q` },
@@ -70,6 +72,9 @@ describe.each([58, 80])('on %i mm paper', (paperMm) => {
   test('a provisional slip has no code, and its QR carries the id', () => {
     const slip = print(aReceipt({ receiptSeq: null }));
     expect(textsOf(slip)).not.toContain('Verification code');
+    expect(textsOf(slip).join(' ')).toMatch(
+      /Your gift is recorded, and this is your receipt.*or type its number at nkae.example\/verify/,
+    );
     expect(blocksOf(slip)[0].qr).toMatch(/\/verify\?id=abcdef12-/);
   });
 

@@ -5,7 +5,7 @@ import { membersOf } from '../../functions/domain/event';
 import { collectionsOf } from '../../functions/domain/reckoning';
 import { describeClosing } from '../../src/documents/closingSlip';
 import { ledgerCsv } from '../../src/documents/csv';
-import { MORNING, aReceipt, anEntry, anEvent } from '../support/books';
+import { MORNING, aBook, aReceipt, anEntry, anEvent } from '../support/books';
 import { readStatement } from './readStatement';
 
 // In the order in which they joined, which is not that of their ids.
@@ -50,7 +50,7 @@ describe.each([
   });
 
   test.each([0, 1])('on the receipts and closing slip of collector %i', (at) => {
-    const collections = collectionsOf({ entries, handovers: [] }, IDS[at]);
+    const collections = collectionsOf(aBook({ event, entries }), IDS[at]);
     const slip = describeClosing({
       event,
       collections,

@@ -1,18 +1,7 @@
 // Makes a statement of accounts, and reads it as the text of its pages.
 
 import { statementHtml } from '../../src/documents/statement';
-import { MORNING, PEOPLE, anEvent } from '../support/books';
-
-/** Empty books, with every phone just heard from. */
-const USUAL = {
-  event: anEvent(),
-  entries: [],
-  handovers: [],
-  expenses: [],
-  syncedAt: Object.fromEntries(Object.values(PEOPLE).map((id) => [id, MORNING])),
-  recipient: null,
-  madeAt: MORNING,
-};
+import { MORNING, aBook } from '../support/books';
 
 /** A line for each row or paragraph, with a bar between cells. */
 export const textOf = (html) =>
@@ -23,9 +12,14 @@ export const textOf = (html) =>
     .replace(/<[^>]+>/g, '')
     .replace(/\n\s*/g, '\n');
 
-/** @returns {{ html: string, first: string, rest: string }} `first` is the page that is signed */
-export function readStatement(book) {
-  const html = statementHtml({ ...USUAL, ...book });
+/**
+ * Takes `statementHtml`'s source, or in place of its `books` the parts of one book.
+ * @returns {{ html: string, first: string, rest: string }} `first` is the page that is signed
+ */
+export function readStatement(source = {}) {
+  const { books, recipient, isDraft, firstPageOnly, madeAt = MORNING, ...parts } = source;
+  const options = { recipient, isDraft, firstPageOnly, madeAt };
+  const html = statementHtml({ ...options, books: books ?? [aBook(parts)] });
   const [first, rest] = html.split('</article>').map(textOf);
   return { html, first, rest };
 }

@@ -2,7 +2,7 @@
 
 import jsQR from 'jsqr';
 import { receiptHtml } from '../../src/documents/receiptHtml';
-import { aReceipt, anEvent, inKind, voided } from '../support/books';
+import { MORNING, aReceipt, anEvent, inKind, voided } from '../support/books';
 
 /** Paints the page's SVG squares and reads them with a QR library. */
 function scan(html) {
@@ -46,6 +46,28 @@ test.each([
 
 test('a provisional receipt has no verification code', () => {
   expect(receiptHtml(aReceipt({ receiptSeq: null }))).not.toMatch(/Verification code|null/);
+});
+
+test('a receipt says where to type its number, and a provisional one reassures its holder', () => {
+  const [numbered, provisional, cancelled] = [
+    {},
+    { receiptSeq: null },
+    { receiptSeq: null, ...voided('Entered twice') },
+  ].map((entry) => receiptHtml(aReceipt(entry)));
+  expect(numbered).toMatch(/type its number and code at.*>nkae.example\/verify</);
+  expect(provisional).toMatch(/type its number at.*>nkae.example\/verify</);
+  expect(provisional).toContain('Your gift is recorded, and this is your receipt.');
+  expect(numbered + cancelled).not.toContain('Your gift is recorded');
+});
+
+test('a gift typed up later shows both dates and its leaf, and no time of giving', () => {
+  const dates = { givenOn: '2027-01-02', givenAt: Date.UTC(2027, 0, 2), enteredAt: MORNING };
+  const { lines } = aReceipt({ ...dates, paperNo: '12' });
+  expect(lines.slice(2, -1).map(Object.values)).toEqual([
+    ['Given on', '2 Jan 2027'],
+    ['Entered', '7 Jan 2027, 09:00'],
+    ['Leaf', '12'],
+  ]);
 });
 
 test('typed text adds nothing to the page but text', () => {

@@ -1,8 +1,10 @@
 // Searching, filtering and summing a list on the phone.
 
-import { filterEntries, newestFirst, sumsByStatus } from '../../src/utils/filters';
-import { searchEntries } from '../../src/utils/search';
+import { searchEntries, wordsOf } from '../../functions/domain/search';
+import { nearKeysOf, spellingOf } from '../../functions/domain/spelling';
+import { ORDERS, filterEntries, newestFirst, sumsByStatus } from '../../src/utils/filters';
 import { usualAmounts } from '../../src/utils/usualAmounts';
+import spellings from '../cases/spellings.json';
 import { anEntry } from '../support/books';
 
 const entry = (id, receiptSeq, fields) => anEntry({ id: `${id}-0000`, receiptSeq, ...fields });
@@ -18,6 +20,8 @@ const ENTRIES = [
     from: 'Kumasi',
     givenAt: Date.UTC(2027, 0, 8),
     givenTo: 'Widow',
+    note: 'For the drummers',
+    paperNo: 'B42',
   }),
   entry('abcdef01', 117, {
     contributorName: 'Ama Owusu-Ansah',
@@ -63,11 +67,91 @@ test.each([
   ['4567', [0]],
   ['0044 7400', [2]],
   ['07400 999888', [2]],
+  ['2027-00017', [1]],
+  ['AMA-00017', [1]],
+  ['ama 17', [1, 2]],
+  ['OPA-00017', []],
+  ['kofi 024', [0]],
+  ['kofi 020', []],
+  ['drummers', [1]],
+  ['leaf b42', [1]],
   ['kofi bonsu', []],
   ['.*', []],
 ])('%j finds %j', (typed, places) =>
   expect(placesOf(searchEntries(ENTRIES, typed))).toEqual(places),
 );
+
+describe('a name that is spelt as it was heard', () => {
+  const find = (typed, names) =>
+    searchEntries(
+      names.map((contributorName) => anEntry({ contributorName })),
+      typed,
+    ).map(({ contributorName }) => contributorName);
+
+  // More of each kind in the case, which must also be found the other way round.
+  const ALIKE = [
+    ['Kobina Essel', 'Kwabena Essel'],
+    ['Kwesi', 'Akwasi'],
+    ['Adjoa', 'Adwoa'],
+    ['Ekua', 'Akua'],
+    ['Fiifi', 'Kofi'],
+    ['Yao', 'Yaw'],
+    ['Serwaa', 'Sewah'],
+    ['Agyei', 'Adjei'],
+    ['Agyemang', 'Agyeman'],
+    ['Acheampong', 'Akyeampong'],
+    ['Frimpong', 'Frempong'],
+    ['Tetteh', 'Tete'],
+    ['Quaye', 'Kwaye'],
+    ['Mohammed', 'Muhammad'],
+    ['Mohamed', 'Muhammad'],
+    ['Agyapong', 'Adjepong'],
+    ['Ɔsɛe', 'Osee'],
+    ['Owusu', 'Owsuu'],
+    ['Darko', 'Danko'],
+    ['Asantewaa', 'Asntewaa'],
+    ['Rev. Dr. Kofi Annor', 'Mr Kofi Annor'],
+    ['Alhaji Issah', 'Issah'],
+    ['Owusu Ansah', 'Owusu-Ansah'],
+    ['Osei Tutu', 'Oseitutu'],
+  ];
+
+  test.each([...spellings.finds, ...ALIKE, ...ALIKE.map(([a, b]) => [b, a])])(
+    '%s finds %s',
+    (typed, name) => expect(find(typed, [name, 'Grace Ofori'])).toEqual([name]),
+  );
+
+  test.each([
+    ...spellings.doesNotFind,
+    ['Yaw', 'Yaa Asantewaa'],
+    ['Akua', 'Afua Kobi'],
+    ['Kwaku', 'Kwasi Antwi'],
+    ['Dr Rose Appiah', 'Dr Rose Asante'],
+    ['Dr', 'Rose Appiah'],
+    ['1998 Year Group', '1993 Year Group'],
+  ])('%s does not find %s', (typed, name) => expect(find(typed, [name])).toEqual([]));
+
+  test('comes after those that are spelt as typed', () => {
+    expect(find('Kojo Badu', ['Kwadwo Badu', 'Kojo Baadu', 'Kojo Badu'])).toEqual([
+      'Kojo Badu',
+      'Kwadwo Badu',
+      'Kojo Baadu',
+    ]);
+  });
+
+  test.each(ALIKE.filter((pair) => !/[ -]/.test(pair.join(''))))(
+    '%s shares a key of the server’s index with %s',
+    (...pair) => {
+      const [a, b] = pair.map((name) => nearKeysOf(spellingOf(wordsOf(name)[0])));
+      expect(a.some((key) => b.includes(key))).toBe(true);
+    },
+  );
+});
+
+test('a list sorts by name or by amount', () => {
+  expect(placesOf(ORDERS.name(ENTRIES))).toEqual([3, 2, 0, 1]);
+  expect(placesOf(ORDERS.amount([...ENTRIES].reverse()))).toEqual([1, 0, 2, 3]);
+});
 
 test.each([
   [{ firstDay: '2027-01-07', lastDay: '2027-01-07' }, [0]],

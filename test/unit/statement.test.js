@@ -1,8 +1,10 @@
 // The statement of accounts, read as the text of its pages.
 
+import { moveOfHandover, paymentOfExpense } from '../../functions/domain/accounts/fromFormat1';
 import { formatFigures, formatMoney } from '../../functions/domain/money';
 import story from '../cases/funeral-day.json';
 import {
+  MORNING,
   aCorrection,
   aHandover,
   anEntry,
@@ -10,6 +12,7 @@ import {
   anExpense,
   funeralDay,
   inKind,
+  person,
   voided,
 } from '../support/books';
 import { readStatement as read } from './readStatement';
@@ -23,18 +26,16 @@ describe('the funeral day', () => {
   const { first, rest } = read(books);
 
   test.each([
-    `Total raised\n${formatMoney(atTheEnd.total)}`,
-    `Expenses\n${formatMoney(atTheEnd.expenses)}`,
-    `Balance\n${formatMoney(atTheEnd.balance)}`,
+    `Total raised: ${formatMoney(atTheEnd.total)}`,
+    `Expenses | ${formatFigures(-atTheEnd.expenses)}\nSurplus | ${formatFigures(atTheEnd.balance)}`,
+    `Surplus\n${formatMoney(atTheEnd.balance)}`,
     `${atTheEnd.contributions} contributions from ${atTheEnd.contributors} contributors`,
     'Not in the total: 1 gift in kind; GBP 100.00; 2 voided entries.',
     `Widow | 4 | ${formatFigures(atTheEnd.byGivenTo.Widow)}`,
     `Cash | 7 | ${formatFigures(atTheEnd.byMethod.cash)}`,
     '7 Jan 2027 | 11 | 4,390.49',
-    'Adwoa Asante | 1,889.99 | 500.00 | 0.00 | 1,389.99 | 1,380.00 | 9.99',
-    'Kojo Badu | 2,500.50 | 0.00 | 2,000.00 | 500.50 | 500.50 | 0.00',
-    'Mortuary | Voided by Kwame Boateng: Entered twice',
-    'Total | 3,700.00',
+    'Adwoa Asante | 9.99',
+    'Kojo Badu | GHS 2,000.00 in cheques · and GBP 100.00 | 2,000.00',
     'unbroken from 1 to 12',
     'stood on 7 Jan 2027, 09:00 GMT',
     'Head of the family',
@@ -49,6 +50,9 @@ describe('the funeral day', () => {
     ]);
     expect(rest).toContain('Nana Ɔsɛe Bonsu | Kojo Badu | Family | Cheque | 2,000.00');
     expect(rest).toContain('Total | 4,390.49');
+    expect(rest).toContain('Kojo Badu | 5 | 2,500.50\nAdwoa Asante | 6 | 1,889.99');
+    expect(rest).toContain('Mortuary | Voided by Kwame Boateng: Entered twice');
+    expect(rest).toContain('Total | 3,700.00 | 3,700.00 | 0.00');
     expect(rest).toContain('GHS 1,000.00 | Voided by Kwame Boateng: Wrong amount');
   });
 
@@ -67,8 +71,8 @@ test('gaps and repeats in the numbers are named', () => {
     entries: numbered([2, 3, 3, 7, 8, 11]),
   });
   expect(first).toContain('The run of receipt numbers is broken');
-  expect(rest).toContain(
-    'Missing: 1, 4 to 6, 9.\nUsed more than once: 3.\nBeyond the last number issued: 11.',
+  expect(first).toContain(
+    'Missing: 1, 4 to 6, 9. Used more than once: 3. Beyond the last number issued: 11.',
   );
   expect(first + rest).not.toContain('unbroken');
 });
@@ -79,23 +83,95 @@ test('unsettled handovers stay in sight, and a surplus hides no shortfall', () =
     aHandover({ amountPesewas: 4000, status: 'waiting', collectorId: 'gone' }),
     aHandover(voided('Counted twice')),
   ];
-  const { first } = read({ entries: [anEntry()], handovers });
-  expect(first).toContain('GHS 40.00 still held by collectors; GHS 40.00 handed over in surplus');
-  expect(first).toContain('Adwoa Asante | Disputed: I gave more');
-  expect(first).toContain('Former member | Not yet confirmed');
-  expect(first).toMatch(/Counted twice .* 50.00\nTotal \| 50.00/);
+  const { first, rest } = read({ entries: [anEntry()], moves: handovers });
+  expect(first).toContain(
+    'GHS 10.00 of handovers disputed; GHS 40.00 of handovers not yet confirmed',
+  );
+  expect(first).toContain('Adwoa Asante | GHS 10.00 disputed | 40.00\nTotal | 90.00');
+  expect(first).toMatch(/Gave out more than they held\n.*\nFormer member \| Below zero.* -40.00/);
+  expect(rest).toContain('Handover | Disputed: I gave more | Adwoa Asante | Kwame Boateng');
+  expect(rest).toContain('Handover | Voided by Kwame Boateng: Counted twice');
 });
+
+test.each([{ foreign: { GBP: 100 } }, { chequesPesewas: 100 }])(
+  'one who hands over %j that they never held is below zero, whatever their cash',
+  (sum) => {
+    const moves = [aHandover({ amountPesewas: null, ...sum })];
+    expect(read({ entries: [anEntry()], moves }).first).toContain('Adwoa Asante | Below zero');
+  },
+);
 
 test('conflicts are listed outside the total', () => {
   const entries = [
     anEntry({ receiptSeq: null, status: 'conflict', conflictReason: 'event-closed' }),
-    anEntry({ receiptSeq: null, amountPesewas: 700 }),
   ];
   const { first, rest } = read({ entries });
-  expect(first).toContain('Total raised\nGHS 0.00');
-  expect(first).toContain('2 open conflicts, with GHS 57.00 not in the total');
+  expect(first).toContain('Total raised: GHS 0.00');
+  expect(first).toContain('1 open conflict, with GHS 50.00 not in the total');
   expect(rest).toContain('GHS 50.00 | It arrived after the event was closed.');
-  expect(rest).toContain('GHS 7.00 | Not yet synced');
+});
+
+test('a draft counts what is unsynced, says what it is on every page, and is not for signing', () => {
+  const entries = [anEntry({ receiptSeq: null })];
+  const { html, first, rest } = read({ entries, isDraft: true, checkedAt: MORNING });
+  expect(first).toMatch(/^\nDRAFT.*sent by 7 Jan 2027, 09:00/);
+  expect(first).toMatch(/In hand\nGHS 50.00.*Total raised: GHS 50.00/s);
+  expect(rest).toContain('P-ABCDEF12');
+  expect(html).toContain("content: 'DRAFT · Page '");
+  expect(first).not.toMatch(/signature|accept/);
+});
+
+test('the first page alone names no contributor', () => {
+  const books = [funeralDay()];
+  const { html, first, rest } = read({ books, firstPageOnly: true });
+  expect([first, rest.trim()]).toEqual([read({ books }).first, '']);
+  expect(html).not.toMatch(/Mensah|Darko|Quaye/);
+});
+
+test('a funeral that only collects has no section or column for anything else', () => {
+  const { html } = read({ event: anEvent({ nextSeq: 3 }), entries: numbered([1, 2]) });
+  expect(html.match(/(?<=<h2>)[^<]+/g)).toEqual([
+    'Who holds the money',
+    'By method',
+    'By day',
+    'By collector',
+    'Contributions in cedis',
+  ]);
+  expect(html).not.toContain('Given to');
+});
+
+test.each([
+  [{ givenTo: 'Grandchildren' }, 'Given to'],
+  [{ givenTo: 'Grandchildren', method: 'bank', reference: '0000012345678901' }, 'Method'],
+])('for the long word in %j, the column %s is widened at the cost of others', (entry, head) => {
+  function widthsWith(fields) {
+    const [, list] = read({ entries: [anEntry(fields)] }).html.split('Contributions in cedis');
+    const heads = [...list.matchAll(/width:([\d.]+)%">([^<]+)/g)];
+    return Object.fromEntries(heads.map(([, width, name]) => [name, Number(width)]));
+  }
+  const [usual, wide] = [{ givenTo: 'Widow' }, entry].map(widthsWith);
+  expect(wide[head]).toBeGreaterThan(usual[head] + 2);
+  expect(Object.values(wide).reduce((sum, width) => sum + width)).toBeCloseTo(100, 0);
+});
+
+test('a gift that was typed up later has both its dates', () => {
+  const dates = { givenOn: '2027-01-02', givenAt: Date.UTC(2027, 0, 2), enteredAt: MORNING };
+  expect(read({ entries: [anEntry(dates)] }).rest).toContain(
+    '2 Jan 2027 | Kofi Mensah | Entered 7 Jan 2027',
+  );
+});
+
+test('what format 1 did not say is shown as not stated, and as still to settle', () => {
+  const expense = anExpense({ paidBy: 'Wɔfa Yaw' });
+  const ownCash = moveOfHandover({ ...aHandover(), collectorId: 'organiser' });
+  const { first, rest } = read({
+    entries: [anEntry({ collectorId: 'organiser' })],
+    expenses: [expense],
+    moves: [ownCash, paymentOfExpense(expense)],
+  });
+  expect(first).toContain('Not stated | 30.00');
+  expect(first).toContain('GHS 70.00 paid or handed over from or to someone not stated');
+  expect(rest).toContain('Not stated (paid by Wɔfa Yaw)');
 });
 
 test('empty books make a whole statement', () => {
@@ -110,26 +186,35 @@ describe('the first page', () => {
     entries: times(collectors, (n) =>
       anEntry({ receiptSeq: n, collectorId: `agent${n}`, givenTo: `Child ${n % 5}` }),
     ),
-    handovers: times(collectors * 2, (n) =>
-      aHandover({ collectorId: `agent${Math.ceil(n / 2)}`, amountPesewas: 2500 }),
-    ),
-    expenses: times(expenses, (n) => anExpense({ what: `Bill ${n}` })),
+    expenses: times(expenses, (n) => anExpense({ id: `expense${n}`, what: `Bill ${n}` })),
   });
 
   test('holds all of an ordinary funeral', () => {
     const { first } = read(booksOf(6, 12));
     expect(first.match(/^Bill /gm)).toHaveLength(12);
+    expect(first).toContain('By recipient');
     expect(first).not.toContain('overleaf');
   });
 
+  test('gives up the subtotals before any name', () => {
+    const { first, rest } = read(booksOf(21, 27));
+    expect(first).not.toMatch(/overleaf|By recipient/);
+    expect(rest).toMatch(/By recipient.*By method.*By day/s);
+  });
+
   test('sums what it cannot hold, and the full lists follow', () => {
-    const { first, rest } = read(booksOf(30, 60));
+    const { first, rest } = read(booksOf(40, 60));
     const others = 60 - first.match(/^Bill /gm).length;
     expect(first).toContain(
       `${others} more, overleaf | ${formatFigures(others * 2000)}\nTotal | 1,200.00`,
     );
     expect(rest.match(/^Bill /gm)).toHaveLength(60);
-    expect(rest).toContain('By collector, in GHS: the full list');
+    expect(rest).toContain('Who holds the money: the full list');
+  });
+
+  test('leaves room for the headings and total of each further table', () => {
+    const billsWith = (moves) => read({ ...booksOf(6, 60), moves }).first.match(/^Bill /gm).length;
+    expect(billsWith([]) - billsWith([aHandover()])).toBeGreaterThanOrEqual(5);
   });
 });
 
@@ -139,7 +224,7 @@ test('a long list keeps its order, has headings on each page and one total', () 
   expect(rest.match(/^AMA-\S+/gm)).toEqual(entries.map((entry) => entry.receiptNo));
   const pages = rest.split('Receipt | Date | Contributor').slice(1);
   expect(Math.max(...pages.map((page) => page.match(/^AMA-/gm).length))).toBeLessThan(55);
-  expect(rest.match(/^Total.*/gm)).toEqual(['Total | 25,000.00']);
+  expect(rest.match(/^Total.*/gm)).toEqual(['Total | 500 | 25,000.00', 'Total | 25,000.00']);
 });
 
 test.each([false, true])('typed text adds no tags (for one recipient: %s)', (forOne) => {
@@ -153,7 +238,9 @@ test.each([false, true])('typed text adds no tags (for one recipient: %s)', (for
         ...aCorrection(details, { ...inKind(text), contributorName: `Nana ${text}` }, text),
       ],
       syncedAt: {},
-      handovers: [aHandover({ status: 'disputed', disputeReason: text })],
+      moves: [aHandover({ status: 'disputed', disputeReason: text, to: person(text) })],
+      plans: [{ keepers: [text], shares: [{ name: text, share: '1' }], sharesAt: MORNING }],
+      pledges: [{ kind: 'levy', contributorName: text, amountPesewas: 100 }],
       expenses: [anExpense({ what: text, paidBy: text, ...voided(text) })],
       recipient: forOne ? text : null,
     }).html.match(/<\/?\w+/g);

@@ -15,9 +15,11 @@ describe.each(BOTH)('%s', (_, recipient) => {
 
   test('counts the old entry alone while a correction waits, and marks it', () => {
     const { first, rest } = read(aCorrection(gift, { amountPesewas: 5000 }));
-    expect(first).toMatch(/Total (raised|given)\nGHS 500.00\n/);
+    expect(first).toContain('Total raised: GHS 500.00');
     expect(first).toContain('1 contribution from 1 contributor');
-    expect(first).toContain('Not yet answered: 1 request to void or correct GHS 500.00.');
+    expect(first).toContain(
+      'Not yet answered: 1 request to void or correct GHS 500.00: AMA-2027-00001.',
+    );
     expect(rest).toContain('AMA-2027-00001 | 7 Jan 2027 | Kofi Mensah | REQUEST OPEN');
     expect(rest).toContain('GHS 500.00 | Change to GHS 50.00 | Adwoa Asante: Wrong amount');
   });
@@ -33,7 +35,7 @@ describe.each(BOTH)('%s', (_, recipient) => {
   test('names a pair that counts twice, and leaves the total as it is', () => {
     const old = anEntry({ ...gift, replacedById: anEntry({ receiptSeq: 2 }).id });
     const { first } = read([old, anEntry({ receiptSeq: 2, givenTo: 'Widow', replacesId: old.id })]);
-    expect(first).toMatch(/Total (raised|given)\nGHS 550.00\n/);
+    expect(first).toContain('Total raised: GHS 550.00');
     expect(first).toContain('One gift may be counted twice: AMA-2027-00001 and AMA-2027-00002.');
   });
 
@@ -44,7 +46,7 @@ describe.each(BOTH)('%s', (_, recipient) => {
       madeAt: MORNING + 9 * HOUR,
     });
     expect(first).toContain('Last synced: Adwoa Asante (7 Jan 2027, 10:00); Kojo Badu (never).');
-    expect(rest).toContain('synced\nAdwoa Asante (7 Jan 2027, 10:00)\nKojo Badu (never)\nReceipt');
+    expect(rest).toContain('synced\nAdwoa Asante (7 Jan 2027, 10:00)\nKojo Badu (never)\n');
   });
 });
 
@@ -62,7 +64,7 @@ test('a request to change the recipient shows on both their statements, and on n
 test('of a large team not heard from, the first page names twelve and the last names all', () => {
   const member = (at) => [`agent${at}`, { name: `Agent ${at}`, role: 'agent', status: 'active' }];
   const roster = Object.fromEntries(Array.from({ length: 21 }, (_, at) => member(at)));
-  const { first, rest } = readStatement({ event: anEvent({ roster }) });
+  const { first, rest } = readStatement({ event: anEvent({ roster }), syncedAt: {} });
   expect(first.match(/\(never\)/g)).toHaveLength(12);
   expect(first).toContain('and 9 more.');
   expect(rest.match(/^Agent \d+ \(never\)$/gm)).toHaveLength(21);

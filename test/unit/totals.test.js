@@ -1,8 +1,10 @@
 // Totals and cash positions: the funeral day's figures, and what holds for any ledger.
 
 import * as fc from 'fast-check';
-import { balanceOf, cashPositions, sumCounted } from '../../functions/domain/cash';
+import { accountsOf } from '../../functions/domain/accounts';
+import { sumCounted } from '../../functions/domain/cash';
 import { ANNOUNCE_CHOICES, METHODS } from '../../functions/domain/entry';
+import { collectionsOf } from '../../functions/domain/reckoning';
 import { subtotalsOf } from '../../functions/domain/subtotals';
 import { DAY_MS } from '../../functions/domain/time';
 import {
@@ -14,12 +16,22 @@ import {
   totalsOf,
 } from '../../functions/domain/totals';
 import story from '../cases/funeral-day.json';
-import { MORNING, PEOPLE, aHandover, anEntry, foreign, funeralDay, inKind } from '../support/books';
+import {
+  MORNING,
+  PEOPLE,
+  aBook,
+  aHandover,
+  anEntry,
+  foreign,
+  funeralDay,
+  inKind,
+} from '../support/books';
 
 const sum = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
 
 describe('the funeral day', () => {
-  const { entries, handovers, expenses } = funeralDay();
+  const book = funeralDay();
+  const { entries } = book;
   const summary = totalsFor(summaryOf(entries), true);
   const subtotals = subtotalsOf(entries);
 
@@ -30,11 +42,11 @@ describe('the funeral day', () => {
       Object.fromEntries(
         rows.filter(({ key }) => key).map(({ key, pesewas }) => [told(key), pesewas]),
       );
-    const held = cashPositions({ entries, handovers }).map((row) => ({
-      key: row.collectorId,
-      pesewas: row.inHand,
+    const held = ['agentA', 'agentB'].map((key) => ({
+      key,
+      pesewas: collectionsOf(book, key).inHand,
     }));
-    const { spent, balance } = balanceOf({ entries, expenses });
+    const { agreed, surplus } = accountsOf([book]);
     const { thankYouMessages, ...figures } = story.atTheEnd;
     expect({
       total: summary.totalPesewas,
@@ -45,8 +57,8 @@ describe('the funeral day', () => {
       byMethod: byName(subtotals.byMethod),
       byGivenTo: byName(subtotals.byGivenTo),
       cashNotHandedOver: byName(held),
-      expenses: spent,
-      balance,
+      expenses: agreed,
+      balance: surplus,
     }).toEqual(figures);
     expect(byName(subtotals.byCollector)).toEqual(figures.byCollector);
   });
@@ -152,14 +164,16 @@ describe('any ledger', () => {
 
   test('cash collected is what was handed over and what is still held', () => {
     holds(ledgers, handoverLists, (entries, handovers) => {
-      const positions = cashPositions({ entries, handovers });
+      const book = aBook({ entries, moves: handovers });
       for (const id of COLLECTORS) {
         const own = (rows) => rows.filter((row) => row.collectorId === id);
         const cash = own(counted(entries)).filter((entry) => entry.method === 'cash');
-        const standing = own(handovers).filter((handover) => handover.status !== 'void');
-        const handedOver = sum(own(positions), 'handedOver');
+        const standing = handovers.filter(
+          ({ from, status }) => from.memberId === id && status !== 'void',
+        );
+        const { handedOver, inHand } = collectionsOf(book, id);
         expect(handedOver).toBe(sum(standing, 'amountPesewas'));
-        expect(handedOver + sum(own(positions), 'inHand')).toBe(sum(cash, 'amountPesewas'));
+        expect(handedOver + inHand).toBe(sum(cash, 'amountPesewas'));
       }
     });
   });
