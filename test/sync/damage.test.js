@@ -4,6 +4,7 @@ import { selectTotals } from '../../src/store/book/reckonings';
 import { selectIsWhole } from '../../src/store/book/selectors';
 import { savePreferences } from '../../src/store/phone/operations';
 import { selectIsUnreadable, selectPreferences } from '../../src/store/phone/slice';
+import { notePledge } from '../../src/store/pledges/operations';
 import { dismissUnreadable } from '../../src/store/queue/operations';
 import { selectTroubleCount, selectUnreadable } from '../../src/store/queue/slice';
 import { fetchWholeBook } from '../../src/store/sync/operations';
@@ -63,20 +64,23 @@ phoneTest(
   'damaged items that had reached the server are found there, and count once',
   async ({ eventId, organiser, agent, phoneOf }) => {
     const phone = await phoneOf(organiser);
+    const pledge = { id: 'a-pledge', contributorName: 'Wofa Atta', amountPesewas: 700 };
     const ids = [
       (await phone.record(eventId)).id,
       await saveHandover(phone, eventId, agent, 4000),
       await saveExpense(phone, eventId, 9000),
+      pledge.id,
     ];
+    await phone.run(notePledge({ ...pledge, eventId }));
     await phone.sync({ ...LOST_REPLY, after: 1 });
     ids.forEach((id) => truncate(phone, id, 12));
     await phone.restart();
-    expect(phone.select(selectTroubleCount)).toBe(3);
+    expect(phone.select(selectTroubleCount)).toBe(4);
 
     await phone.open(eventId);
     expect([phone.select(selectUnreadable), keysWith(phone, 'outbox')]).toEqual([[], []]);
-    const { entries, handovers, expenses } = phone.book(eventId);
-    expect([...entries, ...handovers, ...expenses].map(({ id }) => id)).toEqual(ids);
+    const { entries, moves, expenses, pledges } = phone.book(eventId);
+    expect([...entries, moves[0], ...expenses, ...pledges].map(({ id }) => id)).toEqual(ids);
     expect(phone.select(selectTotals, eventId).totalPesewas).toBe(5000);
   },
 );

@@ -1,30 +1,19 @@
 // What a phone shows while some of its work is unsynced.
 
-import {
-  selectBalance,
-  selectCollections,
-  selectLatest,
-  selectTotals,
-  selectUnsynced,
-} from '../../src/store/book/reckonings';
+import { selectLatest, selectTotals, selectUnsynced } from '../../src/store/book/reckonings';
 import { requestVoid, voidContribution } from '../../src/store/entries/operations';
+import { selectCollections } from '../../src/store/money/selectors';
 import { selectUnsyncedCount } from '../../src/store/queue/slice';
-import { onChange } from '../../src/store/running/onChange';
-import { LOST_REPLY, phoneTest, reason, saveExpense, saveHandover } from './scene';
-
-/** `[the total raised, what is shown beside it as not yet synced]` */
-function totalAndUnsynced(state, eventId) {
-  const { added, removed } = selectUnsynced(state, eventId);
-  return [selectTotals(state, eventId).totalPesewas, added.totalPesewas - removed.totalPesewas];
-}
-
-/** Gives a list that gains each new value that the total and the unsynced add up to. */
-function watchSum(phone, eventId) {
-  const sums = [];
-  const sumOf = (state) => totalAndUnsynced(state, eventId).reduce((a, b) => a + b);
-  phone.dispatch(onChange(sumOf, (sum) => sums.push(sum)));
-  return sums;
-}
+import {
+  LOST_REPLY,
+  phoneTest,
+  reason,
+  saveExpense,
+  saveHandover,
+  selectBalance,
+  totalAndUnsynced,
+  watchSum,
+} from './scene';
 
 phoneTest(
   'cash recorded offline is in hand, and mobile money is not',
@@ -62,7 +51,7 @@ phoneTest(
       total: phone.select(selectTotals, eventId).totalPesewas,
       waiting: phone.select(selectUnsyncedCount),
     });
-    const always = { raised: 4500, spent: 1000, balance: 3500, inHand: 500 };
+    const always = { raised: 4500, agreed: 1000, surplus: 3500, inHand: 500 };
 
     expect(figures()).toEqual({ ...always, total: 11500, unsynced: -7000, waiting: 3 });
     await phone.sync(LOST_REPLY);

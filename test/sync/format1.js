@@ -1,14 +1,6 @@
-// A world that holds the format-1 fixture. The fixture is never edited: a later format adds its own,
-// and a migration that keeps these tests passing.
+// The event and the people in the format-1 fixture.
 
-import { readFileSync } from 'node:fs';
-import { runCallable } from '../../functions/src/dispatch';
-import { isolatedWorld } from '../support/server';
-
-const readFixture = () =>
-  JSON.parse(readFileSync('test/fixtures/format-1.json', 'utf8'), (_, value) =>
-    value?.$time ? new Date(value.$time) : value,
-  );
+import { inFixture, readFixture } from './fixtures';
 
 export const eventId = '12d3cee3d370e23ab0df7460';
 
@@ -16,30 +8,16 @@ export const eventId = '12d3cee3d370e23ab0df7460';
  * Runs `body({ world, stored, organiser, agent })`, where `stored` is the fixture.
  * @param {(stored: object) => void} [change] alters this run's copy of the fixture first
  */
-export async function inFormat1(body, change = () => {}) {
-  const stored = readFixture();
+export function inFormat1(body, change = () => {}) {
+  const stored = readFixture(1);
   change(stored);
-  const world = isolatedWorld();
-  function personWith(role) {
-    const { roster } = stored.firestore[`events/${eventId}`];
-    const uid = Object.keys(roster).find((id) => roster[id].role === role);
-    const claims = { gen: stored.firestore[`accounts/${uid}`].generation };
-    const call = (name, data, ctx = world.ctx) =>
-      runCallable(ctx, name, { auth: { uid, token: claims }, data });
-    return { uid, claims, call, profile: { id: uid, displayName: roster[uid].name } };
-  }
-  try {
-    const { db } = world.ctx;
-    const batch = db.batch();
-    Object.entries(stored.firestore).forEach(([path, data]) => batch.set(db.doc(path), data));
-    await batch.commit();
-    const [organiser, agent] = ['organiser', 'agent'].map(personWith);
-    const result = await body({ world, stored, organiser, agent });
-    expect(world.faults).toEqual([]);
-    return result;
-  } finally {
-    await world.close();
-  }
+  const { roster } = stored.firestore[`events/${eventId}`];
+  return inFixture(stored, (world, holderOf) => {
+    const [organiser, agent] = ['organiser', 'agent']
+      .map((role) => Object.keys(roster).find((uid) => roster[uid].role === role))
+      .map((uid) => holderOf(uid, { gen: stored.firestore[`accounts/${uid}`].generation }));
+    return body({ world, stored, organiser, agent });
+  });
 }
 
 /** Like `test`, with `inFormat1`'s arguments. */

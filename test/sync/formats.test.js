@@ -1,24 +1,27 @@
 // What was stored in format 1 opens whole.
 
 import { doc, getDoc } from 'firebase/firestore/lite';
-import { statementHtml } from '../../src/documents/statement';
+import { pack, unpack } from '../../functions/domain/packing';
 import * as reckonings from '../../src/store/book/reckonings';
 import { selectIsWhole } from '../../src/store/book/selectors';
 import { loadRows } from '../../src/store/book/storage';
+import { statePocket } from '../../src/store/money/operations';
+import { selectAccounts, selectCollections } from '../../src/store/money/selectors';
 import { start } from '../../src/store/session/start';
+import { exportStatement } from '../../src/store/sharing/accounts';
 import { fetchWholeBook } from '../../src/store/sync/operations';
 import { createPhone } from '../support/phone';
 import { expectSoundBooks, outcomeOf } from '../support/server';
 import { eventId, format1Test, inFormat1, readOut } from './format1';
-import { diskText, keysWith, reason } from './scene';
+import { NO_SIGNAL, diskText, keysWith, reason, selectBalance, verdictOf } from './scene';
 
 const MARKED_AT = Date.UTC(2027, 0, 7, 19, 59);
 
-async function verdictOf(world, link) {
-  const { pathname, searchParams } = new URL(link, 'https://nkae.example');
-  const { html } = await world.page(pathname.slice(1), { query: Object.fromEntries(searchParams) });
-  return /<\/span>(.*?)<\/b>/.exec(html)[1];
-}
+/** `{ [name]: pesewas }` for each pocket. */
+const holdingsOn = (phone) =>
+  Object.fromEntries(
+    phone.select(selectAccounts, eventId).pockets.map(({ name, pesewas }) => [name, pesewas]),
+  );
 
 const linesOf = (entries) =>
   entries
@@ -66,10 +69,10 @@ function expectFirstStart(phone, { uid }) {
     added: { totalPesewas: 7000, contributionCount: 2, foreign: [{ key: 'GBP', amount: 10000 }] },
     removed: { contributionCount: 0 },
   });
-  expect(shown(reckonings.selectCollections, uid).inHand).toBe(7000);
+  expect(shown(selectCollections, uid).inHand).toBe(7000);
   expect(announcerListsOn(phone)[1]).toEqual([1]);
   // This phone had never opened the screens that fetched the others.
-  const parts = ['entries', 'handovers', 'expenses', 'announcements'];
+  const parts = ['entries', 'moves', 'expenses', 'announcements'];
   expect(parts.filter((part) => shown(selectIsWhole, [part]))).toEqual(['entries']);
   expect(keysWith(phone, 'nkae/copy/')).toEqual([]);
 }
@@ -107,21 +110,26 @@ format1Test('the database, a phone’s storage and printed links all open whole'
   ]);
 
   const shown = (selector) => phone.select(selector, eventId);
-  expect(shown(reckonings.selectBalance)).toEqual({
+  expect(shown(selectBalance)).toEqual({
     raised: 22000,
-    spent: 9000,
-    balance: 13000,
+    agreed: 9000,
+    surplus: 13000,
     unsynced: 0,
   });
-  const inHands = shown(reckonings.selectPositions).map(({ inHand }) => inHand);
-  expect(inHands.sort()).toEqual([1000, 7000]);
+  expect(holdingsOn(phone)).toEqual({
+    'Yaw Boateng': 11000,
+    'Akua Frimpong': 1000,
+    'Mobile money': 10000,
+    'Not stated': -9000,
+  });
   expect(shown(reckonings.selectAttention)).toMatchObject({
     requests: [{ entry: { receiptSeq: 3, voidRequest: { reason: 'It was 12 packs' } } }],
     conflicts: [{ contributorName: 'Abena Serwaa' }],
     doubles: [],
   });
-  expect(statementHtml({ ...book, recipient: null, madeAt: 0 })).toContain('GBP 100.00');
-  expect((await call('searchEvents', { query: 'kofi edem' })).entries).toHaveLength(1);
+  await phone.dispatch(exportStatement({ eventId }));
+  expect(phone.shared[0].html).toContain('GBP 100.00');
+  expect(unpack((await call('searchEvents', { query: 'kofi edem' })).entries)).toHaveLength(1);
   expect((await call('thanksProgress', { eventId })).reach).toBe(1);
 
   // The stored counters must still be the ones that today's code looks for.
@@ -156,12 +164,92 @@ format1Test('a phone with no room for both formats keeps its queue and event', a
     false,
   ]);
   expect(phone.state().feeds.events.rows).toMatchObject([{ id: eventId }]);
-  expect(phone.select(reckonings.selectCollections, eventId, organiser.uid).inHand).toBe(7000);
+  expect(phone.select(selectCollections, eventId, organiser.uid).inHand).toBe(7000);
 });
+
+/** Adds a handover of the organiser's own cash, a void one and a void expense, and the phone's copies. */
+function withMoreMoney({ firestore, phone }) {
+  const recordsIn = (collection) =>
+    Object.entries(firestore)
+      .filter(([path]) => path.startsWith(collection))
+      .map(([path, data]) => ({ ...data, id: path.split('/')[1] }));
+  const [{ id: _, ...handover }] = recordsIn('handovers');
+  const [{ id, ...expense }] = recordsIn('expenses');
+  const uid = expense.recordedById;
+  const voided = { status: 'void', voidReason: reason, voidedBy: uid };
+  Object.assign(firestore, {
+    'handovers/own': {
+      ...handover,
+      collectorId: uid,
+      amountPesewas: 2500,
+      counted: null,
+      status: 'confirmed',
+    },
+    'handovers/wrong': { ...handover, ...voided },
+    'expenses/twice': { ...expense, ...voided },
+  });
+  for (const collection of ['handovers', 'expenses']) {
+    const key = `nkae/copy/${uid}/${eventId}.organiser/${collection}`;
+    const rows = recordsIn(collection).map((row) => ({ ...row, createdAt: Number(row.createdAt) }));
+    phone[key] = '{"format":1,"chunks":1}';
+    phone[`${key}#0`] = JSON.stringify(pack(rows));
+  }
+}
+
+format1Test(
+  'handovers and expenses become the same moves with no signal as on the server',
+  async ({ world, stored, organiser, agent }) => {
+    const phone = await createPhone(world, organiser, stored.phone);
+    const hands = { 'Yaw Boateng': 8500, 'Akua Frimpong': 1000, 'Mobile money': 10000 };
+    expect(holdingsOn(phone)).toEqual({ ...hands, 'Not stated': 2500 - 9000 });
+    expect(await phone.run(exportStatement({ eventId }), NO_SIGNAL)).toBe('ok');
+    expect(phone.shared[0].name).toMatch(/^Draft/);
+    expect(phone.shared[0].html).not.toMatch(/undefined|NaN/);
+
+    const [paymentId] = phone.book(eventId).expenses[0].paymentIds;
+    await phone.run(statePocket({ eventId, moveId: 'own', party: { kind: 'bank' } }));
+    const lender = { kind: 'lender', name: 'Yaw Boateng' };
+    await phone.run(statePocket({ eventId, moveId: paymentId, party: lender }));
+    const routes = () =>
+      Object.fromEntries(
+        phone
+          .book(eventId)
+          .moves.map(({ id, from, to, status, answers, date }) => [
+            id,
+            { from, to, status, answers, date },
+          ]),
+      );
+    const withNoSignal = routes();
+
+    await phone.syncFully();
+    expect([phone.queue(), routes()]).toEqual([[], withNoSignal]);
+    expect(holdingsOn(phone)).toEqual({ ...hands, Bank: 2500, 'Not stated': 0 });
+    expect(phone.select(selectAccounts, eventId)).toMatchObject({ owed: 9000, surplus: 13000 });
+    expect(await world.list('handovers')).toEqual([]);
+
+    const theirs = await createPhone(world, agent);
+    await theirs.open(eventId);
+    expect(theirs.book(eventId).moves).toMatchObject([
+      {
+        from: { memberId: agent.uid },
+        to: { memberId: organiser.uid },
+        answers: { from: 'waiting' },
+      },
+      { id: 'wrong', status: 'void' },
+    ]);
+  },
+  withMoreMoney,
+);
 
 describe('the database’s migration', () => {
   const migrated = (body) =>
-    inFormat1((scene) => body(scene).then(() => scene.world.dump()), readOut(4, MARKED_AT));
+    inFormat1(
+      (scene) => body(scene).then(() => scene.world.dump()),
+      (stored) => {
+        readOut(4, MARKED_AT)(stored);
+        withMoreMoney(stored);
+      },
+    );
   const open = ({ organiser }, ctx) => organiser.call('readBook', { eventId }, ctx);
   let expected;
   beforeAll(async () => {

@@ -2,7 +2,11 @@
 
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { recordExpense, recordHandover } from '../../src/store/money/operations';
+import { handsOf } from '../../functions/domain/accounts/parties';
+import { selectTotals, selectUnsynced } from '../../src/store/book/reckonings';
+import { recordExpense, recordMove } from '../../src/store/money/operations';
+import { selectAccounts, selectUnsyncedPesewas } from '../../src/store/money/selectors';
+import { onChange } from '../../src/store/running/onChange';
 import { errorResponse } from '../support/link';
 import { createPhone } from '../support/phone';
 import { outcomeOf, sceneTest } from '../support/server';
@@ -31,18 +35,45 @@ export const phoneTest = (title, body) =>
     await Promise.all(phones.map((each) => each.switchOff()));
   });
 
-/** Saves an expense on a phone, and gives its id. */
+const date = '2027-01-07';
+
+/** Saves an expense that a phone's user has paid, and gives its id. */
 export async function saveExpense(phone, eventId, amountPesewas) {
-  const expense = { id: randomUUID(), what: 'Canopies', date: '2027-01-07', paidBy: 'Yaw Boateng' };
-  await phone.dispatch(recordExpense({ ...expense, eventId, amountPesewas }));
+  const expense = {
+    id: randomUUID(),
+    what: 'Canopies',
+    paid: 'all',
+    from: handsOf(phone.person.uid),
+  };
+  await phone.dispatch(recordExpense({ ...expense, eventId, amountPesewas, date }));
   return expense.id;
 }
 
-/** Saves a handover from `collector` on a phone, and gives its id. */
+/** Saves a handover from `collector` to a phone's user, and gives its id. */
 export async function saveHandover(phone, eventId, collector, amountPesewas) {
-  const handover = { id: randomUUID(), collectorId: collector.uid, counted: null };
-  await phone.dispatch(recordHandover({ ...handover, eventId, amountPesewas }));
-  return handover.id;
+  const move = { id: randomUUID(), from: handsOf(collector.uid), to: handsOf(phone.person.uid) };
+  await phone.dispatch(recordMove({ ...move, eventId, amountPesewas, date }));
+  return move.id;
+}
+
+/** The main figures of the accounts, and how much of what was raised is `unsynced`. */
+export function selectBalance(state, eventId) {
+  const { raised, agreed, surplus } = selectAccounts(state, eventId);
+  return { raised, agreed, surplus, unsynced: selectUnsyncedPesewas(state, eventId) };
+}
+
+/** `[the total raised, what is shown beside it as not yet synced]` */
+export function totalAndUnsynced(state, eventId) {
+  const { added, removed } = selectUnsynced(state, eventId);
+  return [selectTotals(state, eventId).totalPesewas, added.totalPesewas - removed.totalPesewas];
+}
+
+/** Gives a list that gains each new value that the total and the unsynced add up to. */
+export function watchSum(phone, eventId) {
+  const sums = [];
+  const sumOf = (state) => totalAndUnsynced(state, eventId).reduce((a, b) => a + b);
+  phone.dispatch(onChange(sumOf, (sum) => sums.push(sum)));
+  return sums;
 }
 
 /** The keys on a phone's disk that contain this text. */
@@ -103,3 +134,10 @@ export const sessionsOf = async (world, { uid }) =>
 /** A `carry` under which any call that holds the named action crashes as a whole. */
 export const crashingOn = (name) => async (send, request) =>
   actionsIn(request).some((action) => action.name === name) ? errorResponse() : send();
+
+/** What the Verify page says of a printed link. */
+export async function verdictOf(world, link) {
+  const { pathname, searchParams } = new URL(link, 'https://nkae.example');
+  const { html } = await world.page(pathname.slice(1), { query: Object.fromEntries(searchParams) });
+  return /<\/span>(.*?)<\/b>/.exec(html)[1];
+}

@@ -10,7 +10,7 @@ import { createPhone } from '../support/phone';
 import { sceneTest } from '../support/server';
 
 const reason = 'wrong amount';
-const EXPENSE = { what: 'Chairs', amountPesewas: 900, date: '2027-01-07', paidBy: 'Akua' };
+const EXPENSE = { what: 'Chairs', amountPesewas: 900, date: '2027-01-07' };
 
 /** The agent is a second organiser, and has a phone. */
 const phoneTest = (title, body) =>
@@ -19,7 +19,8 @@ const phoneTest = (title, body) =>
     await as(organiser, 'changeRole', { userId: agent.uid, role: 'organiser' });
     const phone = await createPhone(world, agent);
     await phone.open(eventId);
-    const spend = () => phone.run(recordExpense({ id: randomUUID(), eventId, ...EXPENSE }));
+    const spend = () =>
+      phone.run(recordExpense({ id: randomUUID(), eventId, ...EXPENSE, paid: 'none' }));
     await body({ ...scene, phone, spend });
   });
 

@@ -99,7 +99,7 @@ function withChanges(rows, changes) {
 }
 
 /**
- * @returns {{ entries, announcements, handovers, expenses, messages }} lists of records. One that the
+ * @returns {{ [part: string]: object[] }} the records in each of PARTS. One that the
  *   queue adds or changes is marked `unsynced`.
  */
 export const selectBook = createSelector([selectRows, selectDraft], (rows, draft) =>

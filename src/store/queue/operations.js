@@ -6,11 +6,13 @@ import { ACTIONS } from '../../../functions/domain/actions';
 import { createDraft } from '../../../functions/domain/draft';
 import { describeGift } from '../../../functions/domain/entry';
 import { LIMITS } from '../../../functions/domain/limits';
+import { unpack } from '../../../functions/domain/packing';
+import { sourcesOf } from '../../../functions/domain/sources';
 import { applyItem, selectDraft, selectEntry } from '../book/selectors';
 import { selectEventOrTrace } from '../events/selectors';
 import { readClock } from '../phone/operations';
 import { selectUid } from '../session/slice';
-import { isEntry, itemsRemoved, itemsSaved, seqsTaken } from './slice';
+import { isEntry, isLarge, itemsRemoved, itemsSaved, seqsTaken } from './slice';
 
 export const saveItems =
   (uid, items) =>
@@ -43,6 +45,20 @@ function rehearse(trial, item, uid) {
 }
 
 /**
+ * The transaction ids and leaves of the entries that an item adds or changes. A gift that overtook
+ * the void of another with its source would become a conflict.
+ */
+function sourcesIn(state, { type, eventId, data }) {
+  const { uploaded, minor, concerns } = ACTIONS[type];
+  if (minor) return [];
+  if (data.gifts) return unpack(data.gifts).flatMap(sourcesOf);
+  return concerns(data)
+    .filter(([part]) => part === 'entries')
+    .map(([, id]) => (uploaded && id === data.id ? data : selectEntry(state, eventId, id)))
+    .flatMap((entry) => sourcesOf(entry ?? {}));
+}
+
+/**
  * Saves several actions in one event, all or none. An input with an `id` of its own makes one item,
  * however often it is saved.
  * @param {[type: string, input: object][]} actions
@@ -61,9 +77,11 @@ export const queueAll =
       const eventName = eventId && selectEventOrTrace(state, eventId).name;
       const when = { at: time, timeSource: source };
       const item = { id, seq: firstSeq + at, type, eventId, eventName, ...when, data };
-      if (!eventId || isEntry(item) || ACTIONS[type].isLarge) return item;
-      const { event, get, withSource } = selectDraft(state, eventId);
-      trial ??= createDraft(event, get, withSource);
+      const sources = sourcesIn(state, item);
+      if (sources.length) item.sources = sources;
+      if (!eventId || isEntry(item) || isLarge(item)) return item;
+      const { event, eventChanges, get, withSource } = selectDraft(state, eventId);
+      trial ??= createDraft({ ...event, ...eventChanges() }, get, withSource);
       return { ...item, about: rehearse(trial, item, uid) };
     });
     const saved = new Set(state.queue.items.map(({ id }) => id));

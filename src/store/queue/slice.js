@@ -1,6 +1,6 @@
 // The queue: actions that this phone has saved, and has not yet seen in the server's book.
-// An item is `{ id, seq, type, eventId, eventName, at, timeSource, data, about?, refusal? }`. Its
-// type is a row of ACTIONS, and `at` and `timeSource` are what `readClock` gave when it was made.
+// An item is `{ id, seq, type, eventId, eventName, at, timeSource, data, sources?, about?, refusal? }`.
+// Its type is a row of ACTIONS, and `at` and `timeSource` are what `readClock` gave when it was made.
 
 import { createSelector, createSlice, original, weakMapMemoize } from '@reduxjs/toolkit';
 import { ACTIONS } from '../../../functions/domain/actions';
@@ -51,6 +51,7 @@ export const { itemsFailed, itemsRemoved, itemsSaved, seqsTaken } = queueSlice.a
 const FAILURES_BEFORE_SHOWING = 3;
 
 export const isEntry = ({ type }) => Boolean(ACTIONS[type].uploaded);
+export const isLarge = ({ type }) => Boolean(ACTIONS[type].isLarge);
 const movesMoney = ({ type }) => !ACTIONS[type].minor;
 
 /** What an item's action is given. Its own id lets the server count it once. */
@@ -70,7 +71,7 @@ export const selectRefused = createSelector(selectItems, (items) =>
 
 /** How many records an item stands for. */
 export const sizeOf = weakMapMemoize(({ type, data }) =>
-  ACTIONS[type].isLarge ? ACTIONS[type].concerns(data).length : 1,
+  isLarge({ type }) ? ACTIONS[type].concerns(data).length : 1,
 );
 
 /** How many of the waiting records move money. */

@@ -8,9 +8,11 @@ import { workbookBytes } from '../../documents/workbook';
 import { isLinkFailure } from '../../services/requests';
 import { safeFileName } from '../../utils/fileName';
 import { selectStoredBook } from '../book/selectors';
+import { loadRows } from '../book/storage';
 import { selectHasSignal } from '../feeds/slice';
 import { selectBooks, selectHasAccounts, selectOccasions } from '../money/selectors';
 import { readClock } from '../phone/operations';
+import { selectHasUnsynced } from '../queue/slice';
 import { fetchWholeBook } from '../sync/operations';
 
 const CAUSES_OF_A_DRAFT = ['sync-first', 'server-fault', 'update-app'];
@@ -34,8 +36,12 @@ const checkWithServer = (events) => async (dispatch, getState) => {
 const gatherBooks =
   ({ eventId, all = false }) =>
   async (dispatch, getState) => {
-    const isDraft = !(await dispatch(checkWithServer(selectOccasions(getState(), eventId, all))));
+    const events = selectOccasions(getState(), eventId, all);
+    const agrees = await dispatch(checkWithServer(events));
+    await Promise.all(events.map(({ id }) => dispatch(loadRows(id))));
     const state = getState();
+    // Something may have been saved in one occasion while the next was being checked.
+    const isDraft = !agrees || events.some(({ id }) => selectHasUnsynced(state, id));
     ensure(selectHasAccounts(state, eventId, all), 'books-incomplete');
     const books = selectBooks(state, eventId, all).map((book) => {
       const { totals, syncedAt, checkedAt } = selectStoredBook(state, book.event.id);

@@ -13,7 +13,7 @@ import { removeItems, saveItems } from '../queue/operations';
 import { inputOf, isEntry, itemsFailed, selectUnreadable, selectWaiting } from '../queue/slice';
 import { online } from '../server';
 import { selectUid } from '../session/slice';
-import { forgetEvent, selectPageRequest, takePage } from './pages';
+import { PARTS_MADE, forgetEvent, selectPageRequest, takePage } from './pages';
 import { exchangeBegan, exchangeEnded, pageTimed, refreshWanted } from './slice';
 
 const REPORT_EVERY_MS = 2 * 60 * 1000;
@@ -96,8 +96,8 @@ function entryOutcomes(entries, taken, page, arrived) {
 }
 
 /** Entries and damaged items that a page shows to have reached the server at some earlier try. */
-function foundIn(state, { entries, moves, expenses }) {
-  const ids = new Set([...entries, ...moves, ...expenses].map(({ id }) => id));
+function foundIn(state, arrived) {
+  const ids = new Set(PARTS_MADE.flatMap((part) => arrived[part]).map(({ id }) => id));
   const unsure = [...selectWaiting(state).filter(isEntry), ...selectUnreadable(state)];
   return unsure.filter(({ id }) => ids.has(id));
 }

@@ -1,10 +1,11 @@
 // Chooses what to ask of the server next. A job is `{ eventId, items }`: some of one event's queue,
 // or none when its book only needs bringing up to date.
 
-import { ACTIONS, recordsOf } from '../../../functions/domain/actions';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { recordsOf } from '../../../functions/domain/actions';
 import { selectStoredBook } from '../book/selectors';
 import { selectEvent, selectEvents } from '../events/selectors';
-import { isEntry, selectWaiting } from '../queue/slice';
+import { isEntry, isLarge, selectWaiting } from '../queue/slice';
 
 const LONGEST_REST_MS = 60_000;
 
@@ -52,32 +53,36 @@ export function isResting(state, { id }, now) {
   return Math.abs(now - at) < Math.min(500 * 2 ** count, LONGEST_REST_MS);
 }
 
+const keysOf = weakMapMemoize(({ type, data, eventId, sources = [] }) =>
+  [...recordsOf(type, data), ...sources].map((key) => `${eventId}/${key}`),
+);
+
 /**
  * The oldest items that can go together. Order holds per record: an item waits only for earlier ones
- * on a record that it concerns. One that has failed goes alone, after the rest, so that it cannot
- * take others down with it.
+ * on a record or a source that it concerns. One that has failed goes alone, after the rest, so that it
+ * cannot take others down with it. So does a part of a long list, so that no giver waits for the list.
  */
 function nextItems(state, mayGo) {
   const { failures } = state.queue;
   const batch = [];
-  const suspects = [];
+  const alone = [];
   // Records with an earlier item that stays behind, and those with an earlier action in this batch.
   const held = new Set();
   const actedOn = new Set();
   for (const item of selectWaiting(state)) {
-    if (batch.length === state.sync.batchSize || ACTIONS[batch.at(-1)?.type]?.isLarge) break;
-    const records = recordsOf(item.type, item.data).map((record) => `${item.eventId}/${record}`);
+    if (batch.length === state.sync.batchSize) break;
+    const records = keysOf(item);
     // A batch's entries are written before its actions are called.
     const waits = (record) => held.has(record) || (isEntry(item) && actedOn.has(record));
     const isReady = isSendable(item) && mayGo(item) && !records.some(waits);
-    const isSuspect = item.refusal || failures[item.id];
-    const joins = isReady && !isSuspect && item.eventId === (batch[0] ?? item).eventId;
+    const goesAlone = item.refusal || failures[item.id] || isLarge(item);
+    const joins = isReady && !goesAlone && item.eventId === (batch[0] ?? item).eventId;
     if (joins) batch.push(item);
-    else if (isReady && isSuspect) suspects.push(item);
+    else if (isReady && goesAlone) alone.push(item);
     if (!joins || !isEntry(item)) records.forEach((record) => (joins ? actedOn : held).add(record));
   }
   const tries = ({ id }) => failures[id]?.count ?? 0;
-  return batch.length ? batch : suspects.sort((a, b) => tries(a) - tries(b)).slice(0, 1);
+  return batch.length ? batch : alone.sort((a, b) => tries(a) - tries(b)).slice(0, 1);
 }
 
 /**

@@ -10,27 +10,35 @@ import { PARTS } from '../book/slice';
 import { keepBook, loadRows } from '../book/storage';
 import { selectEvent } from '../events/selectors';
 import { editRows } from '../feeds/operations';
-import { selectUnreadable, selectWaiting, sizeOf } from '../queue/slice';
+import { isLarge, selectUnreadable, selectWaiting, sizeOf } from '../queue/slice';
 import { selectIsFollowed } from './jobs';
 import { FIRST_PAGE } from './slice';
 
 // Of failed items, and of damaged ones.
 const MOST_ASKED = 50;
 
+/** The parts in which a new record has the id of the item that made it. */
+export const PARTS_MADE = ['entries', 'moves', 'expenses', 'pledges'];
+
 /**
- * Records that cannot wait for their page: the job's own, an open receipt, and those of failed or
- * damaged items, which the page's totals may already count.
+ * Records that cannot wait for their page: the job's own, an open receipt, and those which the page's
+ * totals may already count. They are of failed or damaged items, and of the next part of a long list,
+ * whose reply may have been lost.
  */
 function urgentRecords(state, { eventId, items }, { lacks }) {
   const receipts = state.sync.open.filter((each) => each.eventId === eventId && each.entryKey);
-  const hasFailed = (item) => item.eventId === eventId && state.queue.failures[item.id];
-  const failed = selectWaiting(state).filter(hasFailed).slice(0, MOST_ASKED);
+  const waiting = selectWaiting(state).filter((item) => item.eventId === eventId);
+  const hasFailed = ({ id }) => state.queue.failures[id];
+  const unsure = [
+    ...waiting.filter((item) => isLarge(item) && !hasFailed(item)).slice(0, 1),
+    ...waiting.filter(hasFailed).slice(0, MOST_ASKED),
+  ];
   return [
-    ...upsert(items, failed).flatMap(({ type, data }) => ACTIONS[type].concerns(data)),
+    ...upsert(items, unsure).flatMap(({ type, data }) => ACTIONS[type].concerns(data)),
     ...(lacks.includes('entries') ? receipts : []).map(({ entryKey }) => ['entries', entryKey]),
     ...selectUnreadable(state)
       .slice(0, MOST_ASKED)
-      .flatMap(({ id }) => ['entries', 'moves', 'expenses'].map((part) => [part, id])),
+      .flatMap(({ id }) => PARTS_MADE.map((part) => [part, id])),
   ];
 }
 

@@ -60,8 +60,11 @@ function addUnstatedMove(world, eventId, { uid }) {
   return changeBook(world.ctx, eventId, (book) => void book.put('moves', 'old', move));
 }
 
-// Saved before the story begins, so that there is something to pay, reprice and void.
-const OPENING = ['recordExpense', 'addPledges', 'recordMove'];
+// Done with no faults before the story, so that there is something to admit, dismiss, pay and void.
+const OPENING = [
+  ...['importGifts', 'recordContribution', 'recordContribution', 'sameSource'],
+  ...['recordExpense', 'addPledges', 'recordMove', 'sync', 'triggers', 'refresh'],
+];
 
 async function play(steps) {
   const world = isolatedWorld();
@@ -77,7 +80,8 @@ async function play(steps) {
     await Promise.all(phones.map((phone) => phone.open(eventId)));
     const funeral = { world, eventId, phones, saved: [], began: Date.now() };
     const acts = actsOn(funeral);
-    for (const act of OPENING) await acts[act]({ phone: phones[0], picks: steps[0].picks });
+    for (const [at, act] of OPENING.entries())
+      await acts[act]({ phone: phones[0], picks: steps[at].picks });
     for (const { act, who, racing, ...given } of steps) {
       const race = racing === 'yes' && act !== 'triggers' && acts.triggers(given);
       await Promise.all([acts[act]({ ...given, phone: phones[who] }), race]);
