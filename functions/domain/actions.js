@@ -53,6 +53,8 @@ const afterCode = {
   password: optional((value) => parse(schemas.newPassword, { password: value }).password),
 };
 
+const isKey = (value) => Boolean(value) && typeof value !== 'object';
+
 /** An action in an event that needs signal. */
 const online = (who, input) => ({ who, inEvent: true, input: object({ eventId: id, ...input }) });
 
@@ -64,7 +66,8 @@ const online = (who, input) => ({ who, inEvent: true, input: object({ eventId: i
 const queued = (who, input, effect, part, keys) => ({
   ...online(who, input),
   effect,
-  concerns: (data) => keys.filter((key) => data[key]).map((key) => [part, String(data[key])]),
+  concerns: (data) =>
+    keys.filter((key) => isKey(data[key])).map((key) => [part, String(data[key])]),
 });
 
 const onEntry = (who, input, effect, ...otherKeys) =>
@@ -111,7 +114,9 @@ const onAnnouncement = (input, effect) =>
 
 /** The rows of a packed list, which may be anything. */
 const rowsIn = (packed) =>
-  Array.isArray(packed) && packed.length && packed.every(Array.isArray) ? unpack(packed) : [];
+  Array.isArray(packed) && packed.every(Array.isArray) && packed[0]?.every(isKey)
+    ? unpack(packed)
+    : [];
 
 /** A packed list of new records, each with a UUID. */
 const packedList = (schema) =>
@@ -312,7 +317,9 @@ function ensureAllowed(event, uid, who) {
 
 /** The records that an action concerns, as `<part>/<key>`. Actions on one record keep their order. */
 const recordsOf = (name, data) =>
-  (ACTIONS[name]?.concerns?.(data) ?? []).map((key) => key.join('/'));
+  (ACTIONS[name]?.concerns?.(data) ?? [])
+    .filter(([, key]) => isKey(key))
+    .map((record) => record.join('/'));
 
 /** These are functions of their own. All other actions share `act`, which takes a list. */
 const OWN_CALLABLES = ['requestCode', 'verifyCode'];

@@ -61,7 +61,8 @@ const readPesewas = (most) => (value) =>
   typeof value === 'number' ? checkAmount(value, most) : toPesewas(value, { most });
 
 function readDay(value) {
-  const ms = /^20\d\d-\d\d-\d\d$/.test(value) ? Date.parse(value) : NaN;
+  const ms =
+    typeof value === 'string' && /^20\d\d-\d\d-\d\d$/.test(value) ? Date.parse(value) : NaN;
   ensure(!Number.isNaN(ms) && toDay(ms) === value, 'date-invalid');
   return value;
 }

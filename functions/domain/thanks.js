@@ -1,7 +1,7 @@
 // Who is to be thanked, and how far each one's message has got.
 
 const { counts, isQueried } = require('./entry');
-const { isWaiting } = require('./messageState');
+const { isSentOrGoing, isWaiting } = require('./messageState');
 const { isGhanaMobile } = require('./phone');
 
 /** A gift in doubt earns no thanks until it is settled: its number may be the mistake. */
@@ -25,7 +25,8 @@ const isUnthanked = ({ state }) => ['unsent', 'waiting', 'failed'].includes(stat
  * @param {{ entries: object[], messages: object[] }} book of one event, or of several occasions
  * @returns {{ to: string, contributorName: string, tries: number, state: string, error: ?string,
  *   waitingId: ?string, eventId: ?string }[]} `waitingId` names the giver's message that is to be
- *   tried again. `eventId` is that message's, or else that of their last gift.
+ *   tried again. `eventId` is that message's, or else that of their last gift, in whose book
+ *   `tries` are counted.
  */
 function giversToThank({ entries, messages }) {
   const givers = new Map();
@@ -36,11 +37,14 @@ function giversToThank({ entries, messages }) {
     if (message.purpose === 'thanks') givers.get(message.to)?.sent.push(message);
   }
   return [...givers.values()].map(({ sent, ...giver }) => {
-    const last = sent.sort((a, b) => a.at - b.at).at(-1);
+    sent.sort((a, b) => a.at - b.at);
+    // Occasions that were joined late may each have tried, and one that got through is enough.
+    const last = sent.findLast(isSentOrGoing) ?? sent.at(-1);
     const state = stateOf(last);
     const waiting = state === 'waiting' && { waitingId: last.id, eventId: last.eventId };
     const error = last?.error ?? null;
-    return { ...giver, tries: sent.length, state, error, waitingId: null, ...waiting };
+    const tries = sent.filter(({ eventId }) => eventId === giver.eventId).length;
+    return { ...giver, tries, state, error, waitingId: null, ...waiting };
   });
 }
 

@@ -17,7 +17,7 @@ const cedis = field(readCedis);
 const party = field(readParty);
 const date = field(readDay);
 
-const isNought = (value) => value == null || /^[\s0.]*$/.test(value);
+const isNought = (value) => value == null || (typeof value !== 'object' && /^[\s0.]*$/.test(value));
 
 /** One of several sums, where a typed 0 means the same as a blank. */
 const someCedis = field((value) => (isNought(value) ? null : readCedis(value)));

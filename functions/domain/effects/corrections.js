@@ -4,7 +4,7 @@
 const { datedOn } = require('../clock');
 const { ANNOUNCE_CHOICES, counts, hasOpenRequest, marksOf } = require('../entry');
 const { roleOf } = require('../roles');
-const { keysHeldBy, keysSoughtBy } = require('../sources');
+const { keysHeldBy, keysSoughtBy, slipKeyOf } = require('../sources');
 
 /** The reason for a correction that gave none. */
 const ENTERED_AGAIN = 'Entered again';
@@ -41,13 +41,20 @@ function latestVersion(book, entry) {
 const rivalOf = (book, { id }) =>
   versionsOf(book, book.get('entries', id)).find((each) => each.id !== id && counts(each));
 
+/** The keys that find an entry's twin, which may have been typed from any version's slip. */
+const twinKeysOf = (book, entry) => [
+  ...new Set([...keysSoughtBy(entry), ...versionsOf(book, entry).map(slipKeyOf)]),
+];
+
 /**
  * The entry that already records this one's gift, by its transaction id, leaf or slip, if any does.
- * @param {object} [old] the entry that it corrects, whose sources are not asked about again
+ * @param {object} [old] the entry that it corrects. If that counts, its sources are not asked about.
  */
 function twinOf(book, entry, old) {
-  const inherited = old ? [...keysSoughtBy(old), ...keysHeldBy(old)] : [];
-  return keysSoughtBy(entry)
+  const inherited = counts(old)
+    ? [...twinKeysOf(book, old).filter((key) => key !== slipKeyOf(entry)), ...keysHeldBy(old)]
+    : [];
+  return twinKeysOf(book, entry)
     .filter((key) => !inherited.includes(key))
     .flatMap((key) =>
       // A slip stands for its gift through every correction. Any other source may have been the mistake.
@@ -55,7 +62,8 @@ function twinOf(book, entry, old) {
         .withSource(key)
         .map((each) => (key === entry.paperNo ? latestVersion(book, each) : each)),
     )
-    .find((other) => other.id !== entry.id && (counts(other) || other.status === 'conflict'));
+    .filter(({ id }) => id !== entry.id && id !== old?.id)
+    .find((other) => counts(other) || other.status === 'conflict');
 }
 
 /** The times of a correction: those of the gift that it corrects, unless it gives another day. */
@@ -103,6 +111,7 @@ function replace(book, old, fresh, conflictReason) {
     marks: marksOf(old),
     markedAt: old.markedAt ?? null,
     nextAt: old.nextAt ?? null,
+    pledgeId: old.pledgeId ?? null,
   });
   enter(book, fresh, conflictReason || (twinOf(book, fresh, old) && 'same-source'));
 }
@@ -181,6 +190,7 @@ module.exports = {
   replace,
   rivalOf,
   timesAfter,
+  twinKeysOf,
   twinOf,
   versionsOf,
   voidEntry,

@@ -59,4 +59,4 @@ function applyEffect(ctx, request) {
   });
 }
 
-module.exports = { applyEffect, changeSettled, wasDone };
+module.exports = { applyEffect, changeSettled, requestRef, wasDone };

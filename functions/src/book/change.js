@@ -3,8 +3,9 @@
 
 const { withTimestamps } = require('../../domain/documents');
 const { createDraft } = require('../../domain/draft');
-const { linksOf } = require('../../domain/effects/corrections');
-const { isSlipNumber, keysHeldBy, keysSoughtBy, slipKeyOf } = require('../../domain/sources');
+const { linksOf, twinKeysOf } = require('../../domain/effects/corrections');
+const { ensure } = require('../../domain/refusal');
+const { isSlipKey, isSlipNumber, keysHeldBy } = require('../../domain/sources');
 const { inTurn } = require('../common/turns');
 const { matching, readAll, readEach, serverTime } = require('../common/store');
 const { updateSummary } = require('../entries/summary');
@@ -18,8 +19,12 @@ const KEYS_AT_ONCE = 30;
 /** A draft of the book, with what only the server needs. Its writes wait until all reading is done. */
 function openDraft(ctx, { tx, event, ledger }) {
   const loaded = new Map();
-  const keep = (part, key, record) =>
-    loaded.set(`${part}/${key}`, record?.eventId === event.id ? record : null);
+  const elsewhere = new Set();
+  function keep(part, key, record) {
+    const isOwn = record?.eventId === event.id;
+    loaded.set(`${part}/${key}`, isOwn ? record : null);
+    if (record && !isOwn) elsewhere.add(`${part}/${key}`);
+  }
 
   const bySource = new Map();
 
@@ -32,6 +37,9 @@ function openDraft(ctx, { tx, event, ledger }) {
     tx,
     ledger,
     writes: [],
+
+    /** The `<part>/<id>` of each record that was asked for and is another event's. */
+    elsewhere,
 
     /**
      * Reads records so that `get` finds them. An entry brings its gift's other versions with it, and
@@ -49,12 +57,17 @@ function openDraft(ctx, { tx, event, ledger }) {
       if (payments.length) await book.load('moves', payments);
     },
 
-    /** Reads the entries that may record the same gifts as these, so that `withSource` finds them. */
+    /**
+     * Reads these entries' other versions, and the entries that may record the same gifts, so that
+     * `withSource` finds them.
+     */
     async loadTwins(entries) {
+      await book.load('entries', entries.flatMap(linksOf));
+      const sought = new Set(entries.flatMap((entry) => twinKeysOf(book, entry)));
       // An ordinary gift needs no query until some entry has been typed from a slip.
-      const sought = (entry) =>
-        keysSoughtBy(entry).filter((key) => ledger.latest.slips || key !== slipKeyOf(entry));
-      const keys = [...new Set(entries.flatMap(sought))];
+      const keys = [...sought].filter(
+        (key) => !bySource.has(key) && (ledger.latest.slips || !isSlipKey(key)),
+      );
       while (keys.length) {
         const some = keys.splice(0, KEYS_AT_ONCE);
         const query = matching(ctx, 'contributions', { eventId: event.id })
@@ -104,6 +117,7 @@ function writeRecord(ctx, { tx, event, ledger }, { part, before, after: { id, ..
 
 async function save(ctx, book) {
   const { tx, event, ledger, changes } = book;
+  ensure(![...changes.keys()].some((key) => book.elsewhere.has(key)), 'already-saved');
   const eventChanges = book.eventChanges();
   if (changes.size) await updateSummary(ctx, book);
   for (const change of changes.values()) writeRecord(ctx, book, change);

@@ -4,11 +4,12 @@ const { withTimestamps } = require('../../domain/documents');
 const { FORMATS } = require('../../domain/formats');
 const { unpack } = require('../../domain/packing');
 const { ensure } = require('../../domain/refusal');
+const { requestRef } = require('../book/applyEffect');
 const { recordRef } = require('../book/parts');
 const { readEach, serverTime, transact } = require('../common/store');
 const { drain } = require('./drain');
 
-async function importGifts(ctx, { uid, event, data, timeMade }) {
+async function importGifts(ctx, { uid, event, data, requestId, timeMade }) {
   const gifts = [...new Map(unpack(data.gifts).map((gift) => [gift.id, gift])).values()];
   const refs = gifts.map(({ id }) => recordRef(ctx, 'entries', id));
   const shared = {
@@ -28,6 +29,7 @@ async function importGifts(ctx, { uid, event, data, timeMade }) {
     gifts.forEach(({ id, ...gift }, deviceSeq) => {
       if (!stored[deviceSeq]) tx.create(refs[deviceSeq], { ...gift, ...shared, deviceSeq });
     });
+    if (requestId) tx.set(requestRef(ctx, event.id, requestId), { at: serverTime() });
   });
   await drain(ctx, event.id);
 }

@@ -1,5 +1,6 @@
 // Settles some pending entries in one transaction, so that a bad one among them stops no other.
 
+const { datedOn } = require('../../domain/clock');
 const { addEntry } = require('../../domain/effects/newEntry');
 const { changeBook } = require('../book/change');
 const { followChanges } = require('../book/consequences');
@@ -18,10 +19,11 @@ const UNNUMBERED = { receiptNo: null, verifyCode: null, conflictReason: null };
 function keepAsConflict(ctx, book, id) {
   const { fields, malformed } = readArrival(ctx, book.event, book.get('entries', id));
   const verdict = { status: 'conflict', conflictReason: malformed ? 'malformed' : 'set-aside' };
-  book.put('entries', id, { ...fields, ...onArrival(ctx), ...UNNUMBERED, ...verdict });
+  const times = datedOn(fields.givenOn, fields.givenAt);
+  book.put('entries', id, { ...fields, ...times, ...onArrival(ctx), ...UNNUMBERED, ...verdict });
 }
 
-async function settleOne(ctx, book, id, underWay = []) {
+async function settleOne(ctx, book, id, underWay) {
   const sent = book.get('entries', id);
   if (!isPending(sent) || underWay.includes(id)) return;
   const { fields, malformed } = readArrival(ctx, book.event, sent);
@@ -31,8 +33,8 @@ async function settleOne(ctx, book, id, underWay = []) {
   }
   const entry = { ...sent, ...fields, ...onArrival(ctx), ...UNNUMBERED };
   if (entry.replacesId) {
-    await book.load('entries', [entry.replacesId]);
-    await settleOne(ctx, book, entry.replacesId, [...underWay, id]);
+    if (isPending(book.get('entries', entry.replacesId)))
+      await settleEach(ctx, book, [entry.replacesId], [...underWay, id]);
     const old = book.get('entries', entry.replacesId);
     if (!old || isPending(old)) entry.replacesId = null;
   }
@@ -41,10 +43,10 @@ async function settleOne(ctx, book, id, underWay = []) {
   giveNumbers(ctx, book);
 }
 
-async function settleEach(ctx, book, ids) {
+async function settleEach(ctx, book, ids, underWay = []) {
   const cleaned = (id) => ({ ...readArrival(ctx, book.event, book.get('entries', id)).fields, id });
   await book.loadTwins(ids.map(cleaned));
-  for (const id of ids) await settleOne(ctx, book, id);
+  for (const id of ids) await settleOne(ctx, book, id, underWay);
 }
 
 const setEachAside = (ctx, book, ids) => ids.forEach((id) => keepAsConflict(ctx, book, id));

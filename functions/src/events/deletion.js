@@ -37,6 +37,7 @@ const deleteEvent = (ctx, request) =>
     for (const query of [
       ...['memberships', 'notifications', plans].map(all),
       target.collection('book'),
+      target.collection('requests'),
     ]) {
       for (const doc of (await tx.get(query.select())).docs) book.delete(doc.ref);
     }

@@ -2,11 +2,12 @@
 
 const { randomUUID } = require('node:crypto');
 const { ensureAllowed } = require('../../domain/actions');
+const { occasionsOf } = require('../../domain/occasions');
 const { Refusal } = require('../../domain/refusal');
 const { changeBook, changeBookFor } = require('../book/change');
 const { readEvent } = require('../book/open');
 const { eventRef } = require('../book/parts');
-const { read } = require('../common/store');
+const { eventsOf, read, readAll } = require('../common/store');
 const { newMember } = require('../team/roster');
 
 /** Puts an event in a group, or else makes sure that it has one. Returns the group's id. */
@@ -18,9 +19,22 @@ const groupEvent = (ctx, uid, eventId, wanted) =>
     return groupId;
   });
 
-async function joinOccasion(ctx, { uid, data: { eventId, otherId } }) {
-  ensureAllowed(await readEvent(ctx, otherId), uid, 'manageEvent');
-  await groupEvent(ctx, uid, otherId, await groupEvent(ctx, uid, eventId));
+/**
+ * Each event brings the occasions that it has already, as far as the caller organises them. The group
+ * that stays is the same whichever event asks, so two who join them at once agree.
+ */
+async function joinOccasion(ctx, { uid, event, data: { otherId } }) {
+  const other = await readEvent(ctx, otherId);
+  ensureAllowed(other, uid, 'manageEvent');
+  const [staying, moving] = [event, other].sort(
+    (a, b) => !a.groupId - !b.groupId || a.id.localeCompare(b.id),
+  );
+  const groupId = await groupEvent(ctx, uid, staying.id);
+  const brought = occasionsOf(moving, await readAll(eventsOf(ctx, uid)), uid);
+  // It moves last, so that a second try still finds those that it brings.
+  for (const { id } of [...brought.filter((each) => each !== moving), moving]) {
+    await groupEvent(ctx, uid, id, groupId);
+  }
 }
 
 const leaveOccasions = (ctx, request) =>

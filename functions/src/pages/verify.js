@@ -32,6 +32,7 @@ const VERDICTS = {
     'This correction has been received. The earlier receipt counts until an organiser grants it.',
   ],
 };
+const BEST_FIRST = ['recorded', 'conflict', 'void'];
 const NOT_RECEIVED = [
   'waiting',
   'Not received yet',
@@ -82,12 +83,17 @@ ${entry.replacedByNo && markup`<dt>Replaced by</dt><dd>${entry.replacedByNo}</dd
  * @param {object[]} own
  */
 async function entriesForSlip(ctx, paperNo, own) {
-  if (own.length && own.every(({ receiptNo }) => receiptNo)) return own;
-  const typedIn = await readAll(
-    matching(ctx, 'contributions', { paperNo, status: 'recorded' }).limit(5),
-  );
-  const standInFor = (entry) => typedIn.find(({ eventId }) => eventId === entry.eventId) ?? entry;
-  return own.length ? own.map(standInFor) : typedIn.slice(0, 1);
+  const isRecorded = ({ status }) => status === 'recorded';
+  if (own.length && own.every(isRecorded)) return own;
+  const typedIn = (fields) =>
+    readAll(matching(ctx, 'contributions', { paperNo, ...fields }).limit(1));
+  if (!own.length) {
+    const found = await Promise.all(BEST_FIRST.map((status) => typedIn({ status })));
+    return found.flat().slice(0, 1);
+  }
+  const standInFor = async (entry) =>
+    (await typedIn({ eventId: entry.eventId, status: 'recorded' }))[0] ?? entry;
+  return Promise.all(own.map(standInFor));
 }
 
 /** A provisional number is the start of its entry's id. */

@@ -57,11 +57,12 @@ async function transmit(ctx, event, log, { text, refund }) {
   }
   const { error, providerId } = answer;
   if (error) ctx.log(smsFailed(error, log.purpose));
+  const hasFailed = error && error !== 'unknown';
   // One that was held up went long after it was asked for.
-  const wentAt = log.failures && { wentAt: ctx.now() };
-  const outcome = error ? afterFailure(ctx, log, error) : { status: 'sent', providerId, ...wentAt };
-  await recordOutcome(ctx, log, { ...outcome, sender });
-  if (error && error !== 'unknown') await refund();
+  const wentAt = log.failures && !hasFailed && { wentAt: ctx.now() };
+  const outcome = error ? afterFailure(ctx, log, error) : { status: 'sent', providerId };
+  await recordOutcome(ctx, log, { ...outcome, ...wentAt, sender });
+  if (hasFailed) await refund();
   if (sender !== log.sender) await reportRefusedSender(ctx, event, log.sender);
 }
 
