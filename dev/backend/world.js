@@ -87,7 +87,7 @@ function createWorld({ projectId = PROJECT, settings, now } = {}) {
 
   /** Uploads gifts as a phone would, and gives their ids. */
   async function upload(eventId, person, gifts) {
-    const ids = gifts.map(() => randomUUID());
+    const ids = gifts.map(({ id }) => id ?? randomUUID());
     for (let from = 0; from < gifts.length; from += WRITE_AT_ONCE) {
       const batch = ctx.db.batch();
       gifts.slice(from, from + WRITE_AT_ONCE).forEach((gift, at) => {

@@ -3,7 +3,7 @@
 import { DAY_MS } from '../../functions/domain/time';
 import { expectSoundBooks, outcomeOf, sceneTest } from '../support/server';
 import { breakWrites } from './breaking';
-import { bookOf } from './reading';
+import { bookOf, search } from './reading';
 
 const reason = 'wrong amount';
 const SEVEN = Array(7).fill({});
@@ -18,8 +18,7 @@ sceneTest(
     const names = ['㌖'.repeat(84), '㌖'.repeat(120), 'ﷺ'.repeat(120), '__name__', 'Ama'];
     const ids = await record(names.map((contributorName) => ({ contributorName })));
     expect(await numbersOf(scene, ids)).toEqual([1, 2, 3, 4, 5]);
-    const { entries } = await organiser.call('searchEvents', { query: names[0] });
-    expect(entries.map(({ id }) => id)).toContain(ids[0]);
+    expect((await search(organiser, names[0])).map(({ id }) => id)).toContain(ids[0]);
     await as(organiser, 'voidContribution', { contributionId: ids[0], reason });
     await as(organiser, 'closeEvent');
     expect((await expectSoundBooks(world, eventId)).event).toMatchObject({

@@ -1,10 +1,9 @@
 // What a correction keeps of the gift, and what its giver and the announcer hear of it.
 
-import { cashPositions } from '../../functions/domain/cash';
 import { announcerListsOf } from '../../functions/domain/reckoning';
 import { DAY_MS } from '../../functions/domain/time';
 import { sceneTest } from '../support/server';
-import { bookOf } from './reading';
+import { bookOf, readAccounts } from './reading';
 
 const GIVER = '+233551234567';
 const WRONG = '+233201234567';
@@ -43,9 +42,7 @@ sceneTest(
       givenAt,
       timeSource: null,
     });
-    expect(cashPositions(await bookOf(scene, organiser))).toMatchObject([
-      { collectorId: agent.uid, inHand: 5000 },
-    ]);
+    expect((await readAccounts(scene)).held).toEqual({ [agent.name]: 5000 });
     expect(announcerListsOf(await bookOf(scene, announcer))).toMatchObject({
       unread: [],
       announced: [{ receiptSeq: 2 }],

@@ -1,7 +1,8 @@
 // Deleting an account.
 
-import { cashPositions } from '../../functions/domain/cash';
 import { expectSoundBooks, outcomeOf, sceneTest } from '../support/server';
+import { BANK, EXPENSE, move, pledge } from './inputs';
+import { readAccounts, search } from './reading';
 
 const reason = 'wrong amount';
 const remove = (person) => outcomeOf(person.call('deleteAccount', { confirmation: 'DELETE' }));
@@ -14,18 +15,13 @@ async function leaveTraces({ world, organiser, agent, as, record, upload }) {
   );
   await as(organiser, 'voidContribution', { contributionId: voided, reason });
   await as(organiser, 'requestVoid', { contributionId: queried, reason, requestId: 'ask' });
-  await as(organiser, 'recordHandover', {
-    id: 'own',
-    collectorId: organiser.uid,
-    amountPesewas: 700,
-  });
-  await as(organiser, 'recordExpense', {
-    id: 'paid',
-    what: 'Chairs',
-    amountPesewas: 900,
-    date: '2027-01-07',
-    paidBy: organiser.name,
-  });
+  await as(organiser, 'recordMove', move('banked', organiser, BANK, 700));
+  await as(organiser, 'recordMove', move('handed', agent, organiser, 1000));
+  const from = { kind: 'lender', memberId: organiser.uid };
+  await as(organiser, 'recordExpense', { id: 'paid', ...EXPENSE, paid: 'all', from });
+  const promised = pledge();
+  await as(organiser, 'notePledge', promised);
+  await as(organiser, 'voidPledges', { ids: [promised.id], reason });
   await as(organiser, 'voidExpense', { expenseId: 'paid', reason });
   await upload([{}], organiser);
   await agent.call('inviteMember', {
@@ -37,6 +33,8 @@ async function leaveTraces({ world, organiser, agent, as, record, upload }) {
   await world.record(ownEvent, organiser, [
     { contributorName: 'Only There', contributorPhone: '0207654321' },
   ]);
+  await as(organiser, 'notePledge', pledge({ eventId: ownEvent }));
+  await as(organiser, 'setKeeping', { eventId: ownEvent, name: 'Widow', keeps: true });
   await organiser.call('inviteMember', { eventId: ownEvent, phone: agent.phone, role: 'agent' });
   await world.call('requestCode', { phone: organiser.phone });
 
@@ -45,7 +43,8 @@ async function leaveTraces({ world, organiser, agent, as, record, upload }) {
   return ownEvent;
 }
 
-async function expectForgotten({ world, eventId, organiser }, ownEvent) {
+async function expectForgotten(scene, ownEvent) {
+  const { world, eventId, organiser, agent } = scene;
   const everything = JSON.stringify(await world.dump());
   for (const trace of [
     organiser.phone.slice(4),
@@ -56,15 +55,13 @@ async function expectForgotten({ world, eventId, organiser }, ownEvent) {
   ]) {
     expect(everything).not.toContain(trace);
   }
-  const { event, entries } = await expectSoundBooks(world, eventId);
+  const { event } = await expectSoundBooks(world, eventId);
   expect(event.summary.totalPesewas).toBe(20000);
-  const positions = cashPositions({ entries, handovers: await world.list('handovers') });
-  expect(
-    positions.map(({ collectorId, inHand }) => [event.roster[collectorId].name, inHand]).sort(),
-  ).toEqual([
-    ['Akua Frimpong', 5000],
-    ['Former member', 14300],
-  ]);
+  expect((await readAccounts(scene, agent)).held).toEqual({
+    'Akua Frimpong': 4000,
+    'Former member': 15300,
+    Bank: 700,
+  });
 }
 
 sceneTest(
@@ -83,10 +80,7 @@ sceneTest(
     const next = await world.person('Next Holder', organiser.phone);
     await world.trigger('finishDeletion', next.uid);
     expect(next.uid).toBe(organiser.uid);
-    expect(await next.call('searchEvents', { query: 'Kofi' })).toEqual({
-      entries: [],
-      more: false,
-    });
+    expect(await search(next, 'Kofi')).toEqual([]);
     expect(await outcomeOf(scene.as(next, 'drainEvent'))).toBe('event-gone');
     expect(await outcomeOf(organiser.call('checkSession'))).toBe('signed-out');
   },
@@ -111,6 +105,7 @@ sceneTest('a deletion that breaks off after any step is finished by its trigger'
     outcome = await outcomeOf(world.trigger('finishDeletion', organiser.uid));
   }
   expect(allowed).toBeGreaterThan(3);
+  db.runTransaction = runTransaction;
   await expectForgotten(scene, ownEvent);
   // A crash is reported if it falls on the waiting gift, which depends on the order of the events' ids.
   expect(world.faults.splice(0).filter(({ code }) => code !== 'crash')).toEqual([]);

@@ -1,13 +1,16 @@
 // The callable that takes a list of actions.
 
+import { ACTIONS } from '../../functions/domain/actions';
+import { parse } from '../../functions/domain/fields';
 import { FORMATS, OLDEST_APP_FORMAT } from '../../functions/domain/formats';
 import { LIMITS } from '../../functions/domain/limits';
+import { Refusal } from '../../functions/domain/refusal';
 import { DAY_MS } from '../../functions/domain/time';
 import { outcomeOf, sceneTest } from '../support/server';
 import { breakWrites } from './breaking';
+import { EXPENSE } from './inputs';
 
 const reason = 'Entered twice';
-const EXPENSE = { what: 'Chairs', amountPesewas: 100, date: '2027-01-07', paidBy: 'Yaw' };
 const DONE = { result: null };
 
 const refusal = (code) => ({ refusal: { code, params: {} } });
@@ -70,6 +73,49 @@ sceneTest(
       DONE,
     ]);
     expect((await entry(contributionId)).voidRequest).toMatchObject({ status: 'open', reason });
+  },
+);
+
+const SHAPELESS = { toString: 1 };
+const ODD = [
+  7,
+  -1,
+  true,
+  'P',
+  {},
+  SHAPELESS,
+  { kind: 'hands', memberId: 7 },
+  { GBP: SHAPELESS },
+  null,
+];
+const WRONG_SHAPES = ODD.flatMap((each) => [each, [each], [[each], [each]], [['id'], [each]]]);
+
+test('an input of any shape is read or refused, and is never a fault', () => {
+  const faults = new Set();
+  for (const [action, { input }] of Object.entries(ACTIONS)) {
+    for (const name of Object.keys(input.fields)) {
+      for (const value of WRONG_SHAPES) {
+        try {
+          parse(input, { [name]: value });
+        } catch (error) {
+          if (!(error instanceof Refusal)) faults.add(`${action} ${name}`);
+        }
+      }
+    }
+  }
+  expect([...faults]).toEqual([]);
+});
+
+sceneTest(
+  'an action of the wrong shape fails no other in its list',
+  async ({ eventId, organiser }) => {
+    const outcomes = await act(organiser, [
+      { name: 'voidMove', data: { eventId, moveId: SHAPELESS, reason } },
+      { name: 'voidPledges', data: { eventId, ids: [SHAPELESS], reason } },
+      { name: 'importGifts', data: { eventId, gifts: [[SHAPELESS], [1]] } },
+      expense(eventId, 'sound'),
+    ]);
+    expect(outcomes).toEqual([...['id-invalid', 'id-invalid', 'malformed'].map(refusal), DONE]);
   },
 );
 

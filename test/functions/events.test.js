@@ -3,9 +3,9 @@
 import { anyPhone } from '../../dev/backend/world';
 import { outcomeOf, sceneTest } from '../support/server';
 import { beforeTransaction } from './breaking';
+import { BANK, EXPENSE, move, pledge } from './inputs';
 
 const FORM = { name: 'Funeral of Ama', type: 'funeral', date: '2027-01-09' };
-const EXPENSE = { what: 'Chairs', amountPesewas: 100, date: '2027-01-07', paidBy: 'Yaw' };
 const name = 'Funeral of Ama Serwaa';
 
 /** Saves a form that was opened before any other change. */
@@ -67,6 +67,7 @@ sceneTest(
   async ({ world, eventId, organiser, agent, announcer, as }) => {
     await as(organiser, 'inviteMember', { phone: anyPhone(), role: 'agent' });
     await as(organiser, 'changeRole', { userId: agent.uid, role: 'organiser' });
+    await as(organiser, 'setKeeping', { name: 'Widow', keeps: true, requestId: 'keep' });
     const { db } = world.ctx;
     const runTransaction = db.runTransaction.bind(db);
     db.runTransaction = (work) =>
@@ -87,6 +88,9 @@ for (const [what, prepare] of Object.entries({
     await as(organiser, 'voidContribution', { contributionId, reason: 'Only a trial' });
   },
   'an expense': ({ organiser, as }) => as(organiser, 'recordExpense', { id: 'paid', ...EXPENSE }),
+  'a loan': ({ organiser, as }) =>
+    as(organiser, 'recordMove', move('lent', { kind: 'lender', name: 'Yaw' }, BANK)),
+  'a pledge': ({ agent, as }) => as(agent, 'notePledge', pledge()),
   'a gift that arrives at the last moment': ({ world, upload }) =>
     beforeTransaction(world, 1, () => upload([{}])),
 })) {

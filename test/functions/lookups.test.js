@@ -1,7 +1,10 @@
 // The Verify page, and search across events.
 
+import { LIMITS } from '../../functions/domain/limits';
 import { DAY_MS, formatDate } from '../../functions/domain/time';
+import spellings from '../cases/spellings.json';
 import { outcomeOf, sceneTest } from '../support/server';
+import { search } from './reading';
 
 const verify = (world, query, address) => world.page('verify', { query, address });
 
@@ -46,9 +49,10 @@ sceneTest(
     const answers = [
       await verify(world, { no: ours.receiptNo, code: 'UUUUUU' }),
       await verify(world, { no: '"><script>', code: ours.verifyCode }),
-      await verify(world, { no: ours.receiptNo, code: [ours.verifyCode] }),
     ].map(({ status, html }) => status + html.replace(/value="[^"]*"/g, ''));
     expect(new Set(answers)).toEqual(new Set([expect.stringMatching(/^404.*No match/s)]));
+    for (const code of ['', [ours.verifyCode]])
+      expect((await verify(world, { no: ours.receiptNo, code })).html).toContain('code is needed');
   },
 );
 
@@ -77,9 +81,11 @@ sceneTest(
     expect(await page()).toContain('Waiting for the organiser');
     await as(organiser, 'admitContribution', { contributionId: id });
     expect(await page()).toMatch(/Valid.*AMA-\d{4}-00001/s);
-    expect((await verify(world, { no: `P-${id.slice(0, 8)}`, code: 'x' })).html).toContain(
-      'Scan the QR code',
-    );
+    expect((await verify(world, { no: `p ${id.slice(0, 8)}` })).html).toMatch(/Valid.*-00001/s);
+    expect(await verify(world, { no: 'P-00000000' })).toMatchObject({
+      status: 404,
+      html: expect.stringContaining('Not received yet'),
+    });
   },
 );
 
@@ -121,8 +127,7 @@ sceneTest(
       { contributorName: 'Nana Ɔsɛe Bonsu', contributorPhone: '0551234567' },
     ]);
     const [others] = await record([{ contributorName: 'Bonsu Constructor' }], organiser);
-    const found = async (person, query) =>
-      (await person.call('searchEvents', { query })).entries.map(({ id }) => id).sort();
+    const found = async (person, query) => (await search(person, query)).map(({ id }) => id).sort();
 
     for (const query of [
       'bonsu )S3E',
@@ -134,12 +139,52 @@ sceneTest(
     }
     expect(await found(organiser, 'Bonsu')).toEqual([own, others].sort());
     expect(await found(organiser, 'constructor')).toEqual([others]);
-    expect(await found(organiser, 'Bons')).toEqual([]);
-    expect(await outcomeOf(organiser.call('searchEvents', { query: '055123456' }))).toBe(
-      'phone-too-short',
-    );
+    expect(await found(organiser, 'Bon')).toEqual([]);
+    expect(await outcomeOf(search(organiser, '?!'))).toBe('name-no-letters');
     expect(await found(agent, 'Bonsu')).toEqual([own]);
     await as(agent, 'leaveEvent');
     expect(await found(agent, 'Bonsu')).toEqual([]);
+  },
+);
+
+sceneTest('search forgives spellings, and finds notes, leaves and short numbers', async (scene) => {
+  const { world, organiser } = scene;
+  const eventId = await world.event(organiser, { name: 'Funeral of Opare' });
+  const names = [...spellings.finds, ...spellings.doesNotFind].map(([, name]) => name);
+  const ids = await world.record(eventId, organiser, [
+    ...names.map((contributorName) => ({ contributorName })),
+    { contributorName: 'Kofi Tawiah', contributorPhone: '0241234567' },
+    { contributorName: 'Esi Oseitutu', note: 'For the canopy', paperNo: 'B7' },
+  ]);
+  const found = async (query) =>
+    (await search(organiser, query)).map(({ contributorName }) => contributorName);
+
+  for (const [typed, name] of spellings.finds) expect(await found(typed)).toContain(name);
+  for (const [typed, name] of spellings.doesNotFind) expect(await found(typed)).not.toContain(name);
+  const { receiptNo } = await scene.entry(ids[11]);
+  for (const query of [receiptNo.slice(4), 'OPA-00012', 'opa 12'])
+    expect(await search(organiser, query)).toMatchObject([{ id: ids[11], eventId }]);
+  expect(await found('kofi 024')).toEqual(['Kofi Tawiah']);
+  for (const query of ['canopy', 'leaf b7', 'Esi Osei Tutu'])
+    expect([query, await found(query)]).toEqual([query, ['Esi Oseitutu']]);
+});
+
+sceneTest(
+  'search gives every match as it now stands, or says that there are too many',
+  async (scene) => {
+    const { world, eventId, organiser, as, record } = scene;
+    const [contributionId] = await record(Array(55).fill({}));
+    await world.record(await world.event(organiser), organiser, Array(5).fill({}));
+    await as(organiser, 'voidContribution', { contributionId, reason: 'Entered twice' });
+    const found = await search(organiser, 'Kofi Mensah');
+    expect(found).toHaveLength(60);
+    expect(found.filter(({ status }) => status === 'void')).toMatchObject([{ id: contributionId }]);
+    expect(await search(organiser, 'Kofi Mensah', [eventId])).toHaveLength(55);
+
+    for (const most of [54, 59]) {
+      const limit = jest.replaceProperty(LIMITS, 'matches', most);
+      const outcome = await outcomeOf(search(organiser, 'Kofi')).finally(() => limit.restore());
+      expect(outcome).toBe('too-many-matches');
+    }
   },
 );

@@ -2,7 +2,8 @@
 
 import { memberName } from '../../functions/domain/event';
 import { sceneTest } from '../support/server';
-import { bookOf } from './reading';
+import { BANK, move } from './inputs';
+import { bookOf, readAccounts } from './reading';
 
 const remove = (person) => person.call('deleteAccount', { confirmation: 'DELETE' });
 
@@ -26,24 +27,18 @@ sceneTest('namesakes, and former members, are numbered in the accounts', async (
   expect(await collectors()).toEqual(['Former member (2)', 'Former member (1)']);
 });
 
-sceneTest(
-  'deletion takes an earlier name out of “Paid by”, and leaves a namesake’s',
-  async (scene) => {
-    const { organiser, agent, announcer, as } = scene;
-    const expense = { what: 'Chairs', amountPesewas: 100, date: '2027-01-07' };
-    const pay = (id, paidBy) => as(organiser, 'recordExpense', { id, paidBy, ...expense });
-    await pay('earlier', 'akua frimpong');
-    await pay('namesake', announcer.name);
-    await agent.call('setName', { displayName: announcer.name });
-    await pay('first', `${announcer.name} (1)`);
-    await pay('second', `${announcer.name} (2)`);
-    await remove(agent);
-    const { expenses } = await bookOf(scene, organiser);
-    expect(Object.fromEntries(expenses.map(({ id, paidBy }) => [id, paidBy]))).toEqual({
-      earlier: 'Former member',
-      namesake: announcer.name,
-      first: 'Former member',
-      second: `${announcer.name} (2)`,
-    });
-  },
-);
+sceneTest('namesakes keep their own pockets and loans, also when one is deleted', async (scene) => {
+  const { organiser, agent, announcer, as } = scene;
+  const lender = ({ uid }) => ({ kind: 'lender', memberId: uid });
+  await agent.call('setName', { displayName: announcer.name });
+  await as(organiser, 'recordMove', move('first', lender(agent), announcer, 700));
+  await as(organiser, 'recordMove', move('second', lender(announcer), BANK, 200));
+  await remove(agent);
+  expect(await readAccounts(scene)).toMatchObject({
+    held: { [announcer.name]: 700, Bank: 200 },
+    creditors: [
+      { name: 'Former member', owed: { pesewas: 700 } },
+      { name: announcer.name, owed: { pesewas: 200 } },
+    ],
+  });
+});

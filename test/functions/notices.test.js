@@ -3,6 +3,7 @@
 import { formatMoney } from '../../functions/domain/money';
 import { formatPhone } from '../../functions/domain/phone';
 import { sceneTest, twice } from '../support/server';
+import { move } from './inputs';
 
 const remove = (person) => person.call('deleteAccount', { confirmation: 'DELETE' });
 
@@ -82,12 +83,11 @@ sceneTest(
       [agent, 1500],
     ]) {
       await record([{}, { method: 'mobile_money' }], person);
-      const collectorId = person.uid;
-      await as(organiser, 'recordHandover', {
-        id: `h${amountPesewas}`,
-        collectorId,
-        amountPesewas,
-      });
+      await as(
+        organiser,
+        'recordMove',
+        move(`h${amountPesewas}`, person, organiser, amountPesewas),
+      );
       await remove(person);
     }
     expect(await told(world, organiser)).toEqual([

@@ -1,9 +1,10 @@
 // What agents, announcers and former members can learn of gifts that are not theirs.
 
 import { doc, getDoc } from 'firebase/firestore/lite';
-import { unpack } from '../../functions/domain/packing';
+import { pack, unpack } from '../../functions/domain/packing';
 import { COLLECTIONS } from '../../functions/src/book/parts';
 import { outcomeOf, sceneTest } from '../support/server';
+import { BANK, EXPENSE, move, pledge } from './inputs';
 import { bookOf } from './reading';
 
 const reason = 'wrong amount';
@@ -37,18 +38,23 @@ async function fillBook(scene) {
     reason: 'Hidden doubt',
     requestId: 'ask',
   });
-  await as(organiser, 'recordHandover', {
-    id: 'handed',
-    collectorId: organiser.uid,
-    amountPesewas: 73_519,
-  });
+  await as(organiser, 'recordMove', move('banked', organiser, BANK, 73_519));
+  const from = { kind: 'lender', name: 'Hidden lender' };
   await as(organiser, 'recordExpense', {
+    ...EXPENSE,
     id: 'paid',
     what: 'Hidden bill',
-    amountPesewas: 100,
-    date: '2027-01-07',
-    paidBy: 'Yaw',
+    paid: 'all',
+    from,
   });
+  await as(organiser, 'setKeeping', { name: 'Hidden keeper', keeps: true });
+  await as(organiser, 'setShares', { shares: [{ name: 'Hidden heir', share: '1' }] });
+  const owing = { amountPesewas: 55_771, contributorPhone: '0271234567' };
+  await as(organiser, 'notePledge', pledge(SECRET));
+  await as(organiser, 'notePledge', pledge({ ...owing, announce: 'name_only' }));
+  const levies = [pledge({ ...owing, contributorName: 'Hidden relative' })];
+  await as(organiser, 'addPledges', { kind: 'levy', pledges: pack(levies) });
+  await as(organiser, 'sendReminders');
   await as(organiser, 'sendThanks', { wording: 'family' });
   await as(organiser, 'closeEvent');
   await record([SECRET], organiser);
@@ -90,6 +96,7 @@ for (const who of ['agent', 'announcer', 'former organiser']) {
     const seen = await allSeenBy(scene, person);
     expect(seen).toContain(own);
     expect(seen.includes('Modest Giver')).toBe(Boolean(scene[who]));
+    expect(seen.includes('Wofa Atta')).toBe(who === 'announcer');
     expect(seen).not.toMatch(/Secret|Hidden|CHF|\+233|735\.19|913\.57|648\.71/);
     // Each withheld amount, and any sum that holds one, has five or six digits.
     expect(seen.match(/[:,[]\d{5,6}[,\]}]/g)).toBeNull();
@@ -121,11 +128,43 @@ sceneTest('the team’s totals leave out withheld gifts and say how many', async
   });
 });
 
+sceneTest('an agent reads only the moves that name them, and their own pledges', async (scene) => {
+  const { organiser, agent, announcer, as } = scene;
+  const owners = [{ name: 'Widow', amount: 500 }];
+  const change = { amountPesewas: null, foreign: { GBP: 500 }, arrivedPesewas: 7000, owners };
+  for (const each of [
+    move('from', agent, organiser),
+    move('to', BANK, agent),
+    move('lent', { kind: 'lender', memberId: agent.uid }, BANK),
+    { ...move('changed', agent, agent), ...change },
+    move('others', announcer, organiser),
+    move('namesake', { kind: 'hands', name: agent.name }, BANK),
+  ]) {
+    await as(organiser, 'recordMove', each);
+  }
+  const from = { kind: 'hands', memberId: agent.uid };
+  await as(organiser, 'recordExpense', { ...EXPENSE, id: 'drums', paid: 'all', from });
+  const own = pledge();
+  await as(agent, 'notePledge', own);
+  await as(announcer, 'notePledge', pledge());
+
+  const book = await bookOf(scene, agent);
+  expect(book.moves.map(({ id }) => id).sort()).toEqual([
+    'changed',
+    'drums_paid',
+    'from',
+    'lent',
+    'to',
+  ]);
+  expect(JSON.stringify(book.moves)).not.toContain('Widow');
+  expect(book).toMatchObject({ expenses: [], announcements: [], pledges: [{ id: own.id }] });
+});
+
 sceneTest('a former member keeps only what they recorded, and their handovers', async (scene) => {
   const { organiser, agent, as, record } = scene;
   const [own] = await record([{ contributorPhone: '0551234567' }]);
   const [forThem] = await record([{ collectorId: agent.uid }], organiser);
-  await as(organiser, 'recordHandover', { id: 'one', collectorId: agent.uid, amountPesewas: 100 });
+  await as(organiser, 'recordMove', move('one', agent, organiser));
   const read = () => bookOf(scene, agent, { role: 'agent', also: [['entries', forThem]] });
   expect(await read()).toMatchObject({
     entries: [{ id: own }, { id: forThem }],
@@ -137,7 +176,7 @@ sceneTest('a former member keeps only what they recorded, and their handovers', 
   expect(book).toMatchObject({
     role: null,
     entries: [{ id: own }],
-    handovers: [{ id: 'one' }],
+    moves: [{ id: 'one' }],
     messages: [],
   });
   expect([book.event, book.totals]).toEqual([undefined, undefined]);

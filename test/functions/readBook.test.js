@@ -2,11 +2,10 @@
 
 import { counts } from '../../functions/domain/entry';
 import { sceneTest } from '../support/server';
+import { EXPENSE, move } from './inputs';
 import { PARTS, bookOf } from './reading';
 
 const reason = 'wrong amount';
-
-const EXPENSE = { what: 'Chairs', amountPesewas: 100, date: '2027-01-07', paidBy: 'Yaw' };
 
 const rowsOf = (page) =>
   PARTS.flatMap((part) => page[part].map((row) => [`${part}/${row.id}`, row]));
@@ -40,11 +39,7 @@ for (const [who, size] of Object.entries({ organiser: 12, agent: 8, announcer: 9
     async (scene) => {
       const { organiser, agent, as, record } = scene;
       const [contributionId] = await record([{}, { contributorPhone: '0551234567' }, {}]);
-      await as(organiser, 'recordHandover', {
-        id: 'one',
-        collectorId: agent.uid,
-        amountPesewas: 100,
-      });
+      await as(organiser, 'recordMove', move('one', agent, organiser));
       await record([{}, { collectorId: agent.uid }, {}, {}], organiser);
       await as(organiser, 'recordExpense', { id: 'one', ...EXPENSE });
 

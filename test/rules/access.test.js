@@ -169,6 +169,7 @@ test('what the whole team reads holds no giver, sum, phone, note, code or entry 
   expect(JSON.stringify(shared)).toContain('Akua Frimpong');
   for (const secret of [
     'Kofi Mensah',
+    'Wofa Atta',
     'Pesewas',
     '+233',
     'private note',

@@ -3,9 +3,11 @@
 import { randomUUID } from 'node:crypto';
 import { anyPhone } from '../../dev/backend/world';
 import { ACTIONS, ANYONE } from '../../functions/domain/actions';
+import { pack } from '../../functions/domain/packing';
 import { HANDLERS } from '../../functions/src/handlers';
+import { EXPENSE, listed, move, pledge } from '../functions/inputs';
 import { outcomeOf } from '../support/server';
-import { EVERYONE, EXPENSE, ONCE_ACTIVE, SIGNED_IN, TEAM, expectOnly, setCast } from './cast';
+import { EVERYONE, ONCE_ACTIVE, SIGNED_IN, TEAM, expectOnly, setCast } from './cast';
 
 const ORGANISER = ['organiser'];
 const ITS_READERS = ['agent', 'organiser'];
@@ -26,13 +28,19 @@ const OPEN_TO_ALL = [
 const namesOf = (test) => Object.keys(ACTIONS).filter((name) => test(ACTIONS[name]));
 
 /** In an order in which each can succeed. Those that change who is who come last. */
-const rowsFor = ({ people: { agent, invited, removed }, contributionId, removedsEntry }) => [
+const rowsFor = ({
+  people: { organiser, agent, invited, removed },
+  contributionId,
+  removedsEntry,
+  pledgeId,
+}) => [
   ['checkSession', SIGNED_IN],
   ['listPhones', SIGNED_IN],
   ['planDeletion', SIGNED_IN],
   ['setName', SIGNED_IN, { displayName: 'A new name' }],
   ['markRead', SIGNED_IN, { ids: [] }],
   ['createEvent', SIGNED_IN, { id: 'new', ...DETAILS }],
+  ['leaveOccasions', ORGANISER],
   ['searchEvents', SIGNED_IN, { query: 'kofi' }],
   ['updateEvent', ORGANISER, DETAILS],
   ['setSenderName', ORGANISER, { smsSenderName: 'AMAFUNERAL' }],
@@ -46,11 +54,13 @@ const rowsFor = ({ people: { agent, invited, removed }, contributionId, removeds
   ['reportSynced', ONCE_ACTIVE],
   ['admitContribution', ORGANISER, { contributionId }],
   ['keepSeparate', ORGANISER, { contributionId }],
+  ['importGifts', ORGANISER, { gifts: pack(listed(agent, [{}])) }],
+  ['markPrinted', ITS_READERS, { contributionId }],
   ['countReprint', ITS_READERS, { contributionId, requestId: 'again' }],
   ['countReprint', ['removed', 'organiser'], { contributionId: removedsEntry, requestId: 'own' }],
   ['textReceipt', ITS_READERS, { contributionId, requestId: 'text' }],
   ['checkDelivery', ITS_READERS, { contributionId }],
-  ['dismissMessage', ORGANISER, { messageId: `${contributionId}_receipt_auto` }],
+  ['dismissMessage', ITS_READERS, { messageId: `${contributionId}_receipt_auto` }],
   ['requestVoid', ITS_READERS, { contributionId, requestId: 'ask', reason }],
   [
     'requestVoid',
@@ -61,10 +71,23 @@ const rowsFor = ({ people: { agent, invited, removed }, contributionId, removeds
   // A collector with no signal announces their own gifts. The second gift is the removed member's.
   ['markAnnounced', TEAM, { receiptSeq: 1, announced: true }],
   ['markAnnounced', ['announcer', 'removed', 'organiser'], { receiptSeq: 2, announced: true }],
+  ['markAnnounced', TEAM, { pledgeId, announced: true }],
+  ['readNext', TEAM, { contributionId }],
+  ['readNext', ['announcer', 'removed', 'organiser'], { receiptSeq: 2 }],
+  ['notePledge', TEAM, pledge()],
+  ['addPledges', ORGANISER, { kind: 'levy', pledges: pack([pledge()]) }],
+  ['linkPayment', ORGANISER, { contributionId, pledgeId }],
+  ['sendReminders', ORGANISER],
+  ['voidPledges', ORGANISER, { ids: [pledgeId], reason }],
+  ['voidContributions', ORGANISER, { ids: [removedsEntry], reason }],
   ['voidContribution', ORGANISER, { contributionId: removedsEntry, reason }],
-  ['recordHandover', ORGANISER, { id: 'second', collectorId: agent.uid, amountPesewas: 100 }],
-  ['answerHandover', ['agent'], { handoverId: 'handover', confirm: true }],
-  ['voidHandover', ORGANISER, { handoverId: 'handover', reason }],
+  ['recordMove', ORGANISER, move('second', agent, organiser)],
+  ['answerMove', ['agent'], { moveId: 'handover', confirm: true }],
+  ['statePocket', ORGANISER, { moveId: 'handover', party: { kind: 'hands', memberId: agent.uid } }],
+  ['voidMove', ORGANISER, { moveId: 'handover', reason }],
+  ['setKeeping', ORGANISER, { name: 'Widow', keeps: false }],
+  ['setShares', ORGANISER, { shares: [{ name: 'Widow', share: '1' }] }],
+  ['repriceExpense', ORGANISER, { expenseId: 'expense', amountPesewas: 200 }],
   ['recordExpense', ORGANISER, { id: 'second', ...EXPENSE }],
   ['voidExpense', ORGANISER, { expenseId: 'expense', reason }],
   ['thanksProgress', ORGANISER],
@@ -80,9 +103,10 @@ const rowsFor = ({ people: { agent, invited, removed }, contributionId, removeds
   ['handOverEvent', ORGANISER, { userId: agent.uid }],
 ];
 
-test('only signing in is open to anyone, and each action has an effect or else a handler', () => {
+test('only signing in is open to anyone, and each action has an effect or a handler', () => {
   expect(namesOf(({ who }) => who === ANYONE)).toEqual(OPEN_TO_ALL);
-  expect(Object.keys(HANDLERS).sort()).toEqual(namesOf(({ effect }) => !effect).sort());
+  const answered = new Set([...Object.keys(HANDLERS), ...namesOf(({ effect }) => effect)]);
+  expect(answered).toEqual(new Set(Object.keys(ACTIONS)));
 });
 
 test('each action answers those whom it is for, and nobody else', async () => {
@@ -109,9 +133,13 @@ test('each action answers those whom it is for, and nobody else', async () => {
       [people.announcer, 'announcer'],
       [people.otherOrganiser, 'organiser'],
     ];
-    await check('deleteEvent', ORGANISER, {
-      eventId: await world.event(people.organiser, { team }),
-    });
+    const otherId = await world.event(people.organiser, { team });
+    // Joining needs an organiser of both, whichever of them is asked.
+    await check('joinOccasion', ORGANISER, { otherId });
+    await check('joinOccasion', ORGANISER, { eventId: otherId, otherId: eventId });
+    await check('createEvent', ORGANISER, { id: 'occasion', ...DETAILS, copyOf: eventId });
+    const [occasion] = await world.list('events', { name: DETAILS.name });
+    for (const id of [otherId, occasion.id]) await check('deleteEvent', ORGANISER, { eventId: id });
     await check('removeMember', ORGANISER, { userId: people.removed.uid });
     await check('handOverEvent', ORGANISER, { userId: people.organiser.uid });
     for (const row of rowsFor(cast)) await check(...row);

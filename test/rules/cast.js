@@ -1,5 +1,6 @@
 // One person of every kind, and a way to try something as each of them.
 
+import { EXPENSE, move, pledge } from '../functions/inputs';
 import { signOut } from '../functions/signingIn';
 import { isolatedWorld, outcomeOf, setScene } from '../support/server';
 
@@ -9,7 +10,7 @@ export const SIGNED_IN = [...ONCE_ACTIVE, 'stranger', 'invited', 'otherOrganiser
 export const EVERYONE = [...SIGNED_IN, 'signedOut', 'signedOutPhone', 'deleted'];
 const GIVERS_PHONE = '+233551234567';
 
-/** The agent has an entry, a message and a handover. The removed member has an entry too. */
+/** The agent has an entry, a message, a handover and a pledge. The removed member has an entry. */
 export async function setCast() {
   const world = isolatedWorld();
   const scene = await setScene(world);
@@ -34,11 +35,10 @@ export async function setCast() {
   await as(organiser, 'inviteMember', { phone: deleted.phone, role: 'organiser' });
   await as(nextHolder, 'answerInvitation', { accept: true });
 
-  await as(organiser, 'recordHandover', {
-    id: 'handover',
-    collectorId: agent.uid,
-    amountPesewas: 100,
-  });
+  await as(organiser, 'recordMove', move('handover', agent, organiser));
+  await as(organiser, 'setKeeping', { name: 'Widow', keeps: true });
+  const promised = pledge();
+  await as(agent, 'notePledge', promised);
   await as(organiser, 'recordExpense', { id: 'expense', ...EXPENSE });
   await as(agent, 'countReprint', { contributionId, requestId: 'reprint' });
   await world.call('requestCode', { phone: organiser.phone });
@@ -60,10 +60,8 @@ export async function setCast() {
     otherOrganiser,
     deleted,
   };
-  return { world, eventId, people, contributionId, removedsEntry };
+  return { world, eventId, people, contributionId, removedsEntry, pledgeId: promised.id };
 }
-
-export const EXPENSE = { what: 'Chairs', amountPesewas: 100, date: '2027-01-07', paidBy: 'Yaw' };
 
 const DENIALS = ['permission-denied', 'signed-out', 'not-allowed', 'event-gone', 'invitation-gone'];
 

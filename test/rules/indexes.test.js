@@ -8,6 +8,8 @@ import { outcomeOf, sceneTest } from '../support/server';
 test.each(Object.keys(QUERIES))('the app’s query for %s has its index', (name) => {
   const { path, where = [], orderBy } = QUERIES[name]({ uid: 'user', eventId: 'event' });
   const isExact = ([, operator]) => ['==', 'array-contains'].includes(operator);
+  const fieldsWith = (wanted) =>
+    where.filter(([, operator]) => operator === wanted).map(([field]) => field);
   const ranges = where.filter((clause) => !isExact(clause) && clause[0] !== orderBy?.[0]);
   const sorted = [...(orderBy ? [orderBy] : []), ...ranges].map(([field, way]) => [
     field,
@@ -16,7 +18,8 @@ test.each(Object.keys(QUERIES))('the app’s query for %s has its index', (name)
   expect(
     isServed({
       collection: path.split('/').pop(),
-      equal: where.filter(isExact).map(([field]) => field),
+      equal: fieldsWith('=='),
+      contains: fieldsWith('array-contains'),
       sorted,
     }),
   ).toBe(true);
@@ -33,6 +36,14 @@ sceneTest('every server test fails on a query that has no index', async ({ world
   await expect(entries.orderBy('revision', 'desc').count().get()).rejects.toThrow(
     'No index serves',
   );
+  for (const filter of [
+    ['array-contains', 'kofi'],
+    ['array-contains-any', ['kofi']],
+  ]) {
+    const searched = entries.where('searchTerms', ...filter);
+    await searched.get();
+    await expect(searched.where('status', '==', 'void').get()).rejects.toThrow('No index serves');
+  }
   await expect(world.list('events', { 'roster.someone.role': 'agent' })).rejects.toThrow(
     'No index serves',
   );

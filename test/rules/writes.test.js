@@ -25,8 +25,22 @@ const TEXT_LIMITS = {
   reference: LIMITS.reference,
   item: LIMITS.name,
   correctionReason: LIMITS.reason,
+  givenOn: '2027-01-07'.length,
+  paperNo: 'ABC123456789'.length,
+  pledgeId: randomUUID().length,
+  importId: randomUUID().length,
 };
-const OPTIONAL_KEYS = ['correctionReason', 'givenAt', 'sentAt'];
+const OPTIONAL_KEYS = [
+  'correctionReason',
+  'givenAt',
+  'sentAt',
+  'givenOn',
+  'paperNo',
+  'skipAnnouncing',
+  'skipSms',
+  'pledgeId',
+  'importId',
+];
 
 const texts = (over) =>
   Object.entries(TEXT_LIMITS).map(([key, most]) => ({
@@ -56,6 +70,9 @@ describe('a new entry', () => {
   test.each([
     IN_KIND,
     FOREIGN,
+    { item: 'A goat' },
+    { ...FOREIGN, item: 'A goat' },
+    { skipAnnouncing: true, skipSms: true },
     { amountPesewas: 1 },
     { amountPesewas: LIMITS.pesewas },
     { contributorPhone: '+447400123456', replacesId: randomUUID(), held: true },
@@ -89,7 +106,14 @@ describe('a new entry', () => {
     { kind: 'pledge', amountPesewas: 0, method: null },
     { method: 'card' },
     { method: null },
-    { item: 'A goat' },
+    { item: '' },
+    { printed: true },
+    { marks: ['mine'] },
+    { enteredAt: new Date(0) },
+    { searchTerms: ['id:123456789'] },
+    { skipSms: 'yes' },
+    { skipAnnouncing: 1 },
+    { paperNo: 12 },
     { foreignAmount: 100 },
     { foreignCurrency: 'GBP' },
     { ...IN_KIND, amountPesewas: 5000 },
@@ -109,6 +133,24 @@ describe('a new entry', () => {
   ])('is refused with %j', async (fields) => {
     expect(await create({ ...entryOf(scene.agent), ...fields })).toBe(DENIED);
   });
+
+  // Rules give up after a thousand expressions, and every value that is there costs some.
+  test.each([{ method: 'bank' }, { ...FOREIGN, reference: null }])(
+    'is accepted with every field filled, and %j',
+    async (gift) => {
+      const entry = Object.assign(entryOf(scene.agent), {
+        ...Object.fromEntries(Object.keys(TEXT_LIMITS).map((key) => [key, 'filled'])),
+        ...{
+          contributorPhone: '+233241234567',
+          replacesId: randomUUID(),
+          skipAnnouncing: true,
+          skipSms: true,
+        },
+        ...{ givenAt: new Date(), sentAt: new Date() },
+      });
+      expect(await create({ ...entry, ...gift })).toBe('ok');
+    },
+  );
 
   test('is refused without any one of its keys, but for the optional ones', async () => {
     for (const key of Object.keys(entryOf(scene.agent))) {

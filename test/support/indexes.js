@@ -3,18 +3,24 @@
 import { isDeepStrictEqual } from 'node:util';
 import { fieldOverrides, indexes } from '../../firestore.indexes.json';
 
-/** `equal` lists fields matched exactly; `sorted` lists `[field, order]` for ranges and ordering. */
-export function isServed({ collection, equal, sorted }) {
+/**
+ * `equal` lists fields matched exactly, and `contains` those matched by an item of their list.
+ * `sorted` lists `[field, order]` for ranges and ordering.
+ */
+export function isServed({ collection, equal, contains = [], sorted }) {
   const own = ({ collectionGroup }) => collectionGroup === collection;
   const exempt = fieldOverrides.filter(own).map(({ fieldPath }) => fieldPath);
-  const fields = [...equal, ...sorted.map(([field]) => field)];
+  const fields = [...equal, ...contains, ...sorted.map(([field]) => field)];
   // Firestore merges its automatic single-field indexes for any number of exact matches.
-  if (!sorted.length || fields.length === 1)
+  if (fields.length === equal.length || fields.length === 1)
     return !fields.some((field) => exempt.includes(field.split('.')[0]));
+  const matched = new Set([...equal, ...contains.map((field) => `${field}[]`)]);
   return indexes.filter(own).some((index) => {
-    const start = index.fields.slice(0, equal.length).map(({ fieldPath }) => fieldPath);
-    const end = index.fields.slice(equal.length).map(({ fieldPath, order }) => [fieldPath, order]);
-    return isDeepStrictEqual(new Set(start), new Set(equal)) && String(end) === String(sorted);
+    const start = index.fields
+      .slice(0, matched.size)
+      .map(({ fieldPath, arrayConfig }) => (arrayConfig ? `${fieldPath}[]` : fieldPath));
+    const end = index.fields.slice(matched.size).map(({ fieldPath, order }) => [fieldPath, order]);
+    return isDeepStrictEqual(new Set(start), matched) && String(end) === String(sorted);
   });
 }
 
@@ -26,14 +32,15 @@ function shapeOf({ from, where, orderBy = [] }) {
   const shape = {
     collection: from[0].collectionId,
     equal: [],
+    contains: [],
     // Every index ends with the document's name.
     sorted: orderBy
       .map(({ field, direction }) => [field.fieldPath, direction])
       .filter(([name]) => name !== '__name__'),
   };
   for (const { field, op } of filtersOf(where)) {
-    if (['EQUAL', 'IN', 'ARRAY_CONTAINS', 'IS_NULL'].includes(op))
-      shape.equal.push(field.fieldPath);
+    if (['EQUAL', 'IN', 'IS_NULL'].includes(op)) shape.equal.push(field.fieldPath);
+    else if (op.startsWith('ARRAY_CONTAINS')) shape.contains.push(field.fieldPath);
     else if (!shape.sorted.some(([name]) => name === field.fieldPath))
       shape.sorted.push([field.fieldPath, 'ASCENDING']);
   }
