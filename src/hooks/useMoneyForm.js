@@ -4,8 +4,6 @@ import { useState } from 'react';
 import { LIMITS } from '../../functions/domain/limits';
 import { useSchemaForm } from './useSchemaForm';
 
-const SUMS = ['amountPesewas', 'chequesPesewas', 'arrivedPesewas'];
-
 /**
  * Takes what `useSchemaForm` does. `allTyped` says that the user typed the starting values too.
  * @returns that form, with `question`: the props of a LargeAmountSheet while one is to be shown
@@ -22,7 +20,11 @@ export function useMoneyForm(schema, defaultValues, save, onSaved, { allTyped } 
     // A sum that the app filled in, or that was counted, was never said in old cedis.
     const wasTyped = (name) =>
       allTyped || (form.getValues(name) !== defaultValues[name] && !values.counted);
-    const amount = Math.max(...SUMS.filter(wasTyped).map((name) => values[name] ?? 0));
+    const typed = (name) => (wasTyped(name) && values[name]) || 0;
+    const amount = Math.max(
+      typed('amountPesewas') + typed('chequesPesewas'),
+      typed('arrivedPesewas'),
+    );
     return amount >= LIMITS.confirmPesewas ? setAsked({ values, amount }) : proceed(values);
   }
 

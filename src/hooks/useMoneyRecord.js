@@ -16,7 +16,7 @@ import { useFormId } from './useFormId';
  */
 export function useMoneyRecord(scope, isTied) {
   const navigation = useNavigation();
-  const { accounts, occasions } = useAccounts(scope);
+  const { accounts, occasions, whole } = useAccounts(scope);
   const { event: opened, uid } = useEvent(scope.eventId);
   const [chosenId, chooseOccasion] = useState(opened.id);
   const event = occasions.find(({ id }) => id === chosenId) ?? opened;
@@ -26,6 +26,7 @@ export function useMoneyRecord(scope, isTied) {
     own: handsOf(uid),
     event,
     accounts,
+    whole,
     occasions: isTied ? [event] : occasions,
     chooseOccasion,
     leave: () => navigation.dispatch({ ...StackActions.pop(), isSaved: true }),

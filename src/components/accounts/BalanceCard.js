@@ -4,6 +4,7 @@ import { isCreditor, isPocket } from '../../../functions/domain/accounts/parties
 import { describeForeign, negated } from '../../../functions/domain/accounts/sums';
 import { formatMoney } from '../../../functions/domain/money';
 import { t } from '../../i18n';
+import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Figure from '../common/Figure';
 import Line from '../common/Line';
@@ -11,6 +12,14 @@ import PocketTags from './PocketTags';
 
 export default function BalanceCard({ account }) {
   const { party } = account;
+  if (party.kind === 'unstated') {
+    const isOpen = account.lines.some(({ isVoid }) => !isVoid);
+    return (
+      <Card>
+        <AppText>{t(isOpen ? 'accounts.unstatedText' : 'accounts.allStated')}</AppText>
+      </Card>
+    );
+  }
   const isOwed = isCreditor(party) && account.pesewas <= 0;
   const { pesewas, cheques, foreign } = isOwed ? negated(account) : account;
   const debt = isOwed ? 'accounts.owed' : 'settle.overpaid';

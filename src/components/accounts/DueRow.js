@@ -2,17 +2,19 @@
 
 import { StyleSheet } from 'react-native';
 import { GAP, PALETTE } from '../../constants/theme';
+import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
-import TitleAndDetail from '../common/TitleAndDetail';
 
 /** `action` is `{ label, onPress }`, or false when nothing is due. */
-export default function DueRow({ name, detail, action, onOpen, testID }) {
+export default function DueRow({ name, sum, note, action, onOpen, testID }) {
   return (
     <Stack row style={styles.row} testID={testID}>
       <Tap style={styles.words} onPress={onOpen}>
-        <TitleAndDetail title={name} detail={detail} />
+        <AppText>{name}</AppText>
+        <AppText type="strong">{sum}</AppText>
+        <AppText type="small">{note}</AppText>
       </Tap>
       {action ? (
         <Button look="outline" aria-label={`${action.label}: ${name}`} {...action} />
@@ -22,6 +24,11 @@ export default function DueRow({ name, detail, action, onOpen, testID }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: GAP.xs, borderTopWidth: 1, borderTopColor: PALETTE.line },
-  words: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  row: {
+    paddingTop: GAP.sm,
+    paddingBottom: GAP.xs,
+    borderTopWidth: 1,
+    borderTopColor: PALETTE.line,
+  },
+  words: { flex: 1 },
 });

@@ -15,12 +15,12 @@ import { dotted } from '../../utils/dotted';
 import Card from '../common/Card';
 import Figure from '../common/Figure';
 import Icon from '../common/Icon';
+import Line from '../common/Line';
 import Sheet from '../common/Sheet';
 import Stack from '../common/Stack';
 import SumRow from '../common/SumRow';
 import Tag from '../common/Tag';
 import Tap from '../common/Tap';
-import Line from '../common/Line';
 
 function andForeign(foreign) {
   const notes = describeForeign(foreign).join(', ');
@@ -36,6 +36,7 @@ export default function FiguresCard({ scope: { eventId, all }, accounts, open })
   const unsynced = useReckoning(selectUnsyncedPesewas, eventId, all);
   const { owing } = useReckoning(selectPledgeList, eventId, all);
   const result = [t(surplus < 0 ? 'accounts.deficit' : 'accounts.surplus'), Math.abs(surplus)];
+  const apart = { held: formatMoney(inHand + belowZero), amount: formatMoney(belowZero) };
   const tags = [
     ifAny('accounts.unsynced', unsynced),
     conflicts.conflictCount > 0 &&
@@ -56,7 +57,7 @@ export default function FiguresCard({ scope: { eventId, all }, accounts, open })
       <Stack gap={null}>
         <SumRow
           title={t('accounts.inHand')}
-          note={dotted(andForeign(foreignHeld), ifAny('accounts.afterBelowZero', belowZero))}
+          note={dotted(andForeign(foreignHeld), belowZero && t('accounts.afterBelowZero', apart))}
           value={formatMoney(inHand)}
           testID="in-hand"
           onPress={() => open('Movements')}

@@ -5,7 +5,7 @@ import { t } from '../../i18n';
 import MenuSheet from '../common/MenuSheet';
 import { occasionOf } from './occasionOf';
 
-export default function MoveMenu({ accounts: { pockets, foreignHeld }, open, onClose }) {
+export default function MoveMenu({ accounts: { pockets, foreignHeld }, whole, open, onClose }) {
   const withNotes = pockets.find(({ foreign }) => Object.values(foreign).some((sum) => sum > 0));
   const choice = (name, icon, screen, params) => ({
     icon,
@@ -16,7 +16,8 @@ export default function MoveMenu({ accounts: { pockets, foreignHeld }, open, onC
   const choices = [
     choice('move', 'swap-horizontal', 'MoveForm'),
     choice('loan', 'hand-coin-outline', 'PaymentForm'),
-    withNotes &&
+    whole &&
+      withNotes &&
       choice('change', 'cash-sync', 'ChangeForm', {
         from: withNotes.party,
         ...occasionOf(withNotes),

@@ -31,7 +31,8 @@ const POCKETS = ['hands', 'mobile_money', 'bank'];
 const KINDS = { pocket: POCKETS, payer: [...POCKETS, 'lender'], lender: ['lender'] };
 
 /** `choosing` is a key of KINDS. A party that is `isTyped` has a box for its name. */
-export default function PartyField({ control, name, label, choosing = 'pocket', event, accounts }) {
+export default function PartyField({ control, name, label, choosing = 'pocket', ...books }) {
+  const { event, accounts, whole } = books;
   const { field, fieldState } = useController({ control, name });
   const [open, setOpen] = useState(false);
   const party = field.value;
@@ -46,7 +47,11 @@ export default function PartyField({ control, name, label, choosing = 'pocket', 
       : title;
   }
   const holding = (each) =>
-    each && each.kind !== 'lender' && !isNew(each) && describeHolding(accountOf(accounts, each));
+    whole &&
+    each &&
+    each.kind !== 'lender' &&
+    !isNew(each) &&
+    describeHolding(accountOf(accounts, each));
 
   function choose(each) {
     setOpen(false);

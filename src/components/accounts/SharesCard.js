@@ -25,7 +25,8 @@ export default function SharesCard({ eventId, accounts: { surplus, sharedOut, sh
       <DueRow
         key={name}
         name={name}
-        detail={dotted(t('settle.share', { share, amount: money(part) }), due !== part && left)}
+        sum={money(part)}
+        note={dotted(t('settle.share', { share }), due !== part && left)}
         action={due !== 0 && { label: t(`settle.${words}`), onPress: record }}
         testID="share"
         onOpen={() => open('Movements', { party })}
@@ -35,7 +36,7 @@ export default function SharesCard({ eventId, accounts: { surplus, sharedOut, sh
 
   return (
     <Card
-      dense
+      dense={shares.length > 0}
       title={t(whole < 0 ? 'settle.deficit' : 'settle.surplus', { amount: money(whole) })}
     >
       {shares.length ? null : <AppText type="small">{t('settle.sharesText')}</AppText>}

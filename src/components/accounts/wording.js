@@ -13,6 +13,13 @@ const ICONS = {
 
 export const iconOf = (party) => ICONS[party?.kind] ?? 'account-outline';
 
+/** Which of several occasions a line is from. */
+export const occasionName = (occasions, { eventId }) =>
+  occasions.length > 1 && occasions.find(({ id }) => id === eventId)?.name;
+
+/** Each currency on a line of its own. */
+export const stackSum = (sum) => describeSum(sum).replaceAll(' + ', '\n');
+
 export const describeCheques = ({ cheques }) =>
   cheques !== 0 && t('accounts.inCheques', { amount: formatMoney(cheques) });
 

@@ -11,7 +11,7 @@ import Tap from './Tap';
 export default function SumRow({ title, note, value, struck, onPress, children, ...rest }) {
   return (
     <Tap style={styles.row} onPress={() => onPress()} {...rest}>
-      <Stack grow gap={null}>
+      <Stack grow style={styles.lines}>
         <Stack row spread gap="md" style={styles.top}>
           <AppText style={struck && styles.struck}>{title}</AppText>
           <AppText type="strong" style={[styles.value, struck && styles.struck]}>
@@ -31,10 +31,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP.xs,
-    paddingVertical: GAP.xs,
+    paddingVertical: GAP.sm,
     borderTopWidth: 1,
     borderTopColor: PALETTE.line,
   },
+  lines: { gap: GAP.xs / 2 },
   top: { alignItems: 'flex-start' },
   value: { flexShrink: 0, maxWidth: '60%', textAlign: 'right' },
   struck: { color: PALETTE.muted, textDecorationLine: 'line-through' },

@@ -20,5 +20,5 @@ export default function PickerBox({ icon, label, text, placeholder, onPress }) {
 
 const styles = StyleSheet.create({
   box: { ...FIELD_BOX, flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
-  text: { flexGrow: 1 },
+  text: { flexGrow: 1, paddingVertical: GAP.sm },
 });

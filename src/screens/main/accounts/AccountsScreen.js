@@ -58,7 +58,7 @@ export default function AccountsScreen({ navigation, route }) {
       />
       {whole ? <HoldersCard {...shared} /> : null}
       {whole ? <Subtotals scope={scope} open={open} /> : null}
-      {sheet === 'moves' ? <MoveMenu {...shared} /> : null}
+      {sheet === 'moves' ? <MoveMenu {...shared} whole={whole} /> : null}
       {sheet === 'statement' ? <StatementSheet {...shared} /> : null}
     </Screen>
   );

@@ -3,6 +3,7 @@
 import { byDate } from '../../../../functions/domain/accounts/moves';
 import { formatMoney } from '../../../../functions/domain/money';
 import { formatDate } from '../../../../functions/domain/time';
+import { occasionName } from '../../../components/accounts/wording';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -12,6 +13,7 @@ import Line from '../../../components/common/Line';
 import Meter from '../../../components/common/Meter';
 import Screen from '../../../components/common/Screen';
 import SomeOf from '../../../components/common/SomeOf';
+import Stack from '../../../components/common/Stack';
 import SumRow from '../../../components/common/SumRow';
 import Tag from '../../../components/common/Tag';
 import Waiting from '../../../components/common/Waiting';
@@ -19,27 +21,31 @@ import { useAccounts } from '../../../hooks/useAccounts';
 import { t } from '../../../i18n';
 import { dotted } from '../../../utils/dotted';
 
-function Budget({ accounts: { raised, changed, recipientsOwn, agreed }, suppliers }) {
-  const pooled = raised + changed - recipientsOwn;
+function Budget({ accounts: { agreed, surplus }, suppliers }) {
+  const covered = Math.max(0, agreed + Math.min(0, surplus));
   const sumOf = (amountOf) => suppliers.reduce((sum, account) => sum + amountOf(account), 0);
   const toPay = sumOf(({ owed }) => owed.pesewas);
-  const gap = { pooled: formatMoney(pooled), gap: formatMoney(Math.abs(pooled - agreed)) };
+  const sums = { covered: formatMoney(covered), gap: formatMoney(Math.abs(surplus)) };
   return (
-    <Card dense>
-      <Figure label={t('expenses.agreed')} value={formatMoney(agreed)} testID="agreed" />
-      {toPay ? (
-        <>
-          <Line
-            label={t('expenses.paidSoFar')}
-            value={formatMoney(agreed + sumOf(({ pesewas }) => pesewas))}
-          />
-          <Line label={t('expenses.toPay')} value={formatMoney(toPay)} />
-        </>
-      ) : null}
-      <Meter share={agreed ? Math.min(1, pooled / agreed) : 1} />
-      <AppText type="small">
-        {t(pooled < agreed ? 'expenses.short' : 'expenses.covered', gap)}
-      </AppText>
+    <Card>
+      <Stack gap="xs">
+        <Figure label={t('expenses.agreed')} value={formatMoney(agreed)} testID="agreed" />
+        {toPay ? (
+          <>
+            <Line
+              label={t('expenses.paidSoFar')}
+              value={formatMoney(agreed + sumOf(({ pesewas }) => pesewas))}
+            />
+            <Line label={t('expenses.toPay')} value={formatMoney(toPay)} />
+          </>
+        ) : null}
+      </Stack>
+      <Stack gap="xs">
+        <AppText type="small">
+          {t(surplus < 0 ? 'expenses.short' : 'expenses.covered', sums)}
+        </AppText>
+        <Meter share={covered / agreed} />
+      </Stack>
     </Card>
   );
 }
@@ -51,7 +57,7 @@ function stateOf({ pesewas }, { status, voidReason }) {
 }
 
 export default function ExpensesScreen({ navigation, route }) {
-  const { accounts, whole, problem } = useAccounts(route.params);
+  const { accounts, occasions, whole, problem } = useAccounts(route.params);
   const open = (screen, params) => navigation.navigate(screen, { ...route.params, ...params });
   const suppliers = accounts.creditors.filter(({ party }) => party.kind === 'expense');
   const rows = suppliers
@@ -69,7 +75,7 @@ export default function ExpensesScreen({ navigation, route }) {
       {whole && !rows.length ? (
         <EmptyState icon="cart-outline" title={t('expenses.noneTitle')} text={t('expenses.none')} />
       ) : null}
-      {whole && rows.length ? <Budget accounts={accounts} suppliers={suppliers} /> : null}
+      {whole && accounts.agreed ? <Budget accounts={accounts} suppliers={suppliers} /> : null}
       {rows.length ? (
         <Card dense title={t('expenses.count', { count: rows.length })}>
           <SomeOf rows={rows}>
@@ -77,7 +83,11 @@ export default function ExpensesScreen({ navigation, route }) {
               <SumRow
                 key={expense.id}
                 title={expense.what}
-                note={dotted(formatDate(expense.date), whole && stateOf(account, expense))}
+                note={dotted(
+                  formatDate(expense.date),
+                  whole && stateOf(account, expense),
+                  occasionName(occasions, account.lines[0]),
+                )}
                 value={formatMoney(expense.amountPesewas)}
                 struck={expense.status === 'void'}
                 testID="expense"

@@ -2,17 +2,19 @@
 // collector their own is "My collections".
 
 import { accountOf } from '../../../../functions/domain/accounts';
-import { handsOf, isCreditor, isPocket } from '../../../../functions/domain/accounts/parties';
-import { isNothing } from '../../../../functions/domain/accounts/sums';
+import { handsOf, isPocket } from '../../../../functions/domain/accounts/parties';
+import { describeForeign, isNothing } from '../../../../functions/domain/accounts/sums';
 import { formatMoney } from '../../../../functions/domain/money';
 import BalanceCard from '../../../components/accounts/BalanceCard';
 import ClosingSlipCard from '../../../components/accounts/ClosingSlipCard';
 import CollectionsCard from '../../../components/accounts/CollectionsCard';
 import LinesCard from '../../../components/accounts/LinesCard';
+import { netLines } from '../../../components/accounts/netLines';
 import { occasionOf } from '../../../components/accounts/occasionOf';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Figure from '../../../components/common/Figure';
+import Line from '../../../components/common/Line';
 import Screen from '../../../components/common/Screen';
 import Waiting from '../../../components/common/Waiting';
 import { useAccounts } from '../../../hooks/useAccounts';
@@ -20,11 +22,12 @@ import { useEvent } from '../../../hooks/useEvent';
 import { t } from '../../../i18n';
 
 /** `[wording, screen, its params]` for what an organiser would do next about an account. */
-function nextStepFor({ party, owed, overpaid }) {
+function nextStepFor({ party, owed, overpaid }, whole) {
   if (isPocket(party)) {
     const words = party.kind === 'hands' ? 'handover.record' : 'moves.move';
     return party.kind !== 'unstated' && [words, 'MoveForm', { from: party }];
   }
+  if (!whole) return null;
   if (owed && !isNothing(owed)) return ['settle.record', 'PaymentForm', { to: party, due: owed }];
   const isOverpaid = overpaid && !isNothing(overpaid);
   return isOverpaid && ['settle.refund', 'PaymentForm', { from: party, due: overpaid }];
@@ -40,7 +43,7 @@ export default function MovementsScreen({ navigation, route }) {
   const open = (screen, params) => navigation.push(screen, { eventId, all, ...params });
   const account = party && accountOf(accounts, party);
   const holderId = party?.kind === 'hands' && party.memberId;
-  const lines = (account ? [account] : accounts.pockets).flatMap((each) => each.lines);
+  const lines = netLines(account ? [account] : accounts.pockets);
   const header = {
     title: holderId === uid ? t('collector.mine') : (account?.name ?? t('accounts.inHand')),
     subtitle: accounts.event.name,
@@ -53,12 +56,15 @@ export default function MovementsScreen({ navigation, route }) {
       </Screen>
     );
   }
-  const [words, screen, params] = (mayKeep && account && nextStepFor(account)) || [];
+  const [words, screen, params] = (mayKeep && account && nextStepFor(account, whole)) || [];
   const balance = account ? (
     <BalanceCard account={account} />
   ) : (
     <Card dense>
       <Figure label={t('accounts.inHand')} value={formatMoney(accounts.inHand)} />
+      {describeForeign(accounts.foreignHeld).map((notes) => (
+        <Line key={notes} label={t('moves.notes')} value={notes} />
+      ))}
     </Card>
   );
   return (
@@ -75,11 +81,7 @@ export default function MovementsScreen({ navigation, route }) {
     >
       {whole ? event && balance : <Waiting problem={problem} />}
       {lines.length ? (
-        <LinesCard
-          {...{ lines, occasions, uid, mayKeep, open }}
-          event={accounts.event}
-          asDebt={party && isCreditor(party)}
-        />
+        <LinesCard {...{ lines, occasions, party, uid, mayKeep, open }} event={accounts.event} />
       ) : null}
       {event && holderId && !all ? (
         <CollectionsCard eventId={eventId} collectorId={holderId} open={open} />

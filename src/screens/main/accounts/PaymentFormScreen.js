@@ -24,7 +24,8 @@ const NEW_LENDER = { kind: 'lender', name: '', isTyped: true };
 export default function PaymentFormScreen({ route }) {
   const { from, to, due } = route.params;
   const other = to ?? from;
-  const books = useMoneyRecord(route.params, other?.kind === 'expense');
+  const isExpense = other?.kind === 'expense';
+  const books = useMoneyRecord(route.params, isExpense);
   const { subject, today, own, accounts, leave } = books;
   const form = useMoneyForm(
     'move',
@@ -45,13 +46,10 @@ export default function PaymentFormScreen({ route }) {
     <PartyField control={control} name={name} label={t(words)} choosing={choosing} {...books} />
   );
   const name = other && partyName(accounts.event, other);
+  const title = `moves.${to ? 'pay' : 'receive'}${isExpense ? 'For' : ''}`;
 
   return (
-    <MoneyFormScreen
-      title={other ? t(to ? 'moves.pay' : 'moves.receive', { name }) : t('moves.loan')}
-      form={form}
-      books={books}
-    >
+    <MoneyFormScreen title={other ? t(title, { name }) : t('moves.loan')} form={form} books={books}>
       {due ? <Line label={t('moves.due')} value={describeSum(due)} /> : null}
       {other ? null : party('from', 'moves.lender', 'lender')}
       <AmountField control={control} />

@@ -5,14 +5,13 @@ import DueRow from '../../../components/accounts/DueRow';
 import KeepersCard from '../../../components/accounts/KeepersCard';
 import { occasionOf } from '../../../components/accounts/occasionOf';
 import SharesCard from '../../../components/accounts/SharesCard';
-import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
+import EmptyState from '../../../components/common/EmptyState';
 import Screen from '../../../components/common/Screen';
 import SomeOf from '../../../components/common/SomeOf';
 import Waiting from '../../../components/common/Waiting';
 import { useAccounts } from '../../../hooks/useAccounts';
 import { t } from '../../../i18n';
-import { dotted } from '../../../utils/dotted';
 
 export default function SettleScreen({ navigation, route }) {
   const scope = route.params;
@@ -29,7 +28,8 @@ export default function SettleScreen({ navigation, route }) {
       <DueRow
         key={key}
         name={name}
-        detail={dotted(describeSum(due), t(`settle.kinds.${party.kind}`))}
+        sum={describeSum(due)}
+        note={t(`settle.kinds.${party.kind}`)}
         action={{ label: t(words), onPress }}
         testID={sum === 'owed' ? 'debt' : sum}
         onOpen={() => open('Movements', { party })}
@@ -41,10 +41,17 @@ export default function SettleScreen({ navigation, route }) {
     <Screen title={t('settle.title')} subtitle={accounts.event.name}>
       {whole ? (
         <>
-          <Card dense title={t('accounts.owed')}>
-            {owed.length ? null : <AppText type="small">{t('settle.nobody')}</AppText>}
-            <SomeOf rows={owed}>{(each) => drawAccount(each, 'owed', 'to', 'settle.pay')}</SomeOf>
-          </Card>
+          {owed.length ? (
+            <Card dense title={t('accounts.owed')}>
+              <SomeOf rows={owed}>{(each) => drawAccount(each, 'owed', 'to', 'settle.pay')}</SomeOf>
+            </Card>
+          ) : (
+            <EmptyState
+              icon="handshake-outline"
+              title={t('settle.nobodyTitle')}
+              text={t('settle.nobody')}
+            />
+          )}
           {overpaid.length ? (
             <Card dense title={t('settle.overpaid')}>
               {overpaid.map((each) => drawAccount(each, 'overpaid', 'from', 'settle.receive'))}
