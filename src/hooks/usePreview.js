@@ -20,6 +20,21 @@ function asPledge(row, today) {
   return { ...read, gift: null, fault: { code: 'pledge-not-cedis', field: 'amountPesewas' } };
 }
 
+function withEdits(row, edits, today) {
+  if (!edits) return row;
+  const { id, line, sheet, text } = row;
+  const typed = { ...row.typed, ...edits };
+  return { id, line, sheet, text, typed, ...readTyped(typed, { today }) };
+}
+
+/** A total also agrees if it does so without the rows that the user has left out. */
+function checkTotals(rows, choices) {
+  const totals = totalsOf(rows);
+  if (totals.every(({ stated, sum }) => stated === sum)) return totals;
+  const kept = rows.filter(({ id, gift }) => !gift || choices[id]?.isWanted !== false);
+  return totalsOf(kept).map((total, at) => (total.stated === total.sum ? total : totals[at]));
+}
+
 function stateOf({ gift, fault, repeats }, isWanted) {
   if (isWanted === false || (!gift && !fault)) return 'leftOut';
   if (fault) return 'toMend';
@@ -28,37 +43,48 @@ function stateOf({ gift, fault, repeats }, isWanted) {
 
 /**
  * @param {'gifts' | 'levy' | 'pledge'} as what the rows are to become
- * @returns `lists` has the rows in each of ROW_STATES, each with its `id` and the record that it
- *   `repeats`. `mend(row, typed)` gives the fault that is left, if any.
+ * @returns `lists` has the rows in each of ROW_STATES, each with its `id`, its `state` and the record
+ *   that it `repeats`. `mend(row, typed)` gives the fault that is left, if any.
  */
 export function usePreview(eventId, source, as) {
   const [today] = useState(toDay(useClock().time));
   const records = useReckoning(selectBook, eventId)[as === 'gifts' ? 'entries' : 'pledges'];
   const [fields, setFields] = useState(source.columns?.map(({ field }) => field));
-  // By row: `{ isWanted, mended? }`
+  // By row: `{ isWanted, edits? }`. Only what the user changed is kept, so a reassigned column
+  // still reaches a mended row.
   const [choices, setChoices] = useState({});
 
-  const read = useMemo(() => readRows(source, { fields, today }).rows, [source, fields, today]);
+  const read = useMemo(
+    () =>
+      readRows(source, { fields, today }).rows.map((row, at) => ({
+        ...row,
+        // Reassigning a column can change how many rows a table has.
+        id: source.tables ? `${row.line} ${row.sheet}` : String(at),
+      })),
+    [source, fields, today],
+  );
   const { lists, totals } = useMemo(() => {
     const rows = read
-      .map((row, at) => choices[at]?.mended ?? row)
+      .map((row) => withEdits(row, choices[row.id]?.edits, today))
       .map((row) => (as === 'gifts' ? row : asPledge(row, today)));
     const repeats = findRepeats(rows, records);
     const byState = Object.fromEntries(ROW_STATES.map((state) => [state, []]));
     rows.forEach((row, at) => {
-      const shown = { ...row, id: String(at), repeats: repeats[at] };
-      byState[stateOf(shown, choices[at]?.isWanted)].push(shown);
+      const shown = { ...row, repeats: repeats[at] };
+      shown.state = stateOf(shown, choices[row.id]?.isWanted);
+      byState[shown.state].push(shown);
     });
-    return { lists: byState, totals: totalsOf(rows) };
+    return { lists: byState, totals: checkTotals(rows, choices) };
   }, [read, choices, as, records, today]);
 
   function mend(row, typed) {
-    const { gift, fault } = readTyped(typed, { today });
-    const { line, sheet, text } = row;
-    const mended = { line, sheet, text, typed, gift };
+    const changed = Object.entries(typed).filter(([field, text]) => text !== row.typed[field]);
+    const edits = { ...choices[row.id]?.edits, ...Object.fromEntries(changed) };
+    const mended = withEdits(row, edits, today);
+    const { gift, fault } = as === 'gifts' ? mended : asPledge(mended, today);
     // A mended row may turn out to be a repeat, which the user has yet to see.
     if (gift)
-      setChoices({ ...choices, [row.id]: { isWanted: row.repeats ? true : undefined, mended } });
+      setChoices({ ...choices, [row.id]: { isWanted: row.repeats ? true : undefined, edits } });
     return fault;
   }
 
@@ -74,7 +100,6 @@ export function usePreview(eventId, source, as) {
     },
     assign(place, field) {
       setFields(fields.map((each, at) => (at === place ? field : each)));
-      setChoices({});
     },
   };
 }

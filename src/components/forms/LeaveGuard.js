@@ -12,10 +12,12 @@ import Sheet from '../common/Sheet';
 // action that says `isSaved`.
 const AFTER_SAVING = ['REPLACE', 'POP_TO'];
 
-/** `alsoTyped` is for text outside the form. */
-export default function LeaveGuard({ control, alsoTyped = false }) {
+/** `alsoTyped` is for text outside the form. `only` names the fields that are worth asking about. */
+export default function LeaveGuard({ control, only, alsoTyped = false }) {
   const navigation = useNavigation();
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const state = useFormState({ control });
+  const { isSubmitting } = state;
+  const isDirty = only ? only.some((name) => state.dirtyFields[name]) : state.isDirty;
   const [leaving, setLeaving] = useState(null);
 
   useBeforeLeaving((action) => {

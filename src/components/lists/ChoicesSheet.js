@@ -1,4 +1,4 @@
-// What to take for whatever a list of gifts does not say, and whom to tell.
+// What a list's rows are to become, what to take for whatever they do not say, and whom to tell.
 
 import { METHOD_NAMES } from '../../../functions/domain/entry';
 import { t } from '../../i18n';
@@ -6,13 +6,13 @@ import AppText from '../common/AppText';
 import Sheet from '../common/Sheet';
 import ChoiceField from '../forms/ChoiceField';
 import CollectorField from '../forms/CollectorField';
-import { named } from '../forms/options';
+import { named, worded } from '../forms/options';
 import SwitchField from '../forms/SwitchField';
 import GivenOnField from '../record/GivenOnField';
 
-export default function ChoicesSheet({ event, control, onClose }) {
+function GiftChoices({ event, control }) {
   return (
-    <Sheet title={t('lists.choices')} closeLabel={t('common.done')} onClose={onClose}>
+    <>
       <AppText type="small">{t('lists.choicesText')}</AppText>
       <CollectorField control={control} eventId={event.id} />
       <GivenOnField control={control} />
@@ -30,6 +30,20 @@ export default function ChoicesSheet({ event, control, onClose }) {
         detail={!event.autoSms && t('lists.smsOff')}
         disabled={!event.autoSms}
       />
+    </>
+  );
+}
+
+export default function ChoicesSheet({ event, as, control, onClose }) {
+  return (
+    <Sheet title={t('lists.choices')} closeLabel={t('common.done')} onClose={onClose}>
+      <ChoiceField
+        control={control}
+        name="as"
+        label={t('lists.as')}
+        options={worded('lists.kinds', ['gifts', 'levy', 'pledge'])}
+      />
+      {as === 'gifts' ? <GiftChoices event={event} control={control} /> : null}
     </Sheet>
   );
 }

@@ -25,8 +25,11 @@ export default function ColumnsSheet({ columns, fields, onAssign, onClose }) {
         <MenuRow
           key={at}
           icon={fields[at] ? 'table-column' : 'table-column-remove'}
-          title={`${headingOf(at)}: ${nameOf(fields[at])}`}
-          detail={dotted(sample)}
+          title={headingOf(at)}
+          detail={dotted(
+            fields[at] ? t('lists.readAs', { field: nameOf(fields[at]) }) : nameOf(null),
+            sample,
+          )}
           onPress={() => setPlace(at)}
         />
       ))}

@@ -8,6 +8,7 @@ import { t } from '../../i18n';
 import { voidImport } from '../../store/lists/operations';
 import { selectImports } from '../../store/lists/selectors';
 import { dotted } from '../../utils/dotted';
+import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Meter from '../common/Meter';
 import SumRow from '../common/SumRow';
@@ -42,6 +43,7 @@ export default function ImportsCard({ eventId }) {
     <>
       {imports.length ? (
         <Card dense title={t('lists.earlier')}>
+          <AppText type="small">{t('lists.tapToVoid')}</AppText>
           {imports.map(drawImport)}
         </Card>
       ) : null}

@@ -1,22 +1,24 @@
 // One row of a list: the gift that it gives, or why it gives none.
 
+import { StyleSheet } from 'react-native';
 import { describeGift, numberOf } from '../../../functions/domain/entry';
 import { formatPhone } from '../../../functions/domain/phone';
 import { formatDate } from '../../../functions/domain/time';
-import { PALETTE } from '../../constants/theme';
+import { PALETTE, TONES } from '../../constants/theme';
 import { errorText, t } from '../../i18n';
 import { dotted } from '../../utils/dotted';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import Line from '../common/Line';
+import Icon from '../common/Icon';
+import Stack from '../common/Stack';
 
 export const nameOfRow = ({ sheet, line }) => dotted(sheet, t('lists.row', { line }));
 
 /** Why a row is not simply added, or null. */
-export function remarkOn({ fault, skipped, repeats }) {
+export function remarkOn({ fault, skipped, repeats, state }) {
   if (fault) return errorText(fault);
   if (skipped) return t(`lists.skipped.${skipped}`);
-  if (!repeats) return null;
+  if (!repeats) return state === 'leftOut' ? t('lists.leftByYou') : null;
   return repeats.collectorId
     ? t('lists.repeats', { number: numberOf(repeats) })
     : t('lists.listed');
@@ -37,16 +39,29 @@ export default function ListRow({ row, onOpen }) {
   return (
     <Card flush onPress={() => onOpen(row)} testID="list-row">
       {gift ? (
-        <Line label={gift.contributorName} value={describeGift(gift)} />
+        <Stack row spread gap="md" style={styles.top}>
+          <AppText numberOfLines={2}>{gift.contributorName}</AppText>
+          <AppText type="strong" numberOfLines={2} style={styles.gift}>
+            {describeGift(gift)}
+          </AppText>
+        </Stack>
       ) : (
         <AppText numberOfLines={2}>{text}</AppText>
       )}
       <AppText type="small">{dotted(nameOfRow(row), ...details)}</AppText>
       {remark ? (
-        <AppText type="caption" color={fault ? PALETTE.bad : undefined}>
-          {remark}
-        </AppText>
+        <Stack row gap="xs">
+          {fault ? <Icon name={TONES.bad.icon} size={18} color={PALETTE.bad} /> : null}
+          <AppText type="caption" color={fault ? PALETTE.bad : undefined}>
+            {remark}
+          </AppText>
+        </Stack>
       ) : null}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  gift: { flexShrink: 0, maxWidth: '55%', textAlign: 'right' },
+});

@@ -4,9 +4,11 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { METHOD_NAMES } from '../../../functions/domain/entry';
-import { memberName } from '../../../functions/domain/event';
+import { memberName, memberNamed } from '../../../functions/domain/event';
+import { LIMITS } from '../../../functions/domain/limits';
 import { formatMoney } from '../../../functions/domain/money';
 import { asRecorded } from '../../../functions/domain/reckoning';
+import { transactionIdOf } from '../../../functions/domain/sources';
 import { formatDate } from '../../../functions/domain/time';
 import { totalsOf } from '../../../functions/domain/totals';
 import { GAP } from '../../constants/theme';
@@ -20,19 +22,19 @@ import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
 import { importList } from '../../store/lists/operations';
 import { dotted } from '../../utils/dotted';
+import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import CardList from '../common/CardList';
 import Chips from '../common/Chips';
-import ConfirmSheet from '../common/ConfirmSheet';
 import Figure from '../common/Figure';
 import MenuRow from '../common/MenuRow';
 import Notice from '../common/Notice';
 import PartialTag from '../common/PartialTag';
 import Screen from '../common/Screen';
+import Sheet from '../common/Sheet';
+import Stack from '../common/Stack';
 import OtherGifts from '../events/OtherGifts';
-import ChoiceField from '../forms/ChoiceField';
-import { worded } from '../forms/options';
 import ChoicesSheet from './ChoicesSheet';
 import ColumnsSheet from './ColumnsSheet';
 import ListRow, { nameOfRow } from './ListRow';
@@ -52,10 +54,35 @@ function TotalsCheck({ totals }) {
   return <Notice tone="waiting" text={wrong.slice(0, TOTALS_NAMED).map(describe).join('\n')} />;
 }
 
+function LargeRows({ rows }) {
+  if (!rows.length) return null;
+  const row = rows.reduce((most, each) =>
+    each.gift.amountPesewas > most.gift.amountPesewas ? each : most,
+  );
+  const words = {
+    count: rows.length,
+    row: nameOfRow(row),
+    amount: formatMoney(row.gift.amountPesewas),
+  };
+  return <Notice tone="waiting" text={t('lists.large', words)} />;
+}
+
+/** Names only the choices that some row will take, for lack of its own. */
+function describeChoices(event, gifts, { collectorId, givenOn, method }) {
+  const collectors = [...new Set(gifts.map(({ collectorName }) => collectorName))];
+  const lacksMethod = (gift) =>
+    gift.kind === 'cedis' && !gift.method && !transactionIdOf(gift.reference);
+  return dotted(
+    collectors.some((name) => !name || !memberNamed(event, name)) && memberName(event, collectorId),
+    gifts.some((gift) => !gift.givenOn) && (givenOn ? formatDate(givenOn) : t('common.today')),
+    gifts.some(lacksMethod) && METHOD_NAMES[method],
+  );
+}
+
 /** It takes the place of the button that leaves rows out, and must not get that one's second tap. */
 const SaveButton = (button) => <Button resting={!useSteady(true)} {...button} />;
 
-/** `onClose(isSaved)` returns to choosing a list. */
+/** `onClose` returns to choosing a list. It is given `{ as, count }` if this one was saved. */
 export default function Preview({ eventId, source, onClose }) {
   const { event, uid, takesEntries } = useEvent(eventId);
   const status = useBookStatus(eventId, ['entries', 'pledges']);
@@ -82,69 +109,75 @@ export default function Preview({ eventId, source, onClose }) {
   const sums = totalsOf(gifts.map((gift) => asRecorded({ ...gift, collectorId: uid })));
   const count = gifts.length;
   const isShut = choices.as === 'gifts' && !takesEntries;
-  const { collectorId, givenOn, method } = choices;
+  const large = lists.toAdd.filter(({ gift }) => gift.amountPesewas >= LIMITS.confirmPesewas);
+  const { toMend } = lists;
 
   const top = (
-    <Card style={styles.top}>
-      <Figure
-        label={t('lists.sum', { count })}
-        value={formatMoney(sums.totalPesewas)}
-        testID="list-sum"
-      />
-      <OtherGifts totals={sums} />
-      <TotalsCheck totals={totals} />
-      <ChoiceField
-        control={control}
-        name="as"
-        label={t('lists.as')}
-        options={worded('lists.kinds', ['gifts', 'levy', 'pledge'])}
-      />
-      {choices.as === 'gifts' ? (
+    <Stack style={styles.top}>
+      <Card dense>
+        <Figure
+          label={t('lists.sum', { count })}
+          value={formatMoney(sums.totalPesewas)}
+          testID="list-sum"
+        />
+        <OtherGifts totals={sums} />
+        {toMend.length ? null : <TotalsCheck totals={totals} />}
+        <LargeRows rows={large} />
         <MenuRow
           icon="tune-variant"
-          title={t('lists.choices')}
-          detail={dotted(
-            memberName(event, collectorId),
-            givenOn ? formatDate(givenOn) : t('common.today'),
-            METHOD_NAMES[method],
-          )}
+          title={t(`lists.addAs.${choices.as}`)}
+          detail={
+            choices.as === 'gifts' ? describeChoices(event, gifts, choices) : t('pledges.outside')
+          }
           onPress={() => setSheet('choices')}
         />
-      ) : null}
-      {fields ? (
-        <MenuRow
-          icon="table-column"
-          title={t('lists.columns')}
-          detail={t('lists.columnsUsed', {
-            used: fields.filter(Boolean).length,
-            all: fields.length,
-          })}
-          onPress={() => setSheet('columns')}
+        {fields ? (
+          <MenuRow
+            icon="table-column"
+            title={t('lists.columns')}
+            detail={t('lists.columnsUsed', {
+              used: fields.filter(Boolean).length,
+              all: fields.length,
+            })}
+            onPress={() => setSheet('columns')}
+          />
+        ) : null}
+      </Card>
+      {states.some((state) => state !== 'toAdd') ? (
+        <Chips
+          label={t('lists.rows')}
+          options={states.map((value) => ({
+            value,
+            label: t(`lists.states.${value}`, { rows: lists[value].length }),
+          }))}
+          value={shown}
+          onChange={setWanted}
         />
       ) : null}
-      <Chips
-        label={t('lists.rows')}
-        options={states.map((value) => ({
-          value,
-          label: t(`lists.states.${value}`, { rows: lists[value].length }),
-        }))}
-        value={shown}
-        onChange={setWanted}
-      />
-    </Card>
+    </Stack>
   );
-  const next = lists.toMend.length ? (
-    <Button
-      look="outline"
-      label={t('lists.leaveAllOut', { count: lists.toMend.length })}
-      onPress={() => preview.leaveOut(lists.toMend)}
-    />
+  const next = toMend.length ? (
+    <Stack row wrap>
+      <Button
+        grow
+        look="outline"
+        label={t('lists.leaveAllOut', { count: toMend.length })}
+        onPress={() => preview.leaveOut(toMend)}
+      />
+      <Button
+        grow
+        label={t('lists.mend', { count: toMend.length })}
+        onPress={() => setSheet(toMend[0])}
+      />
+    </Stack>
   ) : (
     <SaveButton
       label={count ? t(`lists.add.${choices.as}`, { count }) : t('lists.nothing')}
       disabled={!count || isShut || !status.whole}
       busy={busy}
-      onPress={() => run(importList(eventId, gifts, choices), true, () => onClose(true))}
+      onPress={() =>
+        run(importList(eventId, gifts, choices), true, () => onClose({ as: choices.as, count }))
+      }
     />
   );
 
@@ -168,7 +201,7 @@ export default function Preview({ eventId, source, onClose }) {
       />
       {sheet?.id ? <RowSheet row={sheet} preview={preview} onClose={closeSheet} /> : null}
       {sheet === 'choices' ? (
-        <ChoicesSheet event={event} control={control} onClose={closeSheet} />
+        <ChoicesSheet event={event} as={choices.as} control={control} onClose={closeSheet} />
       ) : null}
       {sheet === 'columns' ? (
         <ColumnsSheet
@@ -179,7 +212,14 @@ export default function Preview({ eventId, source, onClose }) {
         />
       ) : null}
       {sheet === 'leave' ? (
-        <ConfirmSheet words="leave" thunk={() => onClose()} onClose={closeSheet} />
+        <Sheet
+          title={t('leave.title')}
+          closeLabel={t('leave.stay')}
+          action={{ label: t('leave.confirm'), onPress: () => onClose() }}
+          onClose={closeSheet}
+        >
+          <AppText>{t('leave.text')}</AppText>
+        </Sheet>
       ) : null}
     </Screen>
   );

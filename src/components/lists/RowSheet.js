@@ -10,11 +10,15 @@ import FieldFrame from '../forms/FieldFrame';
 import Input from '../forms/Input';
 import { nameOfRow, remarkOn } from './ListRow';
 
+const KEYPADS = { amountPesewas: 'decimal', foreignAmount: 'decimal', contributorPhone: 'tel' };
+const ACTIONS = { toAdd: 'common.save', repeats: 'lists.addAgain' };
+
 export default function RowSheet({ row, preview, onClose }) {
   const [typed, setTyped] = useState(row.typed);
   // Each fault that has been met, so that its field stays.
   const [faults, setFaults] = useState([row.fault]);
   const fields = ['contributorName', 'amountPesewas', ...faults.map((fault) => fault?.field)];
+  const latest = faults.at(-1);
 
   function add() {
     const fault = preview.mend(row, typed);
@@ -30,23 +34,31 @@ export default function RowSheet({ row, preview, onClose }) {
     <Sheet
       typing
       title={nameOfRow(row)}
-      action={{ label: t('lists.addRow'), onPress: add }}
+      action={{ label: t(ACTIONS[row.state] ?? 'lists.addRow'), onPress: add }}
       onClose={onClose}
     >
       <AppText type="small" numberOfLines={3}>
         {row.text}
       </AppText>
-      <Notice error={faults.at(-1)} text={remarkOn(row)} />
+      {latest?.field ? null : <Notice error={latest} text={remarkOn(row)} />}
       {[...new Set(fields.filter(Boolean))].map((field) => (
-        <FieldFrame key={field} label={t(`lists.fields.${field}`)}>
+        <FieldFrame
+          key={field}
+          label={t(`lists.fields.${field}`)}
+          error={latest?.field === field && { message: latest }}
+        >
           <Input
             label={t(`lists.fields.${field}`)}
             value={typed[field]}
+            inputMode={KEYPADS[field]}
+            invalid={latest?.field === field}
             onChangeText={(text) => setTyped({ ...typed, [field]: text })}
           />
         </FieldFrame>
       ))}
-      <Button look="outline" label={t('lists.leaveOut')} onPress={leaveOut} />
+      {['toMend', 'toAdd'].includes(row.state) ? (
+        <Button look="outline" label={t('lists.leaveOut')} onPress={leaveOut} />
+      ) : null}
     </Sheet>
   );
 }

@@ -22,25 +22,29 @@ function describeReminder(message) {
   return t('pledges.reminders.sent', { date: formatDate(message.wentAt ?? message.at) });
 }
 
+export const describePledge = ({ kind, amountPesewas, paid }) =>
+  dotted(
+    `${PLEDGE_KIND_NAMES[kind]} ${formatMoney(amountPesewas)}`,
+    paid && t('pledges.paidPart', { amount: formatFigures(paid) }),
+  );
+
 /** `reminder` is the latest message to its phone. */
 export default function PledgeRow({ pledge, reminder, onPay, onMore }) {
-  const { contributorName: name, kind, amountPesewas, paid, owing, unsynced } = pledge;
-  const details = dotted(
-    `${PLEDGE_KIND_NAMES[kind]} ${formatFigures(amountPesewas)}`,
-    t('pledges.paidPart', { amount: formatFigures(paid) }),
-    unsynced && t('book.unsynced'),
-    owing && describeReminder(reminder),
-  );
+  const { contributorName: name, owing, unsynced } = pledge;
+  const state = dotted(unsynced && t('book.unsynced'), owing && describeReminder(reminder));
   return (
     <Card flush style={styles.card} testID="pledge">
       <Tap style={styles.words} onPress={() => (owing ? onPay : onMore)(pledge)}>
         <Stack row spread>
-          <AppText type="strong">{name}</AppText>
+          <AppText type="strong" numberOfLines={2}>
+            {name}
+          </AppText>
           <AppText type="strong" color={owing ? PALETTE.brand : PALETTE.good} style={styles.sum}>
-            {owing ? formatMoney(owing) : t('pledges.paid')}
+            {owing ? t('pledges.owes', { amount: formatFigures(owing) }) : t('pledges.paid')}
           </AppText>
         </Stack>
-        <AppText type="small">{details}</AppText>
+        <AppText type="small">{describePledge(pledge)}</AppText>
+        {state ? <AppText type="small">{state}</AppText> : null}
       </Tap>
       <IconButton
         icon="dots-vertical"

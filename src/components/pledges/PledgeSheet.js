@@ -12,17 +12,19 @@ import { t } from '../../i18n';
 import { selectBook } from '../../store/book/selectors';
 import { linkPayment, sendReminders, voidPledges } from '../../store/pledges/operations';
 import { dotted } from '../../utils/dotted';
+import AppText from '../common/AppText';
 import MenuRow from '../common/MenuRow';
 import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
 import ReasonSheet from '../forms/ReasonSheet';
+import { describePledge } from './PledgeRow';
 
 const MOST_OFFERED = 5;
 
 export default function PledgeSheet({ eventId, pledge, onOpen, onClose }) {
   const book = useReckoning(selectBook, eventId);
   const { time } = useClock();
-  const { run, error } = useAction();
+  const { run, busy, error } = useAction();
   const [voiding, setVoiding] = useState(false);
   const { id: pledgeId, contributorName } = pledge;
   if (voiding) {
@@ -41,6 +43,7 @@ export default function PledgeSheet({ eventId, pledge, onOpen, onClose }) {
 
   return (
     <Sheet title={contributorName} closeLabel={t('common.done')} onClose={onClose}>
+      <AppText type="small">{describePledge(pledge)}</AppText>
       <Notice error={error} />
       {gifts
         .filter((entry) => entry.pledgeId === pledgeId)
@@ -59,6 +62,7 @@ export default function PledgeSheet({ eventId, pledge, onOpen, onClose }) {
           <MenuRow
             key={entry.id}
             icon="link-variant"
+            end={null}
             title={t('pledges.link', { amount: describeGift(entry) })}
             detail={describe(entry)}
             onPress={() =>
@@ -69,8 +73,9 @@ export default function PledgeSheet({ eventId, pledge, onOpen, onClose }) {
       {canRemind ? (
         <MenuRow
           icon="message-text-outline"
-          title={t('pledges.remindOne')}
-          onPress={() => run(sendReminders({ eventId, pledgeId }), true, onClose)}
+          title={t(busy === 'remind' ? 'pledges.reminding' : 'pledges.remindOne')}
+          end={null}
+          onPress={() => run(sendReminders({ eventId, pledgeId }), 'remind', onClose)}
         />
       ) : null}
       <MenuRow icon="cancel" title={t('pledges.void.menu')} onPress={() => setVoiding(true)} />

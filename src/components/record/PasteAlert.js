@@ -1,5 +1,6 @@
 // Fills the Record form from a mobile-money alert that the user has copied.
 
+import { useRef } from 'react';
 import { formValuesOf } from '../../../functions/domain/giftFields';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
@@ -8,19 +9,28 @@ import Button from '../common/Button';
 import Notice from '../common/Notice';
 import { fillIn } from '../forms/fillIn';
 
-const TAKEN = 'contributorName contributorPhone kind amountPesewas method reference givenOn'.split(
-  ' ',
-);
+const TAKEN = [
+  'contributorName',
+  'contributorPhone',
+  'kind',
+  'amountPesewas',
+  'method',
+  'reference',
+  'givenOn',
+];
 
 export default function PasteAlert({ form, onFilled }) {
   const { run, error } = useAction();
+  const pasted = useRef({});
 
   function fill(gift) {
     const typed = formValuesOf(gift);
-    fillIn(
-      form,
-      Object.fromEntries(TAKEN.filter((name) => gift[name]).map((name) => [name, typed[name]])),
+    // What the user typed stays, but nothing of an earlier alert does.
+    const names = TAKEN.filter(
+      (name) => gift[name] || form.getValues(name) === pasted.current[name],
     );
+    pasted.current = Object.fromEntries(names.map((name) => [name, typed[name]]));
+    fillIn(form, pasted.current);
     onFilled();
   }
 

@@ -3,15 +3,15 @@
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { counts } from '../../../../functions/domain/entry';
+import { METHOD_NAMES, counts } from '../../../../functions/domain/entry';
 import { memberName } from '../../../../functions/domain/event';
 import { formatMoney } from '../../../../functions/domain/money';
-import { leafGapsOf } from '../../../../functions/domain/sources';
+import { isSlipNumber, leafGapsOf } from '../../../../functions/domain/sources';
 import { formatDate } from '../../../../functions/domain/time';
 import { sumPesewas } from '../../../../functions/domain/totals';
+import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import Line from '../../../components/common/Line';
 import MenuRow from '../../../components/common/MenuRow';
 import Notice from '../../../components/common/Notice';
 import Screen from '../../../components/common/Screen';
@@ -19,13 +19,16 @@ import SomeOf from '../../../components/common/SomeOf';
 import Stack from '../../../components/common/Stack';
 import EntryCard from '../../../components/contributions/EntryCard';
 import AmountField from '../../../components/forms/AmountField';
+import ChoiceField from '../../../components/forms/ChoiceField';
 import CollectorField from '../../../components/forms/CollectorField';
 import LeaveGuard from '../../../components/forms/LeaveGuard';
+import { named } from '../../../components/forms/options';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
 import GivenOnField from '../../../components/record/GivenOnField';
 import QuestionSheet from '../../../components/record/QuestionSheet';
 import RecipientField from '../../../components/record/RecipientField';
+import { GAP } from '../../../constants/theme';
 import { useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
 import { usePaperBook } from '../../../hooks/usePaperBook';
@@ -35,22 +38,25 @@ import { dotted } from '../../../utils/dotted';
 
 const GAPS_NAMED = 20;
 
-function Lines({ event, ids, onOpen }) {
-  const { entries } = useReckoning(selectBook, event.id);
-  const { get } = useReckoning(selectDraft, event.id);
-  const gaps = useMemo(() => leafGapsOf(entries), [entries]);
-  const typed = ids.map((id) => get('entries', id)).filter(Boolean);
+/** It is in the footer, so that the keyboard does not hide it. */
+function RunningSum({ typed }) {
   const counted = typed.filter(counts);
+  return (
+    <Stack gap={null}>
+      <AppText type="small">{t('paperBook.sum', { count: counted.length })}</AppText>
+      <AppText type="strong" testID="running-sum">
+        {formatMoney(sumPesewas(counted))}
+      </AppText>
+    </Stack>
+  );
+}
+
+function Lines({ event, typed, onOpen }) {
+  const { entries } = useReckoning(selectBook, event.id);
+  const gaps = useMemo(() => leafGapsOf(entries), [entries]);
   const leaves = gaps.slice(0, GAPS_NAMED).join(', ') + (gaps.length > GAPS_NAMED ? '…' : '');
   return (
     <Stack gap="xs">
-      <Card dense>
-        <Line
-          label={t('paperBook.sum', { count: counted.length })}
-          value={formatMoney(sumPesewas(counted))}
-          testID="running-sum"
-        />
-      </Card>
       <Notice tone="waiting" text={leaves && t('paperBook.gaps', { leaves })} />
       <SomeOf rows={typed} atOnce={5}>
         {(entry) => <EntryCard key={entry.id} entry={entry} onOpen={onOpen} />}
@@ -64,10 +70,16 @@ export default function PaperBookScreen({ navigation, route }) {
   const { event } = useEvent(eventId);
   const { form, ids, error, question, submit } = usePaperBook(eventId);
   const { control, setFocus } = form;
+  const { get } = useReckoning(selectDraft, eventId);
+  const typed = ids.map((id) => get('entries', id)).filter(Boolean);
   const [isTyping, setTyping] = useState(false);
-  const [collectorId, givenOn, givenTo] = useWatch({
+  const [collectorId, givenOn, givenTo, method] = useWatch({
     control,
-    name: ['collectorId', 'givenOn', 'givenTo'],
+    name: ['collectorId', 'givenOn', 'givenTo', 'method'],
+  });
+  const isSlip = useWatch({
+    control,
+    compute: ({ paperNo }) => isSlipNumber(paperNo.toUpperCase()),
   });
   const start = async () => setTyping(await form.trigger('paperNo'));
   const number = { control, name: 'paperNo', kind: 'paperNo' };
@@ -79,15 +91,19 @@ export default function PaperBookScreen({ navigation, route }) {
       footer={
         <>
           <Notice error={error} />
-          <Button
-            label={t(isTyping ? 'paperBook.save' : 'paperBook.start')}
-            onPress={isTyping ? submit : start}
-          />
+          <Stack row wrap gap="xl">
+            {isTyping ? <RunningSum typed={typed} /> : null}
+            <Button
+              grow
+              label={t(isTyping ? 'paperBook.save' : 'paperBook.start')}
+              onPress={isTyping ? submit : start}
+            />
+          </Stack>
         </>
       }
     >
       {isTyping ? (
-        <Card dense>
+        <Card key="line" dense style={styles.line}>
           <TextField
             control={control}
             name="contributorName"
@@ -97,13 +113,13 @@ export default function PaperBookScreen({ navigation, route }) {
             onNext={() => setFocus('amountPesewas')}
           />
           <Stack row style={styles.row}>
-            <Stack style={styles.amount}>
+            <Stack style={styles.wide}>
               <AmountField control={control} onNext={submit} />
             </Stack>
-            <Stack style={styles.leaf}>
+            <Stack style={isSlip ? styles.wide : styles.narrow}>
               <TextField
                 {...number}
-                label={t('paperBook.leaf')}
+                label={t(isSlip ? 'paperBook.slip' : 'paperBook.leaf')}
                 onNext={() => setFocus('contributorName')}
               />
             </Stack>
@@ -111,21 +127,32 @@ export default function PaperBookScreen({ navigation, route }) {
           <MenuRow
             icon="pencil-outline"
             title={memberName(event, collectorId)}
-            detail={dotted(givenOn ? formatDate(givenOn) : t('common.today'), givenTo)}
+            detail={dotted(
+              givenOn ? formatDate(givenOn) : t('common.today'),
+              METHOD_NAMES[method],
+              givenTo,
+            )}
             onPress={() => setTyping(false)}
           />
         </Card>
       ) : (
-        <Card>
+        <Card key="book">
           <TextField
             {...number}
             label={t('paperBook.first')}
             hint={t('paperBook.hint')}
+            onChange={() => form.clearErrors('paperNo')}
             onSubmit={start}
           />
           <GivenOnField control={control} />
           <CollectorField control={control} eventId={eventId} />
           {event.recipients.length ? <RecipientField form={form} eventId={eventId} /> : null}
+          <ChoiceField
+            control={control}
+            name="method"
+            label={t('fields.method')}
+            options={named(METHOD_NAMES)}
+          />
           <SwitchField
             control={control}
             name="skipAnnouncing"
@@ -136,10 +163,10 @@ export default function PaperBookScreen({ navigation, route }) {
       )}
       <Lines
         event={event}
-        ids={ids}
+        typed={typed}
         onOpen={({ id }) => navigation.navigate('Receipt', { eventId, id })}
       />
-      {isTyping ? <LeaveGuard control={control} /> : null}
+      <LeaveGuard control={control} only={['contributorName', 'amountPesewas']} />
       {question ? <QuestionSheet {...question} /> : null}
     </Screen>
   );
@@ -147,6 +174,7 @@ export default function PaperBookScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  amount: { flex: 4 },
-  leaf: { flex: 3 },
+  line: { gap: GAP.sm },
+  wide: { flex: 4 },
+  narrow: { flex: 3 },
 });

@@ -7,6 +7,7 @@ import AmountField from '../../../components/forms/AmountField';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import { worded } from '../../../components/forms/options';
 import TextField from '../../../components/forms/TextField';
+import TownAndPhone from '../../../components/record/TownAndPhone';
 import { useEvent } from '../../../hooks/useEvent';
 import { useFormId } from '../../../hooks/useFormId';
 import { useMoneyForm } from '../../../hooks/useMoneyForm';
@@ -25,10 +26,7 @@ export default function PledgeFormScreen({ navigation, route }) {
     (name) => navigation.popTo('Record', { eventId, pledged: { id, name } }),
     { allTyped: true },
   );
-  const { control } = form;
-  const text = (name, kind) => (
-    <TextField control={control} name={name} kind={kind} label={t(`fields.${name}`)} />
-  );
+  const { control, setFocus } = form;
 
   return (
     <MoneyFormScreen
@@ -38,10 +36,15 @@ export default function PledgeFormScreen({ navigation, route }) {
       books={{ event, occasions: [event] }}
     >
       <AppText type="small">{t('pledges.insteadDetail')}</AppText>
-      {text('contributorName', 'name')}
-      <AmountField control={control} />
-      {text('from', 'name')}
-      {text('contributorPhone', 'phone')}
+      <TextField
+        control={control}
+        name="contributorName"
+        kind="name"
+        label={t('fields.contributorName')}
+        onNext={() => setFocus('amountPesewas')}
+      />
+      <AmountField control={control} onNext={() => setFocus('from')} />
+      <TownAndPhone form={form} eventId={eventId} onSubmit={form.submit} />
       <ChoiceField
         control={control}
         name="announce"

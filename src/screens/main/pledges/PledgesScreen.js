@@ -1,5 +1,6 @@
 // Levies and pledges: who is expected to give what, and what is still owing.
 
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { reminderMessage } from '../../../../functions/domain/messages';
@@ -25,6 +26,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useBookStatus, useReckoning } from '../../../hooks/useBook';
 import { useClock } from '../../../hooks/useClock';
 import { useEvent } from '../../../hooks/useEvent';
+import { useSteady } from '../../../hooks/useSteady';
 import { t } from '../../../i18n';
 import { selectBook } from '../../../store/book/selectors';
 import { selectPledgeList } from '../../../store/money/selectors';
@@ -42,6 +44,9 @@ const paymentOf = ({ id, kind, owing, contributorName, contributorPhone, from, a
   amountPesewas: owing,
   skipAnnouncing: kind === 'levy',
 });
+
+/** It appears under the thumb that saved a form, and must not get its second tap. */
+const FooterButton = (button) => <Button grow resting={!useSteady(useIsFocused())} {...button} />;
 
 export default function PledgesScreen({ navigation, route }) {
   const { eventId } = route.params;
@@ -103,14 +108,13 @@ export default function PledgesScreen({ navigation, route }) {
       footer={
         <Stack row wrap>
           {hasList && toRemind ? (
-            <Button
-              grow
+            <FooterButton
               look="outline"
               label={t('pledges.remind.menu', { count: toRemind })}
               onPress={() => setReminding(true)}
             />
           ) : null}
-          <Button grow icon="plus" label={t('pledges.add')} onPress={() => open('LevyForm')} />
+          <FooterButton icon="plus" label={t('pledges.add')} onPress={() => open('LevyForm')} />
         </Stack>
       }
     >
