@@ -38,7 +38,7 @@ function Gift({ row: { gift, from, givenTo, queried, pledgeId }, note }) {
  * `done` is true on the list of those already read. `row` has only an id if its gift was withdrawn.
  * The card never shrinks, and ignores taps just after its `place` changes.
  */
-export default function AnnouncementCard({ row, place, done, onMark, onMore }) {
+export default function AnnouncementCard({ row, place, isNext, done, onMark, onMore }) {
   const resting = !useSteady(place);
   const [minHeight, setMinHeight] = useState(0);
   const name = row.contributorName;
@@ -64,7 +64,7 @@ export default function AnnouncementCard({ row, place, done, onMark, onMore }) {
             />
           )}
           <Button
-            look={place === 0 && !done && !hasLeft ? 'solid' : 'outline'}
+            look={isNext ? 'solid' : 'outline'}
             icon={done ? 'undo' : 'check'}
             aria-label={t(done ? 'announce.putBack' : 'announce.mark')}
             resting={resting}

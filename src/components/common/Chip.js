@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
     backgroundColor: PALETTE.well,
   },
-  fill: { flexGrow: 1 },
+  fill: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: GAP.xs },
   chosen: { borderColor: PALETTE.brand, backgroundColor: PALETTE.brandWash },
 });

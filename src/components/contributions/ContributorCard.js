@@ -7,6 +7,7 @@ import { formatPhone } from '../../../functions/domain/phone';
 import { formatDate } from '../../../functions/domain/time';
 import { totalsOf } from '../../../functions/domain/totals';
 import { GAP, PALETTE } from '../../constants/theme';
+import { t } from '../../i18n';
 import { dotted } from '../../utils/dotted';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -14,7 +15,7 @@ import SomeOf from '../common/SomeOf';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
 import TitleAndDetail from '../common/TitleAndDetail';
-import OtherGifts from '../events/OtherGifts';
+import { otherGiftsOf } from '../events/OtherGifts';
 
 function Gift({ entry, eventName, onOpen }) {
   const { status, givenAt } = entry;
@@ -41,6 +42,8 @@ function Gift({ entry, eventName, onOpen }) {
 export default function ContributorCard({ person, nameOf, onOpen }) {
   const { contributorName, contributorPhone: phone, from, entries } = person;
   const totals = totalsOf(entries.filter(counts).map((each) => ({ ...each, status: 'recorded' })));
+  const cedis = totals.totalPesewas ? [formatMoney(totals.totalPesewas)] : [];
+  const [main, ...others] = [...cedis, ...otherGiftsOf(totals, String)];
   return (
     <Card dense testID="contributor">
       <Stack row spread gap="md">
@@ -49,10 +52,12 @@ export default function ContributorCard({ person, nameOf, onOpen }) {
           detail={dotted(from, phone && formatPhone(phone))}
         />
         <AppText type="title" color={PALETTE.brand} style={styles.sum} testID="given-in-all">
-          {formatMoney(totals.totalPesewas)}
+          {main ?? formatMoney(0)}
         </AppText>
       </Stack>
-      <OtherGifts totals={totals} />
+      {others.length ? (
+        <AppText type="small">{t('dashboard.also', { gifts: dotted(...others) })}</AppText>
+      ) : null}
       <SomeOf key={person.id} rows={entries} atOnce={6}>
         {(entry) => (
           <Gift key={entry.id} entry={entry} eventName={nameOf(entry.eventId)} onOpen={onOpen} />

@@ -24,7 +24,11 @@ const TONES = { pending_sync: 'waiting', conflict: 'waiting', proposed: 'waiting
 /** In the team's view of an entry, the name and the gift are absent if the giver withheld them. */
 function EntryCard({ entry, roster, veil = String, onOpen, children }) {
   const { status, from, givenTo, method, paperNo } = entry;
+  // An item that came with money goes on the second line, so that the name keeps its room.
+  const extra = entry.kind !== 'in_kind' && entry.item;
+  const gift = extra ? { ...entry, item: null } : entry;
   const details = dotted(
+    extra && `+ ${extra}`,
     paperNo && (isSlipNumber(paperNo) ? paperNo : `${t('paperBook.leaf')} ${paperNo}`),
     from,
     givenTo && `${t('contributions.to')} ${givenTo}`,
@@ -45,7 +49,7 @@ function EntryCard({ entry, roster, veil = String, onOpen, children }) {
           numberOfLines={2}
           style={[styles.gift, status === 'void' && styles.struck]}
         >
-          {entry.kind ? veil(describeGift(entry)) : t('contributions.giftWithheld')}
+          {entry.kind ? veil(describeGift(gift)) : t('contributions.giftWithheld')}
         </AppText>
       </View>
       {details ? (

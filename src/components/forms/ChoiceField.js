@@ -4,11 +4,17 @@ import { useController } from 'react-hook-form';
 import Chips from '../common/Chips';
 import FieldFrame from './FieldFrame';
 
-export default function ChoiceField({ control, name, label, options, hint }) {
+export default function ChoiceField({ control, name, label, options, hint, fill }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <FieldFrame label={label} error={fieldState.error} hint={hint?.(field.value)}>
-      <Chips label={label} options={options} value={field.value} onChange={field.onChange} />
+      <Chips
+        fill={fill}
+        label={label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </FieldFrame>
   );
 }

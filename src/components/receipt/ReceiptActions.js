@@ -22,7 +22,9 @@ export default function ReceiptActions({ eventId, entry, receipt, card, justSave
   const store = useStore();
   const { printer } = useServices();
   const preferences = useSelector(selectPreferences);
-  const { run, busy, done, error } = useAction();
+  const { run, busy, done, error, clear } = useAction();
+  // A printer can take many seconds to answer, and must not hold up the other ways.
+  const sending = useAction();
   const [sheet, setSheet] = useState(null);
   // The marked copy on the screen is one copy, however often it is shown or shared.
   const [isCounted, setCounted] = useState(false);
@@ -47,13 +49,18 @@ export default function ReceiptActions({ eventId, entry, receipt, card, justSave
     else run(countCopy, 'copy');
   }
 
+  function send(thunk, name) {
+    clear();
+    sending.run(thunk, name);
+  }
+
   const share = (thunk) => async (dispatch) => {
     await dispatch(thunk);
     if (receipt.isReprint) await dispatch(countCopy);
   };
 
   const sendSms = () =>
-    selectSentCount(store.getState(), eventId, entry) ? setSheet('again') : run(text, 'sendSms');
+    selectSentCount(store.getState(), eventId, entry) ? setSheet('again') : send(text, 'sendSms');
 
   const onShown = useEffectEvent(() => {
     if (justSaved && canPrint && preferences.printOnSave) print('print', { onlyFirst: true });
@@ -65,7 +72,7 @@ export default function ReceiptActions({ eventId, entry, receipt, card, justSave
   const tile = (action, icon, onPress, words) => ({
     label: t(`receipt.${words || action}`),
     icon,
-    busy: busy === action,
+    busy: [busy, sending.busy].includes(action),
     onPress,
   });
   const textable = onReprint && counts(entry) && isGhanaMobile(entry.contributorPhone);
@@ -80,6 +87,7 @@ export default function ReceiptActions({ eventId, entry, receipt, card, justSave
         <Button look="outline" label={t('receipt.shareCopy')} onPress={openShare} />
       </Notice>
       <PrintFailure error={error} onShare={openShare} />
+      <Notice error={sending.error} />
       <Tiles
         tiles={[
           tile('print', 'printer-outline', printShown, printer.supported && 'printPos'),
@@ -92,7 +100,7 @@ export default function ReceiptActions({ eventId, entry, receipt, card, justSave
         <ShareSheet
           receipt={receipt}
           card={card}
-          onShare={(thunk) => run(share(thunk), 'share')}
+          onShare={(thunk) => send(share(thunk), 'share')}
           onClose={close}
         />
       ) : null}

@@ -1,5 +1,7 @@
 // Names the contributors whose slips did not print, with one tap to print them all.
 
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { PALETTE } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
@@ -11,8 +13,10 @@ import Button from '../common/Button';
 import Icon from '../common/Icon';
 import Notice from '../common/Notice';
 import Stack from '../common/Stack';
+import Tap from '../common/Tap';
 
 export default function UnprintedNotice({ eventId }) {
+  const navigation = useNavigation();
   const entries = useSelector((state) => selectUnprinted(state, eventId), shallowEqual);
   const { run, busy, error } = useAction();
   if (!entries.length) return null;
@@ -23,14 +27,14 @@ export default function UnprintedNotice({ eventId }) {
       <Notice error={error} />
       <Stack row testID="unprinted">
         <Icon name="printer-alert" color={PALETTE.bad} />
-        <Stack grow gap={null} role="status">
-          <AppText type="caption" color={PALETTE.bad}>
+        <Tap style={styles.names} onPress={() => navigation.navigate('Unsent', { eventId })}>
+          <AppText type="caption" color={PALETTE.bad} aria-live="polite">
             {t('unsent.slips', { count })}
           </AppText>
           <AppText type="small" numberOfLines={2}>
             {names}
           </AppText>
-        </Stack>
+        </Tap>
         <Button
           look="outline"
           label={t('unsent.print', { count })}
@@ -41,3 +45,7 @@ export default function UnprintedNotice({ eventId }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  names: { flex: 1, justifyContent: 'center' },
+});

@@ -1,23 +1,27 @@
 // Receipts that failed in one way, with one tap to try them all again. Draws nothing with no rows.
 
+import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import ConfirmSheet from '../common/ConfirmSheet';
 import MenuRow from '../common/MenuRow';
 import Notice from '../common/Notice';
 import SomeOf from '../common/SomeOf';
 import Stack from '../common/Stack';
 
 /**
- * `rows` are `{ entry, detail }`, `send` is `{ label, thunk }` and `dismiss` a thunk. `place` changes
- * when the card moves on the screen.
+ * `rows` are `{ entry, detail }`, `send` is `{ label, thunk }` and `dismiss` a thunk. `place` is 0 for
+ * the top card, and changes when the card moves on the screen.
  */
 export default function UnsentCard({ title, icon, rows, send, dismiss, place = 0, onOpen }) {
   const { run, busy, error } = useAction();
   const resting = !useSteady(place);
-  if (!rows.length) return null;
+  // What was listed when the question was asked, so that a later failure is not dismissed unseen.
+  const [asked, setAsked] = useState(null);
+  if (!rows.length && !asked) return null;
   return (
     <Card title={title}>
       <Notice error={error} />
@@ -25,17 +29,17 @@ export default function UnsentCard({ title, icon, rows, send, dismiss, place = 0
         <Button
           look="quiet"
           label={t('refusals.dismiss')}
-          busy={busy === 'dismiss'}
           resting={resting}
-          onPress={() => run(dismiss, 'dismiss')}
+          onPress={() => setAsked({ thunk: dismiss, params: { count: rows.length } })}
         />
         {send ? (
           <Button
             grow
+            look={place ? 'outline' : 'solid'}
             label={send.label}
-            busy={busy === 'send'}
+            busy={busy}
             resting={resting}
-            onPress={() => run(send.thunk, 'send')}
+            onPress={() => run(send.thunk)}
           />
         ) : null}
       </Stack>
@@ -50,6 +54,9 @@ export default function UnsentCard({ title, icon, rows, send, dismiss, place = 0
           />
         )}
       </SomeOf>
+      {asked ? (
+        <ConfirmSheet words="unsent.dismiss" {...asked} onClose={() => setAsked(null)} />
+      ) : null}
     </Card>
   );
 }

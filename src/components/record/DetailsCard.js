@@ -2,9 +2,10 @@
 
 import { useRef, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { ANNOUNCE_CHOICES, KIND_NAMES, METHOD_NAMES } from '../../../functions/domain/entry';
 import { withImpliedChoices } from '../../../functions/domain/giftFields';
+import { GAP } from '../../constants/theme';
 import { useOnceTrue } from '../../hooks/useOnceTrue';
 import { t } from '../../i18n';
 import Card from '../common/Card';
@@ -32,6 +33,7 @@ function Details({ form, collectors, showTop, onSubmit, children }) {
     <>
       <FieldFrame label={t('fields.kind')}>
         <Chips
+          fill
           label={t('fields.kind')}
           options={named(KIND_NAMES)}
           value={kind}
@@ -43,6 +45,7 @@ function Details({ form, collectors, showTop, onSubmit, children }) {
       </FieldFrame>
       {hasCedis ? (
         <ChoiceField
+          fill
           control={control}
           name="method"
           label={t('fields.method')}
@@ -99,7 +102,7 @@ export default function DetailsCard({ form, scroller, startsOpen, ...details }) 
   const showTop = () => scroller.current?.scrollTo({ y: 0 });
 
   return (
-    <Card onLayout={onLayout}>
+    <Card style={[styles.card, !wanted && styles.folded]} onLayout={onLayout}>
       <MenuRow
         icon="tune-variant"
         title={t('record.more')}
@@ -115,3 +118,8 @@ export default function DetailsCard({ form, scroller, startsOpen, ...details }) 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: GAP.xs },
+  folded: { paddingBottom: GAP.xs },
+});

@@ -17,7 +17,7 @@ import AddRecipientSheet from '../events/AddRecipientSheet';
 import FieldFrame from '../forms/FieldFrame';
 import { fillIn } from '../forms/fillIn';
 
-export default function RecipientField({ form, eventId }) {
+export default function RecipientField({ form, eventId, onAdded }) {
   const dispatch = useDispatch();
   const { event, may } = useEvent(eventId);
   const recipients = useSelector((state) => selectRecipients(state, eventId));
@@ -37,6 +37,7 @@ export default function RecipientField({ form, eventId }) {
     await dispatch(addRecipient({ eventId, name }));
     setFirst(name);
     choose(name);
+    onAdded?.();
   };
   const adder = { icon: 'plus', label: t('settings.addRecipient'), onPress: () => setAdding(true) };
 

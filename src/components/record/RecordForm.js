@@ -44,7 +44,9 @@ export default function RecordForm({ eventId, id, replacing, typed, preset, pled
   const [amounts] = useState(() => usualAmounts(selectLatestGifts(store.getState(), eventId)));
   const hasRecipients = useSelector((state) => selectRecipients(state, eventId)?.length > 0);
   const showsRecipient = hasRecipients || Boolean(form.getValues('givenTo'));
-  const recipient = <RecipientField form={form} eventId={eventId} />;
+  // The first recipient takes the field from More details up to the first screen.
+  const showTop = () => scroller.current?.scrollTo({ y: 0 });
+  const recipient = <RecipientField form={form} eventId={eventId} onAdded={showTop} />;
   // A corrected gift stays with its collector, even one who has left.
   const isCollector = (member) =>
     member.status === 'active' || member.id === replacing?.collectorId;

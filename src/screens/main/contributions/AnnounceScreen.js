@@ -21,6 +21,8 @@ import { t } from '../../../i18n';
 
 const EVERY_GIFT = { query: '', givenTo: null };
 
+const isToRead = (row) => row.key && !row.announced && !row.queried;
+
 export default function AnnounceScreen({ route }) {
   const { eventId } = route.params;
   const { event, may } = useEvent(eventId);
@@ -41,7 +43,8 @@ export default function AnnounceScreen({ route }) {
   const waiting = `${unreadCount}${whole ? '' : '+'}`;
   const upToChosen = rows
     .slice(0, rows.findIndex(({ id }) => id === chosen?.id) + 1)
-    .filter((row) => row.key && !row.announced && !row.queried);
+    .filter(isToRead);
+  const next = !done && rows.find(isToRead);
 
   return (
     <Screen
@@ -100,6 +103,7 @@ export default function AnnounceScreen({ route }) {
             key={row.id}
             row={row}
             place={place}
+            isNext={row === next}
             done={done}
             onMark={done ? putBack : () => mark([row])}
             onMore={setChosen}
