@@ -1,10 +1,12 @@
 // One whole funeral through the screens, from the first gift to the signed statement.
 
+import { CURRENCY_NAMES } from '../../functions/domain/currencies';
 import { METHOD_NAMES } from '../../functions/domain/entry';
 import { formatFigures, formatMoney } from '../../functions/domain/money';
 import day from '../cases/funeral-day.json';
 import { expect, test } from './support/fixtures';
 import { csvRows, csvTotal } from './support/paper';
+import { expectRows, readStatement, saveForm, shareAccounts } from './support/treasurer';
 
 const { atClosing, atTheEnd } = day;
 const ROLES = {
@@ -32,7 +34,7 @@ async function enter(phone, gift) {
   } else if (gift.foreign) {
     const [currency, amount] = gift.foreign.split(' ');
     await phone.choose('Foreign notes');
-    await phone.choose(currency);
+    await phone.choose(CURRENCY_NAMES[currency]);
     await phone.fill({ Amount: amount });
   } else {
     await phone.choose(methodName(gift.method));
@@ -88,7 +90,7 @@ test('Funeral day: an organiser, two agents and an announcer reach the right boo
     await enter(phone, gift);
     await phone.receiptNumber();
     if (gift.fate === 'voided') {
-      await phone.tap('Report a mistake');
+      await phone.tap('A mistake?', /^Report a mistake/);
       await phone.giveReason('wrong amount', 'Send request');
       await organiser.tap(new RegExp(`^${gift.name}`), 'Grant void');
       await organiser.back();
@@ -145,7 +147,7 @@ test('Accounts meeting: the dashboard, accounts, CSV and statement agree to the 
   await organiser.tap('Accounts');
 
   for (const { collector, pesewas } of day.handovers) {
-    await organiser.card('position', collector).click();
+    await organiser.card('pocket', collector).click();
     await organiser.tap('Record a handover');
     if (pesewas === 50050) {
       await organiser.choose('Count the cash');
@@ -155,66 +157,69 @@ test('Accounts meeting: the dashboard, accounts, CSV and statement agree to the 
         'Number of 50p': '1',
       });
     } else {
-      await organiser.fill({ Amount: formatFigures(pesewas) });
+      await organiser.fill({ Cash: formatFigures(pesewas) });
     }
-    await organiser.tap('Save handover');
+    await saveForm(organiser);
 
     const agent = phones[collector];
     await agent.tap('My collections', 'Dispute');
     await agent.giveReason('Count it again', 'Send dispute');
-    const handover = organiser.card('handover', formatMoney(pesewas));
+    const handover = organiser.card('movement', formatMoney(-pesewas));
     await expect(handover).toContainText('Disputed: Count it again');
     await agent.tap('Confirm');
     await expect(handover).toContainText('Confirmed');
     await Promise.all([agent.back(), organiser.back()]);
   }
-  for (const [collector, held] of Object.entries(atTheEnd.cashNotHandedOver)) {
-    await expect(organiser.card('position', collector)).toContainText(
-      held ? `Still holds ${formatMoney(held)}` : 'Holds nothing',
-    );
+  for (const [collector, cash] of Object.entries(atTheEnd.cashNotHandedOver)) {
+    // Cheques stay with their collector, since only cash was handed over.
+    const cheques = day.entries
+      .filter((gift) => gift.collector === collector && gift.method === 'cheque' && !gift.fate)
+      .reduce((sum, { pesewas }) => sum + pesewas, 0);
+    const held = formatMoney(cash + cheques);
+    await expectRows(organiser, 'pocket', { [collector]: held });
     await phones[collector].tap('My collections');
-    await expect(phones[collector].id('held')).toHaveText(formatMoney(held));
+    await expect(phones[collector].id('held')).toHaveText(held);
   }
 
   await organiser.tap('Expenses');
   for (const [at, { what, pesewas, fate }] of day.expenses.entries()) {
     await organiser.tap('Add expense');
-    await organiser.fill({ 'What it was for': what, Amount: formatFigures(pesewas) });
+    await organiser.fill({ 'What it was for': what, 'Agreed price': formatFigures(pesewas) });
     await organiser.tap('Save expense');
     await expect(organiser.id('expense')).toHaveCount(at + 1);
     if (fate) {
-      await organiser.button('Void').first().click();
+      await organiser.id('expense').first().click();
+      await organiser.tap(/^Agreed price/, 'Void');
       await organiser.giveReason('Entered twice', 'Void expense');
+      await organiser.back();
     }
   }
+  await expect(organiser.id('agreed')).toHaveText(formatMoney(atTheEnd.expenses));
   await organiser.back();
-  await expect(organiser.id('raised')).toHaveText(formatMoney(atTheEnd.total));
-  await expect(organiser.id('spent')).toHaveText(formatMoney(atTheEnd.expenses));
-  await expect(organiser.id('balance')).toHaveText(formatMoney(atTheEnd.balance));
+  await expect(organiser.id('surplus')).toHaveText(formatMoney(atTheEnd.balance));
 
   const subtotals = [
-    ...Object.entries({ ...atTheEnd.byCollector, ...atTheEnd.byGivenTo }),
+    ...Object.entries(atTheEnd.byGivenTo),
     ...Object.entries(atTheEnd.byMethod).map(([method, pesewas]) => [methodName(method), pesewas]),
   ];
   for (const [name, pesewas] of subtotals) {
-    await organiser.tap(`${name} ${formatMoney(pesewas)}`);
+    await organiser
+      .button(`${name} ${formatMoney(pesewas)}`)
+      .last()
+      .click();
     await expect(organiser.id('list-sum')).toHaveText(formatMoney(pesewas));
     await organiser.back();
   }
 
-  const statementFor = async (recipient) => {
-    await organiser.tap('Statement');
-    await organiser.choose(recipient);
-    await organiser.confirm('Make PDF');
-    await page.setContent((await organiser.sharedFile()).bytes.toString());
-    return page.locator('body').innerText();
-  };
-  const statement = await statementFor('The whole event');
+  const statementFor = async (recipient) =>
+    readStatement(page, await shareAccounts(organiser, 'Full statement', recipient));
+  const statement = await statementFor('Everything');
   const figures = [
     ...subtotals,
+    ...Object.entries(atTheEnd.byCollector),
     ['Total raised', atTheEnd.total],
-    ['Expenses', atTheEnd.expenses],
-    ['Balance', atTheEnd.balance],
+    ['Expenses', -atTheEnd.expenses],
+    ['Surplus', atTheEnd.balance],
   ];
   for (const [name, pesewas] of figures) {
     expect(statement).toMatch(

@@ -87,7 +87,7 @@ test('Trust: an organiser is told when someone who holds cash deletes their acco
   const phone = await newPhone(funeral.organiser);
   await phone.tab('Inbox');
   await phone.tap(/A member who holds GHS 50.00 deleted their account/);
-  await phone.sees('Former member', 'Cash in hand', 'GHS 50.00');
+  await phone.sees('Former member', 'In hand', 'GHS 50.00');
 });
 
 test('Trust: a recorder is told that their conflict was admitted', async ({
@@ -301,7 +301,7 @@ test('Trust: the accounts tell namesakes and former members apart', async ({ wor
     ['Former member (1)', 'GHS 30.00'],
     ['Former member (2)', 'GHS 40.00'],
   ]) {
-    await expect(phone.card('position', name)).toContainText(amount);
+    await expect(phone.card('pocket', name)).toContainText(amount);
   }
   await phone.tap('Back', 'Team');
   await expect(phone.button(/^Kofi Owusu \(2\)/)).toContainText(formatPhone(members[1].phone));

@@ -1,9 +1,12 @@
 // A whole funeral day with no signal.
 
+import { handsOf } from '../../functions/domain/accounts/parties';
+import { toDay } from '../../functions/domain/time';
 import { sumPesewas } from '../../functions/domain/totals';
 import { expect, test } from './support/fixtures';
 import { look, scrollTo } from './support/look';
 import { printedSlip } from './support/paper';
+import { expectAccounts, expectFigures, expectRows } from './support/treasurer';
 
 async function record(phone, name, amount, ...choices) {
   await phone.tap('Record');
@@ -18,8 +21,8 @@ async function record(phone, name, amount, ...choices) {
   await phone.back(2);
 }
 
-async function correct(phone, name, button, amount) {
-  await phone.tap(new RegExp(`^${name}`), button);
+async function correct(phone, name, [menu, button], amount) {
+  await phone.tap(new RegExp(`^${name}`), menu, new RegExp(`^${button}`));
   await phone.fill({ Reason: 'One zero too many', Amount: amount });
   await look(phone, `village-${button.split(' ')[0].toLowerCase()}-form`);
   await phone.tap('Save');
@@ -38,10 +41,6 @@ async function expectToRead(phone, count) {
   await phone.tap('Announce');
   await phone.sees(`To read (${count})`);
   await phone.back();
-}
-
-async function expectFigures(phone, figures) {
-  for (const [id, text] of Object.entries(figures)) await expect(phone.id(id)).toHaveText(text);
 }
 
 async function closingSlip(phone) {
@@ -74,10 +73,12 @@ test('Village day: three phones keep the books with no signal, and then agree to
     requestId: 'ask',
     reason: 'He took it back',
   });
-  await people[0].call('recordHandover', {
+  await people[0].call('recordMove', {
     eventId,
     id: eventId,
-    collectorId: people[2].uid,
+    from: handsOf(people[2].uid),
+    to: handsOf(people[0].uid),
+    date: toDay(Date.now()),
     amountPesewas: '100',
   });
   const phones = await Promise.all(
@@ -97,7 +98,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await record(akua, 'Efua Quaye', '300', 'Mobile money');
   await record(akua, 'Ejisu Traders', 'A goat', 'In kind');
   await announce(akua, 'Dora Nyarko', 'Kofi Mensah');
-  await correct(akua, 'Dora Nyarko', 'Report and re-enter', '50');
+  await correct(akua, 'Dora Nyarko', ['A mistake?', 'Report and re-enter'], '50');
 
   await record(kwame, 'Grace Ofori', '120');
   await record(kwame, 'Shy Uncle', '60', 'No announcement');
@@ -105,15 +106,15 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await kwame.tap('My collections', 'Confirm');
 
   await record(yaw, 'Kojo Boateng', '1000');
-  await correct(yaw, 'Kojo Boateng', 'Void and re-enter', '100');
+  await correct(yaw, 'Kojo Boateng', ['Void or correct', 'Void and re-enter'], '100');
   await yaw.tap('1 request to answer', 'Grant void', 'Back', 'Accounts');
-  await yaw.card('position', 'Akua').click();
+  await yaw.card('pocket', 'Akua').click();
   await yaw.tap('Record a handover');
-  await yaw.fill({ Amount: '115' });
-  await yaw.tap('Save handover');
-  await yaw.sees('Waiting for the collector');
+  await yaw.fill({ Cash: '115' });
+  await yaw.tap('Save');
+  await yaw.sees('Not yet confirmed');
   await yaw.tap('Back', 'Expenses', 'Add expense');
-  await yaw.fill({ 'What it was for': 'Drummers', Amount: '150' });
+  await yaw.fill({ 'What it was for': 'Drummers', 'Agreed price': '150' });
   await yaw.tap('Save expense');
   await look(yaw, 'village-expenses', 'Drummers', 'Not yet synced');
 
@@ -129,7 +130,10 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await look(akua, 'village-announce', 'To read (3)');
   await akua.tap('Back', 'My collections');
   // Her correction is only a request, so the 500 still counts.
-  await expectFigures(akua, { held: 'GHS 615.00', 'not-cash': /Mobile moneyGHS 300.00$/ });
+  await expectFigures(akua, {
+    held: 'GHS 615.00',
+    'not-cash': /Mobile moneyGHS 300.00Gifts in kind1$/,
+  });
   await look(akua, 'village-collections');
   const akuasSlip = await closingSlip(akua);
   expect(akuasSlip).toMatch(
@@ -147,7 +151,8 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await kwame.sees('GHS 120.00 and 1 private gift more not yet synced', 'A well-wisher');
   await expect(kwame.text(/Shy Uncle|60\.00/)).toHaveCount(0);
   await kwame.tap('My collections');
-  await expectFigures(kwame, { held: 'GHS 360.00', handover: /Confirmed/ });
+  await expectFigures(kwame, { held: 'GHS 360.00' });
+  await expect(kwame.card('movement', 'Handover')).toContainText('Confirmed');
   expect(await closingSlip(kwame)).toMatch(
     /Cash \(4\) GHS 460.00 Handed over GHS 100.00 .*Cash in hand GHS 360.00/,
   );
@@ -156,15 +161,12 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await yaw.sees('GHS 100.00 more not yet synced', 'GHS 80.00 less not yet synced');
   await announce(yaw, 'Kojo Boateng');
   await yaw.tap('Accounts');
-  await expectFigures(yaw, {
-    raised: 'GHS 780.00',
-    unsynced: 'GHS 20.00',
-    spent: 'GHS 150.00',
-    balance: 'GHS 650.00',
-  });
-  await look(yaw, 'village-accounts');
-  await yaw.card('position', 'Yaw').click();
-  expect(await closingSlip(yaw)).toMatch(/Cash in hand GHS 100.00 .*only on this phone: 1 /);
+  await expectAccounts(yaw, 'GHS 650.00', 'GHS 0.00', 'GHS 650.00');
+  await look(yaw, 'village-accounts', 'With GHS 20.00 not yet synced');
+  await yaw.card('pocket', 'Yaw').click();
+  expect(await closingSlip(yaw)).toMatch(
+    /Received GHS 215.00 .*Paid out GHS 150.00 .*Cash in hand GHS 165.00 .*only on this phone: 1 /,
+  );
   await yaw.tap('Back', 'Back', /^5 not synced/, 'Send now');
   await look(yaw, 'village-queue', 'Correction', /There is no signal/);
 
@@ -197,19 +199,20 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await yaw.tap('Team');
   await expect(yaw.text(/All sent as of/)).toHaveCount(2);
   await yaw.tap('Back', 'Accounts');
-  await expectFigures(yaw, { raised: 'GHS 945.00', balance: 'GHS 795.00' });
-  await expect(yaw.id('position')).toContainText([
-    'Still holds GHS 280.00',
-    'Still holds GHS 100.00',
-    'Still holds GHS 50.00',
-  ]);
+  await expectAccounts(yaw, 'GHS 795.00', 'GHS 0.00', 'GHS 795.00');
+  await expectRows(yaw, 'pocket', {
+    'Mobile money': 'GHS 300.00',
+    'Kwame Antwi': 'GHS 280.00',
+    'Yaw Boateng': 'GHS 165.00',
+    'Akua Frimpong': 'GHS 50.00',
+  });
 
   const sumOf = async (collection, fields) =>
     sumPesewas(await world.list(collection, { eventId, ...fields }));
   expect([
     (await world.eventWithTotals(eventId)).summary.totalPesewas,
     await sumOf('contributions', { status: 'recorded' }),
-    await sumOf('handovers'),
+    await sumOf('moves'),
     await sumOf('expenses'),
-  ]).toEqual([94500, 94500, 21500, 15000]);
+  ]).toEqual([94500, 94500, 36500, 15000]);
 });
