@@ -46,6 +46,16 @@ class Phone {
     return this.id(testId).filter({ hasText });
   }
 
+  /** The words of the top screen's cards, from the top down. A long list reuses them in any order. */
+  rows(testId) {
+    return this.id(testId).evaluateAll((cards) =>
+      cards
+        .filter((card) => !card.closest('[aria-hidden="true"]'))
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((card) => card.textContent),
+    );
+  }
+
   async tap(...names) {
     for (const name of names) await this.button(name).click();
   }

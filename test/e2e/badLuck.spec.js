@@ -23,9 +23,9 @@ const truncate = (phone, part) =>
 
 async function addExpense(phone, what) {
   await phone.tap('Accounts', 'Expenses', 'Add expense');
-  await phone.fill({ 'What it was for': what, Amount: '150' });
+  await phone.fill({ 'What it was for': what, 'Agreed price': '150' });
   await phone.tap('Save expense');
-  await phone.sees('Spent');
+  await phone.sees('1 expense');
   await phone.back(2);
 }
 

@@ -36,6 +36,7 @@ test('the screen, image, slip and SMS all lead to one valid Verify page', async 
     .toMatchObject([{ text: expect.stringContaining('Kofi Edem') }]);
   expect(messagesTo(giver)[0].text.split(' ').pop()).toBe(link);
   await phone.tap('Send SMS');
+  await phone.confirm('Send another');
   await expect.poll(() => messagesTo(giver)).toHaveLength(2);
 
   await phone.tap('Share', 'As an image');
@@ -50,6 +51,7 @@ test('a provisional slip prints and reprints offline, and its QR verifies after 
   funeral,
   newPhone,
   browser,
+  page,
 }) => {
   const phone = await newPhone(funeral.agent);
   await phone.choosePrinter();
@@ -57,7 +59,9 @@ test('a provisional slip prints and reprints offline, and its QR verifies after 
   await phone.recordOffline(['Kofi Mensah', '50']);
   await phone.tap(/^Kofi Mensah/, 'Print to POS');
   const { text, link } = await printedSlip(phone);
-  expect(text).toContain('PROVISIONAL');
+  expect(text.replace(/\n/g, '')).toMatch(
+    /PROVISIONAL.*Your gift is recorded.*type its number at.*\/verify/,
+  );
   expect(await publicPage(browser, link)).toContain('Not received yet');
   await phone.tap('Reprint');
   expect((await printedSlip(phone)).text).toContain('REPRINT');
@@ -67,9 +71,15 @@ test('a provisional slip prints and reprints offline, and its QR verifies after 
   expect(await publicPage(browser, link)).toMatch(new RegExp(`Valid.*${number}`, 's'));
   await expect.poll(funeral.entries).toMatchObject([{ reprintCount: 1 }]);
 
+  const [provisional] = /P-\w{8}/.exec(text);
+  await page.goto(link.split('?')[0]);
+  await page.getByLabel('Receipt number').fill(provisional);
+  await page.getByRole('button', { name: 'Verify' }).click();
+  await expect(page.getByRole('main')).toContainText(new RegExp(`Valid.*${number}`, 's'));
+
   await phone.back();
   await phone.tap('Contributions');
-  await phone.fill({ Search: /P-\w{8}/.exec(text)[0].toLowerCase() });
+  await phone.fill({ Search: provisional.toLowerCase() });
   await expect(phone.id('entry')).toContainText([number]);
 });
 
@@ -162,10 +172,9 @@ test('search across events finds what one giver gave, within what the user may r
   const phone = await newPhone(agent);
   await phone.tap('Search all events');
   await phone.fill({ 'Name, phone or receipt number': 'MENSAH kofi' });
-  await phone.tap('Search');
   await expect(phone.id('entry')).toHaveText([
-    /GHS 70.00.*Memorial of Esi/s,
-    /GHS 50.00.*Funeral of Ama/s,
+    /Memorial of Esi.*GHS 70.00/s,
+    /Funeral of Ama.*GHS 50.00/s,
   ]);
   await phone.id('entry').first().click();
   expect(await phone.receiptNumber()).toMatch(/^ESI-/);

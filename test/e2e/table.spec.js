@@ -3,6 +3,7 @@
 import { anyPhone } from '../../dev/backend/world';
 import { messagesTo } from '../../dev/browser/Phone';
 import { expect, test } from './support/fixtures';
+import { holdReply } from './support/replies';
 
 test('from one giver to the next takes the typed name and three taps', async ({ funeral }) => {
   const phone = await funeral.open(funeral.agent);
@@ -50,11 +51,11 @@ test('GHS 10,000 or more is confirmed in words', async ({ funeral }) => {
 });
 
 /** Records GHS 500 with no signal, and corrects it to GHS 50 before the signal returns. */
-async function mistypeAndCorrect(phone, giver, button) {
+async function mistypeAndCorrect(phone, giver, way) {
   await phone.setSignal(false);
   await phone.tap('Record');
   await phone.save('Kofi Mensah', '500', { 'Phone (optional)': giver });
-  await phone.tap(button);
+  await phone.putRight(way);
   await expect(phone.field('Amount')).toHaveValue('500.00');
   await phone.fill({ Amount: '50' });
   await phone.tap('Save');
@@ -163,4 +164,47 @@ test('one tap hides the amounts from onlookers', async ({ funeral, world }) => {
   await expect(phone.text(/GHS|GBP/)).toHaveCount(0);
   await phone.tap('Show amounts');
   await expect(phone.id('total')).toHaveText('GHS 50.00');
+});
+
+test('a double tap on Admit admits one conflict', async ({ funeral, world }) => {
+  const { eventId, organiser, agent } = funeral;
+  await organiser.call('closeEvent', { eventId });
+  await world.record(eventId, agent, [{}, { contributorName: 'Yaa Darko' }]);
+  await organiser.call('reopenEvent', { eventId });
+  const phone = await funeral.open();
+  await phone.tap(/^2 conflicts/);
+  await phone.button('Admit').first().dblclick({ delay: 60 });
+  const statuses = async () => (await funeral.entries()).map(({ status }) => status).sort();
+  await expect.poll(statuses).toEqual(['conflict', 'recorded']);
+  await phone.sees('1 entry outside the total');
+});
+
+test('a message goes when it stops being true', async ({ funeral, world }) => {
+  await world.record(funeral.eventId, funeral.agent);
+  const phone = await funeral.open();
+  await phone.tap('Settings');
+  await phone.fill({ 'Sender name': 'AMAFUNERAL' });
+  await phone.tap('Save sender name');
+  await phone.sees('The sender name is saved.');
+  await phone.fill({ 'Sender name': 'AMA' });
+  await expect(phone.text('The sender name is saved.')).toHaveCount(0);
+
+  await phone.tap(/^Rename or edit/);
+  const reply = await holdReply(phone, 'updateEvent');
+  await phone.fill({ 'Event name': 'Funeral of Ama Serwaa' });
+  await phone.tap('Save event');
+  await reply.carriedOut;
+  await phone.back();
+  await phone.sees('Leave while it is saving?');
+  await reply.deliver();
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+
+  await phone.tap('Back', 'Contributions');
+  await phone.sees('1 entry');
+  await phone.setSignal(false);
+  await phone.tap('Export CSV');
+  await phone.sees(/There is no signal/);
+  await phone.setSignal(true);
+  await phone.sees('The signal is back. Try again.');
+  await expect(phone.text(/There is no signal/)).toHaveCount(0);
 });

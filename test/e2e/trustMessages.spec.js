@@ -1,7 +1,7 @@
 // What people are told while the SMS gateway has a fault.
 
 import { expect, test } from './support/fixtures';
-import { look, scrollTo } from './support/look';
+import { look } from './support/look';
 
 // The stand-in gateway always has a passing fault for this number.
 const DURING_OUTAGE = '0244445030';
@@ -21,7 +21,7 @@ test('Trust: a message that will be tried again says so', async ({ funeral, worl
   await look(phone, 'attention-sms-waiting', NEXT_TRY);
   await phone.tap(/^Kofi Mensah/);
   await expect(phone.id('sms')).toContainText('Waiting');
-  await scrollTo(phone.id('sms'));
+  await expect(phone.id('sms')).toBeInViewport({ ratio: 1 });
   await look(phone, 'receipt-sms-waiting', NEXT_TRY);
   await phone.back(2);
   await phone.tap('Accounts', 'Thank-you SMS', 'Send to 1 giver');

@@ -16,16 +16,23 @@ export async function qrOnScreen(phone) {
   return readQr(await code.screenshot());
 }
 
-/** Takes the slip that the printer was sent, as its lines and its QR's link. */
-export async function printedSlip(phone) {
-  await expect.poll(() => phone.desk('slips')).toHaveLength(1);
-  const blocks = decodeSlip(Buffer.from((await phone.desk('slips'))[0], 'base64'));
-  await phone.setDesk({ slips: [] });
+function readSlip(base64) {
+  const blocks = decodeSlip(Buffer.from(base64, 'base64'));
   return {
     text: blocks.map(({ text = '' }) => text.trim()).join('\n'),
     link: blocks.find(({ qr }) => qr)?.qr,
   };
 }
+
+/** Takes the slips that the printer was sent, oldest first, as their lines and QR links. */
+export async function printedSlips(phone, count) {
+  await expect.poll(() => phone.desk('slips')).toHaveLength(count);
+  const slips = await phone.desk('slips');
+  await phone.setDesk({ slips: [] });
+  return slips.map(readSlip).reverse();
+}
+
+export const printedSlip = async (phone) => (await printedSlips(phone, 1))[0];
 
 export const csvRows = (bytes) =>
   parse(bytes.toString(), { header: true, skipEmptyLines: true }).data;
