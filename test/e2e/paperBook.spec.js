@@ -87,10 +87,13 @@ test('Paper book: lines are typed with no tap between them, on an earlier day', 
   await phone.sees('All read out');
   await phone.tap('Back', 'Contributions', 'Export CSV');
   const rows = csvRows((await phone.sharedFile()).bytes);
-  expect(rows.map(({ Leaf }) => Leaf)).toEqual(['41', '42', '43', '47']);
-  expect(rows[0]).toMatchObject({ Collector: 'Akua Frimpong', 'Entered on': toDay(Date.now()) });
-  expect(Object.values(rows[0]).join()).toContain(givenOn);
-  await phone.fill({ Search: '41' });
+  expect(rows.map(({ Leaf }) => Leaf)).toEqual(["'41", "'42", "'43", "'47"]);
+  expect(rows[0]).toMatchObject({
+    Collector: 'Akua Frimpong',
+    Date: givenOn,
+    'Entered on': toDay(Date.now()),
+  });
+  await phone.fill({ Search: 'leaf 41' });
   await expect(phone.id('entry')).toHaveCount(1);
   await phone.card('entry', 'Grace Ofori').click();
   await phone.sees('Given on', formatDate(givenOn), 'Entered', 'Leaf');
@@ -140,7 +143,7 @@ test('Lost phone: its gifts come in from a file or its slips, verify, and count 
   await look(phone, 'lost-phone-void', 'Void what is repeated?');
   await phone.confirm('Void repeats');
   await expect(phone.id('entry')).toHaveCount(1);
-  await look(phone, 'lost-phone-differs', /GHS 10.00 from Kofi Mensah/);
+  await look(phone, 'lost-phone-differs', /GHS 10.00 from Kofi Mensah/, 'Admit, and count both');
   await expect
     .poll(async () => (await funeral.entries()).filter(({ status }) => status === 'void'))
     .toHaveLength(3);

@@ -113,7 +113,7 @@ test('screens of recording', async ({ newPhone, world }) => {
   await phone.tap('Save');
   const receiptNo = await phone.receiptNumber();
   await look(phone, 'receipt', 'Delivered');
-  await scrollTo(phone.id('sms'));
+  await scrollTo(phone.role('img', /^QR code/));
   await look(phone, 'receipt-lower');
   await phone.tap('Reprint', 'Print to POS');
   await look(phone, 'receipt-printer-failing', 'Printer not found');
@@ -164,7 +164,6 @@ test('screens of running the event', async ({ newPhone, world }) => {
   await phone.tab('Events');
   await phone.tap('Search all events');
   await phone.fill({ 'Name, phone or receipt number': 'kofi' });
-  await phone.tap('Search');
   await look(phone, 'search', 'Kofi Mensah');
   await phone.back();
   await phone.openEvent();
@@ -195,8 +194,10 @@ test('screens of running the event', async ({ newPhone, world }) => {
   await world.record(eventId, agent, [{}, { contributorName: 'Yaa Darko' }]);
   await look(phone, 'dashboard-closed', /^2 conflicts/, '1 request to answer', '1 failed SMS');
   await phone.tap('1 failed SMS');
+  await look(phone, 'unsent', 'Receipts not delivered');
+  await phone.tap('Back', '1 request to answer');
   await look(phone, 'attention', 'Grant void');
-  await phone.tap('Dismiss it', 'Decline');
+  await phone.tap('Decline');
   await look(phone, 'empty-attention', 'All answered');
   await phone.back();
   await phone.tap(/^2 conflicts/);

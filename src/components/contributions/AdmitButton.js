@@ -6,9 +6,12 @@ import { t } from '../../i18n';
 import { admitContribution } from '../../store/entries/operations';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
+import { useTwin } from './RepeatedGifts';
 
 /** `place` is the entry's place in a list. */
-export default function AdmitButton({ eventId, entry: { id, conflictReason }, place = 0 }) {
+export default function AdmitButton({ eventId, entry, place = 0 }) {
+  const { id, conflictReason } = entry;
+  const twin = useTwin(eventId, entry);
   const { run, busy, error } = useAction();
   const steady = useSteady(place);
   if (conflictReason === 'malformed') return null;
@@ -16,7 +19,13 @@ export default function AdmitButton({ eventId, entry: { id, conflictReason }, pl
   return (
     <>
       <Notice error={error} />
-      <Button label={t('conflicts.admit')} busy={busy} resting={!steady} onPress={admit} />
+      <Button
+        look={twin ? 'outline' : 'solid'}
+        label={t(twin ? 'conflicts.admitBoth' : 'conflicts.admit')}
+        busy={busy}
+        resting={!steady}
+        onPress={admit}
+      />
     </>
   );
 }

@@ -13,6 +13,12 @@ import ReasonSheet from '../forms/ReasonSheet';
 
 const twinIn = (draft, entry) => entry.conflictReason === 'same-source' && twinOf(draft, entry);
 
+/** The entry that a conflict repeats, if that one still counts and the user may read it. */
+export function useTwin(eventId, entry) {
+  const twin = twinIn(useReckoning(selectDraft, eventId), entry);
+  return counts(twin) ? twin : null;
+}
+
 /** Names the entry that a conflict repeats, where the user may read it. */
 export function Twin({ eventId, entry }) {
   const twin = twinIn(useReckoning(selectDraft, eventId), entry);
@@ -36,7 +42,6 @@ export default function RepeatedGifts({ eventId, conflicts }) {
     <>
       {repeats.length ? (
         <Button
-          look="outline"
           label={t('conflicts.repeats.menu', { count: repeats.length })}
           onPress={() => setIds(repeats.map(({ id }) => id))}
         />
