@@ -18,6 +18,9 @@ const GIVERS = [
 // The stand-in gateway refuses this number.
 const UNKNOWN_NUMBER = '0244123000';
 
+// The server deals with the five gifts one after another.
+const FIVE_IN_TURN = { timeout: 60_000 };
+
 let endOutage;
 test.afterEach(() => endOutage?.());
 
@@ -46,7 +49,7 @@ test('Busy table: printer and gateway fail for five gifts, and each giver ends w
   await phone.button('Dismiss').first().click();
   await look(phone, 'unsent-dismiss', 'Dismiss all 5?');
   await phone.confirm('Cancel');
-  await expect(phone.text('5 failed SMS')).toBeVisible({ timeout: 60_000 });
+  await expect(phone.text('5 failed SMS')).toBeVisible(FIVE_IN_TURN);
   await look(phone, 'unsent-full');
   for (const name of GIVERS) await expect(phone.button(new RegExp(`^${name}`))).toHaveCount(2);
 
@@ -56,7 +59,9 @@ test('Busy table: printer and gateway fail for five gifts, and each giver ends w
   const slips = (await printedSlips(phone, 5)).map(({ text }) => text);
   await expect(phone.button(/^Print/)).toHaveCount(0);
   await phone.tap('Send 5 now');
-  await expect.poll(() => numbers.map((each) => messagesTo(each).length)).toEqual([1, 1, 1, 1, 1]);
+  await expect
+    .poll(() => numbers.map((each) => messagesTo(each).length), FIVE_IN_TURN)
+    .toEqual([1, 1, 1, 1, 1]);
   await look(phone, 'unsent-empty', 'Nothing to try again');
 
   const texts = numbers.flatMap(messagesTo).map(({ text }) => text);

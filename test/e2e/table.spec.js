@@ -125,8 +125,8 @@ test('two announcers share one list, with undo, and marks wait for signal', asyn
   ]);
   await Promise.all([first.tap('Announce'), second.tap('Announce')]);
   const lists = (phone, ...names) =>
-    expect(phone.id('announcement')).toHaveText(names.map((name) => new RegExp(name)));
-  await lists(first, 'Kofi Mensahfrom KumasiGHS 50.00', 'Yaa Darko', 'Esi Quaye');
+    expect.poll(() => phone.rows('announcement')).toEqual(names.map(expect.stringContaining));
+  await lists(first, 'Kofi MensahGHS 50.00from Kumasi', 'Yaa Darko', 'Esi Quaye');
   expect(await first.page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
     /Secret|\b(77700|88800)\b/,
   );
