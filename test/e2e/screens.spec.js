@@ -239,7 +239,7 @@ test('screens with the longest names, the largest amounts and no signal', async 
   await phone.setSignal(true);
   for (const [tile, words] of [
     ['Contributions', '13 entries'],
-    ['Announce', 'Announced'],
+    ['Announce', /^To read/],
   ]) {
     await phone.tap(tile);
     await look(phone, `long-${tile.toLowerCase()}`, words);
