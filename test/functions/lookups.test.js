@@ -1,5 +1,6 @@
 // The Verify page, and search across events.
 
+import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../functions/domain/limits';
 import { DAY_MS, formatDate } from '../../functions/domain/time';
 import spellings from '../cases/spellings.json';
@@ -61,7 +62,12 @@ sceneTest(
   async ({ world, record, entry }) => {
     world.setCaps({ verifyFailures: 2 });
     world.skip(3_600_000 - (Date.now() % 3_600_000));
-    const { receiptNo: no, verifyCode: code } = await entry((await record([{}]))[0]);
+    const { id, receiptNo: no, verifyCode: code } = await entry((await record([{}]))[0]);
+    // Slips that are scanned before they arrive use up none of the tries at typing a number.
+    const scans = [];
+    for (const each of [id, id, randomUUID(), randomUUID(), randomUUID(), id])
+      scans.push((await verify(world, { id: each }, 'one')).status);
+    expect(scans).toEqual([200, 200, 200, 200, 429, 200]);
     const statuses = [];
     for (const typed of [code, code, code, 'U', 'U', code])
       statuses.push((await verify(world, { no, code: typed }, 'one')).status);

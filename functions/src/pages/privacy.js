@@ -10,7 +10,8 @@ const privacyPage = (ctx) =>
 <h2>What is kept</h2><ul>
 <li>Of a user: phone number, display name, a hash of the password if one is set, the names of the phones that are signed in and when each was last used, and their events and roles.</li>
 <li>Of a giver: what the collector typed, which is a name and the gift, and may include a phone number, a town or group, a payment reference and a note.</li>
-<li>Of an event: its details, cash handovers, expenses and a log of text messages.</li>
+<li>Of someone who owes a levy or has made a pledge: a name, the amount and perhaps a phone number, for reminders.</li>
+<li>Of an event: its details, cash handovers, expenses, loans and shares, with the names of those concerned, and a log of text messages.</li>
 <li>Hashes of sign-in codes and network addresses, to stop guessing. They expire within a day and are then deleted.</li></ul>
 <h2>Who sees it</h2><ul>
 <li>An event’s organisers see all of its books. Other members see the entries that they collected, the totals and the latest names and gifts, but no other giver’s phone number.</li>

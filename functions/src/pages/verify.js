@@ -105,14 +105,31 @@ async function withProvisionalNumber(ctx, number) {
   return entriesForSlip(ctx, number, await readAll(own.limit(2)));
 }
 
-async function withId(ctx, id) {
+/**
+ * Counts the look-ups that find nothing, so that numbers cannot be guessed.
+ * @param {Promise<object[]>} matches
+ * @returns {Promise<object[] | null>} null once `counter` has too many in this hour
+ */
+async function unlessGuessing(ctx, counter, matches) {
+  const { target, expiresAt } = currentCounter(ctx, counter, HOUR_MS);
+  const [failures, found] = await Promise.all([read(target), matches]);
+  if (failures?.count >= ctx.settings.caps.verifyFailures) return null;
+  if (!found.length)
+    await target.set({ count: FieldValue.increment(1), expiresAt }, { merge: true });
+  return found;
+}
+
+/** A whole id cannot be guessed, but an entry typed from a lost phone's slip has only its start. */
+async function linkPage(ctx, id, address) {
   const own = await read(ref(ctx, 'contributions', id));
-  return (await entriesForSlip(ctx, provisionalNumber(id), own ? [own] : []))[0];
+  const matches = entriesForSlip(ctx, provisionalNumber(id), own ? [own] : []);
+  const found = await (own ? matches : unlessGuessing(ctx, `slips from ${address}`, matches));
+  return found ? result(ctx, found[0]) : form({}, THROTTLED, 429);
 }
 
 async function verifyPage(ctx, { query, address }) {
   const id = typed(query.id).toLowerCase();
-  if (UUID.test(id)) return result(ctx, await withId(ctx, id));
+  if (UUID.test(id)) return linkPage(ctx, id, address);
 
   const asked = { no: typed(query.no), code: typed(query.code) };
   if (!id && !asked.no && !asked.code) return form(asked);
@@ -121,15 +138,13 @@ async function verifyPage(ctx, { query, address }) {
   const verifyCode = readVerifyCode(asked.code);
   if (receiptNo && !verifyCode) return form(asked, NO_CODE, 400);
 
-  const { target, expiresAt } = currentCounter(ctx, `verify from ${address}`, HOUR_MS);
   const matches = provisional
     ? withProvisionalNumber(ctx, provisional)
     : readAll(matching(ctx, 'contributions', { receiptNo, verifyCode }).limit(1));
-  const [failures, [entry, another]] = await Promise.all([read(target), matches]);
-  if (failures?.count >= ctx.settings.caps.verifyFailures) return form(asked, THROTTLED, 429);
-  if (entry) return another ? form(asked, TWO_SLIPS) : result(ctx, entry);
-  await target.set({ count: FieldValue.increment(1), expiresAt }, { merge: true });
-  return form(asked, provisional ? NOT_RECEIVED : NO_MATCH, 404);
+  const found = await unlessGuessing(ctx, `verify from ${address}`, matches);
+  if (!found) return form(asked, THROTTLED, 429);
+  if (!found.length) return form(asked, provisional ? NOT_RECEIVED : NO_MATCH, 404);
+  return found.length > 1 ? form(asked, TWO_SLIPS) : result(ctx, found[0]);
 }
 
 module.exports = { verifyPage };
