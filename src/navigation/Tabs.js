@@ -15,10 +15,10 @@ const Tab = createBottomTabNavigator();
 
 const HEIGHT_WITHOUT_LABEL = 42;
 
-const tab = (words, icon) => ({
+const tab = (words, icon, outline) => ({
   title: t(words),
   tabBarIcon: ({ color, focused }) => (
-    <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+    <Icon name={focused ? icon : outline} size={24} color={color} />
   ),
 });
 
@@ -54,17 +54,17 @@ export default function Tabs() {
       <Tab.Screen
         name="Events"
         getComponent={() => require('../screens/main/events/EventsScreen').default}
-        options={tab('events.title', 'book-open-page-variant')}
+        options={tab('events.title', 'book-open-page-variant', 'book-open-page-variant-outline')}
       />
       <Tab.Screen
         name="Inbox"
         getComponent={() => require('../screens/main/InboxScreen').default}
-        options={{ ...tab('inbox.title', 'bell'), ...badge }}
+        options={{ ...tab('inbox.title', 'bell', 'bell-outline'), ...badge }}
       />
       <Tab.Screen
         name="Account"
         getComponent={() => require('../screens/main/profile/AccountScreen').default}
-        options={tab('account.title', 'account-circle')}
+        options={tab('account.title', 'account-circle', 'account-circle-outline')}
       />
     </Tab.Navigator>
   );
