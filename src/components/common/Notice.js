@@ -2,12 +2,14 @@
 
 import { StyleSheet } from 'react-native';
 import { GAP, RADIUS, TONES } from '../../constants/theme';
+import { useSpoken } from '../../hooks/useSpoken';
 import { errorText } from '../../i18n';
 import AppText from './AppText';
 import Icon from './Icon';
 import Stack from './Stack';
 
 export default function Notice({ error, text, tone = error ? 'bad' : 'plain', children }) {
+  useSpoken(error && errorText(error));
   if (!error && !text) return null;
   const { icon, ink, wash } = TONES[tone];
   return (

@@ -1,6 +1,7 @@
 // A field's label above it, and its error or hint below.
 
 import { PALETTE, TONES } from '../../constants/theme';
+import { useSpoken } from '../../hooks/useSpoken';
 import { errorText } from '../../i18n';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
@@ -8,6 +9,7 @@ import Stack from '../common/Stack';
 
 /** `error` is the form's error for the field, whose message is a refusal. */
 export default function FieldFrame({ label, error, hint, children }) {
+  useSpoken(error && `${label}: ${errorText(error.message)}`);
   return (
     <Stack gap="xs">
       <AppText type="label">{label}</AppText>
