@@ -50,7 +50,8 @@ const styles = StyleSheet.create({
   },
   solid: { backgroundColor: PALETTE.brand },
   outline: { borderWidth: 1.5, borderColor: PALETTE.brand, backgroundColor: PALETTE.card },
-  wordless: { paddingHorizontal: GAP.xl },
+  // Fixed, so that a change of look moves nothing under a thumb.
+  wordless: { width: 70 },
   grow: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.5 },
 });
