@@ -32,6 +32,7 @@ function matchesOf(books, fetched, query) {
     }
   }
   if (entries.length > LIMITS.matches) return null;
+  entries.sort((a, b) => b.givenAt - a.givenAt);
   // Once more, so that every event's exact matches come before any near one.
   return searchEntries(entries, query).map((entry) => ({ ...entry, eventId: eventIds.get(entry) }));
 }
