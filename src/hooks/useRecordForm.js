@@ -37,6 +37,7 @@ export function useRecordForm({ eventId, uid, replacing, typed, preset, id }) {
   const [error, setError] = useState(null);
   const taken = useRef(false);
   const isFresh = useRef(true);
+  const isTyped = () => JSON.stringify(form.getValues()) !== JSON.stringify(blank);
 
   const onOpened = useEffectEvent(() => {
     if (!typed) return;
@@ -46,8 +47,7 @@ export function useRecordForm({ eventId, uid, replacing, typed, preset, id }) {
   const onClosed = useEffectEvent(() => {
     const values = form.getValues();
     const isCutShort = selectUid(store.getState()) !== uid && !taken.current;
-    const isTyped = JSON.stringify(values) !== JSON.stringify(blank);
-    if (isCutShort && isTyped) dispatch(keepUnfinished(uid, { eventId, replacing, values }));
+    if (isCutShort && isTyped()) dispatch(keepUnfinished(uid, { eventId, replacing, values }));
   });
   useEffect(() => {
     onOpened();
@@ -72,7 +72,7 @@ export function useRecordForm({ eventId, uid, replacing, typed, preset, id }) {
 
   function submit() {
     // Save appears under the thumb that tapped "Next contribution", and may get its second tap.
-    if (!isFresh.current || form.getValues('contributorName')) submitAtOnce(form, schema, check);
+    if (!isFresh.current || isTyped()) submitAtOnce(form, schema, check);
   }
 
   return { form, needsReason, error, submit, question: questions.question };

@@ -145,7 +145,10 @@ test('screens of recording', async ({ newPhone, world }) => {
 test('screens of running the event', async ({ newPhone, world }) => {
   const { eventId, people } = await sample(world);
   const [organiser, agent] = people;
-  const [contributionId] = await world.record(eventId, agent, [{ contributorPhone: '0244444000' }]);
+  const [contributionId] = await world.record(eventId, agent, [
+    {},
+    { contributorName: 'Ama Refused', contributorPhone: '0244444000' },
+  ]);
   await agent.call('requestVoid', {
     eventId,
     contributionId,
@@ -168,10 +171,10 @@ test('screens of running the event', async ({ newPhone, world }) => {
   await phone.back();
   await phone.openEvent();
   await phone.tap('Contributions');
-  await look(phone, 'contributions', '46 entries');
+  await look(phone, 'contributions', '47 entries');
   await phone.tap('Filters');
-  await look(phone, 'contributions-filters', 'Show 46 entries');
-  await phone.confirm('Show 46 entries');
+  await look(phone, 'contributions-filters', 'Show 47 entries');
+  await phone.confirm('Show 47 entries');
   await phone.back();
   await phone.tap('Announce');
   await phone.button('Announced').first().click();
