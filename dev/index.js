@@ -37,7 +37,6 @@ const services = createServices({
 // Browser tests read and set the stand-ins through this.
 window.desk = desk;
 
-
 const App = createApp(services);
 
 registerRootComponent(() => (
