@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
 import { formValuesOf } from '../../functions/domain/giftFields';
-import { DOUBLE_TAP_MS } from '../constants/theme';
 import { selectPinned } from '../store/book/selectors';
 import { dropUnfinished, keepUnfinished } from '../store/entries/unfinished';
 import { recordContribution } from '../store/entries/operations';
@@ -36,8 +35,6 @@ export function useRecordForm({ eventId, uid, replacing, typed, preset, id }) {
   const form = useFields(schema, blank);
   const [error, setError] = useState(null);
   const taken = useRef(false);
-  const isFresh = useRef(true);
-  const isTyped = () => JSON.stringify(form.getValues()) !== JSON.stringify(blank);
 
   const onOpened = useEffectEvent(() => {
     if (!typed) return;
@@ -47,11 +44,11 @@ export function useRecordForm({ eventId, uid, replacing, typed, preset, id }) {
   const onClosed = useEffectEvent(() => {
     const values = form.getValues();
     const isCutShort = selectUid(store.getState()) !== uid && !taken.current;
-    if (isCutShort && isTyped()) dispatch(keepUnfinished(uid, { eventId, replacing, values }));
+    const isTyped = JSON.stringify(values) !== JSON.stringify(blank);
+    if (isCutShort && isTyped) dispatch(keepUnfinished(uid, { eventId, replacing, values }));
   });
   useEffect(() => {
     onOpened();
-    setTimeout(() => (isFresh.current = false), DOUBLE_TAP_MS);
     return () => onClosed();
   }, []);
 
@@ -69,11 +66,7 @@ export function useRecordForm({ eventId, uid, replacing, typed, preset, id }) {
 
   const questions = useQuestions(save);
   const check = (values) => taken.current || questions.check({ ...values, id, eventId });
-
-  function submit() {
-    // Save appears under the thumb that tapped "Next contribution", and may get its second tap.
-    if (!isFresh.current || isTyped()) submitAtOnce(form, schema, check);
-  }
+  const submit = () => submitAtOnce(form, schema, check);
 
   return { form, needsReason, error, submit, question: questions.question };
 }

@@ -12,7 +12,6 @@ import { t } from '../../i18n';
 import { selectLatestGifts } from '../../store/book/reckonings';
 import { selectRecipients } from '../../store/book/selectors';
 import { usualAmounts } from '../../utils/usualAmounts';
-import Button from '../common/Button';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
 import Screen from '../common/Screen';
@@ -25,6 +24,7 @@ import NameField from './NameField';
 import PledgeInstead, { PledgeNoted } from './PledgeInstead';
 import QuestionSheet from './QuestionSheet';
 import RecipientField from './RecipientField';
+import SaveButton from './SaveButton';
 import TownAndPhone from './TownAndPhone';
 
 export default function RecordForm({ eventId, id, replacing, typed, preset, pledged }) {
@@ -63,7 +63,7 @@ export default function RecordForm({ eventId, id, replacing, typed, preset, pled
           <UnprintedNotice eventId={eventId} />
           {pledged ? <PledgeNoted key={id} name={pledged.name} /> : null}
           <Notice error={error} />
-          <Button icon="check" label={t('common.save')} onPress={submit} />
+          <SaveButton control={control} onPress={submit} />
         </>
       }
     >
