@@ -9,4 +9,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Paper would bring in the whole icon font if it could find it. It draws with the app's own.
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  /vector-icons[\\/]MaterialCommunityIcons\.js$/,
+];
+
 module.exports = config;

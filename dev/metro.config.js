@@ -7,7 +7,7 @@ const app = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.blockList = [
-  ...config.resolver.blockList,
+  ...app.resolver.blockList,
   /[\\/]\.local[\\/](web|data|results|phones)/,
 ];
 config.transformer.getTransformOptions = app.transformer.getTransformOptions;

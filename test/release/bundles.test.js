@@ -66,7 +66,7 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
 
   test('leaves out the bulk of libraries that it uses a part of', () => {
     const wholes =
-      /(react-native-paper\/lib\/module|date-fns)\/index\.c?js|build\/Ionicons|sentry-internal\/replay/;
+      /(react-native-paper\/lib\/module|date-fns)\/index\.c?js|build\/(Ionicons|MaterialCommunityIcons)|sentry-internal\/replay/;
     expect(sources.filter((file) => wholes.test(file))).toEqual([]);
   });
 
@@ -80,6 +80,9 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
       'expo-keep-awake',
       'expo-print',
       'expo-sharing',
+      'expo-background-task',
+      'expo-document-picker',
+      'expo-clipboard',
       'react-native-bluetooth-classic',
       '@sentry/react-native',
       '@firebase/auth/dist/rn',
