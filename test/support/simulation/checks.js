@@ -144,6 +144,7 @@ function checkGift({ saved, began }, versions) {
   expect(inBooks.length).toBeGreaterThanOrEqual(isDoubted ? 0 : 1);
   expect(inBooks.length).toBeLessThanOrEqual(1);
 
+  const original = versions.find(({ replacesId }) => !replacesId);
   for (const entry of versions) {
     if (about(entry, 'voidContribution').some(surelyWas)) {
       // A void by someone who has since lost the right to it becomes a request.
@@ -157,7 +158,7 @@ function checkGift({ saved, began }, versions) {
     expect(entry.reprintCount).toBeLessThanOrEqual(reprints.filter(mayHaveBeen).length);
     // Only a former member, who re-enters a void gift, files it under a new name: their own.
     const filers = versions.filter(({ conflictReason }) => conflictReason);
-    expect([versions[0].collectorId, ...filers.map((each) => each.recordedById)]).toContain(
+    expect([original.collectorId, ...filers.map((each) => each.recordedById)]).toContain(
       entry.collectorId,
     );
     expect(Math.abs(entry.givenAt - began)).toBeLessThan(20 * 60_000);
