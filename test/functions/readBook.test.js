@@ -1,9 +1,10 @@
 // Reading a book in pages, and refreshing it.
 
 import { counts } from '../../functions/domain/entry';
+import { PARTS } from '../../src/store/book/slice';
 import { sceneTest } from '../support/server';
 import { EXPENSE, move } from './inputs';
-import { PARTS, bookOf } from './reading';
+import { bookOf } from './reading';
 
 const reason = 'wrong amount';
 

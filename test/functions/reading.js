@@ -2,16 +2,7 @@
 
 import { accountsOf } from '../../functions/domain/accounts';
 import { unpack } from '../../functions/domain/packing';
-
-export const PARTS = [
-  'entries',
-  'announcements',
-  'moves',
-  'expenses',
-  'plans',
-  'pledges',
-  'messages',
-];
+import { PARTS } from '../../src/store/book/slice';
 
 /** One answer of `readBook`, with a list for each part in place of its packed `rows`. */
 export async function bookOf(scene, person, request) {
