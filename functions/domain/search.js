@@ -30,7 +30,7 @@ function remembered(work) {
 
 /** The words of a text, as `searchKey` spells them. */
 const wordsOf = remembered((text) => searchKey(text).split(' ').filter(Boolean));
-const spelt = remembered((word) => ({ ...spellingOf(word), comparedWith: null, isNear: false }));
+const spelt = remembered(spellingOf);
 
 const wordsIn = (row, fields) => fields.flatMap((name) => (row[name] ? wordsOf(row[name]) : []));
 
@@ -39,7 +39,7 @@ const keysByRow = new WeakMap();
 /**
  * What a row is found by.
  * @param {object} row an entry, or anything with some of an entry's fields
- * @returns {{ names: object[], joined: string, text: string, numbers: string }}
+ * @returns {{ names: object[], joined: string, words: string[], text: string, numbers: string }}
  */
 function keysOf(row) {
   let keys = keysByRow.get(row);
@@ -49,10 +49,12 @@ function keysOf(row) {
     const provisional = row.recordedById && provisionalNumber(row.id);
     const [slip, leaf] = isSlipNumber(row.paperNo) ? [row.paperNo] : [null, row.paperNo];
     const paper = leaf ? ['leaf', leaf.toLowerCase()] : [];
+    const words = [...names, ...wordsIn(row, TEXT_FIELDS), ...paper];
     keys = {
       names: names.map(spelt),
       joined: names.join(''),
-      text: [...names, ...wordsIn(row, TEXT_FIELDS), ...paper].join(' '),
+      words,
+      text: words.join(' '),
       numbers: [row.receiptNo, row.contributorPhone, provisional, slip].join(' '),
     };
     keysByRow.set(row, keys);
@@ -60,30 +62,50 @@ function keysOf(row) {
   return keys;
 }
 
+const indexes = new WeakMap();
+
+/** For each different word and name in a list, the places of its rows. So each is compared only once. */
+function indexOf(rows) {
+  if (indexes.has(rows)) return indexes.get(rows);
+  const index = { keys: rows.map(keysOf), words: new Map(), names: new Map(), joined: new Map() };
+  const add = (places, key, at) => (places.get(key) ?? places.set(key, []).get(key)).push(at);
+  index.keys.forEach(({ words, names, joined }, at) => {
+    for (const word of words) add(index.words, word, at);
+    for (const name of names) add(index.names, name, at);
+    add(index.joined, joined, at);
+  });
+  indexes.set(rows, index);
+  return index;
+}
+
 // Fewer letters than this would often be found across the gap between two unrelated names.
 const SHORTEST_JOINED = 6;
 
-function wordMatcher(word, isNeeded) {
+/** How well each row of an index matches one typed word. */
+function matchWord(index, word, isNeeded) {
+  const matches = new Uint8Array(index.keys.length).fill(isNeeded ? MISSED : NEAR);
+  const mark = (keys, match, test) =>
+    keys.forEach((places, key) => {
+      if (test(key)) for (const at of places) matches[at] = match;
+    });
+  const typed = spellingOf(word);
   // Half-way through "3dem", a 3 may still be an ɛ.
   const asLetters = /[a-z]/.test(word) && word.includes('3') && word.replace(/3/g, 'e');
-  const typed = spellingOf(word);
-  // Rows share their words, so each is compared once.
-  const soundsLike = (name) => {
-    if (name.comparedWith !== typed) {
-      Object.assign(name, { comparedWith: typed, isNear: isNear(typed, name) });
-    }
-    return name.isNear;
-  };
-  return ({ names, joined, text }) => {
-    if (text.includes(word) || (asLetters && text.includes(asLetters))) return EXACT;
-    const isJoined = word.length >= SHORTEST_JOINED && joined.includes(word);
-    return !isNeeded || isJoined || names.some(soundsLike) ? NEAR : MISSED;
-  };
+  mark(index.names, NEAR, (name) => isNear(typed, name));
+  if (word.length >= SHORTEST_JOINED) mark(index.joined, NEAR, (name) => name.includes(word));
+  mark(
+    index.words,
+    EXACT,
+    (each) => each.includes(word) || (asLetters && each.includes(asLetters)),
+  );
+  return matches;
 }
 
-function figuresMatcher(figures) {
+function matchFigures({ keys }, figures) {
   const pattern = numberPatternOf(figures);
-  return ({ text, numbers }) => (text.includes(figures) || pattern.test(numbers) ? EXACT : MISSED);
+  return keys.map(({ text, numbers }) =>
+    text.includes(figures) || pattern.test(numbers) ? EXACT : MISSED,
+  );
 }
 
 /**
@@ -99,24 +121,27 @@ function readQuery(query) {
   return { typed, words, needed: withoutTitles(words), figures };
 }
 
-/** The rows that have all that was typed: exact matches first, each kind in the order given. */
+/**
+ * @param {object[]} rows are indexed at their first search, so the list must not be changed afterwards
+ * @returns {object[]} those that have all that was typed: exact matches first, each kind in its order
+ */
 function searchEntries(rows, query) {
   const { typed, words, needed, figures } = readQuery(query);
   if (!typed) return rows;
-  const whole = numberPatternOf(typed);
-  const matchers = [
-    ...words.map((word) => wordMatcher(word, needed.includes(word))),
-    ...figures.map(figuresMatcher),
+  const index = indexOf(rows);
+  const whole = !figures.includes(typed) && numberPatternOf(typed);
+  const parts = [
+    ...words.map((word) => matchWord(index, word, needed.includes(word))),
+    ...figures.map((each) => matchFigures(index, each)),
   ];
   const found = { [NEAR]: [], [EXACT]: [] };
-  for (const row of rows) {
-    const keys = keysOf(row);
-    let match = matchers.length ? EXACT : MISSED;
-    for (let at = 0; match && at < matchers.length; at += 1) {
-      match = Math.min(match, matchers[at](keys));
+  for (let at = 0; at < rows.length; at += 1) {
+    let match = parts.length ? EXACT : MISSED;
+    for (let part = 0; match && part < parts.length; part += 1) {
+      match = Math.min(match, parts[part][at]);
     }
-    if (match < EXACT && whole?.test(keys.numbers)) match = EXACT;
-    if (match) found[match].push(row);
+    if (whole && match < EXACT && whole.test(index.keys[at].numbers)) match = EXACT;
+    if (match) found[match].push(rows[at]);
   }
   return found[EXACT].concat(found[NEAR]);
 }

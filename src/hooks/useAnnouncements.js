@@ -32,10 +32,11 @@ export function useAnnouncements(eventId, { list, query, givenTo }) {
     }, [keepAwake]),
   );
 
-  const live = useMemo(() => {
-    const theirs = lists[list].filter((row) => givenTo === null || (row.givenTo ?? '') === givenTo);
-    return searchEntries(theirs, query);
-  }, [lists, list, query, givenTo]);
+  const theirs = useMemo(
+    () => lists[list].filter((row) => givenTo === null || (row.givenTo ?? '') === givenTo),
+    [lists, list, givenTo],
+  );
+  const live = useMemo(() => searchEntries(theirs, query), [theirs, query]);
   const findGone = useCallback(
     (id) => lists[list === 'unread' ? 'announced' : 'unread'].find((row) => row.id === id),
     [lists, list],

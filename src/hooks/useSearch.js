@@ -25,8 +25,8 @@ function matchesOf(books, fetched, query) {
     const extra = fetched.filter(({ eventId }) => eventId === book.eventId);
     // The phone's own row is the newer, and has the queue's changes.
     const known = new Set(extra.length ? book.entries.map(({ id }) => id) : []);
-    const rows = book.entries.concat(extra.filter(({ id }) => !known.has(id)));
-    for (const entry of searchEntries(rows, query)) {
+    const lists = [book.entries, extra.filter(({ id }) => !known.has(id))];
+    for (const entry of lists.flatMap((rows) => searchEntries(rows, query))) {
       eventIds.set(entry, book.eventId);
       entries.push(entry);
     }
