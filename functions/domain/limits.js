@@ -32,7 +32,7 @@ const LIMITS = {
   actionsAtOnce: 50,
   idsAtOnce: 500,
   recordsAtOnce: 100,
-  pageRecords: 8000,
+  pageRecords: 10_000,
   // Matches that the server gives for one search.
   matches: 2000,
   // A list that is brought in: its rows below the headings, and its size as saved and unpacked.

@@ -50,7 +50,9 @@ export const syncSlice = createSlice({
     exchangeFailed(sync, { payload: { eventId, problem } }) {
       sync.problems[eventId] = problem;
       if (eventId && problem !== 'event-gone') sync.wanted[eventId] = true;
-      sync.pageSize = Math.max(SMALLEST_PAGE, Math.min(FIRST_PAGE, Math.round(sync.pageSize / 2)));
+      // Having no link says nothing of how slow the next one will be.
+      const fitting = problem === 'offline' ? sync.pageSize : Math.round(sync.pageSize / 2);
+      sync.pageSize = Math.max(SMALLEST_PAGE, Math.min(FIRST_PAGE, fitting));
     },
     /** Sizes the next page by how long a full one took. */
     pageTimed(sync, { payload: { ms } }) {
