@@ -26,7 +26,7 @@ export const PALETTE = {
 export const GRADIENT = {
   colors: [PALETTE.night, PALETTE.brand],
   start: { x: 0, y: 0 },
-  end: { x: 1, y: 1 },
+  end: { x: 1, y: 0 },
 };
 
 /** Red is the brand, so a state never rests on colour: each tone has an icon too. */
@@ -44,7 +44,7 @@ export const RADIUS = { field: 12, card: 18, header: 28, pill: 999 };
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 48;
 
-/** How far a screen's first card rises into its header. */
+/** How far a sign-in screen's first card rises into the picture above it. */
 export const OVERLAP = 18;
 
 export const LIFT = { boxShadow: '0 2px 8px rgba(40, 18, 12, 0.10)' };

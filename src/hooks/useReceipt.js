@@ -6,10 +6,25 @@ import { selectEntry } from '../store/book/selectors';
 import { selectEventOrTrace } from '../store/events/selectors';
 import { useServices } from './useServices';
 
-/** `entryKey` is the entry's id, or its place in the run of receipts. Both are null if it is not here. */
-export function useReceipt(eventId, entryKey, reprint) {
+const BLANK_ENTRY = {
+  id: '',
+  status: 'pending_sync',
+  kind: 'cedis',
+  method: 'cash',
+  amountPesewas: 0,
+  givenAt: 0,
+};
+
+/**
+ * @param {string} entryKey the entry's id, or its place in the run of receipts
+ * @param {{ reprint: boolean, isBlank?: boolean }} options a blank one has only a receipt's usual shape
+ * @returns {{ entry: ?object, receipt: ?object }} both null if the phone lacks the entry
+ */
+export function useReceipt(eventId, entryKey, { reprint, isBlank }) {
   const { publicUrl } = useServices();
-  const entry = useSelector((state) => selectEntry(state, eventId, entryKey));
+  const entry = useSelector((state) =>
+    isBlank ? BLANK_ENTRY : selectEntry(state, eventId, entryKey),
+  );
   const event = useSelector((state) => selectEventOrTrace(state, eventId));
   return { entry, receipt: entry && describeReceipt({ entry, event, publicUrl, reprint }) };
 }

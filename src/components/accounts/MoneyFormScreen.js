@@ -3,12 +3,13 @@
 import { t } from '../../i18n';
 import Card from '../common/Card';
 import Chips from '../common/Chips';
+import Notice from '../common/Notice';
 import Screen from '../common/Screen';
 import FieldFrame from '../forms/FieldFrame';
 import LargeAmountSheet from '../forms/LargeAmountSheet';
 import LeaveGuard from '../forms/LeaveGuard';
 import { people } from '../forms/options';
-import Submit from '../forms/Submit';
+import SaveButton from '../forms/SaveButton';
 
 /** `form` is from `useMoneyForm`, and `books` from `useMoneyRecord`. `above` goes over the button. */
 export default function MoneyFormScreen({ title, label, form, books, above, children }) {
@@ -20,7 +21,8 @@ export default function MoneyFormScreen({ title, label, form, books, above, chil
       footer={
         <>
           {above}
-          <Submit form={form} label={label ?? t('common.save')} />
+          <Notice error={form.error} />
+          <SaveButton control={form.control} label={label} busy={form.busy} onPress={form.submit} />
         </>
       }
     >

@@ -2,7 +2,6 @@
 
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
 import { answerMove } from '../../store/money/operations';
 import Button from '../common/Button';
@@ -13,7 +12,6 @@ import ReasonSheet from '../forms/ReasonSheet';
 /** `place` changes when the buttons move on the screen. */
 export default function MoveAnswers({ line: { eventId, move, side }, place }) {
   const { run, busy, error } = useAction();
-  const resting = !useSteady(place);
   const [disputing, setDisputing] = useState(false);
   const answer = (values) => answerMove({ eventId, moveId: move.id, ...values });
   return (
@@ -32,7 +30,7 @@ export default function MoveAnswers({ line: { eventId, move, side }, place }) {
           grow
           label={t('handover.confirm')}
           busy={busy}
-          resting={resting}
+          guard={place}
           onPress={() => run(answer({ confirm: true }))}
         />
       </Stack>

@@ -1,6 +1,5 @@
 // Under the announcer's list: the last mark with its Undo, and word of what others have changed.
 
-import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -10,7 +9,6 @@ import Stack from '../common/Stack';
 /** `note` says what the list lacks. It is here, since above the list it would move the rows. */
 export default function AnnounceFooter({ announcements, note }) {
   const { last, isBehind, error, catchUp, undo } = announcements;
-  const resting = !useSteady(last);
   return (
     <>
       <Notice error={error} />
@@ -23,13 +21,7 @@ export default function AnnounceFooter({ announcements, note }) {
           <AppText numberOfLines={2}>
             {t('announce.last', { count: last.rows.length, name: last.rows[0].contributorName })}
           </AppText>
-          <Button
-            look="quiet"
-            icon="undo"
-            label={t('announce.undo')}
-            resting={resting}
-            onPress={undo}
-          />
+          <Button look="quiet" icon="undo" label={t('announce.undo')} guard={last} onPress={undo} />
         </Stack>
       ) : null}
     </>

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeGift } from '../../../functions/domain/entry';
 import { GAP, PALETTE } from '../../constants/theme';
-import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -39,7 +38,6 @@ function Gift({ row: { gift, from, givenTo, queried, pledgeId }, note }) {
  * The card never shrinks, and ignores taps just after its `place` changes.
  */
 export default function AnnouncementCard({ row, place, isNext, done, onMark, onMore }) {
-  const resting = !useSteady(place);
   const [minHeight, setMinHeight] = useState(0);
   const name = row.contributorName;
   const hasLeft = row.announced !== done;
@@ -67,7 +65,7 @@ export default function AnnouncementCard({ row, place, isNext, done, onMark, onM
             look={isNext ? 'solid' : 'outline'}
             icon={done ? 'undo' : 'check'}
             aria-label={t(done ? 'announce.putBack' : 'announce.mark')}
-            resting={resting}
+            guard={place}
             onPress={() => onMark(row)}
           />
         </Stack>

@@ -1,7 +1,6 @@
 // Two entries that both count, although one was entered in place of the other.
 
 import { describeGift, numberOf } from '../../../functions/domain/entry';
-import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
 import { keepSeparate, voidContribution } from '../../store/entries/operations';
 import Answers from '../common/Answers';
@@ -10,7 +9,6 @@ import Card from '../common/Card';
 import MenuRow from '../common/MenuRow';
 
 export default function DoubleCard({ eventId, first, second, place, onOpen }) {
-  const steady = useSteady(place);
   const reason = t('attention.double.reason', { number: numberOf(second) });
   const answer = (isOneGift) =>
     isOneGift
@@ -31,7 +29,7 @@ export default function DoubleCard({ eventId, first, second, place, onOpen }) {
       <Answers
         no={t('attention.double.keep')}
         yes={t('attention.double.void')}
-        resting={!steady}
+        guard={place}
         answer={answer}
       />
     </Card>

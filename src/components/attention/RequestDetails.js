@@ -4,7 +4,6 @@ import { describeGift } from '../../../functions/domain/entry';
 import { memberName } from '../../../functions/domain/event';
 import { GIFT_FIELDS, shownValue } from '../../../functions/domain/giftFields';
 import { useEvent } from '../../hooks/useEvent';
-import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
 import { answerVoidRequest } from '../../store/entries/operations';
 import Answers from '../common/Answers';
@@ -34,7 +33,6 @@ const changesOf = (event, entry, proposal) =>
 export default function RequestDetails({ event, entry, proposal, place = 0 }) {
   const { id: voidRequestId, by, reason, replacementId } = entry.voidRequest;
   const { may } = useEvent(event.id);
-  const steady = useSteady(`${place} ${voidRequestId}`);
   const kind = replacementId ? 'correction' : 'void';
   const subject = { eventId: event.id, contributionId: entry.id, voidRequestId };
   return (
@@ -47,7 +45,7 @@ export default function RequestDetails({ event, entry, proposal, place = 0 }) {
         <Answers
           no={t('requests.decline')}
           yes={t(`requests.grant.${kind}`)}
-          resting={!steady}
+          guard={`${place} ${voidRequestId}`}
           answer={(grant) => answerVoidRequest({ ...subject, grant })}
         />
       ) : null}

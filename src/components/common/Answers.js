@@ -5,8 +5,8 @@ import Button from './Button';
 import Notice from './Notice';
 import Stack from './Stack';
 
-/** `answer(true | false)` makes the thunk to run. While `resting`, taps are ignored. */
-export default function Answers({ no, yes, answer, resting }) {
+/** `answer(true | false)` makes the thunk to run. `guard` is as for a Button. */
+export default function Answers({ no, yes, answer, guard }) {
   const { run, busy, error } = useAction();
   return (
     <Stack>
@@ -16,14 +16,14 @@ export default function Answers({ no, yes, answer, resting }) {
           grow
           look="outline"
           label={no}
-          resting={resting}
+          guard={guard}
           busy={busy === 'no'}
           onPress={() => run(answer(false), 'no')}
         />
         <Button
           grow
           label={yes}
-          resting={resting}
+          guard={guard}
           busy={busy === 'yes'}
           onPress={() => run(answer(true), 'yes')}
         />

@@ -2,16 +2,20 @@
 
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { GAP, PALETTE, RADIUS } from '../../constants/theme';
+import { useSteady } from '../../hooks/useSteady';
 import AppText from './AppText';
 import Icon from './Icon';
 import Tap from './Tap';
 
 /**
- * A `resting` button ignores taps for now without looking any different. One with only an icon needs
- * an `aria-label`.
+ * One with only an icon needs an `aria-label`.
+ * @param {object} props
+ * @param {*} [props.guard] for a button that can appear under a thumb. It ignores taps for a moment
+ *   after it appears and whenever this value changes, without looking any different.
  */
 export default function Button(props) {
-  const { label, icon, look = 'solid', busy, disabled, resting, grow, onPress, ...rest } = props;
+  const { label, icon, look = 'solid', busy, disabled, guard, grow, onPress, ...rest } = props;
+  const steady = useSteady(guard);
   const color = look === 'solid' ? PALETTE.onDark : PALETTE.brand;
   return (
     <Tap
@@ -22,7 +26,7 @@ export default function Button(props) {
         grow && styles.grow,
         disabled && styles.disabled,
       ]}
-      disabled={Boolean(disabled || busy || resting)}
+      disabled={Boolean(disabled || busy || !steady)}
       aria-busy={Boolean(busy)}
       onPress={() => onPress()}
       {...rest}
@@ -49,7 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   solid: { backgroundColor: PALETTE.brand },
-  outline: { borderWidth: 1.5, borderColor: PALETTE.brand, backgroundColor: PALETTE.card },
+  outline: { borderWidth: 1, borderColor: PALETTE.line, backgroundColor: PALETTE.well },
   // Fixed, so that a change of look moves nothing under a thumb.
   wordless: { width: 70 },
   grow: { flexGrow: 1, flexShrink: 1 },

@@ -14,7 +14,7 @@ export default function ConfirmSheet({ words, params, thunk, onClose, children }
     <Sheet
       title={t(`${words}.title`, params)}
       onClose={onClose}
-      action={{ label: t(`${words}.confirm`), busy, onPress }}
+      action={{ label: t(`${words}.confirm`), busy, guard: true, onPress }}
     >
       <AppText>{t(`${words}.text`, params)}</AppText>
       {children}

@@ -2,9 +2,10 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GAP, GRADIENT, OVERLAP, PALETTE, RADIUS, TARGET } from '../../constants/theme';
+import { GAP, GRADIENT, PALETTE, TARGET } from '../../constants/theme';
 import { t } from '../../i18n';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -12,7 +13,7 @@ import Stack from './Stack';
 import SyncBanner from './SyncBanner';
 
 /** `actions` are IconButton's props, or false. A `top` screen has no way back. */
-export default function Header({ title, subtitle, top, actions = [] }) {
+function Header({ title, subtitle, top, actions = [] }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
@@ -45,14 +46,10 @@ export default function Header({ title, subtitle, top, actions = [] }) {
   );
 }
 
+export default memo(Header);
+
 const styles = StyleSheet.create({
-  header: {
-    paddingHorizontal: GAP.xs,
-    paddingBottom: OVERLAP + GAP.xs,
-    borderBottomLeftRadius: RADIUS.header,
-    borderBottomRightRadius: RADIUS.header,
-    backgroundColor: PALETTE.night,
-  },
+  header: { paddingHorizontal: GAP.xs, paddingBottom: GAP.xs, backgroundColor: PALETTE.night },
   bar: { minHeight: TARGET + GAP.sm },
   titles: { paddingRight: GAP.sm, paddingVertical: GAP.xs },
   top: { paddingLeft: GAP.lg },

@@ -1,11 +1,12 @@
 // A label on the left and its value on the right.
 
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 import Stack from './Stack';
 
 /** An amount keeps its width and the label wraps. With `prose` it is the other way round. */
-export default function Line({ label, value, prose, testID }) {
+function Line({ label, value, prose, testID }) {
   return (
     <Stack row spread gap="md" style={styles.line}>
       <AppText type={prose ? 'small' : 'body'} style={prose && styles.whole}>
@@ -21,6 +22,8 @@ export default function Line({ label, value, prose, testID }) {
     </Stack>
   );
 }
+
+export default memo(Line);
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },

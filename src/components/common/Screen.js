@@ -4,22 +4,26 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, OVERLAP, PALETTE } from '../../constants/theme';
 import Header from './Header';
-
-const ROOM_FOR_FLOATING = 88;
+import HeaderCurve from './HeaderCurve';
 
 /**
- * A `fixed` screen brings its own scrolling list; another's can be moved through the ref `scroller`.
  * Other props go to the header.
+ * @param {object} props
+ * @param {boolean} [props.fixed] the screen brings its own CardList
+ * @param {object} [props.scroller] a ref through which any other screen can be scrolled
+ * @param {{ refreshing: boolean, onRefresh: Function }} [props.refresh] for pulling down
+ * @param {*} [props.hero] is drawn in place of the header
+ * @param {*} [props.footer] holds the main action, which so covers nothing
  */
 export default function Screen(props) {
-  const { children, footer, floating, fixed, refresh, hero, scroller, ...header } = props;
+  const { children, footer, fixed, refresh, hero, scroller, ...header } = props;
   const insets = useSafeAreaInsets();
   // Under a top screen the tab bar keeps clear of the home bar.
   const bottom = header.top ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {hero ? null : <Header {...header} />}
-      <View style={[styles.body, !hero && styles.overlap, { marginBottom: bottom }]}>
+      <View style={[styles.body, bottom > 0 && { marginBottom: bottom }]}>
         {fixed ? (
           children
         ) : (
@@ -29,15 +33,10 @@ export default function Screen(props) {
             refreshControl={refresh && <RefreshControl colors={[PALETTE.brand]} {...refresh} />}
             tabIndex={0}
           >
-            {hero}
-            <View
-              style={[styles.content, hero && styles.overlap, floating && styles.underFloating]}
-            >
-              {children}
-            </View>
+            {hero ?? <HeaderCurve />}
+            <View style={[styles.content, hero && styles.overlap]}>{children}</View>
           </ScrollView>
         )}
-        {floating ? <View style={styles.floating}>{floating}</View> : null}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
@@ -46,16 +45,15 @@ export default function Screen(props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: PALETTE.ground },
-  body: { flex: 1 },
+  body: { flex: 1, overflow: 'hidden' },
   overlap: { marginTop: -OVERLAP },
   content: { gap: GAP.md, paddingHorizontal: GAP.lg, paddingBottom: GAP.lg },
-  underFloating: { paddingBottom: ROOM_FOR_FLOATING },
-  floating: { position: 'absolute', right: GAP.lg, bottom: GAP.lg },
   footer: {
     gap: GAP.sm,
     paddingHorizontal: GAP.lg,
     paddingVertical: GAP.sm,
     borderTopWidth: 1,
     borderTopColor: PALETTE.line,
+    backgroundColor: PALETTE.card,
   },
 });

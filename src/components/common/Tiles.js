@@ -1,6 +1,8 @@
-// A row of equal actions, each an icon over a word.
+// Actions of equal width, each an icon over a word.
 
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { GAP, LIFT, PALETTE, RADIUS } from '../../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -8,42 +10,58 @@ import Stack from './Stack';
 import Tap from './Tap';
 
 // Room for the longest word. With large text fewer tiles share a row, so that no word breaks.
-const TILE_WIDTH = 100;
+const WIDTHS = { half: 100, third: 100, inBar: 56 };
 
-/** `tiles` may hold false for an action that does not apply. `twoRows` is for long words. */
-export default function Tiles({ tiles, twoRows }) {
-  const shown = tiles.filter(Boolean);
-  const flexBasis = TILE_WIDTH * useWindowDimensions().fontScale;
-  const equal = twoRows && [{ flexBasis }, shown.length > 4 ? styles.third : styles.half];
+const Tile = memo(function Tile({ look, icon, label, busy, onChoose }) {
+  const flexBasis = WIDTHS[look] * useWindowDimensions().fontScale;
   return (
-    <Stack row wrap style={styles.tiles}>
-      {shown.map(({ icon, label, busy, onPress }) => (
-        <Tap key={label} style={[styles.tile, equal]} onPress={() => onPress()}>
-          {busy ? (
-            <ActivityIndicator color={PALETTE.brand} style={styles.spinner} aria-hidden />
-          ) : (
-            <Icon name={icon} color={PALETTE.brand} />
-          )}
-          <AppText type="caption" centred>
-            {label}
-          </AppText>
-        </Tap>
+    <Tap style={[styles[look], { flexBasis }]} onPress={() => onChoose(label)}>
+      {busy ? (
+        <ActivityIndicator color={PALETTE.brand} style={styles.spinner} aria-hidden />
+      ) : (
+        <Icon name={icon} color={PALETTE.brand} />
+      )}
+      <AppText type="caption" centred>
+        {label}
+      </AppText>
+    </Tap>
+  );
+});
+
+/**
+ * @param {object} props
+ * @param {Array<false | { icon: string, label: string, busy?: boolean, onPress: Function }>} props.tiles
+ * @param {boolean} [props.bar] lays them flat along a footer, and not as a grid of cards
+ */
+export default function Tiles({ tiles, bar }) {
+  const shown = tiles.filter(Boolean);
+  const choose = useLatestCallback((chosen) =>
+    shown.find(({ label }) => label === chosen).onPress(),
+  );
+  const look = (bar && 'inBar') || (shown.length > 4 ? 'third' : 'half');
+  return (
+    <Stack row wrap gap={bar ? null : 'sm'} style={styles.tiles}>
+      {shown.map(({ icon, label, busy }) => (
+        <Tile key={label} look={look} icon={icon} label={label} busy={busy} onChoose={choose} />
       ))}
     </Stack>
   );
 }
 
+const TILE = { flexGrow: 1, alignItems: 'center' };
+const CARD = {
+  ...TILE,
+  ...LIFT,
+  paddingVertical: GAP.sm,
+  paddingHorizontal: GAP.xs,
+  borderRadius: RADIUS.field,
+  backgroundColor: PALETTE.card,
+};
+
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    padding: GAP.sm,
-    borderRadius: RADIUS.field,
-    backgroundColor: PALETTE.card,
-    ...LIFT,
-  },
-  half: { minWidth: '45%' },
-  third: { minWidth: '30%', paddingHorizontal: GAP.xs },
+  inBar: { ...TILE, paddingVertical: GAP.xs },
+  half: { ...CARD, minWidth: '45%' },
+  third: { ...CARD, minWidth: '30%' },
   spinner: { height: 22 },
 });

@@ -1,7 +1,6 @@
 // Lets a conflict into the books. A malformed one can only be voided.
 
 import { useAction } from '../../hooks/useAction';
-import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
 import { admitContribution } from '../../store/entries/operations';
 import Button from '../common/Button';
@@ -13,7 +12,6 @@ export default function AdmitButton({ eventId, entry, place = 0 }) {
   const { id, conflictReason } = entry;
   const twin = useTwin(eventId, entry);
   const { run, busy, error } = useAction();
-  const steady = useSteady(place);
   if (conflictReason === 'malformed') return null;
   const admit = () => run(admitContribution({ eventId, contributionId: id }));
   return (
@@ -23,7 +21,7 @@ export default function AdmitButton({ eventId, entry, place = 0 }) {
         look={twin ? 'outline' : 'solid'}
         label={t(twin ? 'conflicts.admitBoth' : 'conflicts.admit')}
         busy={busy}
-        resting={!steady}
+        guard={place}
         onPress={admit}
       />
     </>

@@ -23,7 +23,6 @@ export default function DashboardActions({ may, uid, takesEntries, open }) {
   return (
     <>
       <Tiles
-        twoRows
         tiles={[
           tile('contributions.title', 'format-list-bulleted', 'Contributions'),
           tile('announce.title', 'bullhorn-outline', 'Announce'),

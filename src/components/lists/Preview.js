@@ -18,7 +18,6 @@ import { useBookStatus } from '../../hooks/useBook';
 import { useEvent } from '../../hooks/useEvent';
 import { useFormId } from '../../hooks/useFormId';
 import { ROW_STATES, usePreview } from '../../hooks/usePreview';
-import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
 import { importList } from '../../store/lists/operations';
 import { dotted } from '../../utils/dotted';
@@ -79,9 +78,6 @@ function describeChoices(event, gifts, { collectorId, givenOn, method }) {
   );
 }
 
-/** It takes the place of the button that leaves rows out, and must not get that one's second tap. */
-const SaveButton = (button) => <Button resting={!useSteady(true)} {...button} />;
-
 /** `onClose` returns to choosing a list. It is given `{ as, count }` if this one was saved. */
 export default function Preview({ eventId, source, onClose }) {
   const { event, uid, takesEntries } = useEvent(eventId);
@@ -98,9 +94,11 @@ export default function Preview({ eventId, source, onClose }) {
   const closeSheet = () => setSheet(null);
 
   useBeforeLeaving(({ type }) => {
-    if (type === 'GO_BACK' && preview.isEdited) setSheet('leave');
-    else if (type === 'GO_BACK') onClose();
-    return type === 'GO_BACK';
+    // On an iPhone, swiping back is a POP.
+    if (type !== 'GO_BACK' && type !== 'POP') return false;
+    if (preview.isEdited) setSheet('leave');
+    else onClose();
+    return true;
   });
 
   const states = ROW_STATES.filter((state) => lists[state].length);
@@ -160,6 +158,7 @@ export default function Preview({ eventId, source, onClose }) {
     <Stack row wrap>
       <Button
         grow
+        guard
         look="outline"
         label={t('lists.leaveAllOut', { count: toMend.length })}
         onPress={() => preview.leaveOut(toMend)}
@@ -171,7 +170,8 @@ export default function Preview({ eventId, source, onClose }) {
       />
     </Stack>
   ) : (
-    <SaveButton
+    <Button
+      guard
       label={count ? t(`lists.add.${choices.as}`, { count }) : t('lists.nothing')}
       disabled={!count || isShut || !status.whole}
       busy={busy}
@@ -196,7 +196,7 @@ export default function Preview({ eventId, source, onClose }) {
     >
       <CardList
         rows={lists[shown] ?? []}
-        ListHeaderComponent={top}
+        top={top}
         renderRow={(row) => <ListRow row={row} onOpen={setSheet} />}
       />
       {sheet?.id ? <RowSheet row={sheet} preview={preview} onClose={closeSheet} /> : null}

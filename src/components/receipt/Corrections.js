@@ -10,7 +10,7 @@ import Button from '../common/Button';
 import MenuSheet from '../common/MenuSheet';
 import ReasonSheet from '../forms/ReasonSheet';
 
-export default function Corrections({ eventId, entry, resting }) {
+export default function Corrections({ eventId, entry, guard }) {
   const navigation = useNavigation();
   const { may, takesEntries } = useEvent(eventId);
   const [sheet, setSheet] = useState(null);
@@ -26,7 +26,7 @@ export default function Corrections({ eventId, entry, resting }) {
   const close = () => setSheet(null);
   const reenter = () => navigation.popTo('Record', { eventId, replacing: entry });
   const button = (label, onPress) => (
-    <Button grow look="quiet" label={t(label)} resting={resting} onPress={onPress} />
+    <Button grow look="quiet" label={t(label)} guard={guard} onPress={onPress} />
   );
   const choice = (name, icon, onPress) => ({
     icon,

@@ -89,6 +89,7 @@ export default function ReceiptActions({ eventId, entry, receipt, card, justSave
       <PrintFailure error={error} onShare={openShare} />
       <Notice error={sending.error} />
       <Tiles
+        bar
         tiles={[
           tile('print', 'printer-outline', printShown, printer.supported && 'printPos'),
           tile('share', 'share-variant-outline', openShare),

@@ -10,7 +10,8 @@ import ReceiptQr from './ReceiptQr';
 
 const MARK_COLOURS = { VOID: PALETTE.bad, PROVISIONAL: PALETTE.goldInk, REPRINT: PALETTE.ink };
 
-export default function ReceiptCard({ receipt, withQr, ref }) {
+/** Unless `inFull`, it leaves out how to verify it, which is below the first screen. */
+export default function ReceiptCard({ receipt, inFull, ref }) {
   const { labels, marks } = receipt;
   return (
     <Card style={styles.frame}>
@@ -66,7 +67,7 @@ export default function ReceiptCard({ receipt, withQr, ref }) {
             <Line prose label={labels.code} value={receipt.code} testID="receipt-code" />
           ) : null}
         </Stack>
-        <ReceiptQr receipt={receipt} drawn={withQr} />
+        {inFull ? <ReceiptQr receipt={receipt} /> : null}
       </View>
     </Card>
   );

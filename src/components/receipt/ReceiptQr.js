@@ -7,12 +7,11 @@ import AppText from '../common/AppText';
 
 const SIZE = 148;
 
-/** Until it is `drawn`, the code only keeps its place. */
-export default function ReceiptQr({ receipt: { link, labels, address }, drawn }) {
+export default function ReceiptQr({ receipt: { link, labels, address } }) {
   return (
     <View>
       <View style={styles.code} role="img" aria-label={t('receipt.qr')}>
-        {drawn ? <QRCode value={link} size={SIZE} quietZone={12} /> : null}
+        <QRCode value={link} size={SIZE} quietZone={12} />
       </View>
       <AppText type="small" centred>
         {`${labels.scan}\n${labels.type}`}

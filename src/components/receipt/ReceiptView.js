@@ -2,7 +2,6 @@
 
 import { useDeferredValue, useRef, useState } from 'react';
 import { canHandle } from '../../../functions/domain/roles';
-import { DOUBLE_TAP_MS } from '../../constants/theme';
 import { useBookStatus } from '../../hooks/useBook';
 import { useDelayed } from '../../hooks/useDelayed';
 import { useEvent } from '../../hooks/useEvent';
@@ -20,19 +19,20 @@ import SmsCard from './SmsCard';
 
 const ARRIVAL_MS = 5000;
 
-/** `onNext` is given for an entry that has just been saved. */
-export default function ReceiptView({ eventId, id, onNext }) {
+/**
+ * @param {{ eventId: string, id: string, onNext?: Function, isBlank?: boolean }} props `onNext` is given
+ *   for an entry that has just been saved. Until it has been, its receipt `isBlank` and must be hidden.
+ */
+export default function ReceiptView({ eventId, id, isBlank, onNext }) {
   const { event, uid, takesEntries } = useEvent(eventId);
   const [reprint, setReprint] = useState(false);
-  const { entry, receipt } = useReceipt(eventId, id, reprint);
+  const { entry, receipt } = useReceipt(eventId, id, { reprint, isBlank });
   const { whole, problem } = useBookStatus(eventId, ['entries']);
   // A receipt can be opened from the inbox a moment before the book has it.
   const isAbsent = useDelayed(ARRIVAL_MS, whole && !entry);
   const card = useRef(null);
-  // The last row appears under the thumb that tapped Save, and must not take a second tap.
-  const resting = !useDelayed(DOUBLE_TAP_MS) && Boolean(onNext);
-  // The receipt is drawn first, and what can be done with it a frame later.
-  const drawn = useDeferredValue(true, false);
+  // The top of the receipt and its buttons are drawn first, and the rest a frame later.
+  const inFull = useDeferredValue(!isBlank, false);
 
   if (!entry) {
     return (
@@ -42,36 +42,35 @@ export default function ReceiptView({ eventId, id, onNext }) {
     );
   }
 
-  const isTheirs = event && canHandle(event, uid, entry);
-  const handles = drawn && isTheirs;
+  const isTheirs = isBlank || (event && canHandle(event, uid, entry));
+  // The last row appears under the thumb that tapped Save.
+  const guard = onNext && id;
   return (
     <Screen
       title={t('receipt.title')}
       subtitle={entry.reprintCount ? t('receipt.reprints', { count: entry.reprintCount }) : null}
       footer={
-        drawn && (
-          <>
-            <ReceiptActions
-              eventId={eventId}
-              entry={entry}
-              receipt={receipt}
-              card={card}
-              justSaved={Boolean(onNext)}
-              onReprint={handles ? () => setReprint(true) : null}
-            />
-            <Stack row wrap>
-              {handles ? <Corrections eventId={eventId} entry={entry} resting={resting} /> : null}
-              {onNext && takesEntries ? (
-                <Button grow label={t('receipt.next')} resting={resting} onPress={onNext} />
-              ) : null}
-            </Stack>
-          </>
-        )
+        <>
+          <ReceiptActions
+            eventId={eventId}
+            entry={entry}
+            receipt={receipt}
+            card={card}
+            justSaved={Boolean(onNext)}
+            onReprint={isTheirs ? () => setReprint(true) : null}
+          />
+          <Stack row wrap>
+            {isTheirs ? <Corrections eventId={eventId} entry={entry} guard={guard} /> : null}
+            {onNext && takesEntries ? (
+              <Button grow label={t('receipt.next')} guard={guard} onPress={onNext} />
+            ) : null}
+          </Stack>
+        </>
       }
     >
       <EntryNotices eventId={eventId} entry={entry} />
       {isTheirs && entry.contributorPhone ? <SmsCard eventId={eventId} entry={entry} /> : null}
-      <ReceiptCard ref={card} receipt={receipt} withQr={drawn} />
+      <ReceiptCard ref={card} receipt={receipt} inFull={inFull} />
     </Screen>
   );
 }

@@ -2,11 +2,11 @@
 
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useSteady } from '../../hooks/useSteady';
 import { t } from '../../i18n';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import ConfirmSheet from '../common/ConfirmSheet';
+import Heading from '../common/Heading';
 import MenuRow from '../common/MenuRow';
 import Notice from '../common/Notice';
 import SomeOf from '../common/SomeOf';
@@ -18,31 +18,30 @@ import Stack from '../common/Stack';
  */
 export default function UnsentCard({ title, icon, rows, send, dismiss, place = 0, onOpen }) {
   const { run, busy, error } = useAction();
-  const resting = !useSteady(place);
   // What was listed when the question was asked, so that a later failure is not dismissed unseen.
   const [asked, setAsked] = useState(null);
   if (!rows.length && !asked) return null;
   return (
-    <Card title={title}>
-      <Notice error={error} />
-      <Stack row wrap>
+    <Card dense>
+      <Stack row spread>
+        <Heading>{title}</Heading>
         <Button
           look="quiet"
           label={t('refusals.dismiss')}
-          resting={resting}
+          guard={place}
           onPress={() => setAsked({ thunk: dismiss, params: { count: rows.length } })}
         />
-        {send ? (
-          <Button
-            grow
-            look={place ? 'outline' : 'solid'}
-            label={send.label}
-            busy={busy}
-            resting={resting}
-            onPress={() => run(send.thunk)}
-          />
-        ) : null}
       </Stack>
+      <Notice error={error} />
+      {send ? (
+        <Button
+          look={place ? 'outline' : 'solid'}
+          label={send.label}
+          busy={busy}
+          guard={place}
+          onPress={() => run(send.thunk)}
+        />
+      ) : null}
       <SomeOf rows={rows}>
         {({ entry, detail }) => (
           <MenuRow

@@ -16,6 +16,7 @@ import Card from '../common/Card';
 import Notice from '../common/Notice';
 import Screen from '../common/Screen';
 import LeaveGuard from '../forms/LeaveGuard';
+import SaveButton from '../forms/SaveButton';
 import TextField from '../forms/TextField';
 import UnprintedNotice from '../receipt/UnprintedNotice';
 import DetailsCard from './DetailsCard';
@@ -24,7 +25,6 @@ import NameField from './NameField';
 import PledgeInstead, { PledgeNoted } from './PledgeInstead';
 import QuestionSheet from './QuestionSheet';
 import RecipientField from './RecipientField';
-import SaveButton from './SaveButton';
 import TownAndPhone from './TownAndPhone';
 
 export default function RecordForm({ eventId, id, replacing, typed, preset, pledged }) {
@@ -44,7 +44,7 @@ export default function RecordForm({ eventId, id, replacing, typed, preset, pled
   const [amounts] = useState(() => usualAmounts(selectLatestGifts(store.getState(), eventId)));
   const hasRecipients = useSelector((state) => selectRecipients(state, eventId)?.length > 0);
   const showsRecipient = hasRecipients || Boolean(form.getValues('givenTo'));
-  // The first recipient takes the field from More details up to the first screen.
+  // Adding the first recipient moves this field to the top card, so the screen scrolls there.
   const showTop = () => scroller.current?.scrollTo({ y: 0 });
   const recipient = <RecipientField form={form} eventId={eventId} onAdded={showTop} />;
   // A corrected gift stays with its collector, even one who has left.
@@ -63,7 +63,7 @@ export default function RecordForm({ eventId, id, replacing, typed, preset, pled
           <UnprintedNotice eventId={eventId} />
           {pledged ? <PledgeNoted key={id} name={pledged.name} /> : null}
           <Notice error={error} />
-          <SaveButton control={control} onPress={submit} />
+          <SaveButton control={control} icon="check" onPress={submit} />
         </>
       }
     >
@@ -86,7 +86,7 @@ export default function RecordForm({ eventId, id, replacing, typed, preset, pled
         <NameField
           form={form}
           eventId={eventId}
-          autoFocus={!needsReason}
+          autoFocus={!needsReason && !preset}
           onNext={() => focusGift(form)}
         />
         <GiftFields form={form} amounts={amounts} onNext={() => setFocus('from')} />

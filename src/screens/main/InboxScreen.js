@@ -64,7 +64,7 @@ export default function InboxScreen() {
         renderRow={(item) => (
           <NotificationCard key={item.id} item={item} onRead={() => run(markRead([item]))} />
         )}
-        ListHeaderComponent={error || needsAnswer ? top : null}
+        top={error || needsAnswer ? top : null}
         empty={needsAnswer ? null : nothing}
       />
     </Screen>

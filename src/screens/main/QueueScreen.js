@@ -72,7 +72,7 @@ export default function QueueScreen() {
       <CardList
         rows={waiting}
         renderRow={(item) => <ItemCard item={item} failure={failing[item.id]} />}
-        ListHeaderComponent={hasTroubles ? troubles : null}
+        top={hasTroubles ? troubles : null}
         empty={hasTroubles ? null : nothing}
       />
     </Screen>

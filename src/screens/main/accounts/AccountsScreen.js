@@ -46,7 +46,6 @@ export default function AccountsScreen({ navigation, route }) {
       ) : null}
       {whole ? <FiguresCard {...shared} /> : <Waiting problem={problem} />}
       <Tiles
-        twoRows
         tiles={[
           tile('expenses', 'cart-outline', () => open('Expenses')),
           tile('moves', 'swap-horizontal', () => setSheet('moves')),

@@ -70,6 +70,7 @@ export default function ThanksScreen({ route }) {
     <>
       <Notice error={error} />
       <Button
+        guard
         icon="send-outline"
         label={t(waiting === unsent ? 'thanks.tryNow' : 'thanks.send', { count: unsent })}
         busy={busy}

@@ -17,6 +17,7 @@ import { plain } from '../../../components/forms/options';
 import { GAP } from '../../../constants/theme';
 import { useAnnouncements } from '../../../hooks/useAnnouncements';
 import { useEvent } from '../../../hooks/useEvent';
+import { useScrollToTop } from '../../../hooks/useScrollToTop';
 import { t } from '../../../i18n';
 
 const EVERY_GIFT = { query: '', givenTo: null };
@@ -45,6 +46,41 @@ export default function AnnounceScreen({ route }) {
     .slice(0, rows.findIndex(({ id }) => id === chosen?.id) + 1)
     .filter(isToRead);
   const next = !done && rows.find(isToRead);
+  const scroller = useScrollToTop(list);
+
+  const tools = (
+    <Card style={styles.tools}>
+      <Chips
+        fill
+        label={t('announce.title')}
+        options={[
+          { value: 'unread', label: t('announce.unread', { waiting }) },
+          { value: 'announced', label: t('announce.announced') },
+        ]}
+        value={list}
+        onChange={setList}
+      />
+      {sought ? (
+        <Input
+          icon="magnify"
+          label={t('contributions.search')}
+          placeholder={t('announce.searchHint')}
+          value={sought.query}
+          onChangeText={(query) => setSought({ ...sought, query })}
+        />
+      ) : null}
+      {sought && event.recipientsEver.length ? (
+        <Chips
+          oneLine
+          label={t('fields.givenTo')}
+          options={[{ value: null, label: t('filters.all') }, ...plain(event.recipientsEver)]}
+          value={sought.givenTo}
+          onChange={(givenTo) => setSought({ ...sought, givenTo })}
+        />
+      ) : null}
+      <PartialTag whole={whole} problem={problem} />
+    </Card>
+  );
 
   return (
     <Screen
@@ -64,39 +100,9 @@ export default function AnnounceScreen({ route }) {
         )
       }
     >
-      <Card style={styles.tools}>
-        <Chips
-          fill
-          label={t('announce.title')}
-          options={[
-            { value: 'unread', label: t('announce.unread', { waiting }) },
-            { value: 'announced', label: t('announce.announced') },
-          ]}
-          value={list}
-          onChange={setList}
-        />
-        {sought ? (
-          <Input
-            icon="magnify"
-            label={t('contributions.search')}
-            placeholder={t('announce.searchHint')}
-            value={sought.query}
-            onChangeText={(query) => setSought({ ...sought, query })}
-          />
-        ) : null}
-        {sought && event.recipientsEver.length ? (
-          <Chips
-            oneLine
-            label={t('fields.givenTo')}
-            options={[{ value: null, label: t('filters.all') }, ...plain(event.recipientsEver)]}
-            value={sought.givenTo}
-            onChange={(givenTo) => setSought({ ...sought, givenTo })}
-          />
-        ) : null}
-        <PartialTag whole={whole} problem={problem} />
-      </Card>
       <CardList
-        key={list}
+        ref={scroller}
+        tools={tools}
         rows={rows}
         renderRow={(row, place) => (
           <AnnouncementCard
@@ -146,5 +152,5 @@ export default function AnnounceScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  tools: { gap: GAP.sm, marginHorizontal: GAP.lg, marginBottom: GAP.xs, padding: GAP.sm },
+  tools: { gap: GAP.sm, padding: GAP.sm },
 });

@@ -95,7 +95,7 @@ export default function ConflictsScreen({ route }) {
       <CardList
         rows={conflicts}
         renderRow={renderRow}
-        ListHeaderComponent={conflicts.length ? top : null}
+        top={conflicts.length ? top : null}
         empty={
           whole ? (
             <EmptyState

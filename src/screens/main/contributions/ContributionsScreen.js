@@ -1,6 +1,6 @@
 // An event's contributions: search, filters, their sum, and the organiser's CSV.
 
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { searchEntries } from '../../../../functions/domain/search';
 import Card from '../../../components/common/Card';
@@ -22,11 +22,15 @@ import { GAP } from '../../../constants/theme';
 import { useAction } from '../../../hooks/useAction';
 import { useBookStatus, useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
+import { useScrollToTop } from '../../../hooks/useScrollToTop';
 import { useWarmSearch } from '../../../hooks/useWarmSearch';
 import { t } from '../../../i18n';
 import { selectEntries } from '../../../store/book/reckonings';
 import { exportLedger } from '../../../store/sharing/operations';
 import { ORDERS, activeFilters, filterEntries } from '../../../utils/filters';
+
+// As many rows as a small phone shows.
+const SCREENFUL = 6;
 
 export default function ContributionsScreen({ navigation, route }) {
   const { eventId } = route.params;
@@ -39,18 +43,22 @@ export default function ContributionsScreen({ navigation, route }) {
   const [filters, setFilters] = useState(route.params.filters ?? {});
   const [filtering, setFiltering] = useState(false);
   const csv = useAction();
-  const list = useRef(null);
 
   const filtered = useMemo(
     () => ORDERS[order](filterEntries(entries, filters)),
     [entries, filters, order],
   );
-  // The typed letter shows first, and the rows follow.
-  const sought = useDeferredValue(query);
-  const shown = useMemo(() => searchEntries(filtered, sought), [filtered, sought]);
+  const shown = useMemo(() => searchEntries(filtered, query), [filtered, query]);
+  // A screenful of rows is drawn with the typed letter, and the others after it.
+  const drawnFor = useDeferredValue(query);
+  const list = useScrollToTop(JSON.stringify([drawnFor, filters, order]));
   const open = useCallback(
     ({ id }) => navigation.navigate('Receipt', { eventId, id }),
     [navigation, eventId],
+  );
+  const renderRow = useCallback(
+    (entry) => <EntryCard entry={entry} roster={event.roster} onOpen={open} />,
+    [event.roster, open],
   );
   const active = [
     ...activeFilters(filters).map((name) => ({
@@ -59,10 +67,6 @@ export default function ContributionsScreen({ navigation, route }) {
     })),
     order !== 'time' && { label: t(`filters.sorted.${order}`), onPress: () => setOrder('time') },
   ].filter(Boolean);
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filters, order]);
 
   const nothing = entries.length ? 'noMatches' : 'none';
   const empty = !whole ? (
@@ -95,41 +99,43 @@ export default function ContributionsScreen({ navigation, route }) {
         },
       ]}
     >
-      <Card dense style={styles.tools}>
-        <Input
-          icon="magnify"
-          label={t('contributions.search')}
-          placeholder={t('contributions.searchHint')}
-          value={query}
-          onChangeText={setQuery}
-          end={
-            <IconButton
-              icon="filter-variant"
-              label={t('filters.title')}
-              onPress={() => setFiltering(true)}
-            />
-          }
-        />
-        {entries.length ? <ListTotals entries={shown} status={filters.status} /> : null}
-        {active.length ? (
-          <Strip>
-            {active.map((chip) => (
-              <Chip
-                key={chip.label}
-                icon="close"
-                aria-label={t('filters.remove', chip)}
-                {...chip}
-              />
-            ))}
-          </Strip>
-        ) : null}
-        {entries.length ? <PartialTag whole={whole} problem={problem} /> : null}
-        <Notice error={csv.error} />
-      </Card>
       <CardList
+        tools={
+          <Card dense style={styles.tools}>
+            <Input
+              icon="magnify"
+              label={t('contributions.search')}
+              placeholder={t('contributions.searchHint')}
+              value={query}
+              onChangeText={setQuery}
+              end={
+                <IconButton
+                  icon="filter-variant"
+                  label={t('filters.title')}
+                  onPress={() => setFiltering(true)}
+                />
+              }
+            />
+            {entries.length ? <ListTotals entries={shown} status={filters.status} /> : null}
+            {active.length ? (
+              <Strip>
+                {active.map((chip) => (
+                  <Chip
+                    key={chip.label}
+                    icon="close"
+                    aria-label={t('filters.remove', chip)}
+                    {...chip}
+                  />
+                ))}
+              </Strip>
+            ) : null}
+            {entries.length ? <PartialTag whole={whole} problem={problem} /> : null}
+            <Notice error={csv.error} />
+          </Card>
+        }
         ref={list}
-        rows={shown}
-        renderRow={(entry) => <EntryCard entry={entry} roster={event.roster} onOpen={open} />}
+        rows={drawnFor === query ? shown : shown.slice(0, SCREENFUL)}
+        renderRow={renderRow}
         empty={empty}
       />
       {filtering ? (
@@ -149,5 +155,5 @@ export default function ContributionsScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  tools: { gap: GAP.sm, marginHorizontal: GAP.lg, marginBottom: GAP.xs },
+  tools: { gap: GAP.sm },
 });

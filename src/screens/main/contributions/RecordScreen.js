@@ -1,6 +1,6 @@
-// Records contributions, one giver after another.
+// Records contributions, one contributor after another.
 
-import { useState } from 'react';
+import { Activity, useState } from 'react';
 import { useSelector } from 'react-redux';
 import ReceiptView from '../../../components/receipt/ReceiptView';
 import RecordForm from '../../../components/record/RecordForm';
@@ -11,10 +11,11 @@ import { useOnceTrue } from '../../../hooks/useOnceTrue';
 import { useWarmSearch } from '../../../hooks/useWarmSearch';
 
 /**
- * One giver has one id, so a double tap is one entry. Their receipt takes the form's place the
- * moment that id is in the queue, without waiting for another screen to open.
+ * One contribution has one id, so a double tap is one entry. Its receipt takes the form's place the
+ * moment that id is in the queue. The receipt is built out of sight while the form is being filled
+ * in, so that Save has only to put the values into it.
  */
-function Giver({ eventId, onNext, ...start }) {
+function Contribution({ eventId, onNext, ...start }) {
   const id = useFormId();
   const { takesEntries } = useEvent(eventId);
   const saved = useOnceTrue(
@@ -27,8 +28,14 @@ function Giver({ eventId, onNext, ...start }) {
     return backToForm;
   });
 
-  if (saved) return <ReceiptView eventId={eventId} id={id} onNext={onNext} />;
-  return <RecordForm eventId={eventId} id={id} {...start} />;
+  return (
+    <>
+      {saved ? null : <RecordForm eventId={eventId} id={id} {...start} />}
+      <Activity mode={saved ? 'visible' : 'hidden'}>
+        <ReceiptView eventId={eventId} id={id} isBlank={!saved} onNext={onNext} />
+      </Activity>
+    </>
+  );
 }
 
 export default function RecordScreen({ navigation, route }) {
@@ -45,5 +52,7 @@ export default function RecordScreen({ navigation, route }) {
     setTurn(turn + 1);
   }
 
-  return <Giver key={`${turn} ${(replacing ?? pledged)?.id}`} {...route.params} onNext={next} />;
+  return (
+    <Contribution key={`${turn} ${(replacing ?? pledged)?.id}`} {...route.params} onNext={next} />
+  );
 }

@@ -4,8 +4,8 @@ import { memberName } from '../../../../functions/domain/event';
 import { formatMoney } from '../../../../functions/domain/money';
 import { largestFirst } from '../../../../functions/domain/subtotals';
 import AttentionCard from '../../../components/attention/AttentionCard';
-import AddButton from '../../../components/common/AddButton';
 import AppText from '../../../components/common/AppText';
+import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import ClockNotice from '../../../components/common/ClockNotice';
 import Line from '../../../components/common/Line';
@@ -46,8 +46,10 @@ export default function DashboardScreen({ navigation, route }) {
           onPress: refresh.onRefresh,
         },
       ]}
-      floating={
-        takesEntries && <AddButton label={t('dashboard.record')} onPress={() => open('Record')} />
+      footer={
+        takesEntries && (
+          <Button icon="plus" label={t('dashboard.record')} onPress={() => open('Record')} />
+        )
       }
     >
       <TotalCard eventId={eventId} totals={totals} />

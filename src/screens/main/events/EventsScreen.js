@@ -1,7 +1,6 @@
 // The Events tab: the user's events, active or closed.
 
 import { useState } from 'react';
-import AddButton from '../../../components/common/AddButton';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Chips from '../../../components/common/Chips';
@@ -57,7 +56,7 @@ export default function EventsScreen({ navigation }) {
       actions={[
         { icon: 'magnify', label: t('search.title'), onPress: () => navigation.navigate('Search') },
       ]}
-      floating={<AddButton label={t('events.new')} onPress={create} />}
+      footer={<Button icon="plus" label={t('events.new')} onPress={create} />}
     >
       <LostPreferences />
       <Invitations />

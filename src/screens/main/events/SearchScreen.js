@@ -1,7 +1,6 @@
 // Finds a contributor in all of the user's events, with what they gave at each.
 
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { LIMITS } from '../../../../functions/domain/limits';
 import Card from '../../../components/common/Card';
@@ -11,7 +10,6 @@ import Notice from '../../../components/common/Notice';
 import Screen from '../../../components/common/Screen';
 import ContributorCard from '../../../components/contributions/ContributorCard';
 import Input from '../../../components/forms/Input';
-import { GAP } from '../../../constants/theme';
 import { useSearch } from '../../../hooks/useSearch';
 import { errorText, t } from '../../../i18n';
 import { isLinkFailure } from '../../../services/requests';
@@ -38,19 +36,21 @@ export default function SearchScreen({ navigation }) {
       title={t('search.title')}
       footer={lacking > 0 && <Notice tone="waiting" text={lackText(lacking, problem)} />}
     >
-      <Card dense style={styles.tools}>
-        <Input
-          icon="magnify"
-          label={t('search.label')}
-          placeholder={t('contributions.searchHint')}
-          enterKeyHint="search"
-          autoFocus
-          maxLength={LIMITS.name}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </Card>
       <CardList
+        tools={
+          <Card dense>
+            <Input
+              icon="magnify"
+              label={t('search.label')}
+              placeholder={t('contributions.searchHint')}
+              enterKeyHint="search"
+              autoFocus
+              maxLength={LIMITS.name}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </Card>
+        }
         rows={people}
         renderRow={(person) => <ContributorCard person={person} nameOf={nameOf} onOpen={open} />}
         empty={lacking ? null : <EmptyState icon="magnify" title={t(title)} text={t(text)} />}
@@ -58,7 +58,3 @@ export default function SearchScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: { marginHorizontal: GAP.lg, marginBottom: GAP.xs },
-});

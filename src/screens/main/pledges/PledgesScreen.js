@@ -26,7 +26,6 @@ import { useAction } from '../../../hooks/useAction';
 import { useBookStatus, useReckoning } from '../../../hooks/useBook';
 import { useClock } from '../../../hooks/useClock';
 import { useEvent } from '../../../hooks/useEvent';
-import { useSteady } from '../../../hooks/useSteady';
 import { t } from '../../../i18n';
 import { selectBook } from '../../../store/book/selectors';
 import { selectPledgeList } from '../../../store/money/selectors';
@@ -46,7 +45,7 @@ const paymentOf = ({ id, kind, owing, contributorName, contributorPhone, from, a
 });
 
 /** It appears under the thumb that saved a form, and must not get its second tap. */
-const FooterButton = (button) => <Button grow resting={!useSteady(useIsFocused())} {...button} />;
+const FooterButton = (button) => <Button grow guard={useIsFocused()} {...button} />;
 
 export default function PledgesScreen({ navigation, route }) {
   const { eventId } = route.params;
@@ -120,7 +119,7 @@ export default function PledgesScreen({ navigation, route }) {
     >
       <CardList
         rows={whole ? searchEntries(sorted, query) : []}
-        ListHeaderComponent={hasList ? top : null}
+        top={hasList ? top : null}
         renderRow={(pledge) => (
           <PledgeRow
             pledge={pledge}
