@@ -1,10 +1,10 @@
 // Everything that the server answers, as plain functions of a context.
 
-const { requestCode } = require('./accounts/codes');
-const { deleteAccount, finishDeletion, planDeletion } = require('./accounts/deletion');
-const { setName } = require('./accounts/profile');
-const { checkSession, listPhones, signOutPhone } = require('./accounts/sessions');
-const signIn = require('./accounts/signIn');
+const { requestCode } = require('./users/codes');
+const { deleteAccount, finishDeletion, planDeletion } = require('./users/deletion');
+const { setName } = require('./users/profile');
+const { checkSession, listPhones, signOutPhone } = require('./users/sessions');
+const signIn = require('./users/signIn');
 const { readBook } = require('./book/readBook');
 const { drainEvent, numberContribution } = require('./entries/drain');
 const { importGifts } = require('./entries/importing');

@@ -4,10 +4,10 @@ const { parse } = require('../../domain/fields');
 const { markup } = require('../../domain/html');
 const { Refusal, ensure } = require('../../domain/refusal');
 const { DELETE_WORD, schemas } = require('../../domain/schemas');
-const { isDormant, readAccount } = require('../accounts/account');
-const { sendCode, spendCode } = require('../accounts/codes');
-const { removeAccount } = require('../accounts/deletion');
-const { holderOf } = require('../accounts/numbers');
+const { isDormant, readAccount } = require('../users/account');
+const { sendCode, spendCode } = require('../users/codes');
+const { removeAccount } = require('../users/deletion');
+const { holderOf } = require('../users/numbers');
 const { input, note, page, typed } = require('./layout');
 
 const TITLE = 'Delete your account';
