@@ -183,3 +183,30 @@ sceneTest(
     expect(await attempt('guess')).toBe('password-wait');
   },
 );
+
+sceneTest(
+  'a number’s new holder gets its recent invitations, and the earlier one none',
+  async (scene) => {
+    const { world, organiser, agent, inbox } = scene;
+    const [old, recent] = [await world.event(organiser), await world.event(organiser)];
+    for (const eventId of [old, recent])
+      await organiser.call('inviteMember', { eventId, phone: agent.phone, role: 'organiser' });
+    world.skip(IDLE_MS);
+    const createdAt = new Date(world.ctx.now());
+    await world.ctx.db.doc(`memberships/${recent}_${agent.uid}`).update({ createdAt });
+
+    const next = await (await challenge(world, agent.phone)).startAfresh();
+    expect([await inbox(next, 'invite'), await inbox(agent, 'invite')]).toMatchObject([
+      [{ eventId: recent }],
+      [],
+    ]);
+    await next.call('setName', { displayName: 'Abena Serwaa' });
+    const accept = (person, eventId) =>
+      outcomeOf(person.call('answerInvitation', { eventId, accept: true }));
+    expect([
+      await accept(agent, recent),
+      await accept(next, old),
+      await accept(next, recent),
+    ]).toEqual(['invitation-gone', 'invitation-gone', 'ok']);
+  },
+);

@@ -4,6 +4,7 @@ const { LIMITS } = require('../../domain/limits');
 const { formatPhone } = require('../../domain/phone');
 const { ensure } = require('../../domain/refusal');
 const { roleOf } = require('../../domain/roles');
+const { DAY_MS } = require('../../domain/time');
 const { holderOf } = require('../users/numbers');
 const { changeBook, changeBookFor } = require('../book/change');
 const { countOf, matching, membershipRef, read, readAll, serverTime } = require('../common/store');
@@ -22,29 +23,33 @@ async function ensureRoom(ctx, event, userId) {
   ensure(hasLine, 'too-many-members-ever', { most: membersEver });
 }
 
+function putInvitation(ctx, book, { userId, invitedPhone, role }, sender) {
+  const { event } = book;
+  const invitation = {
+    eventId: event.id,
+    userId,
+    invitedPhone,
+    role,
+    status: 'invited',
+    wasActive: userId in event.roster,
+    createdAt: serverTime(),
+  };
+  book.set(membershipRef(ctx, event.id, userId), invitation, { merge: true });
+  book.changeEvent();
+  post(ctx, book, event, [userId], notices.invite(role, sender));
+}
+
 async function inviteMember(ctx, request) {
   const { phone, role } = request.data;
   const userId = await holderOf(ctx, phone);
   return changeBookFor(ctx, request, async (book) => {
     const { event } = book;
     ensure(!roleOf(event, userId), 'already-member');
-    const target = membershipRef(ctx, event.id, userId);
-    const earlier = await read(target, book.tx);
+    const earlier = await read(membershipRef(ctx, event.id, userId), book.tx);
     if (earlier?.status !== 'invited') await ensureRoom(ctx, event, userId);
     else if (earlier.role === role) return;
-    const invitation = {
-      eventId: event.id,
-      userId,
-      invitedPhone: phone,
-      role,
-      status: 'invited',
-      wasActive: userId in event.roster,
-      createdAt: serverTime(),
-    };
     const sender = { id: request.uid, name: event.roster[request.uid].name };
-    book.set(target, invitation, { merge: true });
-    book.changeEvent();
-    post(ctx, book, event, [userId], notices.invite(role, sender));
+    putInvitation(ctx, book, { userId, invitedPhone: phone, role }, sender);
   });
 }
 
@@ -60,6 +65,24 @@ function dropInvitation(ctx, book, { userId, role, wasActive }) {
 async function dropInvitations(ctx, book) {
   const open = matching(ctx, 'memberships', { eventId: book.event.id, status: 'invited' });
   for (const invitation of await readAll(open, book.tx)) dropInvitation(ctx, book, invitation);
+}
+
+// An invitation older than this may have been meant for a number's earlier holder.
+const RECENT_MS = 30 * DAY_MS;
+
+/** Takes a number's open invitations from its earlier holder, and gives the new one those that are recent. */
+async function passOnInvitations(ctx, earlierId, phone) {
+  const userId = await holderOf(ctx, phone);
+  const open = matching(ctx, 'memberships', { userId: earlierId, status: 'invited' });
+  for (const { eventId } of await readAll(open)) {
+    await changeBook(ctx, eventId, async (book) => {
+      const invitation = await read(membershipRef(ctx, eventId, earlierId), book.tx);
+      if (!book.event || invitation?.status !== 'invited') return;
+      dropInvitation(ctx, book, invitation);
+      const isRecent = ctx.now() - invitation.createdAt < RECENT_MS;
+      if (isRecent) putInvitation(ctx, book, { ...invitation, userId }, { id: null, name: null });
+    });
+  }
 }
 
 function answerInvitation(ctx, { uid, data: { eventId, accept } }) {
@@ -93,4 +116,10 @@ function cancelInvitation(ctx, request) {
   });
 }
 
-module.exports = { answerInvitation, cancelInvitation, dropInvitations, inviteMember };
+module.exports = {
+  answerInvitation,
+  cancelInvitation,
+  dropInvitations,
+  inviteMember,
+  passOnInvitations,
+};

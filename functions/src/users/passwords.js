@@ -40,8 +40,8 @@ async function hashNew(password, phone) {
 const failuresRef = (ctx, phone) => counterRef(ctx, `password failures of ${phone}`);
 
 /**
- * Only while a number has had one holder: being its new one must not buy guesses at the last one's.
- * True if they were forgiven.
+ * Clears the count of wrong passwords, unless the number has had several holders: the new one could
+ * then guess the earlier one's password without limit. True if it was cleared.
  */
 async function forgiveFailures(ctx, phone) {
   if ((await holdersOf(ctx, phone)).length > 1) return false;

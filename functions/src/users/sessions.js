@@ -111,7 +111,7 @@ async function signOutPhone(ctx, request) {
     const account = await readAccount(ctx, userId, tx);
     if (!account || !Object.hasOwn(account.sessions, sessionId)) return;
     const { [sessionId]: ended, ...sessions } = account.sessions;
-    // A lost phone may still hold the SIM, so its next sign-in must be told as a new phone's.
+    // A lost phone may still hold the SIM, so it is forgotten: signing in again then raises the new-phone notice.
     const isLost =
       isFromAfar && Object.values(sessions).every(({ phoneKey }) => phoneKey !== ended.phoneKey);
     const knownPhones = account.knownPhones.filter((key) => !isLost || key !== ended.phoneKey);

@@ -3,6 +3,7 @@
 const { Refusal, ensure } = require('../../domain/refusal');
 const { sameSecret, sign } = require('../common/secrets');
 const { read, ref, transact } = require('../common/store');
+const { passOnInvitations } = require('../team/invitations');
 const { isDormant, readAccount } = require('./account');
 const { spendCode } = require('./codes');
 const { guessHonoree } = require('./honorees');
@@ -77,13 +78,14 @@ async function proveAccount(ctx, { data }) {
   return open(ctx, data, { uid: account.id, ensureStill: stillUnused(account) });
 }
 
-/** Gives the number an empty account, and leaves the dormant one as it is. */
+/** Gives the number an empty account, and leaves the dormant one its books. */
 async function startAfresh(ctx, { data }) {
   const account = await accountOfTicket(ctx, data);
   await transact(ctx, async (tx) => {
     stillUnused(account)(await readAccount(ctx, account.id, tx));
     await passOn(ctx, tx, data.phone, account.id);
   });
+  await passOnInvitations(ctx, account.id, data.phone);
   return open(ctx, data);
 }
 
