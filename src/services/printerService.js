@@ -1,6 +1,7 @@
 // Sends slips to a paired Bluetooth printer, one at a time, and says why when it cannot.
 
 import { fromByteArray } from 'base64-js';
+import pLimit from 'p-limit';
 import { Refusal, ensure } from '../../functions/domain/refusal';
 import { withTimeout } from '../utils/withTimeout';
 
@@ -16,7 +17,7 @@ const notFound = () => new Refusal('printer-not-found');
  * @param {object} bluetooth the device adapter
  */
 export function createPrinterService(bluetooth) {
-  let lastPrint = Promise.resolve();
+  const inTurn = pLimit(1);
 
   const reach = (work) =>
     withTimeout(work, TIMEOUT_MS, notFound).catch(() => {
@@ -37,15 +38,15 @@ export function createPrinterService(bluetooth) {
   async function printNow(address, bytes) {
     const isPaired = (await list()).some((printer) => printer.address === address);
     if (!isPaired) throw notFound();
-    await reach(bluetooth.write(address, fromByteArray(bytes)));
+    // A connection that opens after the time-out must not print a slip that is listed as unprinted.
+    const wait = new AbortController();
+    await reach(bluetooth.write(address, fromByteArray(bytes), wait.signal)).finally(() =>
+      wait.abort(),
+    );
   }
 
   /** Prints ESC/POS bytes once every earlier print has ended. */
-  function print(address, bytes) {
-    const job = lastPrint.then(() => printNow(address, bytes));
-    lastPrint = job.catch(() => {});
-    return job;
-  }
+  const print = (address, bytes) => inTurn(() => printNow(address, bytes));
 
   return { supported: bluetooth.supported, list, print };
 }

@@ -267,6 +267,12 @@ describe('bluetooth', () => {
     expect(printer).toEqual({ slips: ['one', 'two'], dials: 1 });
   });
 
+  test('a printer that connects after the app has given up prints nothing', async () => {
+    const printer = standInPrinter({ link: null });
+    await bluetooth.write('AA', btoa('one'), { aborted: true });
+    expect(printer).toEqual({ slips: [], dials: 1 });
+  });
+
   test.each([null, 'stale'])('from a %s link, an absent printer is tried once', async (link) => {
     const printer = standInPrinter({ link, reachable: false });
     await expect(bluetooth.write('AA', btoa('one'))).rejects.toThrow('unreachable');

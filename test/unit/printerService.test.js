@@ -42,7 +42,7 @@ test('every byte reaches the printer unchanged', async () => {
   const { bluetooth, printers } = setUp();
   await printers.print(POCKET.address, BYTES);
   expect(bluetooth.write.mock.calls).toEqual([
-    [POCKET.address, Buffer.from(BYTES).toString('base64')],
+    [POCKET.address, Buffer.from(BYTES).toString('base64'), expect.any(AbortSignal)],
   ]);
 });
 
@@ -76,6 +76,7 @@ test.each([
   bluetooth.write.mockImplementationOnce(write);
   const print = () => printers.print(POCKET.address, BYTES);
   expect(await outcomes(print(), print())).toEqual(['printer-not-found', 'done']);
+  expect(bluetooth.write.mock.calls[0][2].aborted).toBe(true);
 });
 
 test('the user may take minutes over the permission', async () => {

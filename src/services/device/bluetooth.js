@@ -6,9 +6,9 @@ import Classic from 'react-native-bluetooth-classic';
 const ANDROID_12 = 31;
 
 // The connection stays open afterwards: closing it at once can cut a slip short.
-async function connectAndWrite(address, base64) {
+async function connectAndWrite(address, base64, signal) {
   await Classic.connectToDevice(address);
-  await Classic.writeToDevice(address, base64, 'base64');
+  if (!signal?.aborted) await Classic.writeToDevice(address, base64, 'base64');
 }
 
 export const bluetooth = {
@@ -26,15 +26,16 @@ export const bluetooth = {
   paired: async () =>
     (await Classic.getBondedDevices()).map(({ address, name }) => ({ address, name })),
 
-  async write(address, base64) {
+  /** Writes nothing if `signal` has been aborted by the time that the printer connects. */
+  async write(address, base64, signal) {
     const reused = await Classic.isDeviceConnected(address);
     try {
-      await connectAndWrite(address, base64);
+      await connectAndWrite(address, base64, signal);
     } catch (error) {
       if (!reused) throw error;
       // A printer that was switched off and on can still be listed as connected.
       if (await Classic.isDeviceConnected(address)) await Classic.disconnectFromDevice(address);
-      await connectAndWrite(address, base64);
+      await connectAndWrite(address, base64, signal);
     }
   },
 };
