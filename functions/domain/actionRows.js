@@ -104,7 +104,7 @@ const packedList = (schema) =>
 const onMany = (input, effect, part, idsOf) => ({
   ...queued('keepAccounts', input, effect),
   concerns: (data) => idsOf(data).map((key) => [part, key]),
-  isLarge: true,
+  isBulk: true,
 });
 
 const voidingMany = (effect, part) =>

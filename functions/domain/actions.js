@@ -148,7 +148,7 @@ const ACTIONS = {
     // A correction's request has the id of the entry that it proposes.
     'voidRequestId',
   ),
-  admitContribution: onEntry('admit', {}, entries.admitContribution),
+  admitContribution: onEntry('admit', { twinId: optional(readId) }, entries.admitContribution),
   keepSeparate: onEntry('admit', {}, entries.keepSeparate),
 
   markPrinted: minor(onEntry(EVER_A_MEMBER, {}, receipts.markPrinted)),

@@ -9,7 +9,7 @@ const LONGEST_OFFLINE_MS = 365 * DAY_MS;
 /** What a receipt adds to a time that did not come straight from the phone's clock. */
 const TIME_NOTES = {
   corrected: "The phone's clock was wrong, so the time was corrected.",
-  arrival: "The phone's clock was wrong. This is when the gift reached the books.",
+  arrival: "The phone's clock was wrong. This is when it reached the books.",
   unknown: "The phone's clock is wrong. This is when it last had signal.",
 };
 

@@ -22,9 +22,9 @@ const CONFLICT_REASONS = {
   'member-removed': 'It arrived after its recorder had left the team.',
   'collector-not-allowed':
     'It named a collector who is not on the team, or whom its recorder could not name.',
-  'already-void': 'It corrects an entry that an organiser has voided.',
-  'already-replaced': 'Someone else had already re-entered the same gift.',
-  'same-source': 'Another entry has the same transaction id, leaf or slip number.',
+  'already-void': 'It corrects a contribution that an organiser has voided.',
+  'already-replaced': 'Someone else had already re-entered the same contribution.',
+  'same-source': 'Another contribution has the same transaction id, leaf or slip number.',
   'set-aside': 'The server could not number it when it arrived.',
   malformed: "Its details did not pass the server's checks. Void it and enter it again.",
 };
@@ -48,8 +48,11 @@ const hasOpenRequest = (entry) => entry?.voidRequest?.status === 'open';
 /** Whether an entry is in doubt: a request is open, or one is still on its way from the phone. */
 const isQueried = (entry) => (entry.voidRequest ? hasOpenRequest(entry) : Boolean(entry.held));
 
-/** Whether the giver asked that the team not be told what they gave. */
+/** Whether the giver asked that the team not be told what they gave. A malformed entry may not say. */
 const isPrivate = (entry) => entry.announce !== 'full';
+
+/** The same for a pledge or a list's row, which is public unless it says otherwise. */
+const asksPrivacy = ({ announce }) => isPrivate({ announce: announce ?? 'full' });
 
 /** The fields that say what was given. Money of either kind can come with an `item`. */
 const giftOf = ({ kind, amountPesewas, item, foreignCurrency, foreignAmount }) => ({
@@ -129,6 +132,7 @@ module.exports = {
   METHOD_NAMES,
   STATUS_NAMES,
   announcementOf,
+  asksPrivacy,
   counts,
   describeGift,
   describeMoney,

@@ -1,6 +1,6 @@
 // The fields of a gift, as one table. The schema, the form's starting values, the server's check,
-// receipts, the CSV and search all read it. A new field also needs its input on the form, and its
-// bounds in firestore.rules.
+// receipts, exports, lists and search all read it. A new field also needs its input on the form, and
+// its bounds in firestore.rules.
 
 const { object } = require('yup');
 const { CURRENCIES, currencyIn, readForeignAmount, withoutSign } = require('./currencies');
@@ -125,6 +125,12 @@ const GIFT_FIELDS = [
   { name: 'correctionReason', read: readText(LIMITS.reason, LIMITS.reasonMin), freeText: true },
 ];
 
+/** The optional fields of the user's own words that depend on no other. */
+const PLAIN_FIELDS = GIFT_FIELDS.filter(
+  ({ freeText, label, required, onlyIf, shown }) =>
+    freeText && label && !required && !onlyIf && !shown,
+);
+
 const byName = (valueOf) =>
   Object.fromEntries(GIFT_FIELDS.map((each) => [each.name, valueOf(each)]));
 
@@ -196,6 +202,7 @@ function readSentGift(sent) {
 
 module.exports = {
   GIFT_FIELDS,
+  PLAIN_FIELDS,
   formValuesOf,
   giftSchema,
   readSentGift,

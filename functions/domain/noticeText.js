@@ -2,16 +2,7 @@
 
 const { describeSum } = require('./accounts/sums');
 const { describeGift } = require('./entry');
-
-/** Faults that stop every message alike. */
-const GENERAL_SMS_FAULTS = {
-  'no-funds': 'the SMS account has run out of credit',
-  'daily-cap': "today's limit on messages was reached",
-  'gateway-error': 'the SMS service has a fault',
-  'bad-key': 'the SMS service is not set up correctly',
-  'sender-refused': 'the SMS service refused the sender name',
-  unknown: 'the SMS service did not answer',
-};
+const { smsFault } = require('./smsFaults');
 
 const receipt = ({ number, name, gift }) =>
   gift ? `${number} (${name}, ${describeGift(gift)})` : number;
@@ -36,15 +27,15 @@ const WORDING = {
   newPassword: () => 'Your account has a new password. If you did not set it, reset it now.',
   closed: () => 'The event was closed. It takes no new contributions.',
   conflict: () =>
-    'Some entries could not go into the books. They are kept for an organiser to admit or void.',
+    'Some contributions could not go into the books. They are kept for an organiser to admit or void.',
   voided: (values) => `Receipt ${receipt(values)} was voided: ${values.reason}`,
-  manyVoided: ({ reason }) => `Many entries were voided at once: ${reason}`,
+  manyVoided: ({ reason }) => `Many contributions were voided at once: ${reason}`,
   corrected: (values) =>
     `Receipt ${receipt(values)} was replaced by ${values.replacedBy}: ${values.reason}`,
   voidDeclined: (values) => `Your request about ${receipt(values)} was declined.`,
-  smsFailed: (values) => `The SMS about ${receipt(values)} did not reach the giver.`,
+  smsFailed: (values) => `The SMS about ${receipt(values)} did not reach the contributor.`,
   smsFailing: ({ error }) =>
-    `Text messages failed because ${GENERAL_SMS_FAULTS[error]}. The receipts are not affected. Open this to see any that are still unsent.`,
+    `An SMS failed, and others may too. ${smsFault(error).text} The receipts are not affected. Open this to see any that are still unsent.`,
   senderRefused: ({ name, fallback }) =>
     `The sender name ${name} was refused, so messages come from ${fallback}. Networks accept only names registered with them beforehand.`,
   handoverRecorded: (values) => `${yours(values)} was recorded. Confirm or dispute it.`,
@@ -58,4 +49,4 @@ const WORDING = {
  */
 const noticeText = ({ message, values, text }) => WORDING[message]?.(values) ?? text;
 
-module.exports = { GENERAL_SMS_FAULTS, noticeText };
+module.exports = { noticeText };

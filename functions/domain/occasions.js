@@ -24,4 +24,7 @@ function combinedEvent(events) {
   };
 }
 
-module.exports = { combinedEvent, groupName, occasionsOf };
+/** The records of one part of several occasions' books. */
+const allOf = (books, part) => [].concat(...books.map((book) => book[part] ?? []));
+
+module.exports = { allOf, combinedEvent, groupName, occasionsOf };

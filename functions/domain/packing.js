@@ -22,4 +22,10 @@ function unpack([fields, ...rows]) {
   });
 }
 
-module.exports = { pack, unpack };
+/** @returns {any[][]} a list cut into parts of at most `size` */
+const inParts = (rows, size) =>
+  Array.from({ length: Math.ceil(rows.length / size) }, (_, at) =>
+    rows.slice(at * size, (at + 1) * size),
+  );
+
+module.exports = { inParts, pack, unpack };

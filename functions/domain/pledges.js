@@ -1,6 +1,6 @@
 // Levies and pledges: what is expected, paid and owing. None of it counts until gifts are recorded.
 
-const { announcementOf, counts } = require('./entry');
+const { announcementOf, asksPrivacy, counts } = require('./entry');
 const { isSentOrGoing, isWaiting } = require('./messageState');
 const { isGhanaMobile } = require('./phone');
 const { DAY_MS } = require('./time');
@@ -13,20 +13,24 @@ const REMIND_AFTER_MS = 7 * DAY_MS;
 /**
  * @param {{ pledges: object[], entries: object[] }} book
  * @returns {{ rows: object[], expected: number, paid: number, owing: number }} a row is a pledge that
- *   stands, with what is `paid` and `owing`. One person's extra never covers another's debt.
+ *   stands, with what is `paid` and `owing`, and whether it or a payment `isPrivate`. One person's extra
+ *   never covers another's debt.
  */
 function pledgeListOf({ pledges, entries }) {
   const paidBy = new Map();
+  const paidPrivately = new Set();
   for (const entry of pledges.length ? entries : []) {
     const { pledgeId, amountPesewas } = entry;
-    if (pledgeId && counts(entry))
-      paidBy.set(pledgeId, (paidBy.get(pledgeId) ?? 0) + amountPesewas);
+    if (!pledgeId || !counts(entry)) continue;
+    paidBy.set(pledgeId, (paidBy.get(pledgeId) ?? 0) + amountPesewas);
+    if (asksPrivacy(entry)) paidPrivately.add(pledgeId);
   }
   const rows = pledges
     .filter(({ status }) => status !== 'void')
     .map((pledge) => {
       const paid = paidBy.get(pledge.id) ?? 0;
-      return { ...pledge, paid, owing: Math.max(0, pledge.amountPesewas - paid) };
+      const isPrivate = asksPrivacy(pledge) || paidPrivately.has(pledge.id);
+      return { ...pledge, isPrivate, paid, owing: Math.max(0, pledge.amountPesewas - paid) };
     });
   const sumOf = (field) => rows.reduce((sum, row) => sum + row[field], 0);
   return { rows, expected: sumOf('amountPesewas'), paid: sumOf('paid'), owing: sumOf('owing') };

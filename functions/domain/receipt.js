@@ -10,8 +10,13 @@ const { formatDate, formatDateTime } = require('./time');
 
 const GIFT_CAPTIONS = { in_kind: 'Gift in kind', foreign: 'Foreign notes, not converted' };
 
-const PROVISIONAL_NOTE =
-  'Your gift is recorded, and this is your receipt. Its permanent number will follow.';
+/** What a receipt with no permanent number says, by its entry's status. */
+const PROVISIONAL_NOTES = {
+  pending_sync:
+    'Your contribution is recorded, and this is your receipt. Its permanent number will follow.',
+  conflict: 'Your contribution has been received. It gets a number once an organiser admits it.',
+  proposed: 'This correction waits for an organiser. Until then the earlier receipt stands.',
+};
 
 const DETAILS = GIFT_FIELDS.filter(({ onReceipt }) => onReceipt);
 
@@ -50,7 +55,7 @@ function describeReceipt({ entry, event, publicUrl, reprint = false }) {
     isProvisional: provisional,
     isReprint: reprint,
     marks: [isVoid && 'VOID', provisional && 'PROVISIONAL', reprint && 'REPRINT'].filter(Boolean),
-    note: provisional ? PROVISIONAL_NOTE : null,
+    note: provisional ? PROVISIONAL_NOTES[entry.status] : null,
     eventName: event.name,
     contributor: entry.contributorName,
     gift: describeGift(entry),

@@ -1,6 +1,7 @@
 // Where the money came from: the gifts that count, added up in several ways.
 
 const { counts } = require('./entry');
+const { allOf } = require('./occasions');
 const { DAY_MS, toDay } = require('./time');
 
 /** Each set of subtotals, and the key that it files an entry under. `''` stands for "none". */
@@ -41,7 +42,7 @@ function subtotalsOf(entries) {
 
 /** The same for several books, each with its `event`, and with `byOccasion` by the events' ids. */
 const subtotalsOfBooks = (books) => ({
-  ...subtotalsOf([].concat(...books.map(({ entries }) => entries))),
+  ...subtotalsOf(allOf(books, 'entries')),
   byOccasion: books.flatMap(({ event, entries }) => addUp(entries.filter(counts), () => event.id)),
 });
 

@@ -46,7 +46,8 @@ const movedLines = ({ received, handedOver, paidOut }) =>
     .map(([label, pesewas]) => [label, formatMoney(pesewas)]);
 
 const unsyncedLine = (event, collectorId) => (entry) => ({
-  number: provisionalNumber(entry.id),
+  // The number to type if the phone is lost. A leaf's gift is known by its leaf everywhere.
+  number: entry.paperNo ?? provisionalNumber(entry.id),
   gift: describeGift(entry),
   details: [
     entry.contributorName,
@@ -91,13 +92,13 @@ export function describeClosing(source) {
       !isNothing(waiting) && `${describeSum(waiting)} of the handovers is not yet confirmed.`,
       !isNothing(disputed) && `${describeSum(disputed)} of the handovers is disputed.`,
       totals.requestCount &&
-        `Gifts that count until an organiser answers a request: ${totals.requestCount}.`,
+        `Contributions that count until an organiser answers a request: ${totals.requestCount}.`,
       collections.conflicts.count && 'Conflicts are outside the other figures.',
       `Made ${formatDateTime(clock.time)}.`,
       TIME_NOTES[clock.source],
       checkedAt && `It has what other phones had sent by ${formatDateTime(checkedAt)}.`,
     ].filter(Boolean),
-    unsyncedTitle: `Gifts only on this phone: ${unsynced.length || 'none'}`,
+    unsyncedTitle: `Only on this phone: ${unsynced.length || 'none'}`,
     unsynced: unsynced.map(unsyncedLine(event, collectorId)),
   };
 }

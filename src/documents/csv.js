@@ -28,7 +28,7 @@ const CELLS = {
  * One row for each entry, and no row of totals: `Amount (GHS)` adds up to the total raised.
  * @returns {string} to be saved as UTF-8. Its byte order mark tells Excel so, which keeps ɛ and ɔ.
  */
-export function ledgerCsv(event, entries, columns = ENTRY_COLUMNS) {
+export function entriesCsv(event, entries, columns = ENTRY_COLUMNS) {
   const fields = columns.map(({ header }) => header);
   const cellOf = (entry) => (column) => {
     const value = column.read(entry, event);

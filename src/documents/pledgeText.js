@@ -13,11 +13,11 @@ function describe({ contributorName, amountPesewas, paid, owing }, at) {
 }
 
 /**
- * A pledge that its maker asked to keep private is left out, also of the totals.
+ * A pledge that was made or paid in private is left out, also of the totals.
  * @param {object[]} rows from `pledgeListOf`
  */
 export function pledgeText(event, rows, madeAt) {
-  const listed = ORDERS.name(rows.filter(({ announce }) => (announce ?? 'full') === 'full'));
+  const listed = ORDERS.name(rows.filter(({ isPrivate }) => !isPrivate));
   const total = (label, field) =>
     `${label}: ${formatMoney(listed.reduce((sum, row) => sum + row[field], 0))}`;
   return [
@@ -29,7 +29,7 @@ export function pledgeText(event, rows, madeAt) {
     total('Expected', 'amountPesewas'),
     total('Paid', 'paid'),
     total('Owing', 'owing'),
-    ...(listed.length < rows.length ? ['Private pledges are left out.'] : []),
+    ...(listed.length < rows.length ? ['Private pledges and payments are left out.'] : []),
   ]
     .map((line) => cleanText(line))
     .join('\n');

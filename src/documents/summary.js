@@ -3,11 +3,12 @@
 import { accountsOf, surplusSteps, unagreedOf } from '../../functions/domain/accounts';
 import { describeForeign, describeSum, isNothing } from '../../functions/domain/accounts/sums';
 import { formatMoney } from '../../functions/domain/money';
+import { allOf } from '../../functions/domain/occasions';
 import { pledgeListOf } from '../../functions/domain/pledges';
 import { formatDateTime } from '../../functions/domain/time';
 import { dotted } from '../utils/dotted';
 
-const DEBTS = { lender: 'Loan or own money', recipient: 'Their own gifts' };
+const DEBTS = { lender: 'Loan or own money', recipient: 'Their own contributions' };
 
 function pocketRow(pocket) {
   const { name, pesewas, cheques, foreign } = pocket;
@@ -58,15 +59,15 @@ function draftNote(books) {
  */
 export function summarise({ books, isDraft }) {
   const accounts = accountsOf(books);
-  const { inHand, owed, surplus, sharedOut, creditors } = accounts;
+  const { inHand, owed, surplus, toShare, creditors } = accounts;
   const pockets = accounts.pockets.map(pocketRow).filter(({ pesewas, note }) => pesewas || note);
   const result = surplus < 0 ? 'Deficit' : 'Surplus';
   const steps = surplusSteps(accounts).map(([name, pesewas]) => ({ name, pesewas }));
-  const shared = `Shares of the ${surplus + sharedOut < 0 ? 'deficit' : 'surplus'}`;
-  const [entries, promised] = ['entries', 'pledges'].map((part) =>
-    [].concat(...books.map((book) => book[part] ?? [])),
-  );
-  const pledges = pledgeListOf({ entries, pledges: promised });
+  const shared = `Shares of the ${toShare < 0 ? 'deficit' : 'surplus'}`;
+  const pledges = pledgeListOf({
+    entries: allOf(books, 'entries'),
+    pledges: allOf(books, 'pledges'),
+  });
   const owing = pledges.owing ? [{ name: 'Levies and pledges', pesewas: pledges.owing }] : [];
   return {
     accounts,
@@ -81,7 +82,7 @@ export function summarise({ books, isDraft }) {
     steps: { title: `How the ${result.toLowerCase()} is reached`, rows: steps, result },
     held: { title: 'Who holds the money', rows: pockets.filter(({ pesewas }) => pesewas >= 0) },
     belowZero: {
-      title: 'Gave out more than they held',
+      title: 'Gave out more than was held',
       rows: pockets.filter(({ pesewas }) => pesewas < 0),
     },
     owed: { title: 'Who is still owed', rows: debtRows(creditors, 'owed') },

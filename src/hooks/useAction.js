@@ -9,7 +9,7 @@ import { useServices } from './useServices';
 
 const IDLE = { busy: null, done: null, error: null };
 
-// What was asked for has still not been done, so the user must not be left thinking that it has.
+// Replaces an offline error when the signal returns. It says to try again, since nothing was retried.
 const SIGNAL_IS_BACK = { code: 'signal-back' };
 
 /** Gives a function that says whether the user is still where this component is. */
@@ -29,6 +29,8 @@ function useIsPresent() {
  * `run(thunk, name, onDone)` never rejects. `busy` and `done` hold the name, so that several buttons
  * can share one action. Whatever moves the user goes in `onDone`, which is given the thunk's result,
  * and is not called if they have gone elsewhere by then. An `error` goes when its cause does.
+ * @returns {{ run: Function, busy: *, done: *, error: ?{ code: string, params: object },
+ *   isPresent: () => boolean, clear: () => void }}
  */
 export function useAction() {
   const dispatch = useDispatch();

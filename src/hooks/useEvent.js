@@ -5,6 +5,10 @@ import { can } from '../../functions/domain/roles';
 import { selectEvent } from '../store/events/selectors';
 import { selectUid } from '../store/session/slice';
 
+/**
+ * @returns {{ event: object | undefined, uid: string, may: (permission: string) => boolean,
+ *   takesEntries: boolean }} there is no `event` for someone who is not on its team
+ */
 export function useEvent(eventId) {
   const uid = useSelector(selectUid);
   const event = useSelector((state) => selectEvent(state, eventId));

@@ -19,7 +19,9 @@ export function useMoneyForm(schema, defaultValues, save, onSaved, { allTyped } 
   function check(values) {
     // A sum that the app filled in, or that was counted, was never said in old cedis.
     const wasTyped = (name) =>
-      allTyped || (form.getValues(name) !== defaultValues[name] && !values.counted);
+      allTyped ||
+      (form.getValues(name) !== defaultValues[name] &&
+        !(values.counted && name === 'amountPesewas'));
     const typed = (name) => (wasTyped(name) && values[name]) || 0;
     const amount = Math.max(
       typed('amountPesewas') + typed('chequesPesewas'),

@@ -24,7 +24,7 @@ export function usePaperBook(eventId) {
 
   async function save(values) {
     const typed = form.getValues();
-    // Before the save has ended, since the next name is already being typed.
+    // Reset before the save is awaited, or the reset would wipe the next line.
     const paperNo = nextPaperNumber(values.paperNo);
     const blank = { ...typed, paperNo, contributorName: '', amountPesewas: '' };
     form.reset(blank, { keepFieldsRef: true });

@@ -43,8 +43,9 @@ function stateOf({ gift, fault, repeats }, isWanted) {
 
 /**
  * @param {'gifts' | 'levy' | 'pledge'} as what the rows are to become
- * @returns `lists` has the rows in each of ROW_STATES, each with its `id`, its `state` and the record
- *   that it `repeats`. `mend(row, typed)` gives the fault that is left, if any.
+ * @returns `read` are the rows before any choice. `lists` has those in each of ROW_STATES, each with its
+ *   `id`, its `state` and the record that it `repeats`.
+ *   `mend(row, typed)` gives the fault that is left, if any.
  */
 export function usePreview(eventId, source, as) {
   const [today] = useState(toDay(useClock().time));
@@ -89,6 +90,7 @@ export function usePreview(eventId, source, as) {
   }
 
   return {
+    read,
     lists,
     totals,
     fields,

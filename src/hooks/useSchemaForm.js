@@ -32,7 +32,7 @@ export function submitAtOnce(form, schema, onValid) {
 export function useSchemaForm(schema, defaultValues, save, onSaved) {
   const fields = useFields(schema, defaultValues);
   const action = useAction();
-  // What was said of the last try is not true of what is typed now.
+  // The last try's result is cleared when a field changes.
   const onEdited = useEffectEvent(({ type }) => type === 'change' && action.clear());
   const { subscribe } = fields;
   useEffect(

@@ -38,8 +38,9 @@ function matchesOf(books, fetched, query) {
 }
 
 /**
- * @returns {{ people: object[], lacking: number, problem: ?string }} `people` are as `contributorsOf`
- *   gives them. `lacking` counts the events not searched yet, and `problem` is why they will not be.
+ * @returns {{ people: object[], lacking: number, askedServer?: boolean, problem: ?string }} `people`
+ *   are as `contributorsOf` gives them. `lacking` counts the events not searched yet, and `problem` is
+ *   why they will not be.
  */
 export function useSearch(typed) {
   const dispatch = useDispatch();
@@ -67,5 +68,10 @@ export function useSearch(typed) {
 
   if (!people) return { people: [], lacking: books.length, problem: 'too-many-matches' };
   const lacking = query && answer?.query !== query ? absent.length : 0;
-  return { people, lacking, problem: lacking && asked === query ? problem : null };
+  return {
+    people,
+    lacking,
+    askedServer: Boolean(query) && absent.length > 0,
+    problem: lacking && asked === query ? problem : null,
+  };
 }

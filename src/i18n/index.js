@@ -1,6 +1,7 @@
-// The app's wording. Every sentence is in locales/.
+// The app's wording. Its sentences are in locales/, but for those that the server also says.
 
 import { createInstance } from 'i18next';
+import { codeErrorText, meansNoCode } from '../../functions/domain/codeErrors';
 import en from './locales/en.json';
 
 const i18n = createInstance();
@@ -19,4 +20,7 @@ const fixed = {};
 export const t = (key, params) => (params ? i18n.t(key, params) : (fixed[key] ??= i18n.t(key)));
 
 /** The sentence for a Refusal. Any other error gets a general one, never its own message. */
-export const errorText = ({ code, params }) => t([`errors.${code}`, 'errors.unexpected'], params);
+export function errorText(error) {
+  if (meansNoCode(error)) return t('welcome.orPassword', { cause: codeErrorText(error) });
+  return codeErrorText(error) ?? t([`errors.${error.code}`, 'errors.unexpected'], error.params);
+}

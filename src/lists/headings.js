@@ -1,6 +1,7 @@
 // The headings that people put over their columns, and the field that each stands for.
 
 const { CURRENCIES, FOREIGN_SIGN, currencyIn } = require('../../functions/domain/currencies');
+const { PLAIN_FIELDS } = require('../../functions/domain/giftFields');
 const { CEDI } = require('../../functions/domain/money');
 const { searchKey } = require('../../functions/domain/names');
 
@@ -58,6 +59,9 @@ const HEADINGS = {
   announce: ['announce(ment)?'],
   replaces: ['replaces'],
 };
+
+// Any other field of plain text is found by the heading that the CSV gives it.
+for (const { name, label } of PLAIN_FIELDS) HEADINGS[name] ??= [searchKey(label)];
 
 /** What a column can hold. Several columns can hold one field, as a first name and a surname do. */
 const COLUMN_FIELDS = Object.keys(HEADINGS);

@@ -43,6 +43,29 @@ function doubtOf(text, rest, last) {
 }
 
 /**
+ * Each member sends the list again with a line added, and the latest copy of a line stands. A line that
+ * has moved to another number, or changed its amount, is asked about.
+ * @param {Map<string, { draft: object, message: * }>} sent the numbered lines so far
+ */
+function settleRepeat(sent, draft, number, message) {
+  const { contributorName: name, amountPesewas: amount } = draft.typed;
+  const keys = [
+    [number, amount],
+    [null, amount],
+    [number, null],
+  ].map((parts) => [name, ...parts].map((part) => plain(`${part ?? ''}`)).join('|'));
+  const [same, ...alike] = keys.map((key) => sent.get(key));
+  const like = alike.find((each) => each && each.message !== message && !each.draft.skipped);
+  const doubt = (code, earlier) => ({ code, params: { line: earlier.draft.line } });
+  if (same && same.message !== message) {
+    same.draft.skipped = 'repeated-line';
+    if (same.draft.fault?.code === 'row-sent-before') draft.fault ??= same.draft.fault;
+  } else if (same) draft.fault ??= doubt('row-repeated', same);
+  else if (like) draft.fault ??= doubt('row-sent-before', like);
+  keys.forEach((key) => sent.set(key, { draft, message }));
+}
+
+/**
  * @param {import('./pasted').Passage[]} passages
  * @returns {import('./rows').Draft[]}
  */
@@ -61,15 +84,7 @@ function lineDrafts(passages) {
     const draft = { line, text, ...readLine(rest, listed) };
     draft.ticked ||= TICK.test(text);
     draft.fault = doubtOf(text, number === null ? rest : '', last) ?? draft.fault;
-    if (number === null || draft.skipped) return draft;
-
-    // Each member sends the list again with a line added. The latest copy is the one that stands.
-    const key = plain(`${number} ${draft.typed.contributorName} ${draft.typed.amountPesewas}`);
-    const earlier = sent.get(key);
-    if (earlier && earlier.message !== message) earlier.draft.skipped = 'repeated-line';
-    else if (earlier)
-      draft.fault ??= { code: 'row-repeated', params: { line: earlier.draft.line } };
-    sent.set(key, { draft, message });
+    if (number !== null && !draft.skipped) settleRepeat(sent, draft, number, message);
     return draft;
   });
 }

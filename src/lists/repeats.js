@@ -5,8 +5,9 @@ const { wordsOf } = require('../../functions/domain/search');
 const { keysHeldBy, sourcesOf } = require('../../functions/domain/sources');
 const { toDay } = require('../../functions/domain/time');
 
+/** A gift typed from a paper book keeps its leaf, so that typing the leaf again cannot double it. */
 const paperNumberOf = ({ provisionalNo, leaf }) =>
-  provisionalNo ?? (leaf == null ? null : String(leaf));
+  leaf == null ? (provisionalNo ?? null) : String(leaf);
 
 /** The same for two records of one person and one amount. */
 const likenessOf = (gift) =>
@@ -52,7 +53,7 @@ function findRepeats(rows, records) {
     return null;
   }
   const sure = rows.map(({ gift }) => gift && take(bySource(gift)));
-  // A phone's own unsynced gift is known by its number, and by nothing less.
+  // A row with a P- number is never matched by name and amount.
   return rows.map(
     ({ gift }, at) => sure[at] ?? (gift && !gift.provisionalNo ? take(byLikeness(gift)) : null),
   );

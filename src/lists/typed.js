@@ -1,13 +1,14 @@
 // One row's text, field by field, as a gift. The Record form's own readers judge each value.
 
 const { currencyIn, withoutSign } = require('../../functions/domain/currencies');
-const { GIFT_FIELDS } = require('../../functions/domain/giftFields');
+const { GIFT_FIELDS, PLAIN_FIELDS } = require('../../functions/domain/giftFields');
 const { CEDI } = require('../../functions/domain/money');
 const {
   readProvisionalNumber,
   readReceiptNumber,
 } = require('../../functions/domain/receiptNumbers');
 const { Refusal, ensure } = require('../../functions/domain/refusal');
+const { isSlipNumber } = require('../../functions/domain/sources');
 const { cleanText } = require('../../functions/domain/text');
 const { POWER_OF_TEN, hasThousandsPoints, inFullDigits } = require('./amounts');
 const { readListDay } = require('./days');
@@ -32,6 +33,14 @@ const ANNOUNCE = Object.entries({
   name_only: /^name(?: only)?$/,
   none: /^(?:none|no|n|false|nothing|anonymous|private|(?:do not|don t|not) announced?)$/,
 });
+
+// A list with no column for it says so in a remark.
+const PRIVATE_NOTE =
+  /\b(?:anonymous(?:ly)?|private(?:ly)?|(?:do not|dont|don t|not(?: to be)?) announced?)\b/;
+const wishIn = (note) =>
+  (PRIVATE_NOTE.test(plain(note)) && 'none') ||
+  (/\bname only\b/i.test(note) && 'name_only') ||
+  null;
 
 const readFigures = (read) => (text) => {
   ensure(!/^\D{0,12}[-−–]\D{0,12}\d|^\(.*\d\)$|\d-$/.test(text), 'amount-negative', { text });
@@ -110,7 +119,7 @@ function giftOf(text, read, today) {
   const { kind, amountPesewas, foreignCurrency, foreignAmount } = moneyOf(text, read);
   const method = kind === 'cedis' ? read('method', readMethod) : null;
   const ownNumber = ownNumberIn(text.receipt);
-  const isProvisional = ownNumber?.startsWith('P-');
+  const isProvisional = isSlipNumber(ownNumber);
   return {
     contributorName,
     kind,
@@ -119,21 +128,19 @@ function giftOf(text, read, today) {
     foreignAmount,
     contributorPhone: read('contributorPhone', readPhone),
     givenOn: read('givenOn', (day) => readListDay(day, today)),
-    from: read('from'),
-    givenTo: read('givenTo'),
+    ...Object.fromEntries(PLAIN_FIELDS.map(({ name }) => [name, read(name)])),
     method,
     reference: read('reference', (reference) => {
       ensure(kind === 'cedis' && method !== 'cash', 'reference-for-cash');
       return readReference(reference);
     }),
-    note: read('note'),
     item: read('item'),
     // A receipt whose number is only figures is a leaf of a paper book.
     leaf: read('leaf', readLeaf) ?? (LEAF.test(text.receipt) ? readLeaf(text.receipt) : null),
     provisionalNo: isProvisional ? ownNumber : null,
     receiptNo: isProvisional ? null : ownNumber,
     collectorName: read('collector', FORM.from),
-    announce: read('announce', readAnnounce),
+    announce: read('announce', readAnnounce) ?? read('note', wishIn),
     replaces: read('replaces', readReplaces),
   };
 }

@@ -1,10 +1,11 @@
 // Starts the app, and decides what may be drawn: nothing of the books shows while they are locked.
 
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
+import { useOnceTrue } from '../hooks/useOnceTrue';
 import UnlockScreen from '../screens/auth/UnlockScreen';
 import { keepRunning } from '../store/running';
 import { selectCovered } from '../store/session/lock';
@@ -16,8 +17,7 @@ import { MAIN_SCREENS, NEW_USER_SCREENS, SIGN_IN_SCREENS } from './screens';
 /** Hides its children, dialogs included, without unmounting them: a half-typed entry survives. */
 function LockGate({ children }) {
   const covered = useSelector(selectCovered);
-  const [opened, setOpened] = useState(!covered);
-  if (!covered && !opened) setOpened(true);
+  const opened = useOnceTrue(!covered);
   return (
     <>
       <View

@@ -3,11 +3,11 @@
 import { ensure } from '../../functions/domain/refusal';
 import { linkChanged, selectOnline } from './phone/slice';
 import { signOut } from './session/signOut';
-import { selectProfile, selectToken, selectUid } from './session/slice';
+import { selectProfile, selectSignInKey, selectUid } from './session/slice';
 import { refreshWanted } from './sync/slice';
 
 /** Epochs start again at each sign-out, so they alone do not tell a user's sign-ins apart. */
-const selectSignIn = (state) => `${selectToken(state)} ${selectProfile(state)?.sessionId}`;
+const selectSignIn = (state) => `${selectSignInKey(state)} ${selectProfile(state)?.sessionId}`;
 
 /** Runs `request(services, uid)`. */
 export const online = (request) => async (dispatch, getState, services) => {

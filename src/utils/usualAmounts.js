@@ -3,8 +3,9 @@
 // What is offered until an event has amounts of its own.
 const COMMON = [5000, 10000, 2000, 20000];
 
-/** The four commonest cedi amounts among these gifts, smallest first. One gift is not a habit. */
+/** The four commonest cedi amounts among these gifts, smallest first. */
 export function usualAmounts(gifts) {
+  // An amount needs two gifts to displace one of the common ones.
   const counts = new Map(COMMON.map((pesewas) => [pesewas, 1.5]));
   for (const { amountPesewas } of gifts) {
     if (amountPesewas) counts.set(amountPesewas, (counts.get(amountPesewas) ?? 0) + 1);

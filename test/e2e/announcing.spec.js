@@ -104,11 +104,11 @@ test('an announcer finds a dignitary, reads for one recipient, and marks all up 
   await look(phone, 'announce-dignitary');
 
   await phone.tap('More for Yaa Darko');
-  await look(phone, 'announce-menu', '3 gifts');
+  await look(phone, 'announce-menu', '3 contributions');
   await phone.tap(/^Mark all up to here/);
   await lists(phone, 'Esi');
   await phone.choose('Already read');
-  await look(phone, 'announce-read-together', 'Announced: 3 gifts', chief);
+  await look(phone, 'announce-read-together', 'Announced: 3 contributions', chief);
   await phone.tap('Undo');
   await phone.sees('To read (4)', 'None read yet');
 });

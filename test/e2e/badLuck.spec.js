@@ -81,7 +81,7 @@ test('an action that keeps failing shows its cause and holds up no gift', async 
   await look(phone, 'queue-failing', 'Drummers · GHS 150.00', /server has a fault/);
   await phone.page.unrouteAll();
   await phone.tap('Send now');
-  await phone.sees('Everything is sent');
+  await phone.sees('Everything is synced');
   expect(await world.list('expenses', { eventId: funeral.eventId })).toHaveLength(1);
   expect(crashes.splice(0)).toEqual([expect.stringContaining('A call failed')]);
 });
@@ -106,7 +106,7 @@ test('an expense that the server refuses stays in sight, and the accounts leave 
     /does not allow that/,
   );
   await phone.tap('Dismiss');
-  await phone.sees('Everything is sent');
+  await phone.sees('Everything is synced');
 });
 
 test('a refresh takes the event from someone who was removed, even with no listener', async ({
@@ -189,7 +189,7 @@ test('at 50 kbit/s a long list arrives page by page, never passes for whole, and
   await setSpeed(-1);
   await phone.page.unrouteAll();
   await phone.tap('Back', 'Refresh', 'Contributions');
-  await phone.sees('501 entries');
+  await phone.sees('501 contributions');
 });
 
 test('a new owner finds an open request, and 200 newer items hide no invitation', async ({

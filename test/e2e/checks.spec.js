@@ -106,9 +106,9 @@ test('Check 7: voiding', async ({ funeral, world, browser }) => {
   await expect(phone.id('total')).toHaveText('GHS 70.00');
   await phone.tap(/^Kofi Mensah/);
   await phone.putRight('Void');
-  await phone.giveReason('no', 'Void entry');
+  await phone.giveReason('no', 'Void contribution');
   await phone.sees('Use at least 5 characters.');
-  await phone.giveReason('wrong amount', 'Void entry');
+  await phone.giveReason('wrong amount', 'Void contribution');
   await phone.sees('VOID');
   await phone.back();
   await expect(phone.id('total')).toHaveText('GHS 20.00');
@@ -140,7 +140,7 @@ test('Check 8: closed event', async ({ funeral }) => {
   await expect(agent.button('Record')).toHaveCount(0);
   await agent.back();
   await agent.tab('Inbox');
-  await agent.tap(/^Sync conflict/);
+  await agent.tap(/^Conflict/);
   await expect(agent.id('conflict-sum')).toHaveText('GHS 50.00');
   await agent.sees('It arrived after the event was closed.');
 });
@@ -150,11 +150,11 @@ test('Check 9: search', async ({ funeral, world }) => {
   await world.record(funeral.eventId, funeral.agent, gifts);
   const phone = await funeral.open();
   await phone.tap('Contributions');
-  await phone.sees('30 entries', 'GHS 1,500.00');
+  await phone.sees('30 contributions', 'GHS 1,500.00');
   await phone.fill({ Search: 'nobody' });
   await phone.sees('No matches');
   await phone.fill({ Search: `AMA-${YEAR}-00017` });
-  await phone.sees('1 entry');
+  await phone.sees('1 contribution');
   await phone.id('entry').click();
   expect(await phone.receiptNumber()).toBe(`AMA-${YEAR}-00017`);
   await phone.sees('Giver 17');

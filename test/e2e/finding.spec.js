@@ -27,7 +27,7 @@ test('six rows tell namesakes apart, sort, name their filters and forgive spelli
       .poll(async () => (await phone.rows('entry')).slice(0, texts.length))
       .toEqual(texts.map(expect.stringContaining));
   await phone.tap('Contributions');
-  await phone.sees('7 entries');
+  await phone.sees('7 contributions');
   await startsWith('Wenchi · to Widow · Cash', 'Keta · Mobile money');
   await look(phone, 'contributions-namesakes');
   await expect(phone.button(/^Kwadwo Badu/)).toBeInViewport({ ratio: 1 });
@@ -44,7 +44,7 @@ test('six rows tell namesakes apart, sort, name their filters and forgive spelli
   ]) {
     await phone.fill({ Search: typed });
     await startsWith(found);
-    await phone.sees('1 entry');
+    await phone.sees('1 contribution');
   }
   await phone.fill({ Search: 'Kwasi' });
   await look(phone, 'contributions-nobody', 'No matches');
@@ -53,16 +53,16 @@ test('six rows tell namesakes apart, sort, name their filters and forgive spelli
   await phone.tap('Filters');
   await phone.choose('Name');
   await look(phone, 'contributions-sorting');
-  await phone.confirm('Show 7 entries');
+  await phone.confirm('Show 7 contributions');
   await startsWith('Afua', 'Ben', 'Kofi');
   await phone.tap('Filters');
   await phone.choose('Amount');
   await phone.choose('Cash');
-  await phone.confirm('Show 6 entries');
+  await phone.confirm('Show 6 contributions');
   await startsWith(LONG_NAME);
   await look(phone, 'contributions-named-filters', 'Method: Cash', 'Largest first');
   await phone.tap('Remove Method: Cash');
-  await phone.sees('7 entries');
+  await phone.sees('7 contributions');
 });
 
 test('across events a person has one card with all they gave, however many gifts, and a void shows at once', async ({
@@ -94,7 +94,7 @@ test('across events a person has one card with all they gave, however many gifts
 
   await phone.tap(/^Memorial of Esi.*GHS 70.00/);
   await phone.putRight('Void');
-  await phone.giveReason('Entered twice', 'Void entry');
+  await phone.giveReason('Entered twice', 'Void contribution');
   await phone.sees('VOID');
   await phone.back();
   await expect(inAll('Wenchi')).toHaveText('GHS 50.00');

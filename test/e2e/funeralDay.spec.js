@@ -90,7 +90,7 @@ test('Funeral day: an organiser, two agents and an announcer reach the right boo
     await enter(phone, gift);
     await phone.receiptNumber();
     if (gift.fate === 'voided') {
-      await phone.tap('A mistake?', /^Report a mistake/);
+      await phone.tap('A mistake?', /^Ask for a void/);
       await phone.giveReason('wrong amount', 'Send request');
       await organiser.tap(new RegExp(`^${gift.name}`), 'Grant void');
       await organiser.back();
@@ -115,9 +115,9 @@ test('Funeral day: an organiser, two agents and an announcer reach the right boo
 
   await organiser.tap(/^2 conflicts/, 'Reopen event');
   await organiser.button('Admit', organiser.card('entry', late[0].name)).click();
-  await organiser.sees('1 entry outside the total');
+  await organiser.sees('1 contribution outside the total');
   await organiser.tap('Void');
-  await organiser.giveReason('Money returned', 'Void entry');
+  await organiser.giveReason('Money returned', 'Void contribution');
   await organiser.back();
   await expect(organiser.id('attention')).toHaveCount(0);
   await closeEvent(organiser);
@@ -232,7 +232,7 @@ test('Accounts meeting: the dashboard, accounts, CSV and statement agree to the 
 
   await organiser.tap('Thank-you SMS');
   await organiser.choose(/^With a blessing/);
-  await organiser.tap(`Send to ${atTheEnd.thankYouMessages} givers`);
+  await organiser.tap(`Send to ${atTheEnd.thankYouMessages} contributors`);
   await expect(organiser.id('thanked')).toHaveText('3 of 3');
   expect(await world.list('smsLogs', { eventId, purpose: 'thanks', status: 'sent' })).toHaveLength(
     atTheEnd.thankYouMessages,

@@ -57,7 +57,7 @@ test('Levies: people are added, pay in part with no signal, and a void takes it 
   await phone.tap(/^Abena/);
   await look(phone, 'levies-person', /AMA-\d{4}-00001/);
   await phone.tap(/^Paid GHS 500/, 'Void or correct', /^Void(?! (and|or) )/);
-  await phone.giveReason('She has not paid', 'Void entry');
+  await phone.giveReason('She has not paid', 'Void contribution');
   await phone.sees('VOID');
   await phone.back();
   await showsFigures(phone, { paid: 'GHS 200.00', owing: 'GHS 1,300.00' });

@@ -80,7 +80,7 @@ test("Occasions: the one-week's cash pays for the funeral's coffin, and a team s
   const { Expenses } = await readSheets(await shareAccounts(phone, 'Excel workbook'));
   expect(columnOf(Expenses, 'Occasion')).toEqual([FUNERAL]);
 
-  await phone.tap('Thank-you SMS', 'Send to 1 giver');
+  await phone.tap('Thank-you SMS', 'Send to 1 contributor');
   await expect(phone.id('thanked')).toHaveText('1 of 1');
   const thanksIn = (eventId) =>
     world.list('smsLogs', { eventId, purpose: 'thanks', status: 'sent' });

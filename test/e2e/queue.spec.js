@@ -108,7 +108,7 @@ test('sign-out warns, keeps the queue for its owner, and shows the next user not
   await world.record(funeral.eventId, funeral.agent, [{ contributorName: 'Yaa Darko' }]);
   const phone = await funeral.open(funeral.agent);
   await phone.tap('Contributions');
-  await phone.sees('1 entry');
+  await phone.sees('1 contribution');
   await phone.back();
   await phone.recordOffline(['Kofi Mensah', '50']);
   await phone.back();
@@ -143,7 +143,10 @@ test('an entry whose event is gone stays on the phone until it is shared and dis
   await phone.setSignal(true);
   await phone.tap('Back to events');
   await phone.tab('Inbox');
-  await phone.sees('1 entry of GHS 50.00 is only on this phone', 'This event no longer exists.');
+  await phone.sees(
+    '1 contribution of GHS 50.00 is only on this phone',
+    'This event no longer exists.',
+  );
   await phone.tap('Share as CSV');
   expect(csvRows((await phone.sharedFile()).bytes)).toMatchObject([{ Contributor: 'Kofi Mensah' }]);
   await phone.tap('Dismiss');
@@ -171,7 +174,7 @@ test('leaving with unsynced entries sets a reminder that names nobody', async ({
   const phone = await funeral.open();
   await phone.recordOffline(['Kofi Mensah', '50']);
   await phone.setShown(false);
-  const body = '1 entry is not synced. Open Nkae where there is signal.';
+  const body = '1 record is not synced. Open Nkae where there is signal.';
   await expect.poll(() => phone.desk('notifications')).toMatchObject([{ title: 'Nkae', body }]);
   await phone.setShown(true);
   await expect.poll(() => phone.desk('notifications')).toEqual([]);

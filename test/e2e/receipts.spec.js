@@ -60,7 +60,7 @@ test('a provisional slip prints and reprints offline, and its QR verifies after 
   await phone.tap(/^Kofi Mensah/, 'Print to POS');
   const { text, link } = await printedSlip(phone);
   expect(text.replace(/\n/g, '')).toMatch(
-    /PROVISIONAL.*Your gift is recorded.*type its number at.*\/verify/,
+    /PROVISIONAL.*Your contribution is recorded.*type its number at.*\/verify/,
   );
   expect(await publicPage(browser, link)).toContain('Not received yet');
   await phone.tap('Reprint');
@@ -121,7 +121,7 @@ test('the list filters and sums, works offline, follows voids, and exports whole
   ]);
   const phone = await funeral.open();
   await phone.tap('Contributions');
-  await phone.sees('3 entries', 'GHS 269.99');
+  await phone.sees('3 contributions', 'GHS 269.99');
 
   await phone.setSignal(false);
   for (const [typed, name] of [
@@ -136,7 +136,7 @@ test('the list filters and sums, works offline, follows voids, and exports whole
   await phone.fill({ Search: '' });
   await phone.tap('Filters');
   await phone.choose('Akua Frimpong');
-  await phone.confirm('Show 2 entries');
+  await phone.confirm('Show 2 contributions');
   await expect(phone.id('list-sum')).toHaveText('GHS 250.00');
   await phone.tap('Export CSV');
   await phone.sees(/There is no signal/);
@@ -155,7 +155,7 @@ test('the list filters and sums, works offline, follows voids, and exports whole
 
   const own = await funeral.open(agent);
   await own.tap('Contributions');
-  await own.sees('2 entries');
+  await own.sees('2 contributions');
 });
 
 test('search across events finds what one giver gave, within what the user may read', async ({

@@ -134,8 +134,8 @@ test('screens of recording', async ({ newPhone, world }) => {
   await visit('delete', `${FUNCTIONS_URL}/deleteMyAccount`, 'Send code');
 
   await phone.tap('Void or correct', /^Void(?! (and|or) )/);
-  await look(phone, 'receipt-void-reason', 'Void this entry?');
-  await phone.giveReason('wrong amount', 'Void entry');
+  await look(phone, 'receipt-void-reason', 'Void this contribution?');
+  await phone.giveReason('wrong amount', 'Void contribution');
   await phone.sees(/^Void notice from/);
   await scrollTo(phone.id('receipt'));
   await look(phone, 'receipt-void', 'VOID');
@@ -171,10 +171,10 @@ test('screens of running the event', async ({ newPhone, world }) => {
   await phone.back();
   await phone.openEvent();
   await phone.tap('Contributions');
-  await look(phone, 'contributions', '47 entries');
+  await look(phone, 'contributions', '47 contributions');
   await phone.tap('Filters');
-  await look(phone, 'contributions-filters', 'Show 47 entries');
-  await phone.confirm('Show 47 entries');
+  await look(phone, 'contributions-filters', 'Show 47 contributions');
+  await phone.confirm('Show 47 contributions');
   await phone.back();
   await phone.tap('Announce');
   await phone.button('Announced').first().click();
@@ -241,7 +241,7 @@ test('screens with the longest names, the largest amounts and no signal', async 
   await look(phone, 'long-dashboard', '1 not synced');
   await phone.setSignal(true);
   for (const [tile, words] of [
-    ['Contributions', '13 entries'],
+    ['Contributions', '13 contributions'],
     ['Announce', /^To read/],
   ]) {
     await phone.tap(tile);

@@ -91,7 +91,7 @@ test('an agent asks for a void offline, and the organiser grants it from the inb
   newPhone,
 }) => {
   const giver = anyPhone();
-  await mistypeAndCorrect(await funeral.open(funeral.agent), giver, 'Report and re-enter');
+  await mistypeAndCorrect(await funeral.open(funeral.agent), giver, 'Ask for a correction');
   const organiser = await newPhone(funeral.organiser);
   await organiser.tab('Inbox');
   await organiser.sees(/One zero too many/, 'GHS 500.00 → GHS 50.00');
@@ -176,7 +176,7 @@ test('a double tap on Admit admits one conflict', async ({ funeral, world }) => 
   await phone.button('Admit').first().dblclick({ delay: 60 });
   const statuses = async () => (await funeral.entries()).map(({ status }) => status).sort();
   await expect.poll(statuses).toEqual(['conflict', 'recorded']);
-  await phone.sees('1 entry outside the total');
+  await phone.sees('1 contribution outside the total');
 });
 
 test('a message goes when it stops being true', async ({ funeral, world }) => {
@@ -200,7 +200,7 @@ test('a message goes when it stops being true', async ({ funeral, world }) => {
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
 
   await phone.tap('Back', 'Contributions');
-  await phone.sees('1 entry');
+  await phone.sees('1 contribution');
   await phone.setSignal(false);
   await phone.tap('Export CSV');
   await phone.sees(/There is no signal/);

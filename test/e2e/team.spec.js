@@ -17,7 +17,7 @@ test('a removed member sees their conflicts, and the organiser admits one and vo
   await agent.setSignal(true);
   await agent.tap('Back to events');
   await agent.tab('Inbox');
-  await agent.tap(/^Sync conflict/);
+  await agent.tap(/^Conflict/);
   await expect(agent.id('conflict-sum')).toHaveText('GHS 70.00');
   await expect(agent.button(/Admit|Void/)).toHaveCount(0);
 
@@ -25,7 +25,7 @@ test('a removed member sees their conflicts, and the organiser admits one and vo
   await organiser.button('Admit', organiser.card('entry', 'Kofi Mensah')).click();
   await expect(organiser.id('conflict-sum')).toHaveText('GHS 20.00');
   await organiser.tap('Void');
-  await organiser.giveReason('Money returned', 'Void entry');
+  await organiser.giveReason('Money returned', 'Void contribution');
   await agent.sees('No conflicts');
   await organiser.back();
   await expect(organiser.id('total')).toHaveText('GHS 50.00');
@@ -82,7 +82,7 @@ test('a demoted organiser loses the copy of the books, and can leave', async ({
   const phone = await funeral.open(agent);
   const stored = () => phone.page.evaluate(() => JSON.stringify(localStorage));
   await phone.tap('Contributions');
-  await phone.sees('1 entry');
+  await phone.sees('1 contribution');
   await expect.poll(stored).toContain('302123456');
 
   await setRole('Agent');

@@ -159,10 +159,10 @@ test("Trust: an organiser voids all of a former member's filings, and stops any 
 
   await former.setSignal(true);
   await former.tap(/1 needs a look/);
-  await look(former, 'queue-stopped', '1 entry of GHS 20.00 is only on this phone');
+  await look(former, 'queue-stopped', '1 contribution of GHS 20.00 is only on this phone');
   await former.tap('Dismiss');
   await former.confirm('Remove');
-  await former.sees('Everything is sent');
+  await former.sees('Everything is synced');
   expect(await funeral.entries()).toMatchObject(Array(3).fill({ status: 'void' }));
 });
 

@@ -24,6 +24,6 @@ test('Trust: a message that will be tried again says so', async ({ funeral, worl
   await expect(phone.id('sms')).toBeInViewport({ ratio: 1 });
   await look(phone, 'receipt-sms-waiting', NEXT_TRY);
   await phone.back(2);
-  await phone.tap('Accounts', 'Thank-you SMS', 'Send to 1 giver');
+  await phone.tap('Accounts', 'Thank-you SMS', 'Send to 1 contributor');
   await look(phone, 'accounts-thanks-waiting', /1 message is waiting/, 'Try again now');
 });

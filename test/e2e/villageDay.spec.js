@@ -98,7 +98,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await record(akua, 'Efua Quaye', '300', 'Mobile money');
   await record(akua, 'Ejisu Traders', 'A goat', 'In kind');
   await announce(akua, 'Dora Nyarko', 'Kofi Mensah');
-  await correct(akua, 'Dora Nyarko', ['A mistake?', 'Report and re-enter'], '50');
+  await correct(akua, 'Dora Nyarko', ['A mistake?', 'Ask for a correction'], '50');
 
   await record(kwame, 'Grace Ofori', '120');
   await record(kwame, 'Shy Uncle', '60', 'No announcement');
@@ -171,7 +171,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await look(yaw, 'village-queue', 'Correction', /There is no signal/);
 
   for (const phone of phones) await phone.setSignal(true);
-  await look(yaw, 'empty-queue', 'Everything is sent');
+  await look(yaw, 'empty-queue', 'Everything is synced');
   await yaw.back();
   await expectFigures(yaw, { total: 'GHS 1,395.00' });
   await yaw.tap('1 request to answer');
@@ -189,7 +189,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
     [kwame, 'GHS 280.00'],
   ]) {
     await expectFigures(agent, { total: 'GHS 885.00' });
-    await look(agent, 'village-private', 'and 1 private gift');
+    await look(agent, 'village-private', 'and 1 private contribution');
     await expect(agent.text(/not (yet )?synced/)).toHaveCount(0);
     await agent.tap('My collections');
     await expectFigures(agent, { held });

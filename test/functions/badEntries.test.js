@@ -91,6 +91,8 @@ sceneTest(
     expect(await entry(contributionId)).toMatchObject({
       status: 'conflict',
       conflictReason: 'set-aside',
+      // By these a later entry of the same gift finds it.
+      searchTerms: [`P-${contributionId.slice(0, 8).toUpperCase()}`],
     });
     expect((await expectSoundBooks(world, eventId)).event.summary).toMatchObject({
       totalPesewas: 30000,

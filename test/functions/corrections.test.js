@@ -206,7 +206,10 @@ giftTest(
 
 describe('a correction that the server had to set aside', () => {
   async function setAside({ world }, record) {
-    const mend = breakWrites(world, (_, { searchTerms }) => searchTerms);
+    const mend = breakWrites(
+      world,
+      (_, fields) => fields.searchTerms && fields.conflictReason !== 'set-aside',
+    );
     const id = await record();
     mend();
     expect(world.faults.splice(0)).toHaveLength(1);
@@ -241,4 +244,14 @@ describe('a correction that the server had to set aside', () => {
       doubles: [],
     });
   });
+});
+
+sceneTest('a late correction does not undo the privacy that another gave', async (scene) => {
+  const { organiser, as, record, entry } = scene;
+  const [replacesId] = await record([{}]);
+  const correction = { replacesId, correctionReason: 'wrong name' };
+  const [contributionId] = await record([{ ...correction, announce: 'none' }], organiser);
+  const [late] = await record([correction]);
+  await as(organiser, 'answerVoidRequest', { contributionId, grant: true });
+  expect(await entry(late)).toMatchObject({ status: 'recorded', announce: 'none' });
 });

@@ -128,6 +128,6 @@ sceneTest('the web page says why it sent no code', async ({ world, agent: { phon
   }
   for (const cap of ['codesPerPhone', 'codesPerAddress']) {
     world.setCaps({ [cap]: 0 });
-    expect(await ask({})).toContain('Try again in an hour');
+    expect(await ask({})).toMatch(/Ask again in \d+ min/);
   }
 });

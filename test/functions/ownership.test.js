@@ -10,7 +10,7 @@ async function expectReceiptsVerify({ world, eventId }, count) {
   expect(await world.list('contributions', { eventId })).toHaveLength(count);
   for (const { receiptNo, verifyCode } of (await expectSoundBooks(world, eventId)).entries) {
     const { html } = await world.page('verify', { query: { no: receiptNo, code: verifyCode } });
-    expect(html).toContain('This gift is in the books.');
+    expect(html).toContain('This contribution is in the books.');
   }
 }
 

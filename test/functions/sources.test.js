@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 import { provisionalNumber } from '../../functions/domain/entry';
-import { expectSoundBooks, sceneTest } from '../support/server';
+import { expectSoundBooks, outcomeOf, sceneTest } from '../support/server';
 
 const reason = 'wrong name';
 const [COUNTS, REPEAT] = ['recorded', 'same-source'];
@@ -146,5 +146,23 @@ sceneTest(
     await expectShown(late, /Waiting for the organiser/);
     await as(organiser, 'voidContribution', { contributionId, reason });
     await expectShown(late, /cancelled/);
+  },
+);
+
+sceneTest(
+  'a conflict of another cause is admitted beside its twin only knowingly',
+  async (scene) => {
+    const { organiser, as, record } = scene;
+    const [first] = await record([TRANSFER]);
+    await as(organiser, 'voidContribution', { contributionId: first, reason });
+    const [twinId] = await record([TRANSFER], organiser);
+    const [contributionId] = await record([correcting(first, TRANSFER)]);
+    expect(await verdictsOf(scene, [contributionId])).toEqual(['already-void']);
+    expect(await outcomeOf(as(organiser, 'admitContribution', { contributionId }))).toBe(
+      'twin-stands',
+    );
+    expect(await countOf(scene)).toBe(1);
+    await as(organiser, 'admitContribution', { contributionId, twinId });
+    expect(await countOf(scene)).toBe(2);
   },
 );

@@ -5,8 +5,12 @@ import { QUERIES } from '../../src/services/queries';
 import { isServed } from '../support/indexes';
 import { outcomeOf, sceneTest } from '../support/server';
 
-test.each(Object.keys(QUERIES))('the app’s query for %s has its index', (name) => {
-  const { path, where = [], orderBy } = QUERIES[name]({ uid: 'user', eventId: 'event' });
+const APP_QUERIES = Object.entries(QUERIES)
+  .map(([name, query]) => [name, query({ uid: 'user', eventId: 'event' })])
+  // A single document needs no index.
+  .filter(([, { where }]) => where);
+
+test.each(APP_QUERIES)('the app’s query for %s has its index', (name, { path, where, orderBy }) => {
   const isExact = ([, operator]) => ['==', 'array-contains'].includes(operator);
   const fieldsWith = (wanted) =>
     where.filter(([, operator]) => operator === wanted).map(([field]) => field);

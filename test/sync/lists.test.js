@@ -45,7 +45,7 @@ async function bringIn(phone, eventId, text, { fault, ...choices } = {}) {
     collectorId: phone.person.uid,
     method: 'cash',
   };
-  return phone.run(importList(eventId, gifts, { ...usual, ...choices }), fault);
+  return phone.run(importList(eventId, gifts, { ...usual, ...choices }, rows), fault);
 }
 
 /** With the organiser's phone as `desk`. `expectTotal` first lets these phones send everything. */
@@ -212,4 +212,48 @@ describe('a lost phone’s file', () => {
     await expectTotal(160000, [phone]);
     expect(desk.select(selectAttention, eventId).requests).toHaveLength(2);
   });
+});
+
+deskTest(
+  'like rows of two lists count each, and a list with lines added counts once',
+  async (scene) => {
+    const { eventId, organiser, agent, as, desk, phone, expectTotal } = scene;
+    await as(organiser, 'changeRole', { userId: agent.uid, role: 'organiser' });
+    await phone.open(eventId);
+    const bringEach = async (...lists) => {
+      for (const [at, each] of [desk, phone].entries())
+        await bringIn(each, eventId, ['Name,Amount,Town,Announce', ...lists[at]].join('\n'));
+    };
+    await bringEach(['Kofi Mensah,50,Accra', 'Anonymous,20'], ['Kofi Mensah,50,Kumasi']);
+    await bringEach(['Esi Badu,7', 'A friend,30'], ['Yaw Owusu,9', 'A friend,30']);
+    const shared = ['Ama Darko,100', 'Nana Boateng,1000,,private'];
+    await bringEach(shared, [...shared, 'Kojo Antwi,3']);
+    expect(await expectTotal(129_900, [phone])).toHaveLength(10);
+  },
+);
+
+deskTest(
+  'a list keeps its privacy as pledges, and one spelling for a new recipient',
+  async (scene) => {
+    const { world, eventId, desk, expectTotal } = scene;
+    await bringIn(desk, eventId, 'Name,Amount,Announce\nNana Boateng,5000,private', {
+      as: 'pledge',
+    });
+    await bringIn(desk, eventId, 'Name,Amount,Given to\nKofi,5,The Widow\nEsi,6,The widow');
+    expect((await expectTotal(1100)).map(({ givenTo }) => givenTo)).toEqual([
+      'The Widow',
+      'The Widow',
+    ]);
+    expect(await world.list('pledges')).toMatchObject([{ announce: 'none' }]);
+  },
+);
+
+deskTest('a leaf in a lost phone’s file is not counted again when it is retyped', async (scene) => {
+  const { eventId, agent, desk, phone, expectTotal } = scene;
+  await phone.record(eventId, { paperNo: '12' });
+  await phone.run(exportUnsynced(eventId, agent.uid));
+  await bringIn(desk, eventId, phone.shared.pop().text);
+  await desk.record(eventId, { paperNo: '12' });
+  expect(await expectTotal(5000)).toHaveLength(2);
+  expect(await expectTotal(5000, [phone])).toHaveLength(3);
 });

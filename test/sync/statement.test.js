@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { createEvent } from '../../src/store/events/operations';
 import { linkChanged } from '../../src/store/phone/slice';
+import { saveItems } from '../../src/store/queue/operations';
 import { start } from '../../src/store/session/start';
 import { exportStatement } from '../../src/store/sharing/accounts';
 import { NO_SIGNAL, keysWith, phoneTest, saveExpense } from './scene';
@@ -50,4 +51,16 @@ phoneTest('a part of the book does not pass even for a draft', async (scene) => 
   keysWith(phone, `books/${eventId}#`).forEach((key) => phone.disk.stored.delete(key));
   await phone.restart();
   expect(await phone.run(exportStatement({ eventId }), NO_SIGNAL)).toBe('books-incomplete');
+});
+
+phoneTest('an entry that the server refused makes it a draft', async (scene) => {
+  const { eventId, organiser, phoneOf } = scene;
+  const phone = await phoneOf(organiser);
+  await phone.record(eventId);
+  const [item] = phone.queue();
+  await phone.dispatch(saveItems(organiser.uid, [{ ...item, data: { ...item.data, extra: 1 } }]));
+  await phone.syncFully();
+  expect(phone.queue()).toMatchObject([{ refusal: { code: 'entry-refused' } }]);
+  await phone.run(exportStatement({ eventId }));
+  expectStatement(phone, true, '50.00');
 });

@@ -5,7 +5,7 @@ import { parse } from 'papaparse';
 import { GIFT_FIELDS } from '../../functions/domain/giftFields';
 import { describeReceipt } from '../../functions/domain/receipt';
 import { readArrival } from '../../functions/src/entries/arrival';
-import { ledgerCsv } from '../../src/documents/csv';
+import { entriesCsv } from '../../src/documents/csv';
 import { receiptHtml } from '../../src/documents/receiptHtml';
 import { MORNING, PUBLIC_URL, anEntry, anEvent, foreign, inKind } from '../support/books';
 import { readStatement } from './readStatement';
@@ -62,7 +62,7 @@ test.each([
 
 test('the CSV lists a malformed entry as far as it can be read', () => {
   const sent = { note: {}, contributorPhone: 7, amountPesewas: 'x', createdAt: 1e18 };
-  const [row] = parse(ledgerCsv(event, [keptAsConflict(sent)]), { header: true }).data;
+  const [row] = parse(entriesCsv(event, [keptAsConflict(sent)]), { header: true }).data;
   expect(row).toMatchObject({
     Contributor: 'Kofi Mensah',
     Date: '2027-01-07',
@@ -92,7 +92,7 @@ test('whatever was sent, what is kept makes a receipt, a CSV and a statement', (
       const entry = keptAsConflict({ ...gift, ...fault });
       for (const text of [
         receiptHtml(describeReceipt({ entry, event, publicUrl: PUBLIC_URL })),
-        ledgerCsv(event, [entry]),
+        entriesCsv(event, [entry]),
         readStatement({ entries: [entry] }).html,
       ]) {
         expect(text).toContain('P-ABCDEF12');

@@ -83,12 +83,12 @@ describe('the figures', () => {
         'Also in hand: GBP 100.00.',
         'GHS 30.00 of the handovers is not yet confirmed.',
         'GHS 1.00 of the handovers is disputed.',
-        'Gifts that count until an organiser answers a request: 1.',
+        'Contributions that count until an organiser answers a request: 1.',
         'Conflicts are outside the other figures.',
         'Made 7 Jan 2027, 18:00.',
         'It has what other phones had sent by 7 Jan 2027, 09:00.',
       ],
-      unsyncedTitle: 'Gifts only on this phone: 4',
+      unsyncedTitle: 'Only on this phone: 4',
     });
   });
 
@@ -123,7 +123,7 @@ describe('the figures', () => {
         ['Handed over', 'GHS 0.00'],
       ],
       inHand: ['Cash in hand', 'GHS 0.00'],
-      unsyncedTitle: 'Gifts only on this phone: none',
+      unsyncedTitle: 'Only on this phone: none',
     });
   });
 
@@ -182,7 +182,7 @@ describe.each([58, 80])('on %i mm paper', (paperMm) => {
         ...closing.lines.flat(),
         'Cash in hand GHS 339.00',
         ...closing.notes,
-        'Gifts only on this phone: 4',
+        'Only on this phone: 4',
         'P-C0FFEE01 GHS 50.00 Kofi Mensah, for AMA-2027-00001, correction not yet granted',
         'P-0000000A GHS 70.00 Kofi Edem, to Widow',
         'P-0000000B GHS 45.00 Kofi Mensah, Mobile money',
@@ -261,7 +261,7 @@ describe('the page', () => {
       ...closing.lines.map((line) => line.join(' | ')),
       'Cash in hand | GHS 339.00',
       ...closing.notes,
-      'Gifts only on this phone: 4',
+      'Only on this phone: 4',
       'P-C0FFEE01 | Kofi Mensah, for AMA-2027-00001, correction not yet granted | GHS 50.00',
       'P-0000000A | Kɔfi Ɛdem, to Widow | GHS 70.00',
       'P-0000000B | Kofi Mensah, Mobile money | GHS 45.00',

@@ -1,12 +1,15 @@
 // The ledger's CSV, read back with a CSV parser.
 
 import { parse } from 'papaparse';
-import { ledgerCsv } from '../../src/documents/csv';
+import { entriesCsv } from '../../src/documents/csv';
 import story from '../cases/funeral-day.json';
 import { MORNING, anEntry, anEvent, foreign, funeralDay, inKind, voided } from '../support/books';
 
 function read(entries, event = anEvent()) {
-  const { data, errors } = parse(ledgerCsv(event, entries), { header: true, skipEmptyLines: true });
+  const { data, errors } = parse(entriesCsv(event, entries), {
+    header: true,
+    skipEmptyLines: true,
+  });
   expect(errors).toEqual([]);
   return data;
 }
@@ -62,7 +65,7 @@ describe('the funeral day', () => {
 });
 
 test('an empty ledger is the byte order mark and the headers', () => {
-  expect(ledgerCsv(anEvent(), [])).toMatch(/^\ufeff"Receipt","Status",[^\n]+\s*$/);
+  expect(entriesCsv(anEvent(), [])).toMatch(/^\ufeff"Receipt","Status",[^\n]+\s*$/);
 });
 
 test('conflicts and proposed entries are listed and not counted, and an unsynced one counts', () => {
@@ -162,6 +165,6 @@ describe('typed text', () => {
   });
 
   test('a semicolon cannot start a new cell', () => {
-    expect(ledgerCsv(anEvent(), [anEntry({ note: 'Ama;=A1' })])).toContain(',"Ama;=A1",');
+    expect(entriesCsv(anEvent(), [anEntry({ note: 'Ama;=A1' })])).toContain(',"Ama;=A1",');
   });
 });

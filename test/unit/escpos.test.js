@@ -73,7 +73,7 @@ describe.each([58, 80])('on %i mm paper', (paperMm) => {
     const slip = print(aReceipt({ receiptSeq: null }));
     expect(textsOf(slip)).not.toContain('Verification code');
     expect(textsOf(slip).join(' ')).toMatch(
-      /Your gift is recorded, and this is your receipt.*or type its number at nkae.example\/verify/,
+      /Your contribution is recorded, and this is your receipt.*or type its number at nkae.example\/verify/,
     );
     expect(blocksOf(slip)[0].qr).toMatch(/\/verify\?id=abcdef12-/);
   });

@@ -3,7 +3,7 @@
 import { spawnSync } from 'node:child_process';
 import { counts } from '../../functions/domain/entry';
 import { GIFT_FIELDS } from '../../functions/domain/giftFields';
-import { ledgerCsv } from '../../src/documents/csv';
+import { entriesCsv } from '../../src/documents/csv';
 import { openFile, openText, readRows, readTyped, totalsOf } from '../../src/lists';
 import expected from '../cases/gift-lists/expected.json';
 import { anEntry, anEvent, foreign, funeralDay, inKind } from '../support/books';
@@ -174,7 +174,7 @@ describe("Nkae's own CSV reads back", () => {
   const valuesOf = (gift) => Object.fromEntries(exported.map((name) => [name, gift[name] ?? null]));
 
   async function expectSameGifts(event, entries) {
-    const { rows } = await readCsv(ledgerCsv(event, entries));
+    const { rows } = await readCsv(entriesCsv(event, entries));
     expect(rows.map(({ gift, fault, skipped }) => fault ?? skipped ?? valuesOf(gift))).toEqual(
       entries.map((entry) => (counts(entry) ? valuesOf(entry) : 'not-counted')),
     );

@@ -96,7 +96,24 @@ describe('a whole list', () => {
       '[2/1, 09:00] A: 1. Kofi 200\n[2/1, 09:30] B: 1. Kofi 200\n2. Ama 50',
       '-repeated-line|Kofi 200|Ama 50',
     ],
+    [
+      '[2/1, 09:00] A: 1. Kofi 50\n2. Esi 100\n[2/1, 09:30] B: 1. Nana 500\n2. Kofi 50\n3. Esi 100',
+      'Kofi 50|Esi 100|Nana 500|!row-sent-before|!row-sent-before',
+    ],
+    [
+      '[2/1, 09:00] A: 1. Kofi 50\n[2/1, 09:30] B: 1. Kofi 70\n[2/1, 09:40] C: 1. Kofi 70',
+      'Kofi 50|-repeated-line|!row-sent-before',
+    ],
   ])('%j is %s', (text, reading) => expect(briefs(readText(text)).join('|')).toBe(reading));
+
+  test.each([
+    ['(anonymous)', 'none'],
+    ['- do not announce', 'none'],
+    ['(name only)', 'name_only'],
+    ['(old student)', null],
+  ])('a line that ends %j is announced as %s', (remark, announce) =>
+    expect(readText(`1. Kofi Mensah 500 ${remark}`).rows).toMatchObject([{ gift: { announce } }]),
+  );
 });
 
 describe('alerts', () => {

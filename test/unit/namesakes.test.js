@@ -4,7 +4,7 @@ import { parse } from 'papaparse';
 import { membersOf } from '../../functions/domain/event';
 import { collectionsOf } from '../../functions/domain/reckoning';
 import { describeClosing } from '../../src/documents/closingSlip';
-import { ledgerCsv } from '../../src/documents/csv';
+import { entriesCsv } from '../../src/documents/csv';
 import { MORNING, aBook, aReceipt, anEntry, anEvent } from '../support/books';
 import { readStatement } from './readStatement';
 
@@ -45,7 +45,7 @@ describe.each([
   });
 
   test('in the CSV', () => {
-    const { data } = parse(ledgerCsv(event, entries), { header: true, skipEmptyLines: true });
+    const { data } = parse(entriesCsv(event, entries), { header: true, skipEmptyLines: true });
     expect(data.map((row) => row.Collector)).toEqual(names);
   });
 

@@ -21,6 +21,12 @@ test('one’s extra covers nobody’s debt, a void takes a payment back, and a p
     'Expected: GHS 1,000.00',
     'Paid: GHS 900.00',
     'Owing: GHS 300.00',
-    'Private pledges are left out.',
+    'Private pledges and payments are left out.',
   ]);
+});
+
+test('a levy that was paid in private is left out', () => {
+  const { gift, levy, book } = aBookkeeper();
+  gift('Nana', { amountPesewas: 500000, pledgeId: levy('Nana', 20000), announce: 'name_only' });
+  expect(pledgeText(anEvent(), pledgeListOf(book()).rows, MORNING)).not.toMatch(/Nana|5,000/);
 });

@@ -56,8 +56,8 @@ test('a receipt says where to type its number, and a provisional one reassures i
   ].map((entry) => receiptHtml(aReceipt(entry)));
   expect(numbered).toMatch(/type its number and code at.*>nkae.example\/verify</);
   expect(provisional).toMatch(/type its number at.*>nkae.example\/verify</);
-  expect(provisional).toContain('Your gift is recorded, and this is your receipt.');
-  expect(numbered + cancelled).not.toContain('Your gift is recorded');
+  expect(provisional).toContain('Your contribution is recorded, and this is your receipt.');
+  expect(numbered + cancelled).not.toContain('Your contribution is recorded');
 });
 
 test('a gift typed up later shows both dates and its leaf, and no time of giving', () => {
@@ -87,3 +87,11 @@ test('typed text adds nothing to the page but text', () => {
 test('the page loads nothing', () => {
   expect(receiptHtml(aReceipt())).not.toMatch(/src=|url\(|@import|<link|<script/);
 });
+
+test.each(['conflict', 'proposed'])(
+  'the receipt of an entry that is %s promises no number',
+  (status) => {
+    const html = receiptHtml(aReceipt({ receiptSeq: null, status }));
+    expect([/organiser/.test(html), /is recorded|will follow/.test(html)]).toEqual([true, false]);
+  },
+);

@@ -30,7 +30,7 @@ describe('the funeral day', () => {
     `Expenses | ${formatFigures(-atTheEnd.expenses)}\nSurplus | ${formatFigures(atTheEnd.balance)}`,
     `Surplus\n${formatMoney(atTheEnd.balance)}`,
     `${atTheEnd.contributions} contributions from ${atTheEnd.contributors} contributors`,
-    'Not in the total: 1 gift in kind; GBP 100.00; 2 voided entries.',
+    'Not in the total: 1 gift in kind; GBP 100.00; 2 void contributions.',
     `Widow | 4 | ${formatFigures(atTheEnd.byGivenTo.Widow)}`,
     `Cash | 7 | ${formatFigures(atTheEnd.byMethod.cash)}`,
     '7 Jan 2027 | 11 | 4,390.49',
@@ -88,7 +88,7 @@ test('unsettled handovers stay in sight, and a surplus hides no shortfall', () =
     'GHS 10.00 of handovers disputed; GHS 40.00 of handovers not yet confirmed',
   );
   expect(first).toContain('Adwoa Asante | GHS 10.00 disputed | 40.00\nTotal | 90.00');
-  expect(first).toMatch(/Gave out more than they held\n.*\nFormer member \| Below zero.* -40.00/);
+  expect(first).toMatch(/Gave out more than was held\n.*\nFormer member \| Below zero.* -40.00/);
   expect(rest).toContain('Handover | Disputed: I gave more | Adwoa Asante | Kwame Boateng');
   expect(rest).toContain('Handover | Voided by Kwame Boateng: Counted twice');
 });

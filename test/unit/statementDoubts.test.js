@@ -36,7 +36,9 @@ describe.each(BOTH)('%s', (_, recipient) => {
     const old = anEntry({ ...gift, replacedById: anEntry({ receiptSeq: 2 }).id });
     const { first } = read([old, anEntry({ receiptSeq: 2, givenTo: 'Widow', replacesId: old.id })]);
     expect(first).toContain('Total raised: GHS 550.00');
-    expect(first).toContain('One gift may be counted twice: AMA-2027-00001 and AMA-2027-00002.');
+    expect(first).toContain(
+      'One contribution may be counted twice: AMA-2027-00001 and AMA-2027-00002.',
+    );
   });
 
   test('names those not heard from since the event closed', () => {

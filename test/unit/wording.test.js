@@ -2,10 +2,12 @@
 
 import { readFileSync, readdirSync } from 'node:fs';
 import { ACTIONS } from '../../functions/domain/actions';
+import { CODE_ERRORS } from '../../functions/domain/codeErrors';
 import { ANNOUNCE_CHOICES } from '../../functions/domain/entry';
 import { EVENT_TYPES } from '../../functions/domain/event';
 import { THANKS_WORDINGS } from '../../functions/domain/messages';
 import { ROLES } from '../../functions/domain/roles';
+import { SMS_FAULTS } from '../../functions/domain/smsFaults';
 import en from '../../src/i18n/locales/en.json';
 import { COLUMN_FIELDS } from '../../src/lists';
 import { ORDERS } from '../../src/utils/filters';
@@ -63,9 +65,9 @@ test.each([
   ['keys', named(/\bt\(\s*'([\w.]+)'\s*[,)]/g)],
   [
     'refusals',
-    named(/(?:\bensure\([^;]*?,|new Refusal\(|\bfaulty\(|\bcode:)\s*'([a-z]+(?:-[a-z]+)+)'/g).map(
-      (code) => `${code in en.sms.errors ? 'sms.' : ''}errors.${code}`,
-    ),
+    named(/(?:\bensure\([^;]*?,|new Refusal\(|\bfaulty\(|\bcode:)\s*'([a-z]+(?:-[a-z]+)+)'/g)
+      .filter((code) => !(code in SMS_FAULTS) && !(code in CODE_ERRORS))
+      .map((code) => `errors.${code}`),
   ],
 ])('all %s are worded', (_, keys) => {
   expect(keys.length).toBeGreaterThan(60);

@@ -4,7 +4,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { accountsOf } from '../../functions/domain/accounts';
 import { counts, describeGift } from '../../functions/domain/entry';
 import { toDay } from '../../functions/domain/time';
-import { ledgerCsv } from '../../src/documents/csv';
+import { entriesCsv } from '../../src/documents/csv';
 import { findRepeats, paperNumberOf } from '../../src/lists/repeats';
 import { aBookkeeper, monday } from '../support/bookkeeper';
 import {
@@ -98,7 +98,7 @@ describe('Nkae’s own files, read as a list', () => {
   }
 
   const FILES = {
-    csv: ([{ event, entries }]) => bytesOf(ledgerCsv(event, entries)),
+    csv: ([{ event, entries }]) => bytesOf(entriesCsv(event, entries)),
     xlsx: workbookOf,
   };
   const FIELDS = ['contributorName', 'contributorPhone', 'method', 'reference', 'givenTo', 'note'];

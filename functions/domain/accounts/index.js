@@ -52,8 +52,8 @@ function sharesOf(books, byKey, toShare) {
  * All figures are pesewas. `surplus` is worked out from the income and the costs, and always equals
  * `inHand - owed + overpaid`.
  * @param {{ event, entries, moves, expenses, plans }[]} books one event's, or several occasions'
- * @returns {{ event, raised, changed, agreed, charges, recipientsOwn, sharedOut, surplus, inHand,
- *   belowZero, owed, overpaid, foreignHeld: object, pockets: object[], creditors: object[],
+ * @returns {{ event, raised, changed, agreed, charges, recipientsOwn, sharedOut, toShare, surplus,
+ *   inHand, belowZero, owed, overpaid, foreignHeld: object, pockets: object[], creditors: object[],
  *   shares: object[], gifts: object[], byKey: Map }} An account is a sum with its `party`, `name` and
  *   `lines`. A creditor's also has the sums `owed` and `overpaid`.
  */
@@ -89,6 +89,7 @@ function accountsOf(books) {
   return {
     ...{ event, gifts, byKey, pockets, creditors },
     ...{ raised, changed, agreed, charges, recipientsOwn, sharedOut },
+    toShare,
     surplus: toShare - sharedOut,
     inHand: held.pesewas,
     foreignHeld: held.foreign,
@@ -122,4 +123,17 @@ const surplusSteps = (accounts) =>
     [accounts.sharedOut < 0 ? 'Shares paid in' : 'Shared out', -accounts.sharedOut],
   ].filter(([, pesewas], at) => pesewas || !at);
 
-module.exports = { accountOf, accountsOf, surplusSteps, unagreedOf };
+/**
+ * The expenses as a budget.
+ * @returns {{ covered: number, paid: number, owed: number }} pesewas of the agreed prices
+ */
+function budgetOf({ agreed, surplus, creditors }) {
+  const suppliers = creditors.filter(({ party }) => party.kind === 'expense');
+  return {
+    covered: Math.max(0, agreed + Math.min(0, surplus)),
+    paid: agreed + add(suppliers),
+    owed: add(suppliers, ({ owed }) => owed.pesewas),
+  };
+}
+
+module.exports = { accountOf, accountsOf, budgetOf, surplusSteps, unagreedOf };

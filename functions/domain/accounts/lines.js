@@ -1,6 +1,7 @@
 // Turns a book's records into lines: each a sum that one party gained, or lost if it is negative.
 // What a creditor has lost, the event owes.
 
+const { sameNameAs } = require('../effects/recipients');
 const { counts } = require('../entry');
 const { arrivedOf, isChange, isStanding, sentOf } = require('./moves');
 const { pocketOf, supplierOf } = require('./parties');
@@ -8,6 +9,8 @@ const { divide } = require('./shares');
 const { addTo, emptySum, negated } = require('./sums');
 
 const recipientNamed = (name) => ({ kind: 'recipient', name });
+
+const isKeeper = (keepers, name) => Boolean(name) && keepers.some(sameNameAs(name));
 
 /** The gifts of money that count, added up by collector, form and recipient. */
 function groupGifts(entries) {
@@ -44,7 +47,7 @@ function giftLines(gifts, keepers) {
     const pocket = pocketOf(group);
     const way = method ? { method } : { kind: 'foreign' };
     add(pocket, { collector: pocket.memberId, ...way }, group, 1);
-    if (keepers.includes(givenTo)) {
+    if (isKeeper(keepers, givenTo)) {
       add(recipientNamed(givenTo), { givenTo }, { ...group, cheques: 0 }, -1);
     }
   }
@@ -65,7 +68,7 @@ function ownersLines(move, keepers) {
       move,
       ...addTo(emptySum(), { pesewas: -pesewas, foreign: { [currency]: amounts[at] } }),
     }))
-    .filter(({ party }) => keepers.includes(party.name));
+    .filter(({ party }) => isKeeper(keepers, party.name));
 }
 
 const moveLines = (move, keepers) => [
@@ -103,4 +106,26 @@ function linesOf({ event, entries, moves, expenses, plans }) {
   return { gifts, lines };
 }
 
-module.exports = { linesOf };
+/**
+ * Each recipient once, however their name is spelt.
+ * @param {object[]} gifts those that `linesOf` gives for the books
+ * @returns {{ name: string, state: 'pooled' | 'keeps' | 'keepsSome' }[]} the last is for one who keeps
+ *   their gifts at only some of the occasions
+ */
+function recipientsOf(books, gifts) {
+  const keepers = books.map(({ plans }) => plans[0]?.keepers ?? []);
+  const listed = books.flatMap(({ event }) => event.recipients);
+  const given = gifts.map(({ givenTo }) => givenTo);
+  const names = [...new Set([...listed, ...given, ...keepers.flat()])].filter(Boolean);
+  return names
+    .filter((name) => names.find(sameNameAs(name)) === name)
+    .map((name) => {
+      const { length } = keepers.filter((each) => isKeeper(each, name));
+      return {
+        name,
+        state: (length === books.length && 'keeps') || (length ? 'keepsSome' : 'pooled'),
+      };
+    });
+}
+
+module.exports = { linesOf, recipientsOf };

@@ -30,7 +30,7 @@ const chargeOf = (move) => (isChange(move) ? 0 : sentOf(move).pesewas - arrivedO
 const PAID_TO = {
   expense: 'Payment',
   lender: 'Repayment',
-  recipient: 'Gifts passed on',
+  recipient: 'Contributions passed on',
   share: 'Share paid out',
 };
 const PAID_BY = { lender: 'Loan', share: 'Share paid in', expense: 'Refund', recipient: 'Refund' };

@@ -57,13 +57,19 @@ function twinOf(book, entry, old) {
   return twinKeysOf(book, entry)
     .filter((key) => !inherited.includes(key))
     .flatMap((key) =>
-      // A slip stands for its gift through every correction. Any other source may have been the mistake.
+      // A slip's number leads to the gift's latest version. An id or a leaf may have been corrected.
       book
         .withSource(key)
         .map((each) => (key === entry.paperNo ? latestVersion(book, each) : each)),
     )
     .filter(({ id }) => id !== entry.id && id !== old?.id)
     .find((other) => counts(other) || other.status === 'conflict');
+}
+
+/** `twinOf` for an entry that is already kept as a conflict, whatever made it one. */
+function twinOfConflict(book, entry) {
+  const named = book.get('entries', entry.replacesId);
+  return twinOf(book, entry, named && latestVersion(book, named));
 }
 
 /** The times of a correction: those of the gift that it corrects, unless it gives another day. */
@@ -116,9 +122,9 @@ function replace(book, old, fresh, conflictReason) {
   enter(book, fresh, conflictReason || (twinOf(book, fresh, old) && 'same-source'));
 }
 
-/** Makes an entry at least as private as a proposed correction of its gift. */
-function keepAsPrivate(book, entry, proposal) {
-  const wishes = [entry.announce, proposal.announce];
+/** Makes an entry at least as private as another version of its gift. */
+function keepAsPrivate(book, entry, other) {
+  const wishes = [entry.announce, other.announce];
   book.put('entries', entry.id, {
     announce: ANNOUNCE_CHOICES.findLast((each) => wishes.includes(each)),
   });
@@ -184,6 +190,7 @@ module.exports = {
   enter,
   grantRequest,
   hasHadAnswer,
+  keepAsPrivate,
   latestVersion,
   linksOf,
   openRequest,
@@ -192,6 +199,7 @@ module.exports = {
   timesAfter,
   twinKeysOf,
   twinOf,
+  twinOfConflict,
   versionsOf,
   voidEntry,
 };

@@ -67,7 +67,8 @@ function answerVoidRequest(book, { contributionId, grant, voidRequestId }, by) {
   else corrections.declineRequest(book, entry, by);
 }
 
-function admitContribution(book, { contributionId }, by) {
+/** `twinId` is the entry with the same source that the organiser has seen, and wants counted as well. */
+function admitContribution(book, { contributionId, twinId }, by) {
   const entry = openEntry(book, contributionId, by);
   if (counts(entry)) return;
   ensure(entry.status !== 'proposed', 'void-requested');
@@ -76,6 +77,9 @@ function admitContribution(book, { contributionId }, by) {
   ensure(book.event.status === 'active', 'reopen-first');
   const rival = corrections.rivalOf(book, entry);
   if (rival) throw new Refusal('replacement-stands', { number: numberOf(rival) });
+  const twin = entry.conflictReason !== 'same-source' && corrections.twinOfConflict(book, entry);
+  if (counts(twin) && twin.id !== twinId)
+    throw new Refusal('twin-stands', { number: numberOf(twin) });
   corrections.admitEntry(book, entry, by);
 }
 

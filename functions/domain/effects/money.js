@@ -8,6 +8,7 @@ const { sumCounted } = require('../cash');
 const { ensureSameValues } = require('../fields');
 const { LIMITS } = require('../limits');
 const { ensure } = require('../refusal');
+const { sameNameAs } = require('./recipients');
 const { openRecord, stampOf, voidRecord } = require('./records');
 
 /** Whether a record is in the book already. It must then be with the same values. */
@@ -135,7 +136,9 @@ function voidExpense(book, { expenseId, reason }, by) {
 
 /** Says whether what is given to a recipient is theirs to keep. An event has one plan, under its id. */
 function setKeeping(book, { eventId, name, keeps }) {
-  const others = (book.get('plans', eventId)?.keepers ?? []).filter((each) => each !== name);
+  const others = (book.get('plans', eventId)?.keepers ?? []).filter(
+    (each) => !sameNameAs(name)(each),
+  );
   const most = LIMITS.recipientsEver;
   ensure(others.length < most || !keeps, 'too-many-recipients', { most });
   book.put('plans', eventId, { keepers: keeps ? [...others, name] : others });

@@ -7,6 +7,7 @@ const {
   correctEntry,
   enter,
   hasHadAnswer,
+  keepAsPrivate,
   latestVersion,
   openRequest,
   replace,
@@ -56,19 +57,21 @@ function addCorrection(book, entry, named, by) {
   });
   const objection = objectionToRecorder(event, entry);
   if (old.status === 'void') {
-    // A reason shows that its recorder took the old entry to be standing.
+    // With a `correctionReason`, its recorder did not know of the void, so it is a conflict.
     replace(book, old, fresh, entry.correctionReason ? 'already-void' : objection);
     return;
   }
   const reason = entry.correctionReason ?? old.voidRequest?.reason ?? ENTERED_AGAIN;
   if (hasHadAnswer(event, old, by.uid)) {
-    voidEntry(book, fresh, 'A request about this gift had already been declined', by);
+    voidEntry(book, fresh, 'A request about this contribution had already been declined', by);
     return;
   }
   // Two people can each correct a gift before either hears of the other. The second has to ask.
   const sawIt = old.id === named.id;
   if (sawIt && !objection && can(event, by.uid, 'void')) correctEntry(book, old, fresh, reason, by);
   else openRequest(book, old, { id: fresh.id, reason, proposal: fresh }, by);
+  // The first correction may have made the gift private, which the second must not undo.
+  if (!sawIt) keepAsPrivate(book, fresh, old);
 }
 
 /**

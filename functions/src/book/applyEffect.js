@@ -50,8 +50,10 @@ function applyEffect(ctx, request) {
   return changeSettled(ctx, request, async (book) => {
     if (data.receiptSeq) await book.loadNumbered(data.receiptSeq);
     await loadConcerns(book, action.concerns(data));
-    const proposal = book.get('entries', data.contributionId)?.voidRequest?.replacementId;
-    if (book.get('entries', proposal)) await book.loadTwins([book.get('entries', proposal)]);
+    // Either of these may be about to enter the books.
+    const entry = book.get('entries', data.contributionId);
+    const proposal = book.get('entries', entry?.voidRequest?.replacementId);
+    await book.loadTwins([entry?.status === 'conflict' && entry, proposal].filter(Boolean));
     if (requestId && !(await isFirstSending(ctx, book, requestId))) return;
     action.effect(book, data, { uid, at: timeMade(book.event) });
     giveNumbers(ctx, book);

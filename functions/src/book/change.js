@@ -4,10 +4,11 @@
 const { withTimestamps } = require('../../domain/documents');
 const { createDraft } = require('../../domain/draft');
 const { linksOf, twinKeysOf } = require('../../domain/effects/corrections');
+const { inParts } = require('../../domain/packing');
 const { ensure } = require('../../domain/refusal');
 const { isSlipKey, isSlipNumber, keysHeldBy } = require('../../domain/sources');
 const { inTurn } = require('../common/turns');
-const { matching, readAll, readEach, serverTime } = require('../common/store');
+const { matching, readEach, refsOf, serverTime } = require('../common/store');
 const { updateSummary } = require('../entries/summary');
 const { inBook } = require('./open');
 const { eventRef, numberedRef, recordRef, writeLedger } = require('./parts');
@@ -15,6 +16,15 @@ const { phoneRowOf } = require('./views');
 
 // Firestore takes this many values in one query.
 const KEYS_AT_ONCE = 30;
+
+/** Asked outside the transaction, where it locks nothing: holding the ledger keeps the answer true. */
+async function idsHolding(ctx, eventId, keys) {
+  const queries = inParts(keys, KEYS_AT_ONCE).map((some) =>
+    matching(ctx, 'contributions', { eventId }).where('searchTerms', 'array-contains-any', some),
+  );
+  const found = (await Promise.all(queries.map(refsOf))).flat();
+  return [...new Set(found.map(({ id }) => id))];
+}
 
 /** A draft of the book, with what only the server needs. Its writes wait until all reading is done. */
 function openDraft(ctx, { tx, event, ledger }) {
@@ -68,20 +78,13 @@ function openDraft(ctx, { tx, event, ledger }) {
       const keys = [...sought].filter(
         (key) => !bySource.has(key) && (ledger.latest.slips || !isSlipKey(key)),
       );
-      while (keys.length) {
-        const some = keys.splice(0, KEYS_AT_ONCE);
-        const query = matching(ctx, 'contributions', { eventId: event.id })
-          .where('searchTerms', 'array-contains-any', some)
-          .select();
-        const ids = (await readAll(query, tx)).map(({ id }) => id);
-        await book.load('entries', ids);
-        const found = ids.map((id) => book.get('entries', id));
-        for (const key of some) {
-          bySource.set(
-            key,
-            found.filter((entry) => keysHeldBy(entry).includes(key)),
-          );
-        }
+      if (!keys.length) return;
+      const ids = await idsHolding(ctx, event.id, keys);
+      await book.load('entries', ids);
+      keys.forEach((key) => bySource.set(key, []));
+      for (const entry of ids.map((id) => book.get('entries', id))) {
+        const held = keysHeldBy(entry).filter((key) => keys.includes(key));
+        held.forEach((key) => bySource.get(key).push(entry));
       }
     },
 

@@ -80,14 +80,14 @@ function readBook(ctx, { uid, data, ensureAllowed }) {
     ensureAllowed(event);
     const role = roleOf(event, uid);
     // What the phone holds under another role is of no use to this one.
-    const held = data.role === role ? data : {};
-    const isNews = (revision = 0) => revision > (held.seen ?? -1);
+    const onPhone = data.role === role ? data : {};
+    const isNews = (revision = 0) => revision > (onPhone.seen ?? -1);
     const limit = Math.min(data.limit ?? Infinity, LIMITS.pageRecords);
     const [{ cursor, records }, named, team] = await Promise.all([
-      readChanges(ctx, book, uid, held.after ?? 0, limit),
+      readChanges(ctx, book, uid, onPhone.after ?? 0, limit),
       readNamed(ctx, book, data.also ?? []),
       can(event, uid, 'manageTeam') &&
-        teamOf(ctx, book, isNews(event.revision) ? null : (held.syncedAfter ?? 0)),
+        teamOf(ctx, book, isNews(event.revision) ? null : (onPhone.syncedAfter ?? 0)),
     ]);
     const isPending = ([, record]) => record.status === 'pending_sync';
     const found = [...records, ...named.filter((each) => !isPending(each))];

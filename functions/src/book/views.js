@@ -55,7 +55,7 @@ function viewOf(event, uid, part, record) {
     part === 'entries' || part === 'pledges'
       ? canHandle(event, uid, record)
       : scopesOf(event, uid)[part].some(within);
-  // Whose the changed notes were tells what others gave to whom.
+  // `owners` would show a non-organiser other people's foreign gifts.
   const hidden = record.owners && !can(event, uid, 'readAll') && { owners: null };
   if (isTheirs) return [part, Object.assign(forPhone(record), hidden)];
   if (!can(event, uid, 'announce') || record.skipAnnouncing) return null;

@@ -58,7 +58,7 @@ async function numberContribution(ctx, id) {
 
 const drainEvent = (ctx, { data }) => drain(ctx, data.eventId);
 
-/** `changeBookFor`, after numbering what has arrived: a change of status or team does not reach back. */
+/** `changeBookFor`, after numbering what has arrived, so that closing or removal makes no conflict of it. */
 async function changeDrained(ctx, request, decide) {
   await drainEvent(ctx, request);
   await changeBookFor(ctx, request, decide);

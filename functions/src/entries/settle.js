@@ -2,6 +2,7 @@
 
 const { datedOn } = require('../../domain/clock');
 const { addEntry } = require('../../domain/effects/newEntry');
+const { keysHeldBy } = require('../../domain/sources');
 const { changeBook } = require('../book/change');
 const { followChanges } = require('../book/consequences');
 const { recordRef } = require('../book/parts');
@@ -20,7 +21,10 @@ function keepAsConflict(ctx, book, id) {
   const { fields, malformed } = readArrival(ctx, book.event, book.get('entries', id));
   const verdict = { status: 'conflict', conflictReason: malformed ? 'malformed' : 'set-aside' };
   const times = datedOn(fields.givenOn, fields.givenAt);
-  book.put('entries', id, { ...fields, ...times, ...onArrival(ctx), ...UNNUMBERED, ...verdict });
+  // Only its sources, so that a later entry of the same gift finds it.
+  const searchTerms = keysHeldBy({ ...fields, id });
+  const added = { ...times, ...onArrival(ctx), ...UNNUMBERED, ...verdict, searchTerms };
+  book.put('entries', id, { ...fields, ...added });
 }
 
 async function settleOne(ctx, book, id, underWay) {

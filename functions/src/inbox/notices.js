@@ -3,7 +3,7 @@
 
 const { sentOf } = require('../../domain/accounts/moves');
 const { giftOf, numberOf } = require('../../domain/entry');
-const { GENERAL_SMS_FAULTS } = require('../../domain/noticeText');
+const { smsFault } = require('../../domain/smsFaults');
 const { toDay } = require('../../domain/time');
 
 const aboutEntry = (kind, message, entry, values) => ({
@@ -77,7 +77,7 @@ const notices = {
     aboutEntry('void_declined', 'voidDeclined', entry, !mayRead && { name: null, gift: null }),
   // Faults that stop every message alike get one item a day, not one a receipt.
   smsFailed: (entry, error, now) =>
-    error in GENERAL_SMS_FAULTS
+    smsFault(error).general
       ? {
           kind: 'sms_failed',
           message: 'smsFailing',

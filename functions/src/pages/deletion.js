@@ -1,5 +1,6 @@
 // Account deletion by phone and code, for someone who no longer has the app.
 
+const { codeErrorText } = require('../../domain/codeErrors');
 const { parse } = require('../../domain/fields');
 const { markup } = require('../../domain/html');
 const { Refusal, ensure } = require('../../domain/refusal');
@@ -13,30 +14,19 @@ const { input, note, page, typed } = require('./layout');
 const TITLE = 'Delete your account';
 
 // After these the same code can be tried again. Any other refusal starts from the phone number.
-const RETYPE = {
-  'code-malformed': 'The code has 6 digits.',
-  'code-wrong': 'That code is wrong. Check the message and try again.',
-  'code-resend-wait': 'A code was sent less than a minute ago. Use it, or wait and start again.',
-  'confirmation-wrong': `Type ${DELETE_WORD} to confirm.`,
-};
-const START_AGAIN = {
-  'account-dormant':
+const RETYPE = ['code-malformed', 'code-wrong', 'code-resend-wait', 'confirmation-wrong'];
+
+const OWN_ERRORS = {
+  'confirmation-wrong': () => `Type ${DELETE_WORD} to confirm.`,
+  'account-dormant': () =>
     'This account has not been used for six months, so its number may have changed hands. Sign in to the app first, to show that it is yours.',
-  'code-expired': 'That code has expired. Ask for a new one.',
-  'code-attempts-used': 'That code was wrong three times. Ask for a new one.',
-  'code-hourly-cap': 'Many codes have been sent to this number. Try again in an hour.',
-  'codes-paused': 'Too many codes are being asked for just now. Try again in an hour.',
-  'code-gateway-down':
-    'The SMS service has a fault, so no code was sent. Try again in a few minutes.',
-  'code-no-credit': 'Nkae’s SMS account has no credit, so no code was sent. Try later.',
-  'code-not-set-up': 'Nkae’s SMS service is not set up correctly, so no code was sent. Try later.',
-  'code-bad-number': 'The network does not know this number. Check it and try again.',
-  'code-rejected': 'The network refused the message. This number may block texts from businesses.',
+  'hand-over-first': ({ events }) =>
+    `Hand these events over to another member in the app first: ${events}.`,
 };
 
 const phoneForm = (phone) => markup`<p>Deleting your account cannot be undone.</p><ul>
 <li>Events in which nobody else is a member or has recorded are deleted, and their receipts stop verifying. Export them in the app first.</li>
-<li>Entries that are still waiting on your phone will not reach the books. Let the app sync first.</li>
+<li>Contributions that are still waiting on your phone will not reach the books. Let the app sync first.</li>
 <li>In shared events the amounts stay, and you become “Former member”.</li></ul>
 <form method="post">${input('phone', 'Phone number', phone, markup`type="tel" autocomplete="tel"`)}
 <button>Send code</button></form>`;
@@ -47,14 +37,10 @@ ${input('code', 'Code', '', markup`inputmode="numeric" autocomplete="one-time-co
 ${input('confirmation', `Type ${DELETE_WORD} to confirm`, '', markup`autocomplete="off"`)}
 <button>Delete my account</button></form><a href="deleteMyAccount">Start again</a>`;
 
-function explain({ code, params }) {
-  if (code === 'hand-over-first') {
-    return `Hand these events over to another member in the app first: ${params.events}.`;
-  }
-  return (
-    RETYPE[code] ?? START_AGAIN[code] ?? 'Enter one Ghanaian mobile number, like 024 123 4567.'
-  );
-}
+const explain = (error) =>
+  OWN_ERRORS[error.code]?.(error.params) ??
+  codeErrorText(error) ??
+  'Enter one Ghanaian mobile number, like 024 123 4567.';
 
 async function step(ctx, form, address) {
   if (!form.code) {
@@ -77,7 +63,7 @@ async function deletionPage(ctx, { method, body, address }) {
     return page(TITLE, await step(ctx, { phone, code, confirmation }, address));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    const form = RETYPE[error.code] ? codeForm : phoneForm;
+    const form = RETYPE.includes(error.code) ? codeForm : phoneForm;
     return page(TITLE, markup`${note('bad', 'Not deleted', explain(error))}${form(phone)}`, 400);
   }
 }

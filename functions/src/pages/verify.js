@@ -19,12 +19,12 @@ const { input, note, page, typed } = require('./layout');
 const TITLE = 'Verify a receipt';
 
 const VERDICTS = {
-  recorded: ['good', 'Valid', 'This gift is in the books.'],
+  recorded: ['good', 'Valid', 'This contribution is in the books.'],
   void: ['bad', 'Void', 'This receipt was cancelled and does not count.'],
   conflict: [
     'waiting',
     'Waiting for the organiser',
-    'This gift has been received. An organiser must admit it before it gets a number.',
+    'This contribution has been received. An organiser must admit it before it gets a number.',
   ],
   proposed: [
     'waiting',

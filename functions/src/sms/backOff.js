@@ -1,10 +1,8 @@
 // Whether a failed message is tried again, and when.
 
+const { smsFault } = require('../../domain/smsFaults');
 const { DAY_MS } = require('../../domain/time');
 const { HOUR_MS, MINUTE_MS, endOfPeriod } = require('../common/counters');
-
-// After these the message surely did not go, and the cause is neither the message nor its number.
-const PASSING = ['daily-cap', 'gateway-error', 'no-funds', 'bad-key', 'sender-refused'];
 
 // Long enough for credit that ran out on a Friday to be bought on the Monday.
 const GIVE_UP_MS = 3 * DAY_MS;
@@ -16,7 +14,7 @@ const GIVE_UP_MS = 3 * DAY_MS;
  */
 function afterFailure(ctx, { at, failures = 0 }, error) {
   const failed = { status: 'failed', error };
-  if (!PASSING.includes(error) || ctx.now() - at >= GIVE_UP_MS) return failed;
+  if (!smsFault(error).retried || ctx.now() - at >= GIVE_UP_MS) return failed;
   const wait = Math.min(MINUTE_MS * 2 ** failures, HOUR_MS);
   // When the caps start again everything comes due together, so that voids can go first.
   const dueAt = Math.min(ctx.now() + wait, endOfPeriod(ctx, DAY_MS));

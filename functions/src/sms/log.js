@@ -27,7 +27,7 @@ function hurrySms(ctx, book, log, fields) {
   book.put('messages', log.id, { ...freshlyQueued(ctx), failures: 0, dismissed: false, ...fields });
 }
 
-/** Whether a message has gone out, or may have. A sure failure gives up its claim. */
+/** Whether a message has gone out, or may have. One that is to be retried has no `claimedAt`. */
 const mayHaveGone = (log) =>
   log.status === 'failed' && !isWaiting(log) ? log.error === 'unknown' : Boolean(log.claimedAt);
 

@@ -43,7 +43,7 @@ async function textAutomatically(ctx, book, entry) {
   const earlier = heard && heard.contributionId !== entry.id && heard.contributionId;
   const corrects = book.get('entries', earlier)?.receiptNo ?? null;
   if (!corrects && (!book.event.autoSms || entry.skipSms)) return;
-  // One that a request stopped has used up its id.
+  // A message that was stopped keeps its id, so the next needs another.
   const stopped = (await logsOf(book, [entry])).filter(
     ({ id, error }) => id.startsWith(receiptMessageId(entry, 'auto')) && error === 'voided',
   );

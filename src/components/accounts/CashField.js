@@ -18,11 +18,23 @@ export default function CashField({ form, label }) {
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'counted' });
   const [counts, setCounts] = useState({});
+  const [typedSum, setTypedSum] = useState('');
 
   function count(typed) {
     const counted = countedOf(typed);
     setCounts(typed);
     fillIn(form, { counted, amountPesewas: formatFigures(sumCounted(counted)) });
+  }
+
+  function choose(way) {
+    if (way === 'count') {
+      if (!field.value) setTypedSum(form.getValues('amountPesewas'));
+      count(counts);
+      return;
+    }
+    // A sum that was typed comes back if nothing was counted.
+    if (field.value && !sumCounted(field.value)) fillIn(form, { amountPesewas: typedSum });
+    field.onChange(null);
   }
 
   return (
@@ -32,7 +44,7 @@ export default function CashField({ form, label }) {
         label={t('handover.way')}
         options={worded('handover.ways', ['sum', 'count'])}
         value={field.value ? 'count' : 'sum'}
-        onChange={(way) => (way === 'count' ? count(counts) : field.onChange(null))}
+        onChange={choose}
       />
       {field.value ? (
         <FieldFrame label={label} error={fieldState.error}>

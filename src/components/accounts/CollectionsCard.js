@@ -2,7 +2,7 @@
 
 import { METHOD_NAMES } from '../../../functions/domain/entry';
 import { formatMoney } from '../../../functions/domain/money';
-import { useReckoning } from '../../hooks/useBook';
+import { useBookStatus, useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
 import { selectCollections } from '../../store/money/selectors';
 import Button from '../common/Button';
@@ -13,6 +13,7 @@ import Notice from '../common/Notice';
 export default function CollectionsCard({ eventId, collectorId, open }) {
   const collections = useReckoning(selectCollections, eventId, collectorId);
   const { collected, conflicts, totals, unsynced } = collections;
+  const { whole } = useBookStatus(eventId, ['entries']);
   const apart = [
     ...['mobile_money', 'bank']
       .filter((method) => collected[method].count)
@@ -26,10 +27,10 @@ export default function CollectionsCard({ eventId, collectorId, open }) {
     <>
       <Notice tone="waiting" text={ifAny('collector.unsynced', unsynced.length)} />
       <Notice tone="waiting" text={ifAny('collector.requests', totals.requestCount)} />
-      <Notice tone="waiting" text={conflicts.count > 0 && t('conflicts.sum', outside)}>
+      <Notice tone="waiting" text={whole && conflicts.count > 0 && t('conflicts.sum', outside)}>
         <Button look="outline" label={t('conflicts.review')} onPress={() => open('Conflicts')} />
       </Notice>
-      {apart.length ? (
+      {whole && apart.length ? (
         <Card dense title={t('collector.apart')} testID="not-cash">
           {apart.map(([label, value]) => (
             <Line key={label} label={label} value={value} />

@@ -8,7 +8,7 @@ import { useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
 import {
   selectConflictTotals,
-  selectPledgeList,
+  selectToCome,
   selectUnsyncedPesewas,
 } from '../../store/money/selectors';
 import { dotted } from '../../utils/dotted';
@@ -34,7 +34,7 @@ export default function FiguresCard({ scope: { eventId, all }, accounts, open })
   const [explaining, setExplaining] = useState(false);
   const conflicts = useReckoning(selectConflictTotals, eventId, all);
   const unsynced = useReckoning(selectUnsyncedPesewas, eventId, all);
-  const { owing } = useReckoning(selectPledgeList, eventId, all);
+  const toCome = useReckoning(selectToCome, eventId, all);
   const result = [t(surplus < 0 ? 'accounts.deficit' : 'accounts.surplus'), Math.abs(surplus)];
   const apart = { held: formatMoney(inHand + belowZero), amount: formatMoney(belowZero) };
   const tags = [
@@ -72,15 +72,16 @@ export default function FiguresCard({ scope: { eventId, all }, accounts, open })
           testID="owed"
           onPress={() => open('Settle')}
         />
-        {owing ? (
+        {toCome.map(({ event, owing }) => (
           <SumRow
+            key={event.id}
             title={t('pledges.toCome')}
-            note={t('pledges.outside')}
+            note={dotted(all && event.name, t('pledges.outside'))}
             value={formatMoney(owing)}
             testID="to-come"
-            onPress={() => open('Pledges')}
+            onPress={() => open('Pledges', { eventId: event.id })}
           />
-        ) : null}
+        ))}
       </Stack>
       {tags.filter(Boolean).map((label) => (
         <Tag key={label} tone="waiting" label={label} />
@@ -91,6 +92,7 @@ export default function FiguresCard({ scope: { eventId, all }, accounts, open })
             <Line key={label} label={label} value={formatMoney(pesewas)} />
           ))}
           <Figure label={result[0]} value={formatMoney(result[1])} />
+          {unsynced ? <Tag tone="waiting" label={ifAny('accounts.unsynced', unsynced)} /> : null}
         </Sheet>
       ) : null}
     </Card>

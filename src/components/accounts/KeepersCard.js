@@ -1,5 +1,6 @@
 // For each recipient, whether their gifts are pooled or theirs to keep. Draws nothing with none.
 
+import { recipientsOf } from '../../../functions/domain/accounts/lines';
 import { useAction } from '../../hooks/useAction';
 import { useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
@@ -12,15 +13,10 @@ import SwitchRow from '../common/SwitchRow';
 export default function KeepersCard({ scope: { eventId, all }, accounts }) {
   const books = useReckoning(selectBooks, eventId, Boolean(all));
   const { run, error } = useAction();
-  const keepers = books.flatMap(({ plans }) => plans[0]?.keepers ?? []);
-  const listed = books.flatMap(({ event }) => event.recipients);
-  const given = accounts.gifts.map(({ givenTo }) => givenTo);
-  const names = [...new Set([...listed, ...given, ...keepers])].filter(Boolean);
-  if (!names.length) return null;
+  const recipients = recipientsOf(books, accounts.gifts);
+  if (!recipients.length) return null;
 
-  function drawRecipient(name) {
-    const count = keepers.filter((each) => each === name).length;
-    const state = (count === books.length && 'keeps') || (count ? 'keepsSome' : 'pooled');
+  function drawRecipient({ name, state }) {
     const set = (keeps) => books.map(({ event }) => ({ eventId: event.id, name, keeps }));
     return (
       <SwitchRow
@@ -35,7 +31,7 @@ export default function KeepersCard({ scope: { eventId, all }, accounts }) {
 
   return (
     <Card dense title={t('settle.keepers')}>
-      {names.map(drawRecipient)}
+      {recipients.map(drawRecipient)}
       <Notice error={error} />
     </Card>
   );

@@ -11,10 +11,9 @@ import Card from '../common/Card';
 import Notice from '../common/Notice';
 import DueRow from './DueRow';
 
-export default function SharesCard({ eventId, accounts: { surplus, sharedOut, shares }, open }) {
+export default function SharesCard({ eventId, accounts: { toShare, shares }, open }) {
   const { run, error } = useAction();
-  const whole = surplus + sharedOut;
-  if (!whole && !shares.length) return null;
+  if (!toShare && !shares.length) return null;
   const money = (pesewas) => formatMoney(Math.abs(pesewas));
 
   function drawShare({ name, share, party, part, due }) {
@@ -37,12 +36,12 @@ export default function SharesCard({ eventId, accounts: { surplus, sharedOut, sh
   return (
     <Card
       dense={shares.length > 0}
-      title={t(whole < 0 ? 'settle.deficit' : 'settle.surplus', { amount: money(whole) })}
+      title={t(toShare < 0 ? 'settle.deficit' : 'settle.surplus', { amount: money(toShare) })}
     >
       {shares.length ? null : <AppText type="small">{t('settle.sharesText')}</AppText>}
       {shares.map(drawShare)}
       <Notice error={error} />
-      {whole < 0 && shares.some(({ due }) => due < 0) ? (
+      {toShare < 0 && shares.some(({ due }) => due < 0) ? (
         <Button
           look="outline"
           label={t('settle.levy')}

@@ -13,15 +13,15 @@ export default function AdmitButton({ eventId, entry, place = 0 }) {
   const twin = useTwin(eventId, entry);
   const { run, busy, error } = useAction();
   if (conflictReason === 'malformed') return null;
-  const admit = () => run(admitContribution({ eventId, contributionId: id }));
+  const admit = () => run(admitContribution({ eventId, contributionId: id, twinId: twin?.id }));
   return (
     <>
       <Notice error={error} />
       <Button
-        look={twin ? 'outline' : 'solid'}
+        look={twin || place ? 'outline' : 'solid'}
         label={t(twin ? 'conflicts.admitBoth' : 'conflicts.admit')}
         busy={busy}
-        guard={place}
+        guard={`${place} ${twin?.id}`}
         onPress={admit}
       />
     </>

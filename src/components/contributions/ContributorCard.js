@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { STATUS_NAMES, counts, describeGift, numberOf } from '../../../functions/domain/entry';
 import { formatMoney } from '../../../functions/domain/money';
 import { formatPhone } from '../../../functions/domain/phone';
+import { asRecorded } from '../../../functions/domain/reckoning';
 import { formatDate } from '../../../functions/domain/time';
 import { totalsOf } from '../../../functions/domain/totals';
 import { GAP, PALETTE } from '../../constants/theme';
@@ -41,7 +42,7 @@ function Gift({ entry, eventName, onOpen }) {
 /** `person` is one of `contributorsOf`'s, and `nameOf` gives an event's name by its id. */
 export default function ContributorCard({ person, nameOf, onOpen }) {
   const { contributorName, contributorPhone: phone, from, entries } = person;
-  const totals = totalsOf(entries.filter(counts).map((each) => ({ ...each, status: 'recorded' })));
+  const totals = totalsOf(entries.filter(counts).map(asRecorded));
   const cedis = totals.totalPesewas ? [formatMoney(totals.totalPesewas)] : [];
   const [main, ...others] = [...cedis, ...otherGiftsOf(totals, String)];
   return (

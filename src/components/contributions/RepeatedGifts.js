@@ -1,7 +1,7 @@
 // Voids, in one step, the conflicts that repeat a gift which is already in the books.
 
 import { useState } from 'react';
-import { twinOf } from '../../../functions/domain/effects/corrections';
+import { twinOfConflict } from '../../../functions/domain/effects/corrections';
 import { counts, describeGift, numberOf } from '../../../functions/domain/entry';
 import { useReckoning } from '../../hooks/useBook';
 import { t } from '../../i18n';
@@ -11,17 +11,15 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ReasonSheet from '../forms/ReasonSheet';
 
-const twinIn = (draft, entry) => entry.conflictReason === 'same-source' && twinOf(draft, entry);
-
 /** The entry that a conflict repeats, if that one still counts and the user may read it. */
 export function useTwin(eventId, entry) {
-  const twin = twinIn(useReckoning(selectDraft, eventId), entry);
+  const twin = twinOfConflict(useReckoning(selectDraft, eventId), entry);
   return counts(twin) ? twin : null;
 }
 
 /** Names the entry that a conflict repeats, where the user may read it. */
 export function Twin({ eventId, entry }) {
-  const twin = twinIn(useReckoning(selectDraft, eventId), entry);
+  const twin = twinOfConflict(useReckoning(selectDraft, eventId), entry);
   const words = twin && {
     number: numberOf(twin),
     name: twin.contributorName,
@@ -35,7 +33,7 @@ export default function RepeatedGifts({ eventId, conflicts }) {
   const [ids, setIds] = useState(null);
   // One whose amount differs needs an organiser's eye.
   const repeats = conflicts.filter((entry) => {
-    const twin = twinIn(draft, entry);
+    const twin = twinOfConflict(draft, entry);
     return counts(twin) && describeGift(twin) === describeGift(entry);
   });
   return (

@@ -20,9 +20,9 @@ export default function EventCard({ event, onPress }) {
   return (
     <Card dense onPress={onPress}>
       <AppText type="title">{event.name}</AppText>
-      <Stack row spread wrap>
+      <Stack row spread>
         <AppText type="small">{eventLine(event)}</AppText>
-        <Tag label={t(`eventStatus.${event.status}`)} {...TAGS[event.status]} />
+        <Tag whole label={t(`eventStatus.${event.status}`)} {...TAGS[event.status]} />
       </Stack>
       {totals ? (
         <Stack row spread wrap>

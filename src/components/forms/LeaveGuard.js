@@ -26,7 +26,7 @@ export default function LeaveGuard({ control, only, alsoTyped = false }) {
     return asks;
   });
 
-  // A save that is on its way may land, so leaving then discards nothing for certain.
+  // A save that is under way may still land, so the question must not offer to discard it.
   const words = isSubmitting ? 'leave.saving' : 'leave';
   return leaving ? (
     <Sheet

@@ -9,7 +9,7 @@ export default function VoidButton(sheet) {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button look="outline" label={t('corrections.void.only')} onPress={() => setAsking(true)} />
+      <Button look="quiet" label={t('corrections.void.only')} onPress={() => setAsking(true)} />
       {asking ? <ReasonSheet {...sheet} onClose={() => setAsking(false)} /> : null}
     </>
   );

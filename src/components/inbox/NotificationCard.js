@@ -34,7 +34,7 @@ const SCREENS = {
   handover: 'Movements',
 };
 
-// These come before their kind's. An item about an event that the user no longer has opens nothing.
+// These override SCREENS.
 const SCREENS_BY_MESSAGE = {
   invitationDeclined: 'Team',
   madeOwner: 'Team',

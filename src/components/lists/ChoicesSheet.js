@@ -1,12 +1,12 @@
 // What a list's rows are to become, what to take for whatever they do not say, and whom to tell.
 
-import { METHOD_NAMES } from '../../../functions/domain/entry';
 import { t } from '../../i18n';
 import AppText from '../common/AppText';
 import Sheet from '../common/Sheet';
 import ChoiceField from '../forms/ChoiceField';
 import CollectorField from '../forms/CollectorField';
-import { named, worded } from '../forms/options';
+import MethodField from '../forms/MethodField';
+import { worded } from '../forms/options';
 import SwitchField from '../forms/SwitchField';
 import GivenOnField from '../record/GivenOnField';
 
@@ -16,12 +16,7 @@ function GiftChoices({ event, control }) {
       <AppText type="small">{t('lists.choicesText')}</AppText>
       <CollectorField control={control} eventId={event.id} />
       <GivenOnField control={control} />
-      <ChoiceField
-        control={control}
-        name="method"
-        label={t('fields.method')}
-        options={named(METHOD_NAMES)}
-      />
+      <MethodField control={control} />
       <SwitchField control={control} name="announces" title={t('lists.announce')} />
       <SwitchField
         control={control}

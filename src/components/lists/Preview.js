@@ -176,7 +176,9 @@ export default function Preview({ eventId, source, onClose }) {
       disabled={!count || isShut || !status.whole}
       busy={busy}
       onPress={() =>
-        run(importList(eventId, gifts, choices), true, () => onClose({ as: choices.as, count }))
+        run(importList(eventId, gifts, choices, preview.read), true, () =>
+          onClose({ as: choices.as, count }),
+        )
       }
     />
   );

@@ -1,6 +1,7 @@
 // Mends one row of a list and has it added, or leaves it out.
 
 import { useState } from 'react';
+import { useAmountTyping } from '../../hooks/useAmountTyping';
 import { t } from '../../i18n';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -15,9 +16,10 @@ const ACTIONS = { toAdd: 'common.save', repeats: 'lists.addAgain' };
 
 export default function RowSheet({ row, preview, onClose }) {
   const [typed, setTyped] = useState(row.typed);
-  // Each fault that has been met, so that its field stays.
+  // Past faults are kept, so that a mended field stays in sight.
   const [faults, setFaults] = useState([row.fault]);
   const fields = ['contributorName', 'amountPesewas', ...faults.map((fault) => fault?.field)];
+  const asAmount = useAmountTyping();
   const latest = faults.at(-1);
 
   function add() {
@@ -52,7 +54,9 @@ export default function RowSheet({ row, preview, onClose }) {
             value={typed[field]}
             inputMode={KEYPADS[field]}
             invalid={latest?.field === field}
-            onChangeText={(text) => setTyped({ ...typed, [field]: text })}
+            onChangeText={(text) =>
+              setTyped({ ...typed, [field]: KEYPADS[field] === 'decimal' ? asAmount(text) : text })
+            }
           />
         </FieldFrame>
       ))}

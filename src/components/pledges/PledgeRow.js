@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { isWaiting } from '../../../functions/domain/messageState';
 import { formatFigures, formatMoney } from '../../../functions/domain/money';
 import { PLEDGE_KIND_NAMES } from '../../../functions/domain/pledges';
+import { smsFault } from '../../../functions/domain/smsFaults';
 import { formatDate } from '../../../functions/domain/time';
 import { PALETTE } from '../../constants/theme';
 import { t } from '../../i18n';
@@ -17,8 +18,7 @@ import Tap from '../common/Tap';
 function describeReminder(message) {
   if (!message || message.error === 'voided') return null;
   if (message.status === 'queued' || isWaiting(message)) return t('pledges.reminders.waiting');
-  if (message.error)
-    return t('pledges.reminders.failed', { cause: t(`sms.errors.${message.error}`) });
+  if (message.error) return t('pledges.reminders.failed', { cause: smsFault(message.error).text });
   return t('pledges.reminders.sent', { date: formatDate(message.wentAt ?? message.at) });
 }
 

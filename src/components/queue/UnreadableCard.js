@@ -5,6 +5,7 @@ import { provisionalNumber } from '../../../functions/domain/entry';
 import { formatMoney } from '../../../functions/domain/money';
 import { t } from '../../i18n';
 import { dismissUnreadable } from '../../store/queue/operations';
+import { dotted } from '../../utils/dotted';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -17,9 +18,7 @@ export default function UnreadableCard({ item }) {
   const [confirming, setConfirming] = useState(false);
   const { id, type, eventName, contributorName, amountPesewas } = item;
   const kind = t(`queue.types.${type}`, { defaultValue: '' });
-  const remnants = [kind, contributorName, amountPesewas && formatMoney(amountPesewas)]
-    .filter(Boolean)
-    .join(' · ');
+  const remnants = dotted(kind, contributorName, amountPesewas && formatMoney(amountPesewas));
   return (
     <Card testID="unreadable">
       <Stack row>

@@ -11,7 +11,7 @@ export function describeItem(item) {
   const count = sizeOf(item);
   const parts = isEntry(item)
     ? [data.contributorName, describeGift(data), provisionalNumber(id)]
-    : [item.about?.name, item.about?.sum, count > 1 && t('contributions.shown', { count })];
+    : [item.about?.name, item.about?.sum, count > 1 && t('queue.records', { count })];
   return {
     title: t(`queue.types.${data.replacesId ? 'correction' : type}`),
     detail: dotted(...parts),

@@ -1,6 +1,6 @@
 // Putting a wrong entry right: an organiser voids or corrects it, anyone else asks. All work offline.
 
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { hasOpenRequest } from '../../../functions/domain/entry';
 import { useEvent } from '../../hooks/useEvent';
@@ -12,6 +12,7 @@ import ReasonSheet from '../forms/ReasonSheet';
 
 export default function Corrections({ eventId, entry, guard }) {
   const navigation = useNavigation();
+  const route = useRoute();
   const { may, takesEntries } = useEvent(eventId);
   const [sheet, setSheet] = useState(null);
   const [way, operation] = may('void') ? ['void', voidContribution] : ['ask', requestVoid];
@@ -24,7 +25,9 @@ export default function Corrections({ eventId, entry, guard }) {
     status === 'void' ? wasInBooks && !replacedById : status === 'proposed' && !may('void');
 
   const close = () => setSheet(null);
-  const reenter = () => navigation.popTo('Record', { eventId, replacing: entry });
+  // A Record form further down the stack may hold a half-typed contribution, so it is not reused.
+  const goTo = route.name === 'Record' ? navigation.popTo : navigation.replace;
+  const reenter = () => goTo('Record', { eventId, replacing: entry });
   const button = (label, onPress) => (
     <Button grow look="quiet" label={t(label)} guard={guard} onPress={onPress} />
   );

@@ -3,7 +3,7 @@
 import { useRef, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
-import { ANNOUNCE_CHOICES, KIND_NAMES, METHOD_NAMES } from '../../../functions/domain/entry';
+import { ANNOUNCE_CHOICES, KIND_NAMES } from '../../../functions/domain/entry';
 import { withImpliedChoices } from '../../../functions/domain/giftFields';
 import { GAP } from '../../constants/theme';
 import { useOnceTrue } from '../../hooks/useOnceTrue';
@@ -13,6 +13,7 @@ import Chips from '../common/Chips';
 import MenuRow from '../common/MenuRow';
 import ChoiceField from '../forms/ChoiceField';
 import FieldFrame from '../forms/FieldFrame';
+import MethodField from '../forms/MethodField';
 import { named, people, worded } from '../forms/options';
 import TextField from '../forms/TextField';
 import { chooseKind } from './GiftFields';
@@ -21,7 +22,7 @@ import PasteAlert from './PasteAlert';
 
 const TYPED = ['reference', 'note', 'paperNo'];
 
-function Details({ form, collectors, showTop, onSubmit, children }) {
+function Details({ form, collectors, pasteAlert, showTop, onSubmit, children }) {
   const { control, setFocus } = form;
   const [kind, amountPesewas, method, reference] = useWatch({
     control,
@@ -43,15 +44,7 @@ function Details({ form, collectors, showTop, onSubmit, children }) {
           }}
         />
       </FieldFrame>
-      {hasCedis ? (
-        <ChoiceField
-          fill
-          control={control}
-          name="method"
-          label={t('fields.method')}
-          options={named(METHOD_NAMES)}
-        />
-      ) : null}
+      {hasCedis ? <MethodField fill control={control} /> : null}
       {showsReference ? (
         <TextField
           control={control}
@@ -61,7 +54,7 @@ function Details({ form, collectors, showTop, onSubmit, children }) {
           onNext={() => setFocus('note')}
         />
       ) : null}
-      <PasteAlert form={form} onFilled={showTop} />
+      {pasteAlert}
       <TextField control={control} name="note" label={t('fields.note')} onSubmit={onSubmit} />
       <GivenOnField control={control} />
       <TextField control={control} name="paperNo" kind="paperNo" label={t('fields.paperNo')} />
@@ -100,6 +93,13 @@ export default function DetailsCard({ form, scroller, startsOpen, ...details }) 
   }
 
   const showTop = () => scroller.current?.scrollTo({ y: 0 });
+  // Kept while the card is folded, so that a second alert can clear the first one's phone number.
+  const [pasted, setPasted] = useState({});
+  function onFilled(values) {
+    setPasted(values);
+    showTop();
+  }
+  const pasteAlert = <PasteAlert form={form} pasted={pasted} onFilled={onFilled} />;
 
   return (
     <Card style={[styles.card, !wanted && styles.folded]} onLayout={onLayout}>
@@ -114,7 +114,9 @@ export default function DetailsCard({ form, scroller, startsOpen, ...details }) 
           setWanted(!wanted);
         }}
       />
-      {wanted ? <Details form={form} showTop={showTop} {...details} /> : null}
+      {wanted ? (
+        <Details form={form} pasteAlert={pasteAlert} showTop={showTop} {...details} />
+      ) : null}
     </Card>
   );
 }

@@ -1,6 +1,5 @@
 // Fills the Record form from a mobile-money alert that the user has copied.
 
-import { useRef } from 'react';
 import { formValuesOf } from '../../../functions/domain/giftFields';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
@@ -19,19 +18,17 @@ const TAKEN = [
   'givenOn',
 ];
 
-export default function PasteAlert({ form, onFilled }) {
+/** `pasted` are the values that an earlier alert put in the form, as `onFilled` was given them. */
+export default function PasteAlert({ form, pasted, onFilled }) {
   const { run, error } = useAction();
-  const pasted = useRef({});
 
   function fill(gift) {
     const typed = formValuesOf(gift);
     // What the user typed stays, but nothing of an earlier alert does.
-    const names = TAKEN.filter(
-      (name) => gift[name] || form.getValues(name) === pasted.current[name],
-    );
-    pasted.current = Object.fromEntries(names.map((name) => [name, typed[name]]));
-    fillIn(form, pasted.current);
-    onFilled();
+    const names = TAKEN.filter((name) => gift[name] || form.getValues(name) === pasted[name]);
+    const values = Object.fromEntries(names.map((name) => [name, typed[name]]));
+    fillIn(form, values);
+    onFilled(values);
   }
 
   return (

@@ -25,8 +25,9 @@ export default function RecipientField({ form, eventId, onAdded }) {
   const givenTo = useWatch({ control: form.control, name: 'givenTo' });
   const [first, setFirst] = useState(givenTo);
   const [adding, setAdding] = useState(false);
-  // The one that the form starts with is in sight, and a name may have left the list since then.
-  const names = [...new Set([first, ...recipients, givenTo])].filter(Boolean);
+  // The choice that the form starts with comes first, in sight. A chosen name stays if it leaves the list.
+  const choices = [...new Set([first, ...recipients, givenTo, ''])];
+  const names = choices.filter(Boolean);
   const choose = (name) => fillIn(form, { givenTo: name });
   const toPin = givenTo !== pinned && givenTo;
 
@@ -48,14 +49,11 @@ export default function RecipientField({ form, eventId, onAdded }) {
           <Chips
             oneLine
             label={t('fields.givenTo')}
-            options={[
-              ...names.map((name) => ({
-                value: name,
-                label: name,
-                icon: name === pinned && 'pin',
-              })),
-              { value: '', label: t('common.notStated') },
-            ]}
+            options={choices.map((name) => ({
+              value: name,
+              label: name || t('common.notStated'),
+              icon: name === pinned && 'pin',
+            }))}
             value={givenTo}
             onChange={choose}
           />

@@ -30,7 +30,7 @@ export function subtotalTable(names, subtotals, set) {
   const [title, head, nameOf] = SUBTOTALS[set];
   const columns = [
     words(head, 49, (row) => nameOf(row.key, names)),
-    count('Gifts', 16, (row) => row.count),
+    count('Count', 16, (row) => row.count),
     money('GHS', 35, (row) => row.pesewas),
   ];
   return { title, columns, rows: subtotals[set].some(({ key }) => key) ? subtotals[set] : [] };

@@ -59,7 +59,7 @@ export function entryTables(event, entries, requests) {
   });
   const givenTo = words('Given to', 11, (entry) => entry.givenTo);
   const openRequests = list(
-    'Open requests: each entry counts as it is until an organiser answers',
+    'Open requests: each contribution counts as it is until an organiser answers',
     [...proposals.keys()],
     words('Gift', 13, describeGift),
     words('Asked for', 20, askedFor, whoAsked),

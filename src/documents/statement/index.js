@@ -1,9 +1,11 @@
 // The statement of accounts: a page to sign, and then every record behind its figures.
 
 import { describeForeign, totalOf } from '../../../functions/domain/accounts/sums';
+import { sameNameAs } from '../../../functions/domain/effects/recipients';
 import { counts } from '../../../functions/domain/entry';
 import { markup } from '../../../functions/domain/html';
 import { formatMoney } from '../../../functions/domain/money';
+import { allOf } from '../../../functions/domain/occasions';
 import { asRecorded } from '../../../functions/domain/reckoning';
 import { subtotalsOfBooks } from '../../../functions/domain/subtotals';
 import { countContributors, totalsOf } from '../../../functions/domain/totals';
@@ -66,16 +68,16 @@ function notesOf(account) {
 
 function forRecipient({ recipient }, { accounts }, subtotal, totals) {
   const account = accounts.creditors.find(
-    ({ party }) => party.kind === 'recipient' && party.name === recipient,
+    ({ party }) => party.kind === 'recipient' && sameNameAs(recipient)(party.name),
   );
   const payments = account?.lines.filter(({ side }) => side).map(({ move }) => move) ?? [];
   return {
-    heading: `Statement of gifts to ${recipient}`,
+    heading: `Statement of contributions to ${recipient}`,
     figures: [
       ['Total given', totals.totalPesewas],
       ...(account ? [['Still owed to them', account.owed.pesewas]] : []),
     ],
-    remarks: [...notesOf(account), 'Receipt numbers skip those of gifts to others.'],
+    remarks: [...notesOf(account), 'Receipt numbers skip those of contributions to others.'],
     warnings: [],
     bands: [['byCollector', 'byMethod', 'byDay'].map(subtotal)],
     extras: [],
@@ -98,7 +100,8 @@ export function statementHtml(source) {
   const { books, recipient, madeAt, firstPageOnly } = source;
   const summary = summarise(source);
   const { event } = summary.accounts;
-  const isListed = (entry) => recipient == null || entry.givenTo === recipient;
+  const isListed = ({ givenTo }) =>
+    recipient == null || (givenTo && sameNameAs(recipient)(givenTo));
   // In a draft, an entry that only lacks its number counts like any other.
   const shown = (entry) =>
     entry.status !== 'recorded' && counts(entry) ? asRecorded(entry) : entry;
@@ -106,7 +109,7 @@ export function statementHtml(source) {
     ...book,
     entries: exportRows(book.entries.filter(isListed)).map(shown),
   }));
-  const entries = [].concat(...listed.map((book) => book.entries));
+  const entries = allOf(listed, 'entries');
   const totals = { ...totalsOf(entries), contributorCount: countContributors(entries) };
   const subtotals = subtotalsOfBooks(listed);
   const events = books.map((book) => book.event);

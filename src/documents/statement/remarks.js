@@ -5,6 +5,7 @@ import { describeSum, totalOf } from '../../../functions/domain/accounts/sums';
 import { attentionOf, notHeardFrom } from '../../../functions/domain/attention';
 import { numberOf } from '../../../functions/domain/entry';
 import { formatMoney, pesewasInWords } from '../../../functions/domain/money';
+import { allOf } from '../../../functions/domain/occasions';
 import { formatDateTime } from '../../../functions/domain/time';
 import { sumPesewas } from '../../../functions/domain/totals';
 import { countOf } from './wording';
@@ -15,7 +16,7 @@ export function remarksOn(summary) {
   const outside = [
     inKindCount && countOf(inKindCount, 'gift in kind', 'gifts in kind'),
     ...summary.foreign.map(({ key, amount }) => formatMoney(amount, key)),
-    voidCount && countOf(voidCount, 'voided entry', 'voided entries'),
+    voidCount && countOf(voidCount, 'void contribution'),
   ].filter(Boolean);
   const givers = `${countOf(contributionCount, 'contribution')} from ${countOf(contributorCount, 'contributor')}`;
   return [
@@ -44,9 +45,7 @@ export function unheardIn({ books, madeAt }) {
 
 /** What needs an organiser in the books, as `attentionOf` gives it, or in one recipient's part. */
 export function doubtsIn({ books, recipient }) {
-  const [entries, moves] = ['entries', 'moves'].map((part) =>
-    [].concat(...books.map((book) => book[part])),
-  );
+  const [entries, moves] = [allOf(books, 'entries'), allOf(books, 'moves')];
   const all = attentionOf({ entries, moves, messages: [] });
   if (recipient == null) return { ...all, moves };
   const isTheirs = (...some) => some.some((entry) => entry?.givenTo === recipient);
@@ -81,7 +80,7 @@ export function unsettledIn(source) {
   return [
     requests.length &&
       `Not yet answered: ${countOf(requests.length, 'request')} to void or correct ${formatMoney(sumPesewas(queried))}: ${someOf(queried.map(numberOf))}.`,
-    doubles.length && `One gift may be counted twice: ${someOf(pairs)}.`,
+    doubles.length && `One contribution may be counted twice: ${someOf(pairs)}.`,
     unheard.length &&
       `Not heard from, so their phones may hold more. Last synced: ${someOf(unheard.map(lastHeard))}.`,
     unagreed.length && `To settle: ${unagreed.join('; ')}.`,

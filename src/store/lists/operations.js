@@ -10,13 +10,13 @@ import { sameNameAs } from '../../../functions/domain/effects/recipients';
 import { transactionIdOf } from '../../../functions/domain/sources';
 import { toDay } from '../../../functions/domain/time';
 import { openFile, openText, readRows } from '../../lists';
-import { likenessOf, paperNumberOf } from '../../lists/repeats';
-import { idFrom } from '../../utils/idFrom';
+import { paperNumberOf } from '../../lists/repeats';
 import { selectBook, selectDraft } from '../book/selectors';
 import { voidContributions } from '../entries/operations';
 import { readClock } from '../phone/operations';
 import { addPledges, voidPledges } from '../pledges/operations';
 import { queuedInParts } from '../queue/operations';
+import { withIds } from './rowIds';
 
 /** Resolves to a source, as in src/lists, or to null if the user chose no file. */
 export const pickList =
@@ -47,46 +47,24 @@ export const readCopiedGift = () => async (dispatch) => {
   return row.gift;
 };
 
-/**
- * Gives each row an id that follows from what it says, so that a list which two phones bring in counts
- * once. One that is in the book is passed over, since the user has said that this row is another gift.
- */
-function withIds(state, eventId, part, rows) {
-  const { get } = selectDraft(state, eventId);
-  const tries = new Map();
-  return rows.map((row) => {
-    const says = [
-      part,
-      eventId,
-      likenessOf(row),
-      row.givenOn,
-      row.reference,
-      paperNumberOf(row),
-    ].join();
-    let id;
-    do {
-      tries.set(says, (tries.get(says) ?? 0) + 1);
-      id = idFrom(says, tries.get(says));
-    } while (get(part, id));
-    return { ...row, id };
-  });
-}
-
 /** Makes the function from a list's gift to an entry's values. */
 function entryMaker(state, eventId, choices) {
   const { event } = selectDraft(state, eventId);
   const { entries } = selectBook(state, eventId);
   const collectorNamed = weakMapMemoize((name) => name && memberNamed(event, name));
-  const recipientNamed = weakMapMemoize(
-    (name) => name && event.recipientsEver.findLast(sameNameAs(name)),
-  );
+  // A list's own first spelling of a new recipient stands for its others.
+  const spellings = [...event.recipientsEver];
+  const recipientNamed = weakMapMemoize((name) => {
+    if (name && !spellings.some(sameNameAs(name))) spellings.push(name);
+    return name && spellings.findLast(sameNameAs(name));
+  });
   const numbered = (number) =>
     entries.find((each) => [each.receiptNo, provisionalNumber(each.id)].includes(number));
 
   return ({ collectorName, replaces, receiptNo, provisionalNo, leaf, ...gift }) => {
     const guessed = transactionIdOf(gift.reference) ? 'mobile_money' : choices.method;
     const method = gift.kind === 'cedis' ? (gift.method ?? guessed) : null;
-    // Cash has no reference, and nothing that a list says is dropped.
+    // Cash has no reference, so one that the list gives goes in the note.
     const stray = method === 'cash' && gift.reference;
     const corrected = provisionalNo && replaces && numbered(replaces);
     return {
@@ -97,7 +75,7 @@ function entryMaker(state, eventId, choices) {
       }),
       method,
       givenOn: gift.givenOn ?? (choices.givenOn || null),
-      givenTo: recipientNamed(gift.givenTo) ?? gift.givenTo,
+      givenTo: recipientNamed(gift.givenTo),
       collectorId: collectorNamed(collectorName) ?? choices.collectorId,
       announce: gift.announce ?? 'full',
       paperNo: paperNumberOf({ provisionalNo, leaf }),
@@ -115,26 +93,30 @@ function entryMaker(state, eventId, choices) {
  * @param {{ as: 'gifts' | 'levy' | 'pledge', importId: string, collectorId: string, method: string,
  *   givenOn: ?string, announces: boolean, texts: boolean }} choices the middle three are for rows that
  *   do not say
+ * @param {import('../../lists/rows').Row[]} list all its rows, as they were read
  */
-export const importList = (eventId, gifts, choices) => (dispatch, getState) => {
+export const importList = (eventId, gifts, choices, list) => (dispatch, getState) => {
   const { as, importId } = choices;
   const state = getState();
   const part = as === 'gifts' ? 'entries' : 'pledges';
   if (selectBook(state, eventId)[part].some((record) => record.importId === importId)) return null;
-  const rows = withIds(state, eventId, part, gifts);
+  const rows = withIds(state, eventId, part, gifts, list);
   if (as === 'gifts') {
     const entries = rows.map(entryMaker(state, eventId, choices));
     return dispatch(
       queuedInParts('importGifts', entries, (some) => ({ eventId, gifts: pack(some) })),
     );
   }
-  const pledges = rows.map(({ id, contributorName, contributorPhone, amountPesewas, from }) => ({
-    id,
-    contributorName,
-    contributorPhone,
-    amountPesewas,
-    from,
-  }));
+  const pledges = rows.map(
+    ({ id, contributorName, contributorPhone, amountPesewas, from, announce }) => ({
+      id,
+      contributorName,
+      contributorPhone,
+      amountPesewas,
+      from,
+      announce: announce ?? 'full',
+    }),
+  );
   return dispatch(addPledges({ eventId, kind: as, importId, pledges }));
 };
 

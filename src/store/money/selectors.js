@@ -4,7 +4,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { accountsOf } from '../../../functions/domain/accounts';
 import { notHeardFrom } from '../../../functions/domain/attention';
-import { occasionsOf } from '../../../functions/domain/occasions';
+import { allOf, occasionsOf } from '../../../functions/domain/occasions';
 import { pledgeListOf } from '../../../functions/domain/pledges';
 import { collectionsOf } from '../../../functions/domain/reckoning';
 import { subtotalsOfBooks } from '../../../functions/domain/subtotals';
@@ -37,8 +37,6 @@ export const selectBooks = (state, eventId, all = false) =>
 export const selectHasAccounts = (state, eventId, all = false, parts = MONEY_PARTS) =>
   selectOccasions(state, eventId, all).every(({ id }) => selectIsWhole(state, id, parts));
 
-const allOf = (books, part) => [].concat(...books.map((book) => book[part]));
-
 export const selectAccounts = createSelector(selectBooks, accountsOf);
 
 export const selectSubtotals = createSelector(selectBooks, subtotalsOfBooks);
@@ -49,6 +47,13 @@ export const selectConflictTotals = createSelector(selectBooks, (books) =>
 
 export const selectPledgeList = createSelector(selectBooks, (books) =>
   pledgeListOf({ entries: allOf(books, 'entries'), pledges: allOf(books, 'pledges') }),
+);
+
+/** @returns {{ event: object, owing: number }[]} each occasion at which levies or pledges are to come */
+export const selectToCome = createSelector(selectBooks, (books) =>
+  books
+    .map((book) => ({ event: book.event, owing: pledgeListOf(book).owing }))
+    .filter(({ owing }) => owing),
 );
 
 export const selectThanksProgress = createSelector(selectBooks, (books) =>

@@ -6,13 +6,13 @@ import { ACTIONS } from '../../../functions/domain/actions';
 import { createDraft } from '../../../functions/domain/draft';
 import { describeGift } from '../../../functions/domain/entry';
 import { LIMITS } from '../../../functions/domain/limits';
-import { unpack } from '../../../functions/domain/packing';
+import { inParts, unpack } from '../../../functions/domain/packing';
 import { sourcesOf } from '../../../functions/domain/sources';
 import { applyItem, selectDraft, selectEntry } from '../book/selectors';
 import { selectEventOrTrace } from '../events/selectors';
 import { readClock } from '../phone/operations';
 import { selectUid } from '../session/slice';
-import { isEntry, isLarge, itemsRemoved, itemsSaved, seqsTaken } from './slice';
+import { isEntry, isBulk, itemsRemoved, itemsSaved, seqsTaken } from './slice';
 
 export const saveItems =
   (uid, items) =>
@@ -79,7 +79,7 @@ export const queueAll =
       const item = { id, seq: firstSeq + at, type, eventId, eventName, ...when, data };
       const sources = sourcesIn(state, item);
       if (sources.length) item.sources = sources;
-      if (!eventId || isEntry(item) || isLarge(item)) return item;
+      if (!eventId || isEntry(item) || isBulk(item)) return item;
       const { event, eventChanges, get, withSource } = selectDraft(state, eventId);
       trial ??= createDraft({ ...event, ...eventChanges() }, get, withSource);
       return { ...item, about: rehearse(trial, item, uid) };
@@ -107,13 +107,14 @@ export const queuedActions = (type) => (list) => queueAll(list.map((data) => [ty
  * @param {(rows: any[]) => object} inputOf the input for one part
  */
 export function queuedInParts(type, rows, inputOf) {
-  const size = LIMITS.recordsAtOnce;
-  const length = Math.ceil(rows.length / size);
-  const parts = Array.from({ length }, (_, at) => rows.slice(at * size, (at + 1) * size));
+  const parts = inParts(rows, LIMITS.recordsAtOnce);
   return queuedActions(type)(parts.map((part) => inputOf(part)));
 }
 
-/** Whether the user may drop an item. An entry's slip may be printed, so it must be void or stranded. */
+/**
+ * Whether the user may drop a refused item. An entry's slip may have been printed, so it can be dropped
+ * only if it is void, its event is gone or its recorder was stopped.
+ */
 export function selectIsDismissible(state, item) {
   if (!item.refusal || !isEntry(item)) return Boolean(item.refusal);
   return (

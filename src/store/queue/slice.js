@@ -51,7 +51,7 @@ export const { itemsFailed, itemsRemoved, itemsSaved, seqsTaken } = queueSlice.a
 const FAILURES_BEFORE_SHOWING = 3;
 
 export const isEntry = ({ type }) => Boolean(ACTIONS[type].uploaded);
-export const isLarge = ({ type }) => Boolean(ACTIONS[type].isLarge);
+export const isBulk = ({ type }) => Boolean(ACTIONS[type].isBulk);
 const movesMoney = ({ type }) => !ACTIONS[type].minor;
 
 /** What an item's action is given. Its own id lets the server count it once. */
@@ -71,7 +71,7 @@ export const selectRefused = createSelector(selectItems, (items) =>
 
 /** How many records an item stands for. */
 export const sizeOf = weakMapMemoize(({ type, data }) =>
-  isLarge({ type }) ? ACTIONS[type].concerns(data).length : 1,
+  isBulk({ type }) ? ACTIONS[type].concerns(data).length : 1,
 );
 
 /** How many of the waiting records move money. */
@@ -79,11 +79,15 @@ export const selectUnsyncedCount = createSelector(selectWaiting, (items) =>
   items.filter(movesMoney).reduce((count, item) => count + sizeOf(item), 0),
 );
 
+const selectMoneyItems = (state, eventId) =>
+  selectWaiting(state).filter((item) => item.eventId === eventId && movesMoney(item));
+
+/** Whether the phone's figures for an event hold money that the server's lack, even if it refused it. */
+export const selectHasUnsent = (state, eventId) => selectMoneyItems(state, eventId).length > 0;
+
 /** Whether the queue is about to change an event's money. */
 export const selectHasUnsynced = (state, eventId) =>
-  selectWaiting(state).some(
-    (item) => item.eventId === eventId && movesMoney(item) && !item.refusal,
-  );
+  selectMoneyItems(state, eventId).some(({ refusal }) => !refusal);
 
 /** `{ [item's id]: code }`, for each item that has failed too often to be mere bad luck. */
 export const selectFailing = createSelector(

@@ -7,7 +7,7 @@ import { checkSession } from '../server';
 import { sendEndings } from '../session/endings';
 import { appLeft, appReturned } from '../session/lock';
 import { keepProfile, learnSessionId } from '../session/operations';
-import { selectToken } from '../session/slice';
+import { selectSignInKey } from '../session/slice';
 import { keepTaskBooked } from './backgroundTask';
 import { onChange } from './onChange';
 import { keepReminding } from './reminders';
@@ -26,7 +26,7 @@ export const keepRunning = () => (dispatch, getState, services) => {
     stopFeeds,
     services.watchNetwork((isOnline) => dispatch(linkChanged(isOnline))),
     services.watchForeground((inFront) => dispatch((inFront ? appReturned : appLeft)(now()))),
-    on(selectToken, (token) => {
+    on(selectSignInKey, (token) => {
       stopFeeds();
       feeds = token ? FEEDS.map((name) => dispatch(watchFeed(name))) : [];
     }),
@@ -39,7 +39,7 @@ export const keepRunning = () => (dispatch, getState, services) => {
         rows && dispatch(rows.length ? keepProfile(rows[0]) : checkSession()).catch(reportError),
     ),
     on(
-      (state) => selectOnline(state) && state.lock.leftAt === null && `${selectToken(state)}`,
+      (state) => selectOnline(state) && state.lock.leftAt === null && `${selectSignInKey(state)}`,
       (isUp) => {
         if (!isUp) return;
         dispatch(sendEndings());

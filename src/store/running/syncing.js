@@ -8,7 +8,7 @@ import { selectEvents } from '../events/selectors';
 import { listen } from '../feeds/operations';
 import { selectHasSignal } from '../feeds/slice';
 import { readClock } from '../phone/operations';
-import { selectToken, selectUid } from '../session/slice';
+import { selectSignInKey, selectUid } from '../session/slice';
 import { selectFollowedIds, selectHasWork } from '../sync/jobs';
 import { syncPass } from '../sync/operations';
 import { createScheduler } from '../sync/scheduler';
@@ -21,7 +21,7 @@ const REFRESH_MS = 15_000;
 const selectListenedTo = (state) =>
   selectFollowedIds(state)
     .filter((eventId) => selectRole(state, eventId))
-    .map((eventId) => `${eventId} ${selectToken(state)}`)
+    .map((eventId) => `${eventId} ${selectSignInKey(state)}`)
     .sort()
     .join();
 
@@ -88,7 +88,7 @@ export const keepSyncing =
       stop,
       () => clearInterval(timer),
       dispatch(watchNews()),
-      onceTrue((state) => selectEvents(state) && selectToken(state)),
+      onceTrue((state) => selectEvents(state) && selectSignInKey(state)),
       onceTrue(selectHasSignal),
       onceTrue((state) => state.lock.leftAt === null),
       on((state) => state.queue.lastSeq + state.queue.items.length, kick),

@@ -15,7 +15,7 @@ export const keepProfile =
   ({ id, displayName, hasPassword, createdAt, sessionId }) =>
   async (dispatch, getState, { values }) => {
     const known = selectProfile(getState());
-    // A name is never taken away, so a profile without one is from before it was given.
+    // A profile with no name is stale, since a name is never removed.
     if (known?.id !== id || !displayName) return;
     const profile = {
       ...known,

@@ -1,5 +1,5 @@
-// Ends the sign-in on this phone. The user's queue, a half-typed gift and their unlock setting stay for
-// their return; nothing else of theirs does.
+// Ends the sign-in on this phone. Their books go. Their queue, a half-typed gift, unprinted slips and
+// settings stay for their return.
 
 import { selectUnsyncedCount } from '../queue/slice';
 import { endSession } from './endings';

@@ -13,7 +13,7 @@ export const sessionSlice = createSlice({
     renewals: [],
     // Why the last sign-in ended, if the user did not ask for that.
     ended: null,
-    // What this one's end would mean, after a step that ends it got no reply.
+    // The message to show if the sign-in ends after a password change or deletion whose reply was lost.
     unsure: null,
   },
   reducers: {
@@ -46,5 +46,5 @@ export const selectProfile = (state) => state.session.profile;
 export const selectUid = (state) => state.session.profile?.id;
 
 /** Changes with each token that a signed-in user is given. */
-export const selectToken = (state) =>
+export const selectSignInKey = (state) =>
   selectUid(state) && `${selectUid(state)} ${state.session.epoch}`;

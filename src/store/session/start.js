@@ -24,8 +24,8 @@ const forgetUser =
     ]).then(() => values.remove(ownerName(uid)));
 
 /**
- * Notes whose the things under a uid are. A number's new account has the uid of its deleted one, and
- * must not inherit them; the time at which each was made tells the two apart.
+ * Records which account owns what is stored under a uid. A number's new account has the uid of its
+ * deleted one, and must not inherit that; the time at which each was made tells the two apart.
  */
 export const claimStorage =
   ({ id, createdAt }) =>

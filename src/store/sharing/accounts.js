@@ -12,7 +12,7 @@ import { loadRows } from '../book/storage';
 import { selectHasSignal } from '../feeds/slice';
 import { selectBooks, selectHasAccounts, selectOccasions } from '../money/selectors';
 import { readClock } from '../phone/operations';
-import { selectHasUnsynced } from '../queue/slice';
+import { selectHasUnsent } from '../queue/slice';
 import { fetchWholeBook } from '../sync/operations';
 
 const CAUSES_OF_A_DRAFT = ['sync-first', 'server-fault', 'update-app'];
@@ -40,8 +40,8 @@ const gatherBooks =
     const agrees = await dispatch(checkWithServer(events));
     await Promise.all(events.map(({ id }) => dispatch(loadRows(id))));
     const state = getState();
-    // Something may have been saved in one occasion while the next was being checked.
-    const isDraft = !agrees || events.some(({ id }) => selectHasUnsynced(state, id));
+    // The queue may hold an entry that the server refused, or one saved while the books were checked.
+    const isDraft = !agrees || events.some(({ id }) => selectHasUnsent(state, id));
     ensure(selectHasAccounts(state, eventId, all), 'books-incomplete');
     const books = selectBooks(state, eventId, all).map((book) => {
       const { totals, syncedAt, checkedAt } = selectStoredBook(state, book.event.id);

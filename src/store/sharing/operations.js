@@ -2,7 +2,7 @@
 
 import { formatPhone } from '../../../functions/domain/phone';
 import { closingSlipHtml } from '../../documents/closingSlip';
-import { ledgerCsv } from '../../documents/csv';
+import { entriesCsv } from '../../documents/csv';
 import { pledgeText } from '../../documents/pledgeText';
 import { receiptHtml } from '../../documents/receiptHtml';
 import { t } from '../../i18n';
@@ -18,14 +18,14 @@ import { fetchWholeBook } from '../sync/operations';
 const shareCsv =
   (event, entries, title = event.name) =>
   (dispatch, getState, { sharing }) =>
-    sharing.shareCsv({ name: safeFileName(title, 'csv'), text: ledgerCsv(event, entries) });
+    sharing.shareCsv({ name: safeFileName(title, 'csv'), text: entriesCsv(event, entries) });
 
 const sharePdf =
   (title, html) =>
   (dispatch, getState, { sharing }) =>
     sharing.sharePdf({ name: safeFileName(title, 'pdf'), html });
 
-export const exportLedger = (eventId) => async (dispatch) => {
+export const exportEntries = (eventId) => async (dispatch) => {
   const { event, entries } = await dispatch(fetchWholeBook(eventId));
   await dispatch(shareCsv(event, entries));
 };

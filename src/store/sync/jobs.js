@@ -5,7 +5,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { recordsOf } from '../../../functions/domain/actions';
 import { selectStoredBook } from '../book/selectors';
 import { selectEvent, selectEvents } from '../events/selectors';
-import { isEntry, isLarge, selectWaiting } from '../queue/slice';
+import { isEntry, isBulk, selectWaiting } from '../queue/slice';
 
 const LONGEST_REST_MS = 60_000;
 
@@ -67,19 +67,20 @@ function nextItems(state, mayGo) {
   const batch = [];
   const alone = [];
   // Records with an earlier item that stays behind, and those with an earlier action in this batch.
-  const held = new Set();
+  const blocked = new Set();
   const actedOn = new Set();
   for (const item of selectWaiting(state)) {
     if (batch.length === state.sync.batchSize) break;
     const records = keysOf(item);
     // A batch's entries are written before its actions are called.
-    const waits = (record) => held.has(record) || (isEntry(item) && actedOn.has(record));
+    const waits = (record) => blocked.has(record) || (isEntry(item) && actedOn.has(record));
     const isReady = isSendable(item) && mayGo(item) && !records.some(waits);
-    const goesAlone = item.refusal || failures[item.id] || isLarge(item);
+    const goesAlone = item.refusal || failures[item.id] || isBulk(item);
     const joins = isReady && !goesAlone && item.eventId === (batch[0] ?? item).eventId;
     if (joins) batch.push(item);
     else if (isReady && goesAlone) alone.push(item);
-    if (!joins || !isEntry(item)) records.forEach((record) => (joins ? actedOn : held).add(record));
+    if (!joins || !isEntry(item))
+      records.forEach((record) => (joins ? actedOn : blocked).add(record));
   }
   const tries = ({ id }) => failures[id]?.count ?? 0;
   return batch.length ? batch : alone.sort((a, b) => tries(a) - tries(b)).slice(0, 1);

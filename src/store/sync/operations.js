@@ -28,7 +28,7 @@ function suspectsOf(state, items, error, ms) {
 const isUntouched = ({ queue }, item) => queue.items.includes(item) && !queue.failures[item.id];
 
 /**
- * No item goes alone twice, and an event whose exchange fails is left for the next pass.
+ * An item that fails by itself, and an event whose exchange fails, are left for the next pass.
  * Rejects with the first failure, after doing all that it could.
  * @param {object} [options]
  * @param {boolean} [options.atOnce] also tries items that are resting after a failure
@@ -132,7 +132,7 @@ export const partingAction = (name) => (data, onParted) => async (dispatch, getS
 /**
  * An organiser's book as the server holds it now, checked against the server's totals. Refuses
  * rather than let part of it pass for the whole.
- * @returns {Promise<{ event, entries, moves, expenses, plans, messages, syncedAt }>}
+ * @returns {Promise<{ event, entries, moves, expenses, plans, pledges, messages, syncedAt }>}
  */
 export const fetchWholeBook = (eventId) => async (dispatch, getState) => {
   for (let tries = 0; tries < 2; tries += 1) {

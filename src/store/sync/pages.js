@@ -10,11 +10,11 @@ import { PARTS } from '../book/slice';
 import { keepBook, loadRows } from '../book/storage';
 import { selectEvent } from '../events/selectors';
 import { editRows } from '../feeds/operations';
-import { isLarge, selectUnreadable, selectWaiting, sizeOf } from '../queue/slice';
+import { isBulk, selectUnreadable, selectWaiting, sizeOf } from '../queue/slice';
 import { selectIsFollowed } from './jobs';
 import { FIRST_PAGE } from './slice';
 
-// Of failed items, and of damaged ones.
+// The most failed items, and damaged items, to ask about at once.
 const MOST_ASKED = 50;
 
 /** The parts in which a new record has the id of the item that made it. */
@@ -30,7 +30,7 @@ function urgentRecords(state, { eventId, items }, { lacks }) {
   const waiting = selectWaiting(state).filter((item) => item.eventId === eventId);
   const hasFailed = ({ id }) => state.queue.failures[id];
   const unsure = [
-    ...waiting.filter((item) => isLarge(item) && !hasFailed(item)).slice(0, 1),
+    ...waiting.filter((item) => isBulk(item) && !hasFailed(item)).slice(0, 1),
     ...waiting.filter(hasFailed).slice(0, MOST_ASKED),
   ];
   return [
@@ -86,8 +86,8 @@ const unpackTotals = ({ byCollector, recent, ...totals }) => ({
 });
 
 /**
- * Puts a page in the store and on the disk. Refuses with `busy` if the book that it was asked for
- * has changed hands since.
+ * Puts a page in the store and on the disk. Refuses with `busy` if the user's role or the stored
+ * revision has changed since it was asked for.
  * @param {number} serverTime when the server answered
  * @returns {Promise<{ [part: string]: object[] }>} the rows that it brought
  */

@@ -1,5 +1,6 @@
 // What the event costs, against what has come in. Expenses that are not yet paid are its budget.
 
+import { budgetOf } from '../../../../functions/domain/accounts';
 import { byDate } from '../../../../functions/domain/accounts/moves';
 import { formatMoney } from '../../../../functions/domain/money';
 import { formatDate } from '../../../../functions/domain/time';
@@ -21,22 +22,18 @@ import { useAccounts } from '../../../hooks/useAccounts';
 import { t } from '../../../i18n';
 import { dotted } from '../../../utils/dotted';
 
-function Budget({ accounts: { agreed, surplus }, suppliers }) {
-  const covered = Math.max(0, agreed + Math.min(0, surplus));
-  const sumOf = (amountOf) => suppliers.reduce((sum, account) => sum + amountOf(account), 0);
-  const toPay = sumOf(({ owed }) => owed.pesewas);
+function Budget({ accounts }) {
+  const { agreed, surplus } = accounts;
+  const { covered, paid, owed } = budgetOf(accounts);
   const sums = { covered: formatMoney(covered), gap: formatMoney(Math.abs(surplus)) };
   return (
     <Card>
       <Stack gap="xs">
         <Figure label={t('expenses.agreed')} value={formatMoney(agreed)} testID="agreed" />
-        {toPay ? (
+        {owed ? (
           <>
-            <Line
-              label={t('expenses.paidSoFar')}
-              value={formatMoney(agreed + sumOf(({ pesewas }) => pesewas))}
-            />
-            <Line label={t('expenses.toPay')} value={formatMoney(toPay)} />
+            <Line label={t('expenses.paidSoFar')} value={formatMoney(paid)} />
+            <Line label={t('accounts.owed')} value={formatMoney(owed)} />
           </>
         ) : null}
       </Stack>
@@ -75,7 +72,7 @@ export default function ExpensesScreen({ navigation, route }) {
       {whole && !rows.length ? (
         <EmptyState icon="cart-outline" title={t('expenses.noneTitle')} text={t('expenses.none')} />
       ) : null}
-      {whole && accounts.agreed ? <Budget accounts={accounts} suppliers={suppliers} /> : null}
+      {whole && accounts.agreed ? <Budget accounts={accounts} /> : null}
       {rows.length ? (
         <Card dense title={t('expenses.count', { count: rows.length })}>
           <SomeOf rows={rows}>

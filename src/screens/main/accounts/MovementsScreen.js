@@ -17,7 +17,7 @@ import Figure from '../../../components/common/Figure';
 import Line from '../../../components/common/Line';
 import Screen from '../../../components/common/Screen';
 import Waiting from '../../../components/common/Waiting';
-import { useAccounts } from '../../../hooks/useAccounts';
+import { useAccounts, useOccasions } from '../../../hooks/useAccounts';
 import { useEvent } from '../../../hooks/useEvent';
 import { t } from '../../../i18n';
 
@@ -40,10 +40,14 @@ export default function MovementsScreen({ navigation, route }) {
   const mayKeep = may('keepAccounts');
   const parts = mayKeep ? undefined : ['entries', 'moves'];
   const { accounts, occasions, whole, problem } = useAccounts({ eventId, all }, parts);
+  const hasGifts = useOccasions({ eventId, all }, ['entries']).whole;
   const open = (screen, params) => navigation.push(screen, { eventId, all, ...params });
   const account = party && accountOf(accounts, party);
   const holderId = party?.kind === 'hands' && party.memberId;
-  const lines = netLines(account ? [account] : accounts.pockets);
+  // A line with `filters` adds up gifts, which takes the whole book.
+  const lines = netLines(account ? [account] : accounts.pockets).filter(
+    ({ filters }) => hasGifts || !filters,
+  );
   const header = {
     title: holderId === uid ? t('collector.mine') : (account?.name ?? t('accounts.inHand')),
     subtitle: accounts.event.name,

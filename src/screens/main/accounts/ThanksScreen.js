@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import { thanksWordingsOf } from '../../../../functions/domain/messages';
 import { combinedEvent } from '../../../../functions/domain/occasions';
 import { formatPhone } from '../../../../functions/domain/phone';
+import { smsFault } from '../../../../functions/domain/smsFaults';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -93,7 +94,7 @@ export default function ThanksScreen({ route }) {
         {waiting ? (
           <Notice
             tone="waiting"
-            text={t('thanks.waiting', { count: waiting, cause: t(`sms.errors.${waitingFor}`) })}
+            text={t('thanks.waiting', { count: waiting, cause: smsFault(waitingFor).text })}
           />
         ) : null}
       </Card>
@@ -103,7 +104,7 @@ export default function ThanksScreen({ route }) {
             <Stack key={failure.to} row>
               <TitleAndDetail
                 title={failure.contributorName}
-                detail={`${formatPhone(failure.to)} · ${t(`sms.errors.${failure.error}`)}`}
+                detail={`${formatPhone(failure.to)} · ${smsFault(failure.error).text}`}
               />
             </Stack>
           ))}
@@ -111,6 +112,7 @@ export default function ThanksScreen({ route }) {
       ) : null}
       {unsent ? (
         <Card title={t('thanks.wording')}>
+          {occasions.length > 1 ? <AppText type="small">{t('thanks.occasions')}</AppText> : null}
           {wordings.map(({ key, text }) => (
             <RadioRow
               key={key}

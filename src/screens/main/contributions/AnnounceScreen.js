@@ -19,6 +19,7 @@ import { useAnnouncements } from '../../../hooks/useAnnouncements';
 import { useEvent } from '../../../hooks/useEvent';
 import { useScrollToTop } from '../../../hooks/useScrollToTop';
 import { t } from '../../../i18n';
+import { isLinkFailure } from '../../../services/requests';
 
 const EVERY_GIFT = { query: '', givenTo: null };
 
@@ -35,12 +36,13 @@ export default function AnnounceScreen({ route }) {
   const { rows, unreadCount, whole, problem, mark, putBack, readNext } = announcements;
   const done = list === 'announced';
 
-  const notes = [!may('announce') && 'own', problem && 'noSignal'].filter(Boolean);
+  const noSignal = isLinkFailure({ code: problem });
+  const notes = [!may('announce') && 'own', noSignal && 'noSignal'].filter(Boolean);
   const note = notes.map((each) => t(`announce.scope.${each}`)).join(' ');
   const { last, isBehind, error } = announcements;
   const isNarrowed = sought && (sought.query || sought.givenTo !== null);
   // With no signal there may be gifts that this phone has not heard of.
-  const emptiness = (isNarrowed && 'noMatches') || (problem && !done ? 'noSignal' : list);
+  const emptiness = (isNarrowed && 'noMatches') || (noSignal && !done ? 'noSignal' : list);
   const waiting = `${unreadCount}${whole ? '' : '+'}`;
   const upToChosen = rows
     .slice(0, rows.findIndex(({ id }) => id === chosen?.id) + 1)

@@ -77,15 +77,19 @@ export default function ConflictsScreen({ route }) {
       <Stack>
         <AppText type="small">{CONFLICT_REASONS[entry.conflictReason]}</AppText>
         <Twin eventId={eventId} entry={entry} />
-        {may('admit') && !mustReopen ? (
-          <AdmitButton eventId={eventId} entry={entry} place={place} />
-        ) : null}
-        {may('void') ? (
-          <VoidButton
-            words="corrections.void"
-            save={({ reason }) => voidContribution({ eventId, contributionId: entry.id, reason })}
-          />
-        ) : null}
+        <Stack row wrap>
+          {may('void') ? (
+            <VoidButton
+              words="corrections.void"
+              save={({ reason }) => voidContribution({ eventId, contributionId: entry.id, reason })}
+            />
+          ) : null}
+          {may('admit') && !mustReopen ? (
+            <Stack grow>
+              <AdmitButton eventId={eventId} entry={entry} place={place} />
+            </Stack>
+          ) : null}
+        </Stack>
       </Stack>
     </EntryCard>
   );

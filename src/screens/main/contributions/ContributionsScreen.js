@@ -26,7 +26,7 @@ import { useScrollToTop } from '../../../hooks/useScrollToTop';
 import { useWarmSearch } from '../../../hooks/useWarmSearch';
 import { t } from '../../../i18n';
 import { selectEntries } from '../../../store/book/reckonings';
-import { exportLedger } from '../../../store/sharing/operations';
+import { exportEntries } from '../../../store/sharing/operations';
 import { ORDERS, activeFilters, filterEntries } from '../../../utils/filters';
 
 // As many rows as a small phone shows.
@@ -95,7 +95,7 @@ export default function ContributionsScreen({ navigation, route }) {
           icon: 'tray-arrow-up',
           label: t('contributions.export'),
           busy: csv.busy,
-          onPress: () => csv.run(exportLedger(eventId)),
+          onPress: () => csv.run(exportEntries(eventId)),
         },
       ]}
     >

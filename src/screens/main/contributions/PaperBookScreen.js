@@ -19,17 +19,16 @@ import SomeOf from '../../../components/common/SomeOf';
 import Stack from '../../../components/common/Stack';
 import EntryCard from '../../../components/contributions/EntryCard';
 import AmountField from '../../../components/forms/AmountField';
-import ChoiceField from '../../../components/forms/ChoiceField';
 import CollectorField from '../../../components/forms/CollectorField';
 import LeaveGuard from '../../../components/forms/LeaveGuard';
-import { named } from '../../../components/forms/options';
+import MethodField from '../../../components/forms/MethodField';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
 import GivenOnField from '../../../components/record/GivenOnField';
 import QuestionSheet from '../../../components/record/QuestionSheet';
 import RecipientField from '../../../components/record/RecipientField';
 import { GAP } from '../../../constants/theme';
-import { useReckoning } from '../../../hooks/useBook';
+import { useBookStatus, useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
 import { usePaperBook } from '../../../hooks/usePaperBook';
 import { t } from '../../../i18n';
@@ -53,7 +52,10 @@ function RunningSum({ typed }) {
 
 function Lines({ event, typed, onOpen }) {
   const { entries } = useReckoning(selectBook, event.id);
-  const gaps = useMemo(() => leafGapsOf(entries), [entries]);
+  // Only a phone with everyone's entries can tell that a leaf is missing.
+  const { whole } = useBookStatus(event.id, ['entries']);
+  const hasAll = useEvent(event.id).may('readAll') && whole;
+  const gaps = useMemo(() => (hasAll ? leafGapsOf(entries) : []), [hasAll, entries]);
   const leaves = gaps.slice(0, GAPS_NAMED).join(', ') + (gaps.length > GAPS_NAMED ? '…' : '');
   return (
     <Stack gap="xs">
@@ -67,7 +69,7 @@ function Lines({ event, typed, onOpen }) {
 
 export default function PaperBookScreen({ navigation, route }) {
   const { eventId } = route.params;
-  const { event } = useEvent(eventId);
+  const { event, takesEntries } = useEvent(eventId);
   const { form, ids, error, question, submit } = usePaperBook(eventId);
   const { control, setFocus } = form;
   const { get } = useReckoning(selectDraft, eventId);
@@ -102,6 +104,7 @@ export default function PaperBookScreen({ navigation, route }) {
         </>
       }
     >
+      <Notice tone="waiting" text={!takesEntries && t('record.closed')} />
       {isTyping ? (
         <Card key="line" dense style={styles.line}>
           <TextField
@@ -147,12 +150,7 @@ export default function PaperBookScreen({ navigation, route }) {
           <GivenOnField control={control} />
           <CollectorField control={control} eventId={eventId} />
           {event.recipients.length ? <RecipientField form={form} eventId={eventId} /> : null}
-          <ChoiceField
-            control={control}
-            name="method"
-            label={t('fields.method')}
-            options={named(METHOD_NAMES)}
-          />
+          <MethodField control={control} />
           <SwitchField
             control={control}
             name="skipAnnouncing"

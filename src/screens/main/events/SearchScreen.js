@@ -3,6 +3,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { LIMITS } from '../../../../functions/domain/limits';
+import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
 import CardList from '../../../components/common/CardList';
 import EmptyState from '../../../components/common/EmptyState';
@@ -23,7 +24,7 @@ function lackText(count, code) {
 export default function SearchScreen({ navigation }) {
   const events = useSelector(selectEvents) ?? [];
   const [query, setQuery] = useState('');
-  const { people, lacking, problem } = useSearch(query);
+  const { people, lacking, askedServer, problem } = useSearch(query);
   const open = ({ eventId, id }) => navigation.navigate('Receipt', { eventId, id });
   const nameOf = (eventId) => events.find(({ id }) => id === eventId)?.name;
   const [title, text] = query.trim()
@@ -34,7 +35,13 @@ export default function SearchScreen({ navigation }) {
     <Screen
       fixed
       title={t('search.title')}
-      footer={lacking > 0 && <Notice tone="waiting" text={lackText(lacking, problem)} />}
+      footer={
+        lacking ? (
+          <Notice tone="waiting" text={lackText(lacking, problem)} />
+        ) : (
+          askedServer && <AppText type="small">{t('search.wholeOnly')}</AppText>
+        )
+      }
     >
       <CardList
         tools={

@@ -13,7 +13,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useAnswer } from '../../../hooks/useAnswer';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { t } from '../../../i18n';
-import { exportLedger } from '../../../store/sharing/operations';
+import { exportEntries } from '../../../store/sharing/operations';
 import { deleteAccount, planDeletion } from '../../../store/session/operations';
 
 export default function DeleteAccountScreen({ navigation }) {
@@ -32,7 +32,7 @@ export default function DeleteAccountScreen({ navigation }) {
             icon="tray-arrow-up"
             title={name}
             detail={t(csv.busy === id ? 'contributions.fetching' : 'contributions.export')}
-            onPress={() => csv.run(exportLedger(id), id)}
+            onPress={() => csv.run(exportEntries(id), id)}
           />
         ))}
       </Card>
