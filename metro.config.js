@@ -15,4 +15,13 @@ config.resolver.blockList = [
   /vector-icons[\\/]MaterialCommunityIcons\.js$/,
 ];
 
+// Its resolvers would `require` one build of it and the app `import` another, and both would ship.
+const { resolveRequest } = config.resolver;
+config.resolver.resolveRequest = (context, name, platform) =>
+  resolveRequest(
+    name === 'react-hook-form' ? { ...context, isESMImport: true } : context,
+    name,
+    platform,
+  );
+
 module.exports = config;

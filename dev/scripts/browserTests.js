@@ -2,24 +2,18 @@
 
 const { APP_PORT } = require('../addresses');
 const { localPath } = require('../backend/local');
-const { launch } = require('./processes');
+const { eachOnFreshEmulators } = require('./emulators');
 
 // The Firestore emulator slows down with every phone that has used it, until calls time out. So the
 // tests run in parts, each on fresh emulators.
-const PARTS = 6;
-const INTERRUPTED = 130;
+const PARTS = 3;
 
-const run = (...args) =>
-  launch(process.execPath, [require.resolve('./emulated'), 'playwright', 'test', ...args]).exited;
-
-async function runAll() {
-  let failed = 0;
-  for (let part = 1; part <= PARTS && failed !== INTERRUPTED; part += 1) {
-    const output = localPath(`results-${APP_PORT}-${part}`);
-    failed = (await run(`--shard=${part}/${PARTS}`, `--output=${output}`)) || failed;
-  }
-  return failed;
-}
+const parts = Array.from({ length: PARTS }, (_, at) => [
+  `--shard=${at + 1}/${PARTS}`,
+  `--output=${localPath(`results-${APP_PORT}-${at + 1}`)}`,
+]);
 
 const named = process.argv.slice(2);
-(named.length ? run(...named) : runAll()).then(process.exit);
+const runs = named.length ? [named] : parts;
+
+eachOnFreshEmulators(runs.map((args) => ['playwright', 'test', ...args])).then(process.exit);

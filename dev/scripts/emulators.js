@@ -9,6 +9,8 @@ const { clearMessages } = require('../backend/messages');
 const { devSettings } = require('../backend/settings');
 const { interrupted, launch, need, stopWith } = require('./processes');
 
+const INTERRUPTED = 130;
+
 function start({ only = 'auth,firestore,functions', dataFolder, onLine }) {
   need('java');
   const firebase = need('firebase');
@@ -53,13 +55,28 @@ function start({ only = 'auth,firestore,functions', dataFolder, onLine }) {
 /** `work` resolves to the exit code. */
 async function withEmulators(options, work) {
   const { child, ready } = start(options);
-  const outcome = await Promise.race([ready.then(work), interrupted().then(() => 130)]).catch(
-    (error) => error,
-  );
+  const outcome = await Promise.race([
+    ready.then(work),
+    interrupted().then(() => INTERRUPTED),
+  ]).catch((error) => error);
   child.kill('SIGINT');
   await child.exited;
   if (outcome instanceof Error) stopWith(outcome.message);
   process.exit(outcome);
 }
 
-module.exports = { withEmulators };
+/**
+ * @param {string[][]} commands are all run, one after another, even if one fails
+ * @returns {Promise<number>} the exit code
+ */
+async function eachOnFreshEmulators(commands) {
+  let failed = 0;
+  for (const command of commands) {
+    const run = launch(process.execPath, [require.resolve('./emulated'), ...command]);
+    failed = (await run.exited) || failed;
+    if (failed === INTERRUPTED) break;
+  }
+  return failed;
+}
+
+module.exports = { eachOnFreshEmulators, withEmulators };

@@ -1,7 +1,7 @@
 // The production entry, exported for both phones.
 
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { PROJECT, emulators } from '../../dev/addresses';
 import { localPath } from '../../dev/backend/local';
@@ -68,6 +68,18 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     const wholes =
       /(react-native-paper\/lib\/module|date-fns)\/index\.c?js|build\/(Ionicons|MaterialCommunityIcons)|sentry-internal\/replay/;
     expect(sources.filter((file) => wholes.test(file))).toEqual([]);
+  });
+
+  test('is at most 6 MB with its assets', () => {
+    const { bundle, assets } = JSON.parse(read('metadata.json')).fileMetadata[platform];
+    const files = new Set([bundle, ...assets.map((asset) => asset.path)]);
+    const sizes = [...files].map((file) => statSync(path.join(folder, file)).size);
+    expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(6e6);
+  });
+
+  // With two, Auth and Firestore would register with one and the app start from the other.
+  test('has one copy of Firebase’s core', () => {
+    expect(sources.filter((file) => file.includes('/@firebase/app/'))).toHaveLength(1);
   });
 
   test('has its settings, and the real twin of every stand-in', () => {
