@@ -52,7 +52,7 @@ class Phone {
       cards
         .filter((card) => !card.closest('[aria-hidden="true"]'))
         .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((card) => card.textContent),
+        .map((card) => card.textContent.replaceAll('\u00a0', ' ')),
     );
   }
 

@@ -55,7 +55,7 @@ test('with damaged storage the app opens, and says what it could not read', asyn
   await phone.restartOffline();
   await look(phone, 'events-damaged', /could not read its saved settings/);
   await phone.tap(/^1 needs a look/);
-  await look(phone, 'queue-damaged', /Kofi Mensah · GHS 50.00/, new RegExp(number));
+  await look(phone, 'queue-damaged', /Kofi Mensah · GHS\s50.00/, new RegExp(number));
 
   await truncate(phone, 'nkae/session');
   await phone.restartOffline();

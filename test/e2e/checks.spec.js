@@ -128,7 +128,7 @@ test('Check 8: closed event', async ({ funeral }) => {
 
   const organiser = await funeral.open();
   await organiser.tap('Settings', /^Close event/);
-  await organiser.sees(/Entries still on other phones will come back as conflicts/);
+  await organiser.sees(/Contributions still on other phones will come back as conflicts/);
   await organiser.confirm('Close event');
   await organiser.back();
   await organiser.sees(/This event is closed/);

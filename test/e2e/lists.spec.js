@@ -58,7 +58,7 @@ test('Lists: a file comes in with no signal, adds nothing twice, and is voided w
   await look(phone, 'list-added');
 
   await phone.card('import', '3 contributions').click();
-  await look(phone, 'list-void', /3 contributions, worth GHS 1,250.00/);
+  await look(phone, 'list-void', /3 contributions, worth GHS\s1,250.00/);
   await phone.giveReason('Another funeral', 'Void the list');
   await expect(phone.id('import')).toHaveCount(1);
   await totalBecomes(funeral, 1550);
@@ -96,7 +96,7 @@ test('Lists: bad files are refused, and rows are mended, left out and reassigned
       'TOTAL,280,,,',
     ),
   );
-  await look(phone, 'list-to-mend', 'To mend (3)', /^Row 6 is GHS 999,999.99/);
+  await look(phone, 'list-to-mend', 'To mend (3)', /^Row 6 is GHS\s999,999.99/);
   await expect(phone.button(/^Add \d/)).toHaveCount(0);
   await phone.tap('Mend 3 rows');
   await look(phone, 'list-mend', 'Row 3');
@@ -198,7 +198,7 @@ test('Lists: a collector pastes an alert, and a repeated transaction id is asked
   await phone.setSignal(false);
   await phone.tap('Record', /^More details/);
   await pasteAlert(alerts);
-  await phone.sees(/^More than one gift was copied/);
+  await phone.sees(/^More than one contribution was copied/);
   await pasteAlert(sentOut);
   await look(phone, 'alert-failing', /alert of money received/);
   await pasteAlert(ben);

@@ -172,7 +172,7 @@ test('Monday: Accounts, the statement and the workbook say who holds what, who i
     await expect(phone.card('movement', 'Cashed out')).toContainText(formatMoney(-charges));
     await look(phone, 'monday-in-hand');
     await phone.tap('Back', 'Expenses');
-    await look(phone, 'monday-expenses', /GHS 2,000.00 still owed/, /GHS 6,080.00 to spare/);
+    await look(phone, 'monday-expenses', /GHS\s2,000.00 still owed/, /GHS\s6,080.00 to spare/);
 
     await phone.tap('Back', 'Settle');
     await expectRows(phone, 'debt', asMoney(atTheEnd.owed));

@@ -77,7 +77,7 @@ test('Paper book: lines are typed with no tap between them, on an earlier day', 
   await phone.fill({ Leaf: '' });
   await type(phone, { Leaf: '41' });
   await typeLine(phone, 'Dora Nyarko', '20');
-  await look(phone, 'paper-book-repeat', 'Already recorded?', /GHS 200.00 from Grace Ofori/);
+  await look(phone, 'paper-book-repeat', 'Already recorded?', /GHS\s200.00 from Grace Ofori/);
   await phone.confirm('Go back');
   await phone.tap(/^Akua Frimpong/, 'Back');
   await phone.confirm('Discard');
@@ -105,7 +105,7 @@ test('Lost phone: its gifts come in from a file or its slips, verify, and count 
 }) => {
   const [lost, phone] = await Promise.all([funeral.open(funeral.agent), funeral.open()]);
   const filed = await slipsOf(lost, ['Grace Ofori', '200'], ['Ben Amoako', '50']);
-  await lost.tap('My collections', /^Share unsynced gifts/);
+  await lost.tap('My collections', /^Share unsynced contributions/);
   const file = await lost.sharedFile();
   await lost.back();
   const typed = await slipsOf(lost, ['Dora Nyarko', '30'], ['Kofi Mensah', '70']);
@@ -143,7 +143,7 @@ test('Lost phone: its gifts come in from a file or its slips, verify, and count 
   await look(phone, 'lost-phone-void', 'Void what is repeated?');
   await phone.confirm('Void repeats');
   await expect(phone.id('entry')).toHaveCount(1);
-  await look(phone, 'lost-phone-differs', /GHS 10.00 from Kofi Mensah/, 'Admit, and count both');
+  await look(phone, 'lost-phone-differs', /GHS\s10.00 from Kofi Mensah/, 'Admit, and count both');
   await expect
     .poll(async () => (await funeral.entries()).filter(({ status }) => status === 'void'))
     .toHaveLength(3);

@@ -114,7 +114,7 @@ test('sign-out warns, keeps the queue for its owner, and shows the next user not
   await phone.back();
   await phone.tab('Account');
   await phone.tap('Sign out');
-  await phone.sees(/1 entry is not synced/);
+  await phone.sees(/1 record is not synced/);
   await phone.confirm('Sign out');
   await phone.setSignal(true);
 

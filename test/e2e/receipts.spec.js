@@ -173,8 +173,8 @@ test('search across events finds what one giver gave, within what the user may r
   await phone.tap('Search all events');
   await phone.fill({ 'Name, phone or receipt number': 'MENSAH kofi' });
   await expect(phone.id('entry')).toHaveText([
-    /Memorial of Esi.*GHS 70.00/s,
-    /Funeral of Ama.*GHS 50.00/s,
+    /Memorial of Esi.*GHS\s70.00/s,
+    /Funeral of Ama.*GHS\s50.00/s,
   ]);
   await phone.id('entry').first().click();
   expect(await phone.receiptNumber()).toMatch(/^ESI-/);

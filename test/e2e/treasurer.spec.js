@@ -32,7 +32,7 @@ test('a small funeral sees no loans, recipients or occasions, on screen or on pa
   await look(phone, 'expenses-empty', 'No expenses yet');
   await phone.tap('Back', 'Settle');
   await look(phone, 'settle-empty', 'Nobody is owed anything');
-  await expect(phone.text(/own gifts|Overpaid/)).toHaveCount(0);
+  await expect(phone.text(/own contributions|Overpaid/)).toHaveCount(0);
   await phone.back();
 
   await world.record(funeral.eventId, funeral.organiser, [
@@ -80,7 +80,7 @@ test('cash, cheques and notes are handed over, and their receiver confirms it', 
   await phone.card('pocket', 'Yaw Boateng').click();
   await look(phone, 'movements-large', 'Cheques');
   await phone.tap('Record a handover', 'Save');
-  await look(phone, 'handover-form', /^Holds GHS 1,412,345.50 \+ GBP 500.00/);
+  await look(phone, 'handover-form', /^Holds GHS\s1,412,345.50 \+ GBP\s500.00/);
   await phone.tap(/^To: /);
   await look(phone, 'handover-picker');
   await phone.choose(/^Akua/);
@@ -89,7 +89,7 @@ test('cash, cheques and notes are handed over, and their receiver confirms it', 
   await look(
     phone,
     'handover-old-cedis',
-    /GHS 1,400,000.00. If it was said in old cedis, it is GHS 140.00/,
+    /GHS\s1,400,000.00. If it was said in old cedis, it is GHS\s140.00/,
   );
   await phone.confirm('Yes, save it');
   await expectFigures(phone, { held: 'GHS 12,345.50' });
@@ -137,11 +137,11 @@ test('with no signal, a closed event gets a budget, a new price, shares of its d
   await phone.fill({ 'What it was for': LONG_EXPENSE, 'Agreed price': '9,000,000' });
   await phone.choose('Not yet');
   await phone.tap('Save expense');
-  await phone.sees(/If it was said in old cedis, it is GHS 900.00/);
+  await phone.sees(/If it was said in old cedis, it is GHS\s900.00/);
   await phone.confirm('Go back');
   await phone.fill({ 'Agreed price': '900' });
   await saveForm(phone, 'Save expense');
-  await phone.sees(/GHS 100.00 to spare/);
+  await phone.sees(/GHS\s100.00 to spare/);
   await phone.id('expense').click();
   await phone.tap('Change or void');
   await look(phone, 'expense-menu');
@@ -155,9 +155,9 @@ test('with no signal, a closed event gets a budget, a new price, shares of its d
   await pick(phone, 'Paid from', "Someone's own money", LONG_NAME);
   await look(phone, 'expense-payment');
   await saveForm(phone);
-  await look(phone, 'expense-movements', 'GHS 1,700.00', /was GHS 900.00/);
+  await look(phone, 'expense-movements', 'GHS 1,700.00', /was GHS\s900.00/);
   await phone.back();
-  await look(phone, 'expenses-budget', /GHS 1,000.00 short/);
+  await look(phone, 'expenses-budget', /GHS\s1,000.00 short/);
 
   await phone.tap('Back', 'Settle');
   await look(phone, 'settle-deficit', 'Deficit of GHS 1,000.00');

@@ -153,7 +153,7 @@ test("Trust: an organiser voids all of a former member's filings, and stops any 
   await expect(phone.card('entry', 'Akua Frimpong')).toHaveCount(3);
   await look(phone, 'conflicts-former', 'Void all from Akua Frimpong');
   await phone.tap('Void all from Akua Frimpong');
-  await look(phone, 'conflicts-stop', /their 3 conflicts worth GHS 150.00/);
+  await look(phone, 'conflicts-stop', /their 3 conflicts worth GHS\s150.00/);
   await phone.giveReason('No such gifts', 'Void and stop');
   await phone.sees('No conflicts');
 

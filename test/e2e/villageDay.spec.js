@@ -140,7 +140,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
     /Cash \(3\) GHS 615.00 Mobile money \(1\) GHS 300.00 Gifts in kind 1 .*Cash in hand GHS 615.00/,
   );
   expect(akuasSlip).toMatch(
-    /only on this phone: 5 P-\w{8} GHS 70.00 Kofi Mensah P-\w{8} GHS 45.00 Abena/,
+    /Only on this phone: 5 P-\w{8} GHS 70.00 Kofi Mensah P-\w{8} GHS 45.00 Abena/,
   );
   await scrollTo(akua.button('Share slip'));
   await akua.tap('Share slip');
@@ -165,7 +165,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await look(yaw, 'village-accounts', 'With GHS 20.00 not yet synced');
   await yaw.card('pocket', 'Yaw').click();
   expect(await closingSlip(yaw)).toMatch(
-    /Received GHS 215.00 .*Paid out GHS 150.00 .*Cash in hand GHS 165.00 .*only on this phone: 1 /,
+    /Received GHS 215.00 .*Paid out GHS 150.00 .*Cash in hand GHS 165.00 .*Only on this phone: 1 /,
   );
   await yaw.tap('Back', 'Back', /^5 not synced/, 'Send now');
   await look(yaw, 'village-queue', 'Correction', /There is no signal/);

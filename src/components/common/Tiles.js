@@ -10,7 +10,7 @@ import Stack from './Stack';
 import Tap from './Tap';
 
 // Room for the longest word. With large text fewer tiles share a row, so that no word breaks.
-const WIDTHS = { half: 100, third: 100, inBar: 56 };
+const WIDTHS = { half: 100, third: 100, inBar: 52 };
 
 const Tile = memo(function Tile({ look, icon, label, busy, onChoose }) {
   const flexBasis = WIDTHS[look] * useWindowDimensions().fontScale;

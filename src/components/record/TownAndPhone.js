@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { t } from '../../i18n';
 import { selectKnownGifts } from '../../store/book/reckonings';
@@ -13,6 +13,9 @@ import Stack from '../common/Stack';
 import { fillIn } from '../forms/fillIn';
 import { plain } from '../forms/options';
 import TextField from '../forms/TextField';
+
+// Room for a whole phone number. With large text the two fields go one under the other.
+const FIELD_WIDTH = 120;
 
 function Towns({ form, eventId }) {
   const store = useStore();
@@ -36,10 +39,11 @@ function Towns({ form, eventId }) {
 export default function TownAndPhone({ form, eventId, onSubmit }) {
   const { control, setFocus } = form;
   const hasBook = useSelector((state) => selectIsWhole(state, eventId, ['entries']));
+  const half = { flexGrow: 1, flexBasis: FIELD_WIDTH * useWindowDimensions().fontScale };
   return (
     <Stack gap="xs">
-      <Stack row style={styles.row}>
-        <Stack grow>
+      <Stack row wrap style={styles.row}>
+        <Stack style={half}>
           <TextField
             control={control}
             name="from"
@@ -49,7 +53,7 @@ export default function TownAndPhone({ form, eventId, onSubmit }) {
             onNext={() => setFocus('contributorPhone')}
           />
         </Stack>
-        <Stack grow>
+        <Stack style={half}>
           <TextField
             control={control}
             name="contributorPhone"
