@@ -9,7 +9,7 @@ module.exports = defineConfig({
   outputDir: `.local/results-${APP_PORT}`,
   reporter: 'list',
   fullyParallel: true,
-  workers: '50%',
+  workers: '75%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: { ...phoneOptions, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
