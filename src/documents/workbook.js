@@ -36,11 +36,14 @@ const WIDEST = 40;
 
 function listSheet(sheet, event, columns, rows) {
   const widths = columns.map(({ header }) => Math.max(NARROWEST, header.length + 4));
+  // Most of a column's values repeat, so each cell is made once.
+  const made = columns.map(() => new Map());
   const cellsOf = (row) =>
     columns.map(({ type, read }, at) => {
       const value = read(row, event);
       if (value?.length >= widths[at]) widths[at] = Math.min(WIDEST, value.length + 2);
-      return value ? CELLS[type](value) : null;
+      if (!value) return null;
+      return made[at].get(value) ?? made[at].set(value, CELLS[type](value)).get(value);
     });
   const headings = columns.map(({ header, type }) => ({
     ...heading(header),

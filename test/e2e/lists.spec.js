@@ -100,7 +100,12 @@ test('Lists: bad files are refused, and rows are mended, left out and reassigned
   await expect(phone.button(/^Add \d/)).toHaveCount(0);
   await phone.tap('Mend 3 rows');
   await look(phone, 'list-mend', 'Row 3');
+  // As little room as a keyboard leaves.
+  await phone.page.setViewportSize({ width: 360, height: 340 });
   await phone.fill({ Amount: '50' });
+  await expect(phone.button('Add this row')).toBeInViewport({ ratio: 1 });
+  await look(phone, 'list-mend-keyboard');
+  await phone.page.setViewportSize({ width: 360, height: 640 });
   await phone.confirm('Add this row');
   await phone.card('list-row', 'is in the future').click();
   await phone.confirm('Add this row');
@@ -205,6 +210,7 @@ test('Lists: a collector pastes an alert, and a repeated transaction id is asked
   await expect(phone.field('Amount')).toHaveValue('1,000.50');
   await expect(phone.field('Phone (optional)')).toHaveValue('024 555 0144');
   await look(phone, 'alert-pasted', '2 Jan 2027');
+  await phone.tap(/^More details/, /^More details/);
   await pasteAlert(grace);
   await expect(phone.field('Phone (optional)')).toHaveValue('');
   await expect(phone.button('Given on: Today')).toBeVisible();

@@ -149,7 +149,8 @@ test('with no signal, a closed event gets a budget, a new price, shares of its d
   await phone.fill({ 'Agreed price': '2000' });
   await look(phone, 'expense-price');
   await saveForm(phone);
-  await phone.tap('Record a payment');
+  // Save appears under the second tap, and must not record the whole sum unseen.
+  await phone.button('Record a payment').dblclick({ delay: 60 });
   await expect(phone.field('Amount')).toHaveValue('2,000.00');
   await phone.fill({ Amount: '300' });
   await pick(phone, 'Paid from', "Someone's own money", LONG_NAME);
