@@ -42,7 +42,7 @@ test('GHS 10,000 or more is confirmed in words', async ({ funeral }) => {
   await phone.tap('Record');
   await phone.save('Kofi Mensah', '1000000');
   await expect(phone.page.getByRole('dialog')).toContainText(
-    /One Million Ghana Cedis Only.*old cedis, it is GHS 100.00/,
+    /One Million Ghana Cedis Only.*old cedis, it is GHS\s100.00/,
   );
   await phone.confirm('Go back');
   await phone.save('Kofi Mensah', '10,000');

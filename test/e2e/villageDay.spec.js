@@ -148,7 +148,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await look(akua, 'village-closing-slip');
   await akua.back();
 
-  await kwame.sees('GHS 120.00 and 1 private gift more not yet synced', 'A well-wisher');
+  await kwame.sees('GHS 120.00 and 1 private contribution more not yet synced', 'A well-wisher');
   await expect(kwame.text(/Shy Uncle|60\.00/)).toHaveCount(0);
   await kwame.tap('My collections');
   await expectFigures(kwame, { held: 'GHS 360.00' });
@@ -197,7 +197,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
   // Of nine gifts one is private, and four were read out, one of them before it was corrected.
   await expectToRead(yaw, 4);
   await yaw.tap('Team');
-  await expect(yaw.text(/All sent as of/)).toHaveCount(2);
+  await expect(yaw.text(/All synced as of/)).toHaveCount(2);
   await yaw.tap('Back', 'Accounts');
   await expectAccounts(yaw, 'GHS 795.00', 'GHS 0.00', 'GHS 795.00');
   await expectRows(yaw, 'pocket', {
