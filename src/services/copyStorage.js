@@ -4,7 +4,7 @@
 
 import pLimit from 'p-limit';
 import { FORMATS } from '../../functions/domain/formats';
-import { pack, unpack } from '../../functions/domain/packing';
+import { inParts, pack, unpack } from '../../functions/domain/packing';
 
 const ROOT = `nkae/copies-${FORMATS.copies}/`;
 // Without the list of events nothing can be recorded offline, so it is never given up.
@@ -75,10 +75,10 @@ export function createCopyStorage(storage) {
     const size = chunkSizeOf(key);
     const changed = [];
     for (const [name, rows] of Object.entries(lists ?? {})) {
-      const earlier = before.lists?.[name] ?? [];
+      const earlier = inParts(before.lists?.[name] ?? [], size);
       head.lengths[name] = rows.length;
-      head.chunks[name] = Array.from({ length: Math.ceil(rows.length / size) }, (_, at) => {
-        const [now, then] = [rows, earlier].map((all) => all.slice(at * size, (at + 1) * size));
+      head.chunks[name] = inParts(rows, size).map((now, at) => {
+        const then = earlier[at] ?? [];
         const isSame = now.length === then.length && now.every((row, place) => row === then[place]);
         if (isSame) return before.head.chunks[name][at];
         changed.push([`${key}#${head.next}`, JSON.stringify(pack(now))]);

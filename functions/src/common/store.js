@@ -3,6 +3,7 @@
 const { FieldValue } = require('firebase-admin/firestore');
 const { fromSnapshot } = require('../../domain/documents');
 const { readId } = require('../../domain/fields');
+const { inParts } = require('../../domain/packing');
 
 /** `ref(ctx, 'events', id, 'givers', giverId)` */
 const ref = (ctx, ...path) => ctx.db.doc(path.map(readId).join('/'));
@@ -38,8 +39,7 @@ const PAGE = 200;
 
 /** Hands `work` a query's references, a page at a time. */
 async function inPages(query, work) {
-  const refs = await refsOf(query);
-  for (let at = 0; at < refs.length; at += PAGE) await work(refs.slice(at, at + PAGE));
+  for (const refs of inParts(await refsOf(query), PAGE)) await work(refs);
 }
 
 /** Writes to each of a query's documents, as `write(batch, ref)`. */

@@ -100,8 +100,9 @@ export function statementHtml(source) {
   const { books, recipient, madeAt, firstPageOnly } = source;
   const summary = summarise(source);
   const { event } = summary.accounts;
-  const isListed = ({ givenTo }) =>
-    recipient == null || (givenTo && sameNameAs(recipient)(givenTo));
+  const names = new Set(allOf(books, 'entries').map(({ givenTo }) => givenTo));
+  const spellings = recipient != null && [...names].filter(Boolean).filter(sameNameAs(recipient));
+  const isListed = ({ givenTo }) => !spellings || spellings.includes(givenTo);
   // In a draft, an entry that only lacks its number counts like any other.
   const shown = (entry) =>
     entry.status !== 'recorded' && counts(entry) ? asRecorded(entry) : entry;

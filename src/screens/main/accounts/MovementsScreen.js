@@ -17,9 +17,11 @@ import Figure from '../../../components/common/Figure';
 import Line from '../../../components/common/Line';
 import Screen from '../../../components/common/Screen';
 import Waiting from '../../../components/common/Waiting';
-import { useAccounts, useOccasions } from '../../../hooks/useAccounts';
+import { useAccounts } from '../../../hooks/useAccounts';
+import { useReckoning } from '../../../hooks/useBook';
 import { useEvent } from '../../../hooks/useEvent';
 import { t } from '../../../i18n';
+import { selectHasAccounts } from '../../../store/money/selectors';
 
 /** `[wording, screen, its params]` for what an organiser would do next about an account. */
 function nextStepFor({ party, owed, overpaid }, whole) {
@@ -40,7 +42,7 @@ export default function MovementsScreen({ navigation, route }) {
   const mayKeep = may('keepAccounts');
   const parts = mayKeep ? undefined : ['entries', 'moves'];
   const { accounts, occasions, whole, problem } = useAccounts({ eventId, all }, parts);
-  const hasGifts = useOccasions({ eventId, all }, ['entries']).whole;
+  const hasGifts = useReckoning((state) => selectHasAccounts(state, eventId, all, ['entries']));
   const open = (screen, params) => navigation.push(screen, { eventId, all, ...params });
   const account = party && accountOf(accounts, party);
   const holderId = party?.kind === 'hands' && party.memberId;
