@@ -1,5 +1,6 @@
 // Wraps the handlers as Cloud Functions.
 
+const compression = require('compression');
 const { initializeApp } = require('firebase-admin/app');
 const { onDocumentCreated } = require('firebase-functions/firestore');
 const { HttpsError, onCall, onRequest } = require('firebase-functions/https');
@@ -18,6 +19,9 @@ const STATUSES = {
   'not-allowed': 'permission-denied',
   'event-gone': 'permission-denied',
 };
+
+// Cloud Run compresses nothing by itself, and a book shrinks to a fifth.
+const compressAnswer = compression();
 
 const callerOf = (ctx, request) =>
   addressOf(request.get('x-forwarded-for'), ctx.settings.proxyHops);
@@ -62,6 +66,7 @@ function createFunctions({ setUp, secrets = [] }) {
     functions[name] = onCall(
       options,
       handler((ctx, { auth, data, rawRequest }) => {
+        compressAnswer(rawRequest, rawRequest.res, () => {});
         const address = callerOf(ctx, rawRequest);
         return runCallable(ctx, name, { auth, data, address }).catch(toHttpsError);
       }),

@@ -65,6 +65,23 @@ test('six rows tell namesakes apart, sort, name their filters and forgive spelli
   await phone.sees('7 contributions');
 });
 
+test('a book crosses the network at under a third of its size', async ({
+  funeral,
+  world,
+  newPhone,
+}) => {
+  await world.record(funeral.eventId, funeral.organiser, Array(10).fill({}));
+  const phone = await newPhone();
+  const isBook = async (answer) =>
+    answer.url().endsWith('/act') && (await answer.text()).includes('verifyCode');
+  const [book] = await Promise.all([
+    phone.page.waitForResponse(isBook),
+    phone.signIn(funeral.organiser.phone),
+  ]);
+  const { responseBodySize } = await book.request().sizes();
+  expect(responseBodySize).toBeLessThan((await book.body()).length / 3);
+});
+
 test('across events a person has one card with all they gave, however many gifts, and a void shows at once', async ({
   funeral,
   world,

@@ -1,5 +1,6 @@
 // The functions as they are deployed: what they log, and whose address they count.
 
+import { ServerResponse } from 'node:http';
 import * as logger from 'firebase-functions/logger';
 import { anyPhone } from '../../dev/backend/world';
 import { DAY_MS } from '../../functions/domain/time';
@@ -32,8 +33,10 @@ afterEach(() => world.close());
 
 const logged = () => logger.write.mock.calls.flat();
 
+const from = (forwardedFor) => ({ get: () => forwardedFor, res: new ServerResponse({}) });
+
 const requestCode = (forwardedFor = '192.0.2.1', phone = anyPhone()) =>
-  functions.requestCode.run({ data: { phone }, rawRequest: { get: () => forwardedFor } }).then(
+  functions.requestCode.run({ data: { phone }, rawRequest: from(forwardedFor) }).then(
     () => 'ok',
     ({ message }) => message,
   );
