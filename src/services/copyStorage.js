@@ -5,6 +5,7 @@
 import pLimit from 'p-limit';
 import { FORMATS } from '../../functions/domain/formats';
 import { inParts, pack, unpack } from '../../functions/domain/packing';
+import { pause } from '../utils/pause';
 
 const ROOT = `nkae/copies-${FORMATS.copies}/`;
 // Without the list of events nothing can be recorded offline, so it is never given up.
@@ -12,6 +13,9 @@ const EVENTS = /\/events(#|$)/;
 
 // Android cannot read back a value over about 2 MB. A record is small; an event can be 100 kB.
 const chunkSizeOf = (key) => (EVENTS.test(key) ? 10 : 250);
+
+// Turning more than these into text at once would hold up the screen.
+const CHUNKS_AT_ONCE = 4;
 
 const chunkKeysOf = (key, { chunks }) =>
   Object.values(chunks ?? {}).flatMap((numbers) => numbers.map((number) => `${key}#${number}`));
@@ -69,6 +73,13 @@ export function createCopyStorage(storage) {
     return lists;
   }
 
+  async function writeChunks(chunks) {
+    for (const some of inParts(chunks, CHUNKS_AT_ONCE)) {
+      if (some.length < chunks.length) await pause(0);
+      await storage.multiSet(some.map(([key, rows]) => [key, JSON.stringify(pack(rows))]));
+    }
+  }
+
   async function write(key, notes, lists) {
     const before = known.get(key) ?? { head: { next: 0 } };
     const head = { ...before.head, notes, ...(lists && { chunks: {}, lengths: {} }) };
@@ -81,11 +92,11 @@ export function createCopyStorage(storage) {
         const then = earlier[at] ?? [];
         const isSame = now.length === then.length && now.every((row, place) => row === then[place]);
         if (isSame) return before.head.chunks[name][at];
-        changed.push([`${key}#${head.next}`, JSON.stringify(pack(now))]);
+        changed.push([`${key}#${head.next}`, now]);
         return head.next++;
       });
     }
-    if (changed.length) await storage.multiSet(changed);
+    await writeChunks(changed);
     await storage.setItem(key, JSON.stringify(head));
     known.set(key, { head, lists: lists ?? before.lists });
     const inUse = new Set(chunkKeysOf(key, head));

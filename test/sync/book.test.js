@@ -7,6 +7,7 @@ import { sendInBackground } from '../../src/store/running/backgroundTask';
 import { start } from '../../src/store/session/start';
 import { fetchWholeBook } from '../../src/store/sync/operations';
 import { newsHeard } from '../../src/store/sync/slice';
+import { pause } from '../../src/utils/pause';
 import { createPhone } from '../support/phone';
 import {
   LOST_REPLY,
@@ -87,6 +88,27 @@ describe('a download', () => {
     expect(pages).toMatchObject([{ after: (await scene.entry(ids[99])).revision }]);
     expect(heldBy(phone, eventId)).toEqual([true, 130]);
   });
+
+  bookTest(
+    'asks for a page while the last is written, and ends on the disk',
+    130,
+    async (scene) => {
+      const { eventId, phone } = scene;
+      const { storage } = phone.disk;
+      const { multiSet } = storage;
+      const secondAsked = new Promise((resolve) => {
+        watchPages(phone, (page, count) => count === 2 && resolve());
+      });
+      storage.multiSet = async (pairs) => {
+        if (pairs[0][0].includes('/books/')) await secondAsked.then(() => pause(100));
+        return multiSet(pairs);
+      };
+      await phone.restart();
+      await phone.open(eventId);
+      await phone.restart();
+      expect(heldBy(phone, eventId)).toEqual([true, 130]);
+    },
+  );
 
   bookTest('asks for smaller pages on a slow link', 160, async ({ eventId, phone }) => {
     const pages = watchPages(phone, slowly(phone));

@@ -2,6 +2,7 @@
 // it; a book's rows are read when a screen or a change needs them.
 
 import { summaryOf, totalsFor } from '../../../functions/domain/totals';
+import { byNextFrame } from '../byNextFrame';
 import { selectEvent, selectEvents } from '../events/selectors';
 import { selectUid } from '../session/slice';
 import { selectRole } from './selectors';
@@ -15,7 +16,7 @@ export const keepBook =
   (uid, eventId, book) =>
   async (dispatch, getState, { copies }) => {
     if (uid !== selectUid(getState())) return;
-    dispatch(bookChanged({ eventId, book }));
+    dispatch(byNextFrame(bookChanged({ eventId, book })));
     const { rows, ...notes } = book ?? {};
     if (book) await copies.save(uid, FOLDER + eventId, notes, rows);
     else await copies.remove(uid, FOLDER + eventId);

@@ -7,6 +7,7 @@ import { FORMATS } from '../../../functions/domain/formats';
 import { ensure } from '../../../functions/domain/refusal';
 import { resultOf } from '../../services/serverService';
 import { selectEntry } from '../book/selectors';
+import { byNextFrame } from '../byNextFrame';
 import { keepRead } from '../inbox/operations';
 import { checkClock } from '../phone/operations';
 import { removeItems, saveItems } from '../queue/operations';
@@ -121,7 +122,9 @@ const exchangeInEvent =
       .filter((item) => taken && !isEntry(item))
       .map((item) => [item, callOf(item)]);
 
-    dispatch(exchangeBegan({ uid, eventId }));
+    // So that the next page is asked for before this one is drawn.
+    const note = (action) => dispatch(byNextFrame(action));
+    note(exchangeBegan({ uid, eventId }));
     const began = now();
     const reports = shouldReport(getState(), eventId, taken ? entries : [], began);
     const read = { name: 'readBook', data: selectPageRequest(getState(), job) };
@@ -147,23 +150,24 @@ const exchangeInEvent =
       await dispatch(forgetEvent(uid, eventId));
     }
     const page = resultOf(outcomeOf(read));
-    const arrived = await dispatch(takePage(uid, read.data, page, serverTime));
-    await dispatch(
-      settleItems(uid, [
-        ...entryOutcomes(entries, taken, page, arrived),
-        ...actions.map(([item, call]) => [item, outcomeOf(call)]),
-        ...foundIn(getState(), arrived).map((item) => [item, { result: null }]),
-      ]),
-    );
+    const { arrived, stored } = await dispatch(takePage(uid, read.data, page, serverTime));
+    const outcomes = [
+      ...entryOutcomes(entries, taken, page, arrived),
+      ...actions.map(([item, call]) => [item, outcomeOf(call)]),
+      ...foundIn(getState(), arrived).map((item) => [item, { result: null }]),
+    ];
+    const isDownloading = !items.length && read.data.limit > 0 && page.cursor < page.revision;
+    // A page that settles nothing is written while the next is on its way.
+    if (outcomes.length || !isDownloading) await stored;
+    await dispatch(settleItems(uid, outcomes));
 
-    if (!items.length && read.data.limit && page.cursor < page.revision)
-      dispatch(pageTimed({ uid, ms }));
+    if (isDownloading) note(pageTimed({ uid, ms }));
     // After sending, or when the event has been closed or its team changed, a report is due again.
     const isDue = !reports && (items.length > 0 || Boolean(page.eventName));
     const lastReport = isDue ? null : getState().sync.reportedAt[eventId];
-    dispatch(exchangeEnded({ uid, eventId, reportedAt: reports ? now() : lastReport }));
+    note(exchangeEnded({ uid, eventId, reportedAt: reports ? now() : lastReport }));
     if (isDue && shouldReport(getState(), eventId, [], now())) {
-      dispatch(refreshWanted({ uid, eventIds: [eventId] }));
+      note(refreshWanted({ uid, eventIds: [eventId] }));
     }
   };
 

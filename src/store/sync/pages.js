@@ -89,7 +89,8 @@ const unpackTotals = ({ byCollector, recent, ...totals }) => ({
  * Puts a page in the store and on the disk. Refuses with `busy` if the user's role or the stored
  * revision has changed since it was asked for.
  * @param {number} serverTime when the server answered
- * @returns {Promise<{ [part: string]: object[] }>} the rows that it brought
+ * @returns {Promise<{ arrived: { [part: string]: object[] }, stored: Promise }>} the rows that it
+ *   brought, and the end of the write
  */
 export const takePage = (uid, request, page, serverTime) => async (dispatch, getState) => {
   const { eventId } = request;
@@ -107,7 +108,7 @@ export const takePage = (uid, request, page, serverTime) => async (dispatch, get
   const cursor = book.cursor >= builtOn.after ? page.cursor : book.cursor;
   const isWhole = cursor === page.revision;
   const merged = (part) => [part, upsert(book.rows[part], arrived[part])];
-  await dispatch(
+  const stored = dispatch(
     keepBook(uid, eventId, {
       ...book,
       cursor,
@@ -122,5 +123,5 @@ export const takePage = (uid, request, page, serverTime) => async (dispatch, get
       ...(Object.keys(page.rows).length && { rows: Object.fromEntries(PARTS.map(merged)) }),
     }),
   );
-  return arrived;
+  return { arrived, stored };
 };

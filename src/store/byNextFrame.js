@@ -1,0 +1,9 @@
+// Lets work go on before the screen is drawn again.
+
+import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
+
+/**
+ * The state changes at once. Screens hear of it with the next frame, or the next ordinary action.
+ * @param {{ type: string, payload: any }} action
+ */
+export const byNextFrame = (action) => ({ ...action, meta: { [SHOULD_AUTOBATCH]: true } });
