@@ -4,6 +4,7 @@
 const { provisionalNumber } = require('./entry');
 const { GIFT_FIELDS } = require('./giftFields');
 const { searchKey } = require('./names');
+const { remembered } = require('./remembered');
 const { numberPatternOf } = require('./searchNumbers');
 const { isSlipNumber } = require('./sources');
 const { isNear, spellingOf, withoutTitles } = require('./spelling');
@@ -16,17 +17,6 @@ const TEXT_FIELDS = fieldsSearchedAs('text');
 
 // How well a row matches. A row is as good as the worst match among the typed words.
 const [MISSED, NEAR, EXACT] = [0, 1, 2];
-
-const MOST_REMEMBERED = 50_000;
-
-/** Remembers results by their text. The same few names and towns fill a book. */
-function remembered(work) {
-  const results = new Map();
-  return (text) => {
-    if (results.size > MOST_REMEMBERED) results.clear();
-    return results.get(text) ?? results.set(text, work(text)).get(text);
-  };
-}
 
 /** The words of a text, as `searchKey` spells them. */
 const wordsOf = remembered((text) => searchKey(text).split(' ').filter(Boolean));

@@ -2,14 +2,8 @@
 
 const { counts } = require('./entry');
 const { allOf } = require('./occasions');
+const { oneSpelling } = require('./recipients');
 const { DAY_MS, toDay } = require('./time');
-
-/** Each set of subtotals, and the key that it files an entry under. `''` stands for "none". */
-const SUBTOTALS = {
-  byCollector: (entry) => entry.collectorId,
-  byMethod: (entry) => entry.method ?? '',
-  byGivenTo: (entry) => entry.givenTo ?? '',
-};
 
 function addUp(entries, keyOf) {
   const rows = new Map();
@@ -26,18 +20,21 @@ const largestFirst = (rows) => [...rows].sort((a, b) => b.pesewas - a.pesewas);
 
 /**
  * @returns {{ byCollector, byMethod, byGivenTo, byDay }} each a list of `{ key, count, pesewas }`:
- *   days in order, the others largest first
+ *   days in order, the others largest first. The key `''` stands for "none".
  */
 function subtotalsOf(entries) {
   const counted = entries.filter(counts);
-  const sets = Object.entries(SUBTOTALS).map(([set, keyOf]) => [
-    set,
-    largestFirst(addUp(counted, keyOf)),
-  ]);
+  const by = (keyOf) => largestFirst(addUp(counted, keyOf));
+  const spelt = oneSpelling();
   const byDay = addUp(counted, ({ givenAt }) => Math.floor(givenAt / DAY_MS))
     .sort((a, b) => a.key - b.key)
     .map((row) => ({ ...row, key: toDay(row.key * DAY_MS) }));
-  return { ...Object.fromEntries(sets), byDay };
+  return {
+    byCollector: by(({ collectorId }) => collectorId),
+    byMethod: by(({ method }) => method ?? ''),
+    byGivenTo: by(({ givenTo }) => spelt(givenTo) ?? ''),
+    byDay,
+  };
 }
 
 /** The same for several books, each with its `event`, and with `byOccasion` by the events' ids. */
@@ -46,4 +43,4 @@ const subtotalsOfBooks = (books) => ({
   byOccasion: books.flatMap(({ event, entries }) => addUp(entries.filter(counts), () => event.id)),
 });
 
-module.exports = { SUBTOTALS, largestFirst, subtotalsOf, subtotalsOfBooks };
+module.exports = { largestFirst, subtotalsOf, subtotalsOfBooks };

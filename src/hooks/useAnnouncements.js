@@ -2,6 +2,7 @@
 
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
+import { sameNameAs } from '../../functions/domain/recipients';
 import { searchEntries } from '../../functions/domain/search';
 import { selectAnnouncerLists } from '../store/book/reckonings';
 import { markAnnounced, readNext } from '../store/entries/operations';
@@ -33,7 +34,7 @@ export function useAnnouncements(eventId, { list, query, givenTo }) {
   );
 
   const theirs = useMemo(
-    () => lists[list].filter((row) => givenTo === null || (row.givenTo ?? '') === givenTo),
+    () => lists[list].filter((row) => givenTo === null || sameNameAs(givenTo)(row.givenTo)),
     [lists, list, givenTo],
   );
   const live = useMemo(() => searchEntries(theirs, query), [theirs, query]);

@@ -1,16 +1,16 @@
 // Narrows, orders and adds up a list of entries.
 
+import { sameNameAs } from '../../functions/domain/recipients';
 import { wordsOf } from '../../functions/domain/search';
-import { SUBTOTALS } from '../../functions/domain/subtotals';
 import { DAY_MS } from '../../functions/domain/time';
 
 const is = (keyOf) => (wanted) => (entry) => keyOf(entry) === wanted;
 
 /** Each filter, as a function from its chosen value to a test of an entry. */
 const FILTERS = {
-  collector: is(SUBTOTALS.byCollector),
-  method: is(SUBTOTALS.byMethod),
-  givenTo: is(SUBTOTALS.byGivenTo),
+  collector: is((entry) => entry.collectorId),
+  method: is((entry) => entry.method),
+  givenTo: (name) => (entry) => sameNameAs(name)(entry.givenTo),
   status: is((entry) => entry.status),
   kind: (kind) => (entry) => (kind === 'in_kind' ? entry.item : entry.kind === kind),
   firstDay(day) {

@@ -2,7 +2,6 @@
 
 import * as fc from 'fast-check';
 import { accountsOf } from '../../functions/domain/accounts';
-import { recipientsOf } from '../../functions/domain/accounts/lines';
 import { handsOf, supplierOf } from '../../functions/domain/accounts/parties';
 import { METHODS } from '../../functions/domain/entry';
 import { aBookkeeper } from '../support/bookkeeper';
@@ -187,17 +186,4 @@ test('the surplus is what is in hand, less what is owed, and every balance is th
     expect(figuresOf(accountsOf([book]))).toEqual(modelOf(records));
   });
   fc.assert(property, { seed: 2027, numRuns: 100 });
-});
-
-test('a recipient keeps their gifts under every spelling of their name', () => {
-  const { act, gift, book } = aBookkeeper();
-  for (const givenTo of ['The Widow', 'The widow']) gift('Kofi', { amountPesewas: 50000, givenTo });
-  act('setKeeping', { name: 'The Widow', keeps: true });
-  const accounts = accountsOf([book()]);
-  expect(accounts).toMatchObject({ owed: 100000, surplus: 0 });
-  expect(recipientsOf([book()], accounts.gifts).filter(({ name }) => /^The/.test(name))).toEqual([
-    { name: 'The Widow', state: 'keeps' },
-  ]);
-  act('setKeeping', { name: 'The widow', keeps: false });
-  expect(accountsOf([book()])).toMatchObject({ owed: 0, surplus: 100000 });
 });

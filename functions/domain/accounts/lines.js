@@ -1,7 +1,7 @@
 // Turns a book's records into lines: each a sum that one party gained, or lost if it is negative.
 // What a creditor has lost, the event owes.
 
-const { sameNameAs } = require('../effects/recipients');
+const { eachRecipient, oneSpelling, sameNameAs } = require('../recipients');
 const { counts } = require('../entry');
 const { arrivedOf, isChange, isStanding, sentOf } = require('./moves');
 const { pocketOf, supplierOf } = require('./parties');
@@ -15,9 +15,11 @@ const isKeeper = (keepers, name) => Boolean(name) && keepers.some(sameNameAs(nam
 /** The gifts of money that count, added up by collector, form and recipient. */
 function groupGifts(entries) {
   const groups = new Map();
+  const spelt = oneSpelling();
   for (const entry of entries) {
     if (!counts(entry) || entry.kind === 'in_kind') continue;
-    const { collectorId, method, foreignCurrency: currency, givenTo } = entry;
+    const { collectorId, method, foreignCurrency: currency } = entry;
+    const givenTo = spelt(entry.givenTo);
     const key = `${collectorId} ${method ?? currency} ${givenTo ?? ''}`;
     if (!groups.has(key)) {
       groups.set(key, { collectorId, method, currency, givenTo, count: 0, amount: 0 });
@@ -116,16 +118,13 @@ function recipientsOf(books, gifts) {
   const keepers = books.map(({ plans }) => plans[0]?.keepers ?? []);
   const listed = books.flatMap(({ event }) => event.recipients);
   const given = gifts.map(({ givenTo }) => givenTo);
-  const names = [...new Set([...listed, ...given, ...keepers.flat()])].filter(Boolean);
-  return names
-    .filter((name) => names.find(sameNameAs(name)) === name)
-    .map((name) => {
-      const { length } = keepers.filter((each) => isKeeper(each, name));
-      return {
-        name,
-        state: (length === books.length && 'keeps') || (length ? 'keepsSome' : 'pooled'),
-      };
-    });
+  return eachRecipient([...listed, ...given, ...keepers.flat()]).map((name) => {
+    const { length } = keepers.filter((each) => isKeeper(each, name));
+    return {
+      name,
+      state: (length === books.length && 'keeps') || (length ? 'keepsSome' : 'pooled'),
+    };
+  });
 }
 
 module.exports = { linesOf, recipientsOf };

@@ -1,5 +1,6 @@
 // Whose the foreign notes are.
 
+const { oneSpelling } = require('../recipients');
 const { isChange } = require('./moves');
 const { divide } = require('./shares');
 
@@ -9,7 +10,9 @@ const { divide } = require('./shares');
  */
 function notesByOwner({ gifts, pockets }, currency) {
   const owners = new Map();
-  const add = (name, amount = 0) => owners.set(name, (owners.get(name) ?? 0) + amount);
+  const spelt = oneSpelling();
+  const add = (name, amount = 0) =>
+    owners.set(spelt(name), (owners.get(spelt(name)) ?? 0) + amount);
   for (const { givenTo, foreign } of gifts) add(givenTo ?? null, foreign[currency]);
   for (const { move, side, isVoid, foreign } of pockets.flatMap(({ lines }) => lines)) {
     if (side !== 'from' || isVoid || !foreign[currency]) continue;

@@ -8,7 +8,7 @@ const { sumCounted } = require('../cash');
 const { ensureSameValues } = require('../fields');
 const { LIMITS } = require('../limits');
 const { ensure } = require('../refusal');
-const { sameNameAs } = require('./recipients');
+const { sameNameAs } = require('../recipients');
 const { openRecord, stampOf, voidRecord } = require('./records');
 
 /** Whether a record is in the book already. It must then be with the same values. */

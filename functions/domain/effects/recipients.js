@@ -1,11 +1,8 @@
 // The list of those to whom a gift can be given.
 
 const { LIMITS } = require('../limits');
-const { searchKey } = require('../names');
+const { sameNameAs } = require('../recipients');
 const { ensure } = require('../refusal');
-
-/** A test for other spellings of a name that differ only in case, accents or punctuation. */
-const sameNameAs = (name) => (other) => searchKey(name) === searchKey(other);
 
 const listsOf = (book) => ({ ...book.event, ...book.eventChanges() });
 
@@ -27,4 +24,4 @@ function removeRecipient(book, { name }) {
   book.changeEvent({ recipients: recipients.filter((each) => each !== name) });
 }
 
-module.exports = { addRecipient, removeRecipient, sameNameAs };
+module.exports = { addRecipient, removeRecipient };

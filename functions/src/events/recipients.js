@@ -1,7 +1,7 @@
 // Adding a recipient. A name that already has gifts keeps its spelling, so that they stay under one
 // heading.
 
-const { sameNameAs } = require('../../domain/effects/recipients');
+const { sameNameAs } = require('../../domain/recipients');
 const { applyEffect } = require('../book/applyEffect');
 const { countOf, matching } = require('../common/store');
 

@@ -1,6 +1,7 @@
 // Shares the accounts: as a statement, its first page, a short text or a workbook.
 
 import { useState } from 'react';
+import { eachRecipient } from '../../../functions/domain/recipients';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { exportStatement, exportSummary, exportWorkbook } from '../../store/sharing/accounts';
@@ -13,7 +14,7 @@ import { plain } from '../forms/options';
 export default function StatementSheet({ scope, accounts, onClose }) {
   const { run, busy, error } = useAction();
   const [recipient, setRecipient] = useState(null);
-  const names = [...new Set(accounts.gifts.map(({ givenTo }) => givenTo))].filter(Boolean);
+  const names = eachRecipient(accounts.gifts.map(({ givenTo }) => givenTo));
   const choice = (name, icon, thunk) => (
     <MenuRow
       icon={icon}

@@ -2,6 +2,7 @@
 
 import { KIND_NAMES, METHOD_NAMES, STATUS_NAMES } from '../../../functions/domain/entry';
 import { membersOf } from '../../../functions/domain/event';
+import { eachRecipient } from '../../../functions/domain/recipients';
 import { formatDate } from '../../../functions/domain/time';
 import { t } from '../../i18n';
 import { named, people, plain } from '../forms/options';
@@ -12,7 +13,10 @@ export const choicesFor = (event) => ({
   collector: people(membersOf(event)),
   method: named(METHOD_NAMES),
   kind: named(KIND_NAMES),
-  givenTo: [...plain(event.recipientsEver), { value: '', label: t('common.notStated') }],
+  givenTo: [
+    ...plain(eachRecipient(event.recipientsEver)),
+    { value: '', label: t('common.notStated') },
+  ],
 });
 
 /** `Method: Cash` or `First day: 7 Jan 2027`. */

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { sameNameAs } from '../../../functions/domain/effects/recipients';
+import { sameNameAs } from '../../../functions/domain/recipients';
 import { useEvent } from '../../hooks/useEvent';
 import { t } from '../../i18n';
 import { selectPinned, selectRecipients } from '../../store/book/selectors';

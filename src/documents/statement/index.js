@@ -1,7 +1,7 @@
 // The statement of accounts: a page to sign, and then every record behind its figures.
 
 import { describeForeign, totalOf } from '../../../functions/domain/accounts/sums';
-import { sameNameAs } from '../../../functions/domain/effects/recipients';
+import { sameNameAs } from '../../../functions/domain/recipients';
 import { counts } from '../../../functions/domain/entry';
 import { markup } from '../../../functions/domain/html';
 import { formatMoney } from '../../../functions/domain/money';
@@ -100,9 +100,7 @@ export function statementHtml(source) {
   const { books, recipient, madeAt, firstPageOnly } = source;
   const summary = summarise(source);
   const { event } = summary.accounts;
-  const names = new Set(allOf(books, 'entries').map(({ givenTo }) => givenTo));
-  const spellings = recipient != null && [...names].filter(Boolean).filter(sameNameAs(recipient));
-  const isListed = ({ givenTo }) => !spellings || spellings.includes(givenTo);
+  const isListed = ({ givenTo }) => recipient == null || sameNameAs(recipient)(givenTo);
   // In a draft, an entry that only lacks its number counts like any other.
   const shown = (entry) =>
     entry.status !== 'recorded' && counts(entry) ? asRecorded(entry) : entry;

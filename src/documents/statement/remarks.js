@@ -6,6 +6,7 @@ import { attentionOf, notHeardFrom } from '../../../functions/domain/attention';
 import { numberOf } from '../../../functions/domain/entry';
 import { formatMoney, pesewasInWords } from '../../../functions/domain/money';
 import { allOf } from '../../../functions/domain/occasions';
+import { sameNameAs } from '../../../functions/domain/recipients';
 import { formatDateTime } from '../../../functions/domain/time';
 import { sumPesewas } from '../../../functions/domain/totals';
 import { countOf } from './wording';
@@ -48,7 +49,7 @@ export function doubtsIn({ books, recipient }) {
   const [entries, moves] = [allOf(books, 'entries'), allOf(books, 'moves')];
   const all = attentionOf({ entries, moves, messages: [] });
   if (recipient == null) return { ...all, moves };
-  const isTheirs = (...some) => some.some((entry) => entry?.givenTo === recipient);
+  const isTheirs = (...some) => some.some((entry) => sameNameAs(recipient)(entry?.givenTo));
   return {
     requests: all.requests.filter(({ entry, proposal }) => isTheirs(entry, proposal)),
     doubles: all.doubles.filter(({ first, second }) => isTheirs(first, second)),

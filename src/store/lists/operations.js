@@ -6,7 +6,7 @@ import { memberNamed } from '../../../functions/domain/event';
 import { LIMITS } from '../../../functions/domain/limits';
 import { pack } from '../../../functions/domain/packing';
 import { Refusal, ensure } from '../../../functions/domain/refusal';
-import { sameNameAs } from '../../../functions/domain/effects/recipients';
+import { oneSpelling } from '../../../functions/domain/recipients';
 import { transactionIdOf } from '../../../functions/domain/sources';
 import { toDay } from '../../../functions/domain/time';
 import { openFile, openText, readRows } from '../../lists';
@@ -53,11 +53,7 @@ function entryMaker(state, eventId, choices) {
   const { entries } = selectBook(state, eventId);
   const collectorNamed = weakMapMemoize((name) => name && memberNamed(event, name));
   // A list's own first spelling of a new recipient stands for its others.
-  const spellings = [...event.recipientsEver];
-  const recipientNamed = weakMapMemoize((name) => {
-    if (name && !spellings.some(sameNameAs(name))) spellings.push(name);
-    return name && spellings.findLast(sameNameAs(name));
-  });
+  const recipientNamed = oneSpelling(event.recipientsEver);
   const numbered = (number) =>
     entries.find((each) => [each.receiptNo, provisionalNumber(each.id)].includes(number));
 

@@ -2,6 +2,7 @@
 
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { eachRecipient } from '../../../../functions/domain/recipients';
 import AnnounceFooter from '../../../components/announce/AnnounceFooter';
 import AnnouncementCard from '../../../components/announce/AnnouncementCard';
 import Card from '../../../components/common/Card';
@@ -75,7 +76,10 @@ export default function AnnounceScreen({ route }) {
         <Chips
           oneLine
           label={t('fields.givenTo')}
-          options={[{ value: null, label: t('filters.all') }, ...plain(event.recipientsEver)]}
+          options={[
+            { value: null, label: t('filters.all') },
+            ...plain(eachRecipient(event.recipientsEver)),
+          ]}
           value={sought.givenTo}
           onChange={(givenTo) => setSought({ ...sought, givenTo })}
         />
