@@ -9,6 +9,7 @@ import { REGION } from '../../functions/domain/region';
 /**
  * @param {object} options the Firebase project's web configuration
  * @param {object} persistence where Auth keeps the sign-in
+ * @returns {{ auth: object, db: object, liteDb: object }} Auth, Firestore and Firestore Lite
  */
 export function startFirebase(options, persistence) {
   const app = initializeApp(options);
@@ -19,6 +20,9 @@ export function startFirebase(options, persistence) {
   };
 }
 
-/** Where Firebase serves a project's functions. */
+/**
+ * Where Firebase serves a project's functions.
+ * @param {{ projectId: string }} options @returns {string}
+ */
 export const functionsUrlOf = ({ projectId }) =>
   `https://${REGION}-${projectId}.cloudfunctions.net`;

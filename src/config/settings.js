@@ -1,6 +1,10 @@
-// The build's settings. Expo inlines each process.env.EXPO_PUBLIC_ name that is written out in full.
+// The build's settings. Expo inlines each process.env.EXPO_PUBLIC_ name that is written out in
+// full.
 
-/** Throws one error that names every missing setting. */
+/**
+ * Throws one error that names every missing setting.
+ * @returns {{ firebase: { apiKey, projectId, appId }, publicUrl: string, sentryDsn: string }}
+ */
 export function readSettings() {
   const missing = [];
   const required = (name, value) => {

@@ -20,6 +20,13 @@ import { formatDateTime } from '../../functions/domain/time';
 import { PALETTE } from '../constants/theme';
 import { printPage } from './printPage';
 
+/**
+ * @typedef {{ title: string, eventName: string, collector: string, marks: string[],
+ *   lines: [label: string, value: string][], inHand: ?[label: string, value: string],
+ *   notes: string[], unsyncedTitle: string, unsynced: { number: string, gift: string,
+ *   details: string[] }[] }} ClosingSlip
+ */
+
 function collectedLines({ collected, totals, conflicts }) {
   const taken = METHODS.filter((method) => method === 'cash' || collected[method].count);
   return [
@@ -61,10 +68,10 @@ const unsyncedLine = (event, collectorId) => (entry) => ({
 
 /**
  * A figure whose records are not all on the phone is left out, and the slip says so.
- * @param {{ event: object, collections: object, hasEntries: boolean, hasMoves: boolean,
- *   checkedAt: ?number, clock: { time: number, source: ?string } }} source
- * @returns {{ title, eventName, collector, marks: string[], lines: [label, value][],
- *   inHand: ?[label, value], notes: string[], unsyncedTitle, unsynced: { number, gift, details }[] }}
+ * @param {{ event: Event, collections: object, hasEntries: boolean, hasMoves: boolean,
+ *   checkedAt: ?number, clock: { time: number, source: ?string } }} source `collections` are from
+ *   `collectionsOf`
+ * @returns {ClosingSlip}
  */
 export function describeClosing(source) {
   const { event, collections, hasEntries, hasMoves, checkedAt, clock } = source;
@@ -117,7 +124,7 @@ td:last-child { width: 32%; text-align: right; }
   background: ${PALETTE.ground}; font-size: 15pt; font-weight: 700; }
 .note { margin-top: 1mm; color: ${PALETTE.muted}; }`;
 
-/** @param {object} slip from `describeClosing` */
+/** @param {ClosingSlip} slip @returns {string} */
 export function closingSlipHtml(slip) {
   const line = ([label, value]) => markup`<tr><td>${label}</td><td>${value}</td></tr>`;
   const giftRow = ({ number, details, gift }) =>

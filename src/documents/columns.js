@@ -1,5 +1,4 @@
-// The columns of the CSV and of the workbook's sheets. Each is `{ header, type, read(row, event) }`,
-// where `type` is `text`, `money` (hundredths), `day` or `time` (milliseconds, or a day).
+// The columns of the CSV and of the workbook's sheets.
 
 import { chargeOf, moveName, sideName } from '../../functions/domain/accounts/moves';
 import { STATUS_NAMES, counts, linkedNumber, numberOf } from '../../functions/domain/entry';
@@ -7,7 +6,18 @@ import { memberName } from '../../functions/domain/event';
 import { GIFT_FIELDS, shownValue } from '../../functions/domain/giftFields';
 import { PLEDGE_KIND_NAMES } from '../../functions/domain/pledges';
 
+/**
+ * @typedef {object} SheetColumn
+ * @property {string} header
+ * @property {'text' | 'money' | 'day' | 'time'} type money is in hundredths, and a time in
+ *   milliseconds. A day is milliseconds or `2027-01-07`.
+ * @property {(row: object, event: Event) => any} read a falsy value leaves the cell empty
+ * @property {boolean} [isOwnWording] Nkae wrote the text, so the CSV puts no apostrophe before it
+ *   for looking like a value
+ */
+
 const ofType = (type) => (header, read) => ({ header, type, read });
+/** @type {((header: string, read: SheetColumn['read']) => SheetColumn)[]} */
 export const [text, money, day, time] = ['text', 'money', 'day', 'time'].map(ofType);
 
 const member = (header, field) =>
@@ -69,7 +79,10 @@ export const MOVE_STATUS_NAMES = {
 const ifStanding = (header, read) => money(header, (row) => row.status !== 'void' && read(row));
 const ifVoid = (read) => money('Not counted (GHS)', (row) => row.status === 'void' && read(row));
 
-/** There is a column for each of the `currencies` that were moved. */
+/**
+ * There is a column for each of the `currencies` that were moved.
+ * @param {string[]} currencies @returns {SheetColumn[]}
+ */
 export const moveColumns = (currencies) => [
   day('Date', (move) => move.date),
   text('What', moveName),

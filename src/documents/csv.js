@@ -26,6 +26,9 @@ const CELLS = {
 
 /**
  * One row for each entry, and no row of totals: `Amount (GHS)` adds up to the total raised.
+ * @param {Event} event
+ * @param {Entry[]} entries
+ * @param {SheetColumn[]} [columns]
  * @returns {string} to be saved as UTF-8. Its byte order mark tells Excel so, which keeps ɛ and ɔ.
  */
 export function entriesCsv(event, entries, columns = ENTRY_COLUMNS) {

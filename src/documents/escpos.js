@@ -40,9 +40,8 @@ function stamp(slip, marks) {
 }
 
 /**
- * @param {object} receipt from `describeReceipt`
- * @param {58 | 80} paperMm
- * @returns {Uint8Array} Marks print at both ends, so tearing one off leaves the other.
+ * Marks print at both ends, so tearing one off leaves the other.
+ * @param {Receipt} receipt @param {58 | 80} paperMm @returns {Uint8Array}
  */
 export function receiptBytes(receipt, paperMm) {
   const { labels } = receipt;
@@ -73,11 +72,7 @@ export function receiptBytes(receipt, paperMm) {
   return slip.cut('partial').encode();
 }
 
-/**
- * @param {object} closing from `describeClosing`
- * @param {58 | 80} paperMm
- * @returns {Uint8Array}
- */
+/** @param {ClosingSlip} closing @param {58 | 80} paperMm @returns {Uint8Array} */
 export function closingSlipBytes(closing, paperMm) {
   const slip = startSlip(paperMm);
   const pairs = (width, rows) =>
@@ -101,7 +96,10 @@ export function closingSlipBytes(closing, paperMm) {
   return slip.cut('partial').encode();
 }
 
-/** A short slip that shows whether the paper width is right and the printer can draw a QR code. */
+/**
+ * A short slip that shows whether the paper width is right and the printer can draw a QR code.
+ * @param {58 | 80} paperMm @param {string} link @returns {Uint8Array}
+ */
 export function testSlipBytes(paperMm, link) {
   const slip = startSlip(paperMm);
   stamp(slip, ['TEST PRINT']);

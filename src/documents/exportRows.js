@@ -4,11 +4,18 @@ import { byDate, sideName } from '../../functions/domain/accounts/moves';
 
 const placeOf = (entry) => entry.receiptSeq ?? Number.MAX_SAFE_INTEGER;
 
-/** A new list in receipt order. Entries with no number come last, oldest first. */
+/**
+ * A new list in receipt order. Entries with no number come last, oldest first.
+ * @param {Entry[]} entries @returns {Entry[]}
+ */
 export const exportRows = (entries) =>
   [...entries].sort((a, b) => placeOf(a) - placeOf(b) || a.givenAt - b.givenAt);
 
-/** Each expense, oldest first, with its `eventId`, what is `paid` and `owed`, and what it was `paidFrom`. */
+/**
+ * Each expense, oldest first. `paid` and `owed` are in pesewas.
+ * @param {Accounts} accounts
+ * @returns {(Expense & { eventId: string, paid: number, owed: number, paidFrom: string })[]}
+ */
 export function expenseRows({ event, creditors }) {
   const rows = creditors.flatMap(({ lines, pesewas, owed }) => {
     const { expense, eventId } = lines.find((line) => line.expense) ?? {};
@@ -27,7 +34,10 @@ export function expenseRows({ event, creditors }) {
   return rows.sort(byDate);
 }
 
-/** Every move in some books, oldest first, with its `eventId`. */
+/**
+ * Every move in some books, oldest first, with its `eventId`.
+ * @param {Book[]} books @returns {Move[]}
+ */
 export const moveRows = (books) =>
   books
     .flatMap(({ event, moves }) => moves.map((move) => ({ ...move, eventId: event.id })))

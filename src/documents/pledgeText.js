@@ -14,7 +14,10 @@ function describe({ contributorName, amountPesewas, paid, owing }, at) {
 
 /**
  * A pledge that was made or paid in private is left out, also of the totals.
+ * @param {Event} event
  * @param {object[]} rows from `pledgeListOf`
+ * @param {number} madeAt
+ * @returns {string}
  */
 export function pledgeText(event, rows, madeAt) {
   const listed = ORDERS.name(rows.filter(({ isPrivate }) => !isPrivate));

@@ -27,7 +27,10 @@ table { width: 100%; border-spacing: 0; table-layout: fixed; }
 th, td { text-align: left; vertical-align: top; }
 tr { break-inside: avoid; }`;
 
-/** A whole document. `style` and `body` come from the `markup` tag. */
+/**
+ * A whole document. `style` and `body` come from the `markup` tag.
+ * @param {{ title: string, style: Markup, body: Markup }} page @returns {string}
+ */
 export const printPage = ({ title, style, body }) =>
   String(markup`<!DOCTYPE html>
 <html lang="en-GH">

@@ -48,7 +48,7 @@ function qrSvg(link) {
     aria-label="QR code"><path d="${squares}"/></svg>`;
 }
 
-/** @param {object} receipt from `describeReceipt` */
+/** @param {Receipt} receipt @returns {string} */
 export function receiptHtml(receipt) {
   const { labels, marks, number, code, link } = receipt;
   const gift = cleanText(receipt.gift);

@@ -1,4 +1,5 @@
-// The accounts in brief, as the statement's first page, the short text and the workbook all give them.
+// The accounts in brief, as the statement's first page, the short text and the workbook all give
+// them.
 
 import { accountsOf, surplusSteps, unagreedOf } from '../../functions/domain/accounts';
 import { describeForeign, describeSum, isNothing } from '../../functions/domain/accounts/sums';
@@ -7,6 +8,21 @@ import { allOf } from '../../functions/domain/occasions';
 import { pledgeListOf } from '../../functions/domain/pledges';
 import { formatDateTime } from '../../functions/domain/time';
 import { dotted } from '../utils/dotted';
+
+/**
+ * @typedef {object} AccountsSource what the statement, the short text and the workbook are made
+ *   from
+ * @property {(Book & Pick<StoredBook, 'syncedAt' | 'checkedAt'>)[]} books
+ * @property {number} madeAt
+ * @property {boolean} [isDraft] they are the phone's own books with its queue, which the server has
+ *   not confirmed
+ */
+
+/**
+ * @typedef {{ title: string, result?: string, rows: { name: string, pesewas: number,
+ *   foreign?: object, note?: string, progress?: string | false }[] }} SummaryList a share has its
+ *   `progress` once any of it is paid
+ */
 
 const DEBTS = { lender: 'Loan or own money', recipient: 'Their own contributions' };
 
@@ -51,11 +67,11 @@ function draftNote(books) {
 }
 
 /**
- * @param {{ books: object[], isDraft?: boolean }} source each book has its `event`
- * @returns {{ accounts: object, pledges: object, draft: ?string, figures: [label, pesewas][], steps,
- *   held, belowZero, owed, overpaid, shares, toCome }} the last seven are `{ title, rows }`, and a row
- *   is `{ name, pesewas, foreign?, note? }`. A share has its `progress` once any of it is paid. What is
- *   below zero is listed apart, so that it never hides what another holds.
+ * What is below zero is listed apart, so that it never hides what another holds.
+ * @param {AccountsSource} source
+ * @returns {{ accounts: Accounts, pledges: object, draft: ?string, figures: [label, pesewas][],
+ *   steps, held, belowZero, owed, overpaid, shares, toCome }} each of the last seven is a
+ *   SummaryList, and `pledges` are from `pledgeListOf`
  */
 export function summarise({ books, isDraft }) {
   const accounts = accountsOf(books);
@@ -91,6 +107,9 @@ export function summarise({ books, isDraft }) {
   };
 }
 
-/** A summary's lists in reading order, without the empty ones. */
+/**
+ * A summary's lists in reading order, without the empty ones.
+ * @param {ReturnType<typeof summarise>} summary @returns {SummaryList[]}
+ */
 export const listsOf = ({ steps, held, belowZero, owed, overpaid, shares, toCome }) =>
   [steps, held, belowZero, owed, overpaid, shares, toCome].filter(({ rows }) => rows.length);

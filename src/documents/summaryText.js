@@ -10,7 +10,7 @@ import { listsOf, summarise } from './summary';
 const lineOf = (row) =>
   `• ${row.name}: ${describeSum(row)}${row.progress ? ` (${row.progress})` : ''}`;
 
-/** @param {{ books: object[], madeAt: number, isDraft?: boolean }} source */
+/** @param {AccountsSource} source @returns {string} */
 export function summaryText(source) {
   const summary = summarise(source);
   const paragraphs = [

@@ -76,10 +76,7 @@ function summarySheet(source, summary) {
   return { sheet: 'Summary', data, columns: [WIDEST, 16, WIDEST].map((width) => ({ width })) };
 }
 
-/**
- * @param {{ books: object[], madeAt: number, isDraft?: boolean }} source
- * @returns {Promise<Uint8Array>}
- */
+/** @param {AccountsSource} source @returns {Promise<Uint8Array>} */
 export async function workbookBytes(source) {
   const { books } = source;
   const summary = summarise(source);

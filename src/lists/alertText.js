@@ -30,9 +30,13 @@ const BALANCE = new RegExp(`(\\bbal(?:ance)?\\b\\D{0,40}?)(?:${CEDI} ?)?${FIGURE
 const HAS_MONEY = new RegExp(MONEY, 'i');
 const EACH_MONEY = new RegExp(MONEY, 'gi');
 
+/** @param {string} text @returns {boolean} */
 const isAlert = (text) => OPENING.test(text) || BROKEN_OPENING.test(text) || WALLET.test(text);
 
-/** One line as the alerts that were run together in it, or as itself. */
+/**
+ * One line as the alerts that were run together in it, or as itself.
+ * @param {string} line @returns {string[]}
+ */
 function cutAtAlerts(line) {
   const cuts = [0];
   let last = 0;
@@ -45,7 +49,10 @@ function cutAtAlerts(line) {
   return cuts.map((cut, at) => line.slice(cut, cuts[at + 1]).trim());
 }
 
-/** Whether the text on the next line is more of the same alert. */
+/**
+ * Whether the text on the next line is more of the same alert.
+ * @param {string} alert @param {string} next @returns {boolean}
+ */
 function carriesOn(alert, next) {
   if (OPENING.test(next) || BROKEN_OPENING.test(next)) return !HAS_MONEY.test(alert);
   if (/\bbal/i.test(alert) && WALLET.test(next) && ANOTHER_TRANSFER.test(next)) return false;
@@ -55,7 +62,10 @@ function carriesOn(alert, next) {
   return isMidSentence || ALERT_WORDS.test(next);
 }
 
-/** An alert with no balance in it, however that is worded: only its first amount is left. */
+/**
+ * An alert with no balance in it, however that is worded: only its first amount is left.
+ * @param {string} text @returns {string}
+ */
 function withoutBalance(text) {
   const first = text.search(HAS_MONEY);
   const isBalance = /\bbal(?:ance)?\b/i.test(text.slice(0, first));

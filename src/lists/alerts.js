@@ -93,8 +93,8 @@ function readAlert(whole) {
 }
 
 /**
- * @param {import('./pasted').Passage[]} passages
- * @returns {import('./rows').Draft[]}
+ * @param {Passage[]} passages
+ * @returns {RowDraft[]}
  */
 function alertDrafts(passages) {
   const seen = new Map();

@@ -16,13 +16,22 @@ const THOUSANDS_COMMA = /^\d{1,3},\d{3}$/;
 
 const figuresIn = (text) => FIGURES.exec(text)?.[0] ?? '';
 
-/** Whether a cell has the look of money, however well it is written. */
+/**
+ * Whether a cell has the look of money, however well it is written.
+ * @param {string} cell @returns {boolean}
+ */
 const isAmount = (cell) => AMOUNT.test(cell);
 
-/** Whether it is like `1.500`, which is one and a half to some and 1,500 to others. */
+/**
+ * Whether it is like `1.500`, which is one and a half to some and 1,500 to others.
+ * @param {string} text @returns {boolean}
+ */
 const hasThousandsPoints = (text) => THOUSANDS_POINTS.test(figuresIn(text));
 
-/** `245550141` for `2.45550141E+08`, null for the rounded `2.46E+08`, and other text as it is. */
+/**
+ * `245550141` for `2.45550141E+08`, null for the rounded `2.46E+08`, and other text as it is.
+ * @param {string} text @returns {?string}
+ */
 function inFullDigits(text) {
   const [, first, rest = '', power] = POWER_OF_TEN.exec(text) ?? [];
   if (!first) return text;
@@ -54,7 +63,7 @@ function settlePowers(drafts, field) {
 
 /**
  * Rewrites one list's amounts as a form takes them, where the rest of the column shows how.
- * @param {import('./rows').Draft[]} drafts are changed
+ * @param {RowDraft[]} drafts are changed
  * @param {{ delimiter?: string }} origin
  */
 function settleAmounts(drafts, { delimiter }) {

@@ -52,10 +52,13 @@ function dayOf(year, month, day) {
   return toDay(Date.UTC(year, month - 1, day)) === written ? written : null;
 }
 
-/** Whether a cell is a date and could not be an amount. */
+/** Whether a cell is a date and could not be an amount. @param {string} cell @returns {boolean} */
 const isDate = (cell) => !/^[\d, ]*(?:\.\d*)?$/.test(cell) && Boolean(partsOf(cell));
 
-/** `2027-01-03` for `3/1/27` or `Sun 3rd Jan`. With no year it is the latest such day. */
+/**
+ * `2027-01-03` for `3/1/27` or `Sun 3rd Jan`. With no year it is the latest such day.
+ * @param {string} text @param {string} today @returns {string}
+ */
 function readListDay(text, today) {
   const parts = partsOf(text);
   ensure(parts, 'date-unreadable', { text });
@@ -103,8 +106,9 @@ function doubtSwappedCells(dated, today) {
 /**
  * Dates that can only be month first put the rest of their column in doubt. Two different ones,
  * with none against them, settle it.
- * @param {import('./rows').Draft[]} drafts are changed
+ * @param {RowDraft[]} drafts are changed
  * @param {{ sheet?: string }} origin
+ * @param {string} today
  */
 function settleDays(drafts, { sheet }, today) {
   const dated = drafts.filter(({ typed, skipped }) => typed.givenOn && !skipped);

@@ -47,7 +47,7 @@ const isPlainlyTable = (tried) =>
 /**
  * @param {string} whole with `\n` at its lines' ends
  * @param {{ onlyIfPlain?: boolean }} [options] to get null for text that may be no table
- * @returns {?import('./table').Table}
+ * @returns {?Table}
  */
 function delimitedTable(whole, { onlyIfPlain } = {}) {
   // Excel shows no row for the line that tells it the separator.

@@ -75,14 +75,20 @@ const FOREIGN_UNIT = unit(FOREIGN_SIGN);
 const NEVER_GUESSED =
   /\b(no|s ?n|serial|id|age|year|qty|quantity|count|bal|balance|owing|arrears|fees?|cost|price|pesewas|000|type|by)\b/;
 
-/** The foreign currency that a heading or a cell names, or null. */
+/**
+ * The foreign currency that a heading or a cell names, or null.
+ * @param {string} text @returns {?string}
+ */
 function currencyNamed(text) {
   if (CURRENCIES.includes(text)) return text;
   const [, sign] = FOREIGN_UNIT.exec(text) ?? [];
   return sign ? currencyIn(`1 ${sign}`) : null;
 }
 
-/** @returns {?{ field: string, rank: number }} of a field's columns, the lowest rank is meant */
+/**
+ * @param {string} heading
+ * @returns {?{ field: string, rank: number }} of two columns for one field, the lower rank wins
+ */
 function readHeading(heading) {
   const key = searchKey(heading.replace(CEDI_UNIT, ' ').replace(FOREIGN_UNIT, ' '));
   const isUnit = !key && (CEDI_UNIT.test(heading) || FOREIGN_UNIT.test(heading));
@@ -91,7 +97,10 @@ function readHeading(heading) {
   return isForeign ? { field: 'foreignAmount', rank: 0 } : found;
 }
 
-/** Whether a heading says that its column is neither the givers nor their gifts. */
+/**
+ * Whether a heading says that its column is neither the givers nor their gifts.
+ * @param {string} heading @returns {boolean}
+ */
 const isNeverGuessed = (heading) => NEVER_GUESSED.test(searchKey(heading));
 
 module.exports = { COLUMN_FIELDS, currencyNamed, isNeverGuessed, readHeading };

@@ -70,7 +70,7 @@ function doubtOf(amount, { contributorName, note }, nameFirst) {
 /**
  * @param {string} line without its numbering and ornaments
  * @param {boolean} listed whether it had a number or a bullet, which a title does not
- * @returns {Partial<import('./rows').Draft>}
+ * @returns {Partial<RowDraft>}
  */
 function readLine(line, listed) {
   const { typed: parts, rest } = takeParts(line.replace(CLOCK, ' '));

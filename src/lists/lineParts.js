@@ -30,7 +30,10 @@ const PARTS = Object.entries({
 
 const EDGE = /[\s\-–—−:;=,.|/>→+&@]/;
 
-/** Without the dashes, dots and empty brackets that parted it from its neighbours. */
+/**
+ * Without the dashes, dots and empty brackets that parted it from its neighbours.
+ * @param {string} text @returns {string}
+ */
 function trimmed(text) {
   const signs = [...text.replace(/[([][\s|]*[)\]]/g, ' ')];
   const first = signs.findIndex((sign) => !EDGE.test(sign));
@@ -42,7 +45,8 @@ function trimmed(text) {
 }
 
 /**
- * @returns {{ typed: import('./typed').Typed, rest: string }} `rest` has a bar where each part was
+ * @param {string} line
+ * @returns {{ typed: Typed, rest: string }} `rest` has a bar where each part was
  */
 function takeParts(line) {
   const typed = {};

@@ -43,8 +43,8 @@ function doubtOf(text, rest, last) {
 }
 
 /**
- * Each member sends the list again with a line added, and the latest copy of a line stands. A line that
- * has moved to another number, or changed its amount, is asked about.
+ * Each member sends the list again with a line added, and the latest copy of a line stands. A line
+ * that has moved to another number, or changed its amount, is asked about.
  * @param {Map<string, { draft: object, message: * }>} sent the numbered lines so far
  */
 function settleRepeat(sent, draft, number, message) {
@@ -66,8 +66,8 @@ function settleRepeat(sent, draft, number, message) {
 }
 
 /**
- * @param {import('./pasted').Passage[]} passages
- * @returns {import('./rows').Draft[]}
+ * @param {Passage[]} passages
+ * @returns {RowDraft[]}
  */
 function lineDrafts(passages) {
   const bare = passages.map(({ text }) => withoutOrnaments(text.slice(0, LIMITS.listLine)));

@@ -10,9 +10,9 @@ const { sheetsOf } = require('./workbook');
 /**
  * @typedef {object} Source
  * @property {?{ heading: string, sample: string, field: ?string }[]} columns null unless a table
- * @property {import('./table').Table[]} [tables] the first is the one that `columns` describes
+ * @property {Table[]} [tables] the first is the one that `columns` describes
  * @property {string[]} [otherSheets] the names of a workbook's sheets that are not read
- * @property {import('./rows').Draft[]} [drafts] the rows of text that is no table
+ * @property {RowDraft[]} [drafts] the rows of text that is no table
  */
 
 const OTHER_BOOK = /summary|expens|expenditure|budget|movements|\blev(y|ies)|pledge/i;

@@ -45,7 +45,7 @@ function passagesOf(pasted) {
 
 /**
  * @param {string} pasted with `\n` at its lines' ends
- * @returns {import('./rows').Draft[]} which hold no wallet's balance
+ * @returns {RowDraft[]} which hold no wallet's balance
  */
 function pastedDrafts(pasted) {
   const passages = passagesOf(pasted);

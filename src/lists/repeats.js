@@ -5,26 +5,33 @@ const { wordsOf } = require('../../functions/domain/search');
 const { keysHeldBy, sourcesOf } = require('../../functions/domain/sources');
 const { toDay } = require('../../functions/domain/time');
 
-/** A gift typed from a paper book keeps its leaf, so that typing the leaf again cannot double it. */
+/**
+ * A gift typed from a paper book keeps its leaf, so that typing the leaf again cannot double it.
+ * @param {Pick<ListGift, 'provisionalNo' | 'leaf'>} gift @returns {?string}
+ */
 const paperNumberOf = ({ provisionalNo, leaf }) =>
   leaf == null ? (provisionalNo ?? null) : String(leaf);
 
-/** The same for two records of one person and one amount. */
+/**
+ * A key that is the same for two records of one person and one amount.
+ * @param {ListGift | Entry | Pledge} gift @returns {string}
+ */
 const likenessOf = (gift) =>
   `${wordsOf(gift.contributorName ?? '').join(' ')}/${describeGift(gift).toLowerCase()}`;
 
 /**
- * A row repeats a record that has its receipt number, transaction id, leaf or slip, or else its name
- * and amount, unless a day or one of those tells them apart. Each record answers for one row.
- * @param {import('./rows').Row[]} rows
- * @param {object[]} records the book's entries, or its pledges
- * @returns {(?object)[]} for each row, the record that it repeats
+ * A row repeats a record that has its receipt number, transaction id, leaf or slip, or else its
+ * name and amount, unless a day or one of those tells them apart. Each record answers for one row.
+ * @param {Row[]} rows
+ * @param {Entry[] | Pledge[]} records
+ * @returns {(?(Entry | Pledge))[]} for each row, the record that it repeats
  */
 function findRepeats(rows, records) {
   const byKey = new Map();
   const alike = new Map();
   for (const record of records) {
-    // A corrected entry is still in the books, as another. A voided import can be brought in afresh.
+    // A corrected entry is still in the books, as another. A voided import can be brought in
+    // afresh.
     const stands = record.status !== 'void' || record.replacedById;
     const [ownNumber, ...sources] = keysHeldBy(record);
     for (const key of [record.receiptNo, ownNumber, ...(stands ? sources : [])])

@@ -17,14 +17,14 @@ const { plain } = require('./words');
  * @property {number} line as the user sees it. Sheets, and alerts run together, can share one.
  * @property {string} [sheet] in a workbook that has several
  * @property {string} text as it was written, without any balance
- * @property {import('./typed').Typed} typed has every field
- * @property {import('./typed').Gift} [gift]
- * @property {import('./typed').Fault} [fault]
+ * @property {Typed} typed has every field
+ * @property {ListGift} [gift]
+ * @property {Fault} [fault]
  * @property {string} [skipped] worded as `lists.skipped.<code>`
  * @property {?number} [stated] a total's pesewas
  *
  * @typedef {{ line: number, text: string, typed?: object, fault?: ?object, skipped?: ?string,
- *   ticked?: boolean }} Draft a row whose values are not yet read. `skipped` outweighs `fault`.
+ *   ticked?: boolean }} RowDraft a row whose values are not yet read. `skipped` outweighs `fault`.
  */
 
 const BLANK = Object.fromEntries(COLUMN_FIELDS.map((field) => [field, '']));
@@ -94,7 +94,7 @@ function readTables({ tables, otherSheets }, fields, today) {
 }
 
 /**
- * @param {import('./open').Source} source is not changed, so it can be read again
+ * @param {Source} source is not changed, so it can be read again
  * @param {{ fields?: (?string)[], today: string }} options `fields` reassigns `source.columns`
  * @returns {{ rows: Row[], totals: { line: number, stated: number, sum: number }[] }}
  */

@@ -22,7 +22,7 @@ function faultUnder(heading, above) {
 /**
  * Rows under "Expenses" or "Pledges" are asked about, and those under "MoMo" came that way. Where
  * several rows are marked as paid, those with no mark are asked about too.
- * @param {import('./rows').Draft[]} drafts are changed
+ * @param {RowDraft[]} drafts are changed
  * @param {{ sheet?: string }} origin a sheet's name is its first heading
  */
 function settleSections(drafts, { sheet = '' }) {

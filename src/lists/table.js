@@ -34,7 +34,11 @@ function cleanCell(cell) {
   return /^[=+\-@]/.test(rest) || looksLikeValue(rest) ? rest : text;
 }
 
-/** @returns {?Cells} null for a row that is empty, or only a ruled line */
+/**
+ * @param {string[]} written its cells
+ * @param {number} line
+ * @returns {?Cells} null for a row that is empty, or only a ruled line
+ */
 function toRow(written, line) {
   if (!written.some(saysSomething)) return null;
   const width = written.findLastIndex((cell) => cell.trim()) + 1;
@@ -44,7 +48,10 @@ function toRow(written, line) {
 
 const hasSeveral = (cells) => cells.filter(Boolean).length > 1;
 
-/** How many fields a row names, or 0 if it is no row of headings. */
+/**
+ * How many fields a row names, or 0 if it is no row of headings.
+ * @param {string[]} cells @returns {number}
+ */
 function headingCount(cells) {
   if (!hasSeveral(cells) || cells.some(isAmount)) return 0;
   const named = new Set(cells.map((cell) => readHeading(cell)?.field).filter(Boolean));
@@ -78,11 +85,15 @@ function tableOf(all, origin) {
   return { ...origin, titles: all.slice(0, headed ? at : at + 1), headings, headed, fields, rows };
 }
 
+/** @param {Table} table @returns {boolean} */
 const holdsGifts = ({ fields }) =>
   fields.includes('contributorName') &&
   ['amountPesewas', 'foreignAmount', 'item'].some((field) => fields.includes(field));
 
-/** A table's columns as the user is shown them. */
+/**
+ * A table's columns as the user is shown them.
+ * @param {Table} table @returns {{ heading: string, sample: string, field: ?string }[]}
+ */
 const columnsOf = ({ headings, fields, rows }) =>
   headings.map((heading, at) => ({
     heading,

@@ -148,9 +148,9 @@ function columnsUnder(cells, columns) {
 }
 
 /**
- * @param {import('./table').Table} table
+ * @param {Table} table
  * @param {(?string)[]} fields one for each column
- * @returns {import('./rows').Draft[]}
+ * @returns {RowDraft[]}
  */
 function tableDrafts({ titles, headings, rows, delimiter }, fields) {
   let columns = headings.map((heading, at) => describe(heading, fields[at] ?? null));

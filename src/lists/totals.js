@@ -10,7 +10,7 @@ const nearest = (sums, stated) =>
 /**
  * A total may be of its section, of all above it, of one method or of the whole list. It is checked
  * against whichever of those it can be that is nearest. Each sheet is added up by itself.
- * @param {import('./rows').Row[]} rows in their order. A mended row counts once it has a `gift`.
+ * @param {Row[]} rows in their order. A mended row counts once it has a `gift`.
  * @returns {{ line: number, stated: number, sum: number, sheet?: string }[]} in pesewas
  */
 function totalsOf(rows) {
@@ -41,10 +41,11 @@ function totalsOf(rows) {
 }
 
 /**
- * Finds the sums that have no label: an amount by itself that is just what the gifts above add up to.
- * @param {import('./rows').Row[]} rows of one sheet
- * @param {(row: object) => ?number} amountOf
- * @returns {Set<object>} those rows
+ * Finds the sums that have no label: an amount by itself that is just what the gifts above add up
+ * to.
+ * @param {Row[]} rows of one sheet
+ * @param {(row: Row) => ?number} amountOf in pesewas
+ * @returns {Set<Row>}
  */
 function unlabelledTotals(rows, amountOf) {
   const found = new Set();

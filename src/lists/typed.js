@@ -22,7 +22,8 @@ const { methodOf, plain } = require('./words');
  *   contributorPhone: ?string, givenOn: ?string, from: ?string, givenTo: ?string, method: ?string,
  *   reference: ?string, note: ?string, item: ?string, foreignCurrency: ?string,
  *   foreignAmount: ?number, leaf: ?(number | string), provisionalNo: ?string, receiptNo: ?string,
- *   collectorName: ?string, announce: ?string, replaces: ?string }} Gift null where it is not said
+ *   collectorName: ?string, announce: ?string, replaces: ?string }} ListGift null where it is not
+ *   said
  */
 
 const FORM = Object.fromEntries(GIFT_FIELDS.map(({ name, read }) => [name, read]));
@@ -84,7 +85,7 @@ function readAnnounce(text) {
   return choice;
 }
 
-/** A permanent or provisional number of Nkae's, or null. */
+/** A permanent or provisional number of Nkae's, or null. @param {string} text @returns {?string} */
 const ownNumberIn = (text) =>
   /^[a-z]/i.test(text) ? (readReceiptNumber(text) ?? readProvisionalNumber(text)) : null;
 
@@ -150,7 +151,7 @@ function giftOf(text, read, today) {
  * doubt that came from its list, such as whether it was paid.
  * @param {Typed} typed may leave fields out
  * @param {{ today: string }} options
- * @returns {{ gift: Gift } | { fault: Fault }}
+ * @returns {{ gift: ListGift } | { fault: Fault }}
  */
 function readTyped(typed, { today }) {
   const text = {};

@@ -6,16 +6,22 @@ const { CEDI } = require('../../functions/domain/money');
 const whole = (source) => new RegExp(`^(?:${source})$`, 'i');
 const anywhere = (source) => new RegExp(`\\b(?:${source})\\b`, 'i');
 
-/** Lower-case words with no punctuation. */
+/** Lower-case words with no punctuation. @param {string} text @returns {string} */
 const plain = (text) =>
   text
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 
+/**
+ * @param {string} text @returns {boolean} whether it has a letter or digit, and is no code fence
+ */
 const saysSomething = (text) => /[\p{L}\p{N}]/u.test(text) && !/^```\w*$/.test(text);
 
-/** Whether a cell is empty, or holds what people put for "nothing". */
+/**
+ * Whether a cell is empty, or holds what people put for "nothing".
+ * @param {string} text @returns {boolean}
+ */
 const isBlank = (text) => /^(?:[-–—._?]*|n\/?a|nil|none|null)$/i.test(text);
 
 const METHOD_WORDS = {
@@ -32,7 +38,7 @@ const METHODS = Object.entries(METHOD_WORDS).map(([method, source]) => [
   whole(`(?:(?:by|via|in) )?(?:${source})(?: (?:payment|contribution|donation)s?)?`),
 ]);
 
-/** `mobile_money` for `MTN MoMo`, or null. */
+/** `mobile_money` for `MTN MoMo`, or null. @param {string} text @returns {?string} */
 function methodOf(text) {
   const words = plain(text);
   return METHODS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
@@ -46,7 +52,10 @@ const UNPAID = anywhere(
 const PLEDGED = anywhere('pledge[ds]?|promised|promises');
 const REDEEMED = anywhere('paid|redeemed|fulfilled|honou?red|received');
 
-/** Whether words beside an amount say that the money has not come, or has gone back. */
+/**
+ * Whether words beside an amount say that the money has not come, or has gone back.
+ * @param {string} text @returns {boolean}
+ */
 const saysUnpaid = (text) =>
   CROSS.test(text) || UNPAID.test(text) || (PLEDGED.test(text) && !REDEEMED.test(text));
 
@@ -62,7 +71,7 @@ const VOID = whole(
   `${ownStatuses(false)}|voided|cancell?ed|failed|reversed|refunded|rejected|deleted|duplicate|not counted`,
 );
 
-/** @returns {?('paid'|'unpaid'|'void')} what a status says, or null if it is not known */
+/** @param {string} status @returns {?('paid'|'unpaid'|'void')} null if it is not known */
 function standingOf(status) {
   const words = plain(status);
   if (PAID.test(words)) return 'paid';
@@ -89,7 +98,7 @@ const FEE = whole('(?:(?:less|momo|bank|transaction|withdrawal) )*(?:fees?|charg
 
 /**
  * What a row is, from the words where its giver's name would be.
- * @returns {?('total'|'balance'|'money-out'|'fee'|'interest')} null for a name
+ * @param {string} text @returns {?('total'|'balance'|'money-out'|'fee'|'interest')} null for a name
  */
 function labelOf(text) {
   const label = plain(text);
@@ -102,7 +111,11 @@ function labelOf(text) {
   return isSum || PART_TOTAL.test(label) ? 'total' : null;
 }
 
-/** "Total Energies staff" is a giver and "Total family side" is a sum, as "Cash" may be. */
+/**
+ * Whether a name could label a sum: "Total Energies staff" is a giver, but "Total family side" is
+ * not, and "Cash" may not be.
+ * @param {string} name @returns {boolean}
+ */
 const mayBeTotal = (name) => /\btotals?\b|^(?:cash|momo|mobile money)$/i.test(name);
 
 const TITLE = anywhere(
@@ -110,7 +123,9 @@ const TITLE = anywhere(
 );
 const ABOUT_SPENDING = anywhere(SPENDING);
 
+/** @param {string} text @returns {boolean} */
 const saysSpending = (text) => ABOUT_SPENDING.test(text);
+/** @param {string} text @returns {boolean} */
 const soundsLikeTitle = (text) => TITLE.test(text) || saysSpending(text);
 
 module.exports = {

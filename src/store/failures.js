@@ -4,10 +4,13 @@ import { isLinkFailure } from '../services/requests';
 import { selectHasSignal } from './feeds/slice';
 import { selectPreferences } from './phone/slice';
 
+/** @param {?Error} error @returns {boolean} */
 export const isPrinterFailure = (error) => String(error?.code).startsWith('printer-');
 
 /**
- * @param {object} before the state when it failed
+ * @param {State} state
+ * @param {State} before the state when it failed
+ * @param {Error} error
  * @returns {boolean} whether the signal has come back, or the printer has worked or been changed
  */
 export function selectHasPassed(state, before, error) {

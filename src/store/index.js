@@ -12,6 +12,20 @@ import { lockSlice } from './session/lock';
 import { selectUid, sessionSlice, signedOut } from './session/slice';
 import { syncSlice } from './sync/slice';
 
+/** @typedef {object} State the whole store, by the slices' names */
+
+/**
+ * @template [T=Promise<void>]
+ * @typedef {(dispatch: Function, getState: () => State, services: object) => T} Thunk dispatching
+ *   it gives `T`
+ */
+
+/**
+ * @template Input
+ * @template [T=Promise<void>]
+ * @typedef {(input: Input) => Thunk<T>} Operation
+ */
+
 const combined = combineSlices(
   sessionSlice,
   phoneSlice,
@@ -34,6 +48,8 @@ function reducer(state, action) {
 /**
  * Thunks are also given `inTurn(work)`, which lets one piece of work at a time use the queue, and
  * `printInTurn(work)`, which does the same for receipts' slips.
+ * @param {object} services as src/services/index.js makes them
+ * @returns {import('@reduxjs/toolkit').EnhancedStore<State>}
  */
 export const createStore = (services) =>
   configureStore({

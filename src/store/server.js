@@ -9,7 +9,11 @@ import { refreshWanted } from './sync/slice';
 /** Epochs start again at each sign-out, so they alone do not tell a user's sign-ins apart. */
 const selectSignIn = (state) => `${selectSignInKey(state)} ${selectProfile(state)?.sessionId}`;
 
-/** Runs `request(services, uid)`. */
+/**
+ * @template T
+ * @param {(services: object, uid?: string) => Promise<T>} request
+ * @returns {Thunk<Promise<T>>}
+ */
 export const online = (request) => async (dispatch, getState, services) => {
   // It is tried even with no link: iOS can miss a link that came back while the app was away.
   const hadLink = selectOnline(getState());
@@ -31,8 +35,10 @@ export const online = (request) => async (dispatch, getState, services) => {
 };
 
 /**
- * Makes the operation for an action that needs signal: a function from its input to a thunk. The
- * book of the event that it names is then brought up to date.
+ * Makes the operation for an action that needs signal. The book of the event that it names is then
+ * brought up to date.
+ * @param {string} name a key of ACTIONS
+ * @returns {Operation<object, Promise<any>>} whose thunk gives the server's result
  */
 export const serverAction = (name) => (data) => async (dispatch, getState) => {
   const uid = selectUid(getState());
@@ -41,6 +47,9 @@ export const serverAction = (name) => (data) => async (dispatch, getState) => {
   return result;
 };
 
-/** Rules do not say why they refuse. This finds out whether it is because the sign-in has ended. */
+/**
+ * Rules do not say why they refuse. This finds out whether it is because the sign-in has ended.
+ * @returns {Thunk<Promise<?object>>} the server's answer, or null for any failure
+ */
 export const checkSession = () => (dispatch) =>
   dispatch(serverAction('checkSession')()).catch(() => null);

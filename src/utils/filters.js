@@ -4,6 +4,11 @@ import { sameNameAs } from '../../functions/domain/recipients';
 import { wordsOf } from '../../functions/domain/search';
 import { DAY_MS } from '../../functions/domain/time';
 
+/**
+ * @typedef {{ collector?, method?, givenTo?, status?, kind?, firstDay?, lastDay? }} Filters each is
+ *   a string, or null for any. `collector` is an id, and an empty `givenTo` means "not stated".
+ */
+
 const is = (keyOf) => (wanted) => (entry) => keyOf(entry) === wanted;
 
 /** Each filter, as a function from its chosen value to a test of an entry. */
@@ -23,15 +28,18 @@ const FILTERS = {
   },
 };
 
+/** @param {Filters} filters @returns {string[]} the names of those that are set */
 export const activeFilters = (filters) =>
   Object.keys(FILTERS).filter((name) => filters[name] != null);
 
+/** @param {Entry[]} entries @param {Filters} filters @returns {Entry[]} */
 export const filterEntries = (entries, filters) =>
   activeFilters(filters).reduce((kept, name) => kept.filter(FILTERS[name](filters[name])), entries);
 
 // Entries that still wait for a number come first, and those voided without one last.
 const placeOf = ({ receiptSeq, status }) => receiptSeq ?? (status === 'void' ? 0 : 1e9);
 
+/** @param {Entry[]} entries @returns {Entry[]} a new list */
 export const newestFirst = (entries) =>
   [...entries].sort((a, b) => placeOf(b) - placeOf(a) || b.givenAt - a.givenAt);
 
@@ -47,7 +55,10 @@ export const ORDERS = {
   amount: (entries) => [...entries].sort((a, b) => b.amountPesewas - a.amountPesewas),
 };
 
-/** `{ [status]: pesewas }` for the statuses that occur, so that voids never swell a sum. */
+/**
+ * A sum for each status that occurs, so that voids never swell another.
+ * @param {Entry[]} entries @returns {{ [status: string]: number }} pesewas
+ */
 export function sumsByStatus(entries) {
   const sums = {};
   for (const { status, amountPesewas } of entries)

@@ -1,4 +1,4 @@
 // Waits, and lets the screen be drawn and tapped meanwhile.
 
-/** @returns {Promise<void>} */
+/** @param {number} ms @returns {Promise<void>} */
 export const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));

@@ -2,4 +2,5 @@
 
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+/** @template T @param {...T} parts @returns {T[]} */
 export const sameList = weakMapMemoize((...parts) => parts);

@@ -48,6 +48,7 @@ const scrubException = ({ type, mechanism, stacktrace }, code) => ({
  * Keeps what failed, where in the code, in which build and on what kind of phone.
  * @param {object} event a Sentry event
  * @param {unknown} [error] what was thrown; its `code` stands in for its message
+ * @returns {object} the Sentry event to send
  */
 export function scrubEvent(event, error) {
   const code = error instanceof Error ? (AUTH_CODE.exec(error.code)?.[0] ?? error.code) : null;

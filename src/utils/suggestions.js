@@ -28,7 +28,10 @@ function startsWords(typed, field) {
 
 const keyOf = (text) => wordsOf(text ?? '').join(' ');
 
-/** One earlier gift of each contributor whose name is being typed. */
+/**
+ * One earlier gift of each contributor whose name is being typed.
+ * @param {(Entry | Announcement)[]} gifts @param {string} typed @returns {(Entry | Announcement)[]}
+ */
 export function suggestContributors(gifts, typed) {
   if (keyOf(typed).length < SHORTEST) return [];
   const personOf = ({ contributorName, from, contributorPhone }) =>
@@ -36,7 +39,10 @@ export function suggestContributors(gifts, typed) {
   return latest(gifts, startsWords(typed, 'contributorName'), personOf);
 }
 
-/** The towns that start as typed or, before anything is typed, those that are commonest of late. */
+/**
+ * The towns that start as typed or, before anything is typed, those that are commonest of late.
+ * @param {(Entry | Announcement)[]} gifts @param {string} typed @returns {string[]}
+ */
 export function suggestTowns(gifts, typed) {
   if (keyOf(typed)) {
     const matches = latest(gifts, startsWords(typed, 'from'), ({ from }) => keyOf(from));

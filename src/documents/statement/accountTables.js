@@ -25,7 +25,12 @@ const SUBTOTALS = {
   ],
 };
 
-/** One of the sets that `subtotalsOfBooks` gives. `names` has the `event` and its `events`. */
+/**
+ * @param {{ event: Event, events: Event[] }} names the combined event, and each occasion
+ * @param {object} subtotals from `subtotalsOfBooks`
+ * @param {string} set one of their keys
+ * @returns {StatementTable}
+ */
 export function subtotalTable(names, subtotals, set) {
   const [title, head, nameOf] = SUBTOTALS[set];
   const columns = [
@@ -36,7 +41,7 @@ export function subtotalTable(names, subtotals, set) {
   return { title, columns, rows: subtotals[set].some(({ key }) => key) ? subtotals[set] : [] };
 }
 
-/** One of the lists that `summarise` gives. */
+/** @param {SummaryList} list @returns {StatementTable} */
 export const summaryTable = (list) => ({
   ...list,
   columns: [
@@ -50,6 +55,7 @@ export const summaryTable = (list) => ({
   ],
 });
 
+/** @param {Event} event @param {Move[]} rows @returns {StatementTable} */
 export function moveTable(event, rows) {
   const standing = (move) => {
     if (move.status === 'void') return voidNote(event, move);
@@ -72,7 +78,7 @@ export function moveTable(event, rows) {
   return { title: 'Money movements', columns, rows };
 }
 
-/** `rows` are from `pledgeListOf`. */
+/** `rows` are from `pledgeListOf`. @param {object[]} rows @returns {StatementTable} */
 export const pledgeTable = (rows) => ({
   title: 'Levies and pledges, in GHS',
   rows: ORDERS.name(rows),
@@ -85,7 +91,10 @@ export const pledgeTable = (rows) => ({
   ],
 });
 
-/** `rows` are from `expenseRows`. */
+/**
+ * `rows` are from `expenseRows`.
+ * @param {Event} event @param {object[]} rows @returns {StatementTable}
+ */
 export function expenseTable(event, rows) {
   const note = (row) =>
     dotted(

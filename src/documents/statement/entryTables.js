@@ -1,4 +1,5 @@
-// The statement's lists of entries. An entry is in two only if it is money with an item, or is queried.
+// The statement's lists of entries. An entry is in two only if it is money with an item, or is
+// queried.
 
 import {
   CONFLICT_REASONS,
@@ -16,8 +17,10 @@ import { figures, money, oneLine, words } from './table';
 import { voidNote } from './wording';
 
 /**
- * @param {object[]} entries in the order in which to list them
- * @param {{ entry: object, proposal: ?object }[]} requests those that are open
+ * @param {Event} event
+ * @param {Entry[]} entries in the order in which to list them
+ * @param {{ entry: Entry, proposal?: Entry }[]} requests those that are open
+ * @returns {StatementTable[]}
  */
 export function entryTables(event, entries, requests) {
   const recorded = (kind) =>

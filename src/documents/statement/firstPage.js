@@ -31,10 +31,12 @@ function layOut(title, lines, tables) {
 }
 
 /**
- * `figures` are `[label, pesewas]`, `bands` are rows of tables, and the other lists are of text. The
- * `extras` are a last band, if there is room for it. A `draft` says so in that sentence, and is not
- * for signing.
- * @returns {{ html: object, leftOut: object[] }}
+ * `bands` are rows of tables, and the `extras` are a last band if there is room for it. `draft` is
+ * the sentence that marks a draft, which has no place for signing.
+ * @param {{ title: string, heading: string, events: Event[], madeAt: number, draft: ?string,
+ *   figures: [label: string, pesewas: number][], remarks: string[], warnings: string[],
+ *   signers: string[], bands: StatementTable[][], extras: StatementTable[] }} page
+ * @returns {{ html: Markup, leftOut: StatementTable[] }} with the extras that had no room
  */
 export function firstPage(page) {
   const { title, events, madeAt, draft, heading, figures, remarks, warnings, signers } = page;

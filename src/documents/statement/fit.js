@@ -91,7 +91,10 @@ function fitColumns(table, tableWidth) {
   });
 }
 
-/** Tables to go side by side: without the empty ones, and with columns that break no word. */
+/**
+ * Tables to go side by side: without the empty ones, and with columns that break no word.
+ * @param {StatementTable[]} tables @returns {StatementTable[]}
+ */
 export function fitBand(tables) {
   const band = tables.filter(({ rows }) => rows.length);
   return band.map((table) => ({ ...table, columns: fitColumns(table, widthIn(band)) }));
@@ -106,7 +109,7 @@ const rowEnds = (band) =>
 
 /**
  * Shares out the first page so that the signatures stay on it. The longest tables give way first.
- * @param {{ title: string, lines: string[], bands: object[][] }} page A band is tables side by side.
+ * @param {{ title: string, lines: string[], bands: StatementTable[][] }} page
  * @returns {number[][]} how many rows of each table to show
  */
 export function rowsThatFit({ title, lines, bands }) {
@@ -128,7 +131,10 @@ export function rowsThatFit({ title, lines, bands }) {
   );
 }
 
-/** A full-width table's rows, in lists that each fit one page. */
+/**
+ * A full-width table's rows, in lists that each fit one page.
+ * @param {StatementTable} table @returns {object[][]}
+ */
 export function rowsByPage({ columns, rows }) {
   const pages = [];
   let used = Infinity;

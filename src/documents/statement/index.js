@@ -52,7 +52,9 @@ function forEveryone({ books }, summary, subtotal) {
   };
 }
 
-/** What became of the foreign notes that a recipient keeps, which their figures in cedis leave out. */
+/**
+ * What became of the foreign notes that a recipient keeps, which their figures in cedis leave out.
+ */
 function notesOf(account) {
   if (!account) return [];
   const changes = account.lines.filter(({ move, side, isVoid }) => move && !side && !isVoid);
@@ -92,9 +94,9 @@ const listHtml = (title, lines) =>
 
 /**
  * Every figure is counted from the books given, never taken from the server's totals.
- * @param {{ books: { event, entries, moves, expenses, plans, syncedAt }[], madeAt: number,
- *   isDraft?: boolean, recipient?: ?string, firstPageOnly?: boolean }} source With a `recipient`, the
- *   statement holds only the gifts made to that person.
+ * @param {AccountsSource & { recipient?: ?string, firstPageOnly?: boolean }} source with a
+ *   `recipient`, the statement holds only the gifts made to that person
+ * @returns {string}
  */
 export function statementHtml(source) {
   const { books, recipient, madeAt, firstPageOnly } = source;

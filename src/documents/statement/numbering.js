@@ -19,7 +19,11 @@ function allWell(last) {
   return `Receipt numbers run unbroken from 1 to ${formatCount(last)}, voids included.`;
 }
 
-/** @returns `{ verdict, faults }`: one sentence, and a line for each kind of fault found. */
+/**
+ * @param {{ nextSeq?: number }} event
+ * @param {Entry[]} entries
+ * @returns {{ verdict: string, faults: string[] }} one sentence, and a line for each kind of fault
+ */
 export function checkNumbering(event, entries) {
   // A phone that has had no signal since the event was made, or since format 1, has no `nextSeq`.
   const highest = entries.reduce((most, { receiptSeq }) => Math.max(most, receiptSeq ?? 0), 0);

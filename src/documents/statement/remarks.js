@@ -11,7 +11,10 @@ import { formatDateTime } from '../../../functions/domain/time';
 import { sumPesewas } from '../../../functions/domain/totals';
 import { countOf } from './wording';
 
-/** The total in figures and words, and what lies outside it. */
+/**
+ * The total in figures and words, and what lies outside it.
+ * @param {Totals & { contributorCount: number }} summary @returns {string[]}
+ */
 export function remarksOn(summary) {
   const { totalPesewas, contributionCount, contributorCount, inKindCount, voidCount } = summary;
   const outside = [
@@ -34,17 +37,28 @@ function someOf(parts) {
   return parts.slice(0, NAMED_AT_MOST).join('; ') + (more > 0 ? `; and ${more} more` : '');
 }
 
-/** `Akua Frimpong (7 Jan 2027, 10:15)`, for a member that `notHeardFrom` gives. */
+/**
+ * `Akua Frimpong (7 Jan 2027, 10:15)`, for a member that `notHeardFrom` gives.
+ * @param {{ name: string, syncedAt: ?number }} member @returns {string}
+ */
 export const lastHeard = ({ name, syncedAt }) =>
   `${name} (${syncedAt ? formatDateTime(syncedAt) : 'never'})`;
 
-/** The members of any of the books' teams whose phones may hold more. */
+/**
+ * The members of any of the books' teams whose phones may hold more.
+ * @param {AccountsSource} source @returns {{ id: string, name: string, syncedAt: ?number }[]}
+ */
 export function unheardIn({ books, madeAt }) {
   const members = books.flatMap(({ event, syncedAt }) => notHeardFrom(event, syncedAt, madeAt));
   return [...new Map(members.map((member) => [member.id, member])).values()];
 }
 
-/** What needs an organiser in the books, as `attentionOf` gives it, or in one recipient's part. */
+/**
+ * What needs an organiser in the books, as `attentionOf` gives it, or in one recipient's part.
+ * @param {{ books: Book[], recipient?: ?string }} source
+ * @returns {{ requests: object[], doubles: object[], conflicts: Entry[], moves: Move[] }} `moves`
+ *   are all of the books', or none for a recipient
+ */
 export function doubtsIn({ books, recipient }) {
   const [entries, moves] = [allOf(books, 'entries'), allOf(books, 'moves')];
   const all = attentionOf({ entries, moves, messages: [] });
@@ -63,7 +77,7 @@ const isUnstated = ({ from, to, status }) =>
 
 /**
  * Why the figures may yet change, a sentence for each cause.
- * @param {{ books: object[], madeAt: number, recipient?: ?string }} source
+ * @param {AccountsSource & { recipient?: ?string }} source @returns {string[]}
  */
 export function unsettledIn(source) {
   const { requests, doubles, conflicts, moves } = doubtsIn(source);

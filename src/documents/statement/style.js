@@ -3,6 +3,7 @@
 import { markup } from '../../../functions/domain/html';
 import { PALETTE } from '../../constants/theme';
 
+/** @param {boolean} [isDraft] @returns {Markup} */
 export const styleOf = (isDraft) => markup`
 @page { @bottom-center { content: '${isDraft && 'DRAFT · '}Page ' counter(page) ' of ' counter(pages);
   color: ${PALETTE.muted}; font: 7.5pt Roboto, sans-serif; } }

@@ -15,37 +15,50 @@ import { selectBook, selectDraft, selectIsWhole, selectStoredBook } from './sele
 const NONE = [];
 const LATEST_GIFTS = 100;
 
-/** The server's totals, as the user's role is given them. Null until they have been fetched. */
+/**
+ * The server's totals, as the user's role is given them. Null until they have been fetched.
+ * @returns {?(Totals & { contributorCount: number, recent: object[], nextSeq?: number })}
+ */
 export const selectTotals = (state, eventId) => selectStoredBook(state, eventId).totals;
 
 const selectEntryChanges = createSelector(selectDraft, (draft) => draft.changesTo('entries'));
 const selectReadsAll = (state, eventId) =>
   can(selectEvent(state, eventId), selectUid(state), 'readAll');
 
+/** @returns {{ added: Totals, removed: Totals }} what the queue will do to the server's totals */
 export const selectUnsynced = createSelector(
   [selectEntryChanges, selectReadsAll],
   reckoning.unsyncedOf,
 );
 
+/** @returns {object[]} the last ten gifts, as `latestOf` gives them */
 export const selectLatest = createSelector(
   [(state, eventId) => selectTotals(state, eventId)?.recent ?? NONE, selectEntryChanges],
   reckoning.latestOf,
 );
 
 const sorted = weakMapMemoize(newestFirst);
+/** @returns {Entry[]} newest first */
 export const selectEntries = (state, eventId) => sorted(selectBook(state, eventId).entries);
 
-/** Whether the event is known to have no record of any kind. */
+/** Whether the event is known to have no record of any kind. @returns {boolean} */
 export const selectIsEmpty = (state, eventId) =>
   selectIsWhole(state, eventId) &&
   Object.entries(selectBook(state, eventId)).every(
     ([part, rows]) => part === 'plans' || !rows.length,
   );
 
+/** @returns {{ requests, doubles, conflicts, disputes, failedMessages }} see `attentionOf` */
 export const selectAttention = createSelector(selectBook, attentionOf);
+/** @returns {{ unread: Announcement[], announced: Announcement[] }} see `announcerListsOf` */
 export const selectAnnouncerLists = createSelector(selectBook, reckoning.announcerListsOf);
 
-/** The messages about one entry, oldest first. Also takes its id. */
+/**
+ * @param {State} state
+ * @param {string} eventId
+ * @param {string} id an entry's
+ * @returns {Message[]} oldest first
+ */
 export const selectMessagesAbout = createSelector(
   [
     (state, eventId) => selectStoredBook(state, eventId).rows?.messages ?? NONE,
@@ -59,7 +72,10 @@ export const selectMessagesAbout = createSelector(
   },
 );
 
-/** Each gift whose contributor the user may read, oldest first, without copying any. */
+/**
+ * Each gift whose contributor the user may read, oldest first, without copying any.
+ * @returns {(Announcement | Entry)[]}
+ */
 export const selectKnownGifts = (state, eventId) => {
   const { entries = NONE, announcements = NONE } = selectStoredBook(state, eventId).rows ?? {};
   const queued = selectEntryChanges(state, eventId).filter(({ before }) => !before);
@@ -69,7 +85,10 @@ export const selectKnownGifts = (state, eventId) => {
   );
 };
 
-/** The latest gifts that the phone knows of, for the duplicate warning and the usual amounts. */
+/**
+ * The latest gifts that the phone knows of, for the duplicate warning and the usual amounts.
+ * @returns {Partial<Entry>[]} only those that count
+ */
 export function selectLatestGifts(state, eventId) {
   const { get } = selectDraft(state, eventId);
   const stored = (selectStoredBook(state, eventId).rows?.entries ?? NONE).slice(-LATEST_GIFTS);
@@ -81,7 +100,10 @@ export function selectLatestGifts(state, eventId) {
   ].filter(counts);
 }
 
-/** How many requests wait for this user in one event, without reading its rows. */
+/**
+ * How many requests wait for this user in one event, without reading its rows.
+ * @returns {number}
+ */
 export function selectRequestCountIn(state, eventId) {
   const open = selectReadsAll(state, eventId) && selectTotals(state, eventId)?.requestCount;
   if (!open) return 0;
@@ -89,6 +111,6 @@ export function selectRequestCountIn(state, eventId) {
   return open - selectEntryChanges(state, eventId).filter(isAnswered).length;
 }
 
-/** The same, over all of their events. It takes only the state. */
+/** The same, over all of their events. It takes only the state. @returns {number} */
 export const selectRequestCount = (state) =>
   (selectEvents(state) ?? NONE).reduce((sum, { id }) => sum + selectRequestCountIn(state, id), 0);

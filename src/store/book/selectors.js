@@ -14,18 +14,22 @@ import { inputOf, isEntry, selectWaiting } from '../queue/slice';
 import { selectUid } from '../session/slice';
 import { NO_ROWS, PARTS, blankBook } from './slice';
 
+/** @returns {?string} null for someone who is not on the team */
 export const selectRole = (state, eventId) => roleOf(selectEvent(state, eventId), selectUid(state));
 
 const blankFor = weakMapMemoize(blankBook);
 
-/** What one role was given is never shown under another. */
+/** What one role was given is never shown under another. @returns {StoredBook} */
 export function selectStoredBook(state, eventId) {
   const role = selectRole(state, eventId);
   const book = state.books[eventId];
   return book?.role === role ? book : blankFor(role);
 }
 
-/** Whether the phone has every row of these parts, as of the last time that it had signal. */
+/**
+ * Whether the phone has every row of these parts, as of the last time that it had signal.
+ * @param {State} state @param {string} eventId @param {string[]} [parts] @returns {boolean}
+ */
 export function selectIsWhole(state, eventId, parts = PARTS) {
   const { rows, lacks, cursor } = selectStoredBook(state, eventId);
   const { news, problems } = state.sync;
@@ -33,7 +37,10 @@ export function selectIsWhole(state, eventId, parts = PARTS) {
   return Boolean(rows) && !missedNews && !parts.some((part) => lacks.includes(part));
 }
 
-/** Why a book, or with no event the app's lists, cannot be brought up to date: a code, or null. */
+/**
+ * Why a book, or with no event the app's lists, cannot be brought up to date: a code, or null.
+ * @returns {?string}
+ */
 export function selectProblem(state, eventId) {
   if (!selectOnline(state)) return 'offline';
   const { problems } = state.sync;
@@ -64,7 +71,10 @@ const entriesBy = weakMapMemoize((entries, keysOf) => {
 const findBySource = (entries) => (key) =>
   entriesBy(entries, isSlipNumber(key) ? ownNumbersOf : sourcesOf).get(key) ?? [];
 
-/** Runs a queued item's effect on a draft. */
+/**
+ * Runs a queued item's effect on a draft.
+ * @param {Draft} draft @param {QueueItem} item @param {string} uid
+ */
 export function applyItem(draft, item, uid) {
   const { type, at, timeSource, data } = item;
   const input = isEntry(item) ? { ...data, givenAt: at, timeSource } : inputOf(item);
@@ -73,7 +83,10 @@ export function applyItem(draft, item, uid) {
 
 const selectRows = (state, eventId) => selectStoredBook(state, eventId).rows ?? NO_ROWS;
 
-/** The stored book with the queue's effects laid over it. Its cost follows the queue, not the book. */
+/**
+ * The stored book with the queue's effects laid over it. Its cost follows the queue, not the book.
+ * @returns {Draft}
+ */
 export const selectDraft = createSelector(
   [selectRows, selectEventOrTrace, selectWaiting, selectUid],
   (rows, event, items, uid) => {
@@ -99,29 +112,41 @@ function withChanges(rows, changes) {
 }
 
 /**
- * @returns {{ [part: string]: object[] }} the records in each of PARTS. One that the
- *   queue adds or changes is marked `unsynced`.
+ * The records in each of PARTS. One that the queue adds or changes is marked `unsynced`.
+ * @returns {Omit<Book, 'event'>}
  */
 export const selectBook = createSelector([selectRows, selectDraft], (rows, draft) =>
   Object.fromEntries(PARTS.map((part) => [part, withChanges(rows[part], draft.changesTo(part))])),
 );
 
-/** One entry, by its id or its place in the run of receipts. Null if the phone lacks it. */
+/**
+ * One entry, by its id or its place in the run of receipts. Null if the phone lacks it.
+ * @param {State} state @param {string} eventId @param {string} key @returns {?Entry}
+ */
 export const selectEntry = (state, eventId, key) => selectDraft(state, eventId).get('entries', key);
 
-/** The names that a gift can be given to. */
+/**
+ * The names that a gift can be given to.
+ * @returns {string[] | undefined} undefined for someone who is not on the team
+ */
 export function selectRecipients(state, eventId) {
   const { event, eventChanges } = selectDraft(state, eventId);
   return (eventChanges() ?? event).recipients;
 }
 
-/** The recipient that this phone has pinned, for as long as they are on the list. */
+/**
+ * The recipient that this phone has pinned, for as long as they are on the list.
+ * @returns {string | undefined}
+ */
 export const selectPinned = (state, eventId) =>
   selectRecipients(state, eventId)?.find(
     (name) => name === selectPreferences(state).pinned[eventId],
   );
 
-/** Whether the queue changes whether an entry that the server has counts, or is asked about. */
+/**
+ * Whether the queue changes the status or the request of an entry that the server has.
+ * @param {State} state @param {string} eventId @param {string} id @returns {boolean}
+ */
 export function selectHasUnsyncedChange(state, eventId, id) {
   const { before, after } = selectDraft(state, eventId).changes.get(`entries/${id}`) ?? {};
   return (

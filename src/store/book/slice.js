@@ -2,6 +2,22 @@
 
 import { createSlice } from '@reduxjs/toolkit';
 
+/**
+ * @typedef {object} StoredBook
+ * @property {?string} role that it was fetched for; null for a former member
+ * @property {?string} eventName
+ * @property {number} cursor every change up to this revision is in `rows`
+ * @property {?number} revision at which all but `rows` stood
+ * @property {?number} checkedAt the server's time when the phone last had all of it
+ * @property {?number} heardAt the server's time when the phone last had the totals
+ * @property {string[]} lacks the parts of which some rows are known to be missing
+ * @property {?Totals} totals with the extra fields that `selectTotals` lists
+ * @property {object[]} memberships for organisers: invitations and phone numbers
+ * @property {Object<string, number>} syncedAt for organisers: when each member's queue was last
+ *   empty
+ * @property {?Object<string, object[]>} rows by part; null while they are only on the disk
+ */
+
 export const PARTS = [
   'entries',
   'announcements',
@@ -14,24 +30,18 @@ export const PARTS = [
 
 export const NO_ROWS = Object.freeze(Object.fromEntries(PARTS.map((part) => [part, []])));
 
-/** A book of which nothing has been fetched. */
+/** A book of which nothing has been fetched. @param {?string} role @returns {StoredBook} */
 export const blankBook = (role) => ({
-  // The role that it was fetched for; null for a former member.
   role,
   eventName: null,
-  // Every change up to revision `cursor` is in `rows`. The rest is as it stood at `revision`.
   cursor: 0,
   revision: null,
-  // The server's time when the phone last had all of it, and when it last had the totals.
   checkedAt: null,
   heardAt: null,
-  // The parts of which some rows are known to be missing.
   lacks: PARTS,
   totals: null,
-  // For organisers: invitations and phone numbers, and when each member's queue was last empty.
   memberships: [],
   syncedAt: {},
-  // By part. Null while they are only on the disk.
   rows: NO_ROWS,
 });
 

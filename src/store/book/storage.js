@@ -1,5 +1,5 @@
-// Keeps the books on the phone. Only their notes are read at the start, so a large one does not slow
-// it; a book's rows are read when a screen or a change needs them.
+// Keeps the books on the phone. Only their notes are read at the start, so a large one does not
+// slow it; a book's rows are read when a screen or a change needs them.
 
 import { summaryOf, totalsFor } from '../../../functions/domain/totals';
 import { byNextFrame } from '../byNextFrame';
@@ -11,7 +11,11 @@ import { NO_ROWS, PARTS, blankBook, bookChanged } from './slice';
 const FOLDER = 'books/';
 const CLOSED_BOOKS_KEPT = 5;
 
-/** Puts a book in the store and on the disk. Null removes it from both. */
+/**
+ * Puts a book in the store at once, and then on the disk. Null removes it from both. A failed write
+ * drops the disk's copy, and does not reject.
+ * @param {string} uid @param {string} eventId @param {?StoredBook} book @returns {Thunk}
+ */
 export const keepBook =
   (uid, eventId, book) =>
   async (dispatch, getState, { copies }) => {
@@ -30,7 +34,11 @@ const withoutRows = (book) => ({
   rows: NO_ROWS,
 });
 
-/** @param {{ [name: string]: object }} notes of all the user's copies */
+/**
+ * @param {string} uid
+ * @param {{ [name: string]: object }} notes of all the user's copies
+ * @returns {Thunk<void>}
+ */
 export const takeStoredBooks = (uid, notes) => (dispatch) => {
   for (const name of Object.keys(notes).filter((each) => each.startsWith(FOLDER))) {
     const book = { ...notes[name], rows: null };
@@ -38,7 +46,10 @@ export const takeStoredBooks = (uid, notes) => (dispatch) => {
   }
 };
 
-/** Reads a book's rows from the disk. If they are damaged or gone, they are fetched again. */
+/**
+ * Reads a book's rows from the disk. If they are damaged or gone, they are fetched again.
+ * @param {string} eventId @returns {Thunk}
+ */
 export const loadRows =
   (eventId) =>
   async (dispatch, getState, { copies }) => {
@@ -50,7 +61,10 @@ export const loadRows =
     dispatch(bookChanged({ uid, eventId, book: rows ? { ...book, rows } : withoutRows(book) }));
   };
 
-/** An event that was just created has nothing in it, and that is all of its book. */
+/**
+ * Stores a whole, empty book for an event that was just created.
+ * @param {string} uid @param {Event} event @returns {Thunk}
+ */
 export const startEmptyBook = (uid, event) => async (dispatch, getState) => {
   if (getState().books[event.id]) return;
   const totals = totalsFor(summaryOf([]), true);
@@ -58,7 +72,10 @@ export const startEmptyBook = (uid, event) => async (dispatch, getState) => {
   await dispatch(keepBook(uid, event.id, book));
 };
 
-/** Removes each book whose role the user has lost, and the rows of all but the latest closed ones. */
+/**
+ * Removes each book whose role the user has lost, and the rows of all but the latest closed ones.
+ * @returns {Thunk}
+ */
 export const tidyBooks = () => async (dispatch, getState) => {
   const state = getState();
   if (!selectEvents(state)) return;

@@ -6,8 +6,9 @@ import { selectUid } from '../session/slice';
 
 /**
  * Saves a gift, or a correction if it has a `replacesId`.
- * @param {{ id: string, eventId: string }} values with the Record form's clean values. `id` is the
- *   form's own, so that saving it twice makes one entry.
+ * @param {Gift & { id: string, eventId: string }} values `id` is the form's own, so that saving it
+ *   twice makes one entry
+ * @returns {Thunk}
  */
 export const recordContribution =
   (values) =>
@@ -16,14 +17,21 @@ export const recordContribution =
     return dispatch(queuedAction('recordContribution')({ ...values, ...stamp }));
   };
 
+/** @type {Operation<{ eventId, contributionId, reason }>} */
 export const voidContribution = queuedAction('voidContribution');
+/** @type {Operation<{ eventId, ids: string[], reason }>} */
 export const voidContributions = ({ ids, ...input }) =>
   queuedInParts('voidContributions', ids, (some) => ({ ...input, ids: some }));
+/** @type {Operation<{ eventId, contributionId, reason }>} */
 export const requestVoid = queuedAction('requestVoid');
+/** @type {Operation<{ eventId, contributionId, grant: boolean, voidRequestId? }>} */
 export const answerVoidRequest = queuedAction('answerVoidRequest');
+/** @type {Operation<{ eventId, contributionId, twinId? }>} */
 export const admitContribution = queuedAction('admitContribution');
+/** @type {Operation<{ eventId, contributionId }>} */
 export const keepSeparate = queuedAction('keepSeparate');
+/** @type {Operation<{ eventId, receiptSeq?, contributionId?, pledgeId? }>} one of the three */
 export const readNext = queuedAction('readNext');
 
-/** Takes a list of inputs. */
+/** @type {Operation<object[]>} each is `readNext`'s input, with `announced` and `marks` */
 export const markAnnounced = queuedActions('markAnnounced');

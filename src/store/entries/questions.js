@@ -9,8 +9,8 @@ import { selectDraft } from '../book/selectors';
 import { readClock } from '../phone/operations';
 
 /**
- * @param {{ id: string, eventId: string }} values with the Record form's clean values
- * @returns {{ kind: 'large' | 'source' | 'duplicate', values: object, twin?: object }[]}
+ * @param {Gift & { id: string, eventId: string }} values
+ * @returns {Thunk<{ kind: 'large' | 'source' | 'duplicate', values: Gift, twin?: Entry }[]>}
  */
 export const questionsAbout = (values) => (dispatch, getState) => {
   const { eventId, replacesId, paperNo } = values;

@@ -13,16 +13,23 @@ const { giftChanged } = unfinishedSlice.actions;
 
 const nameOf = (uid) => `unfinished/${uid}`;
 
+/**
+ * @param {string} uid
+ * @param {{ eventId: string, replacing?: Entry, values: object }} gift
+ * @returns {Thunk}
+ */
 export const keepUnfinished =
   (uid, gift) =>
   (dispatch, getState, { reportError, values }) =>
     values.save(nameOf(uid), gift).catch(reportError);
 
+/** @param {string} uid @returns {Thunk} */
 export const loadUnfinished =
   (uid) =>
   async (dispatch, getState, { values }) =>
     dispatch(giftChanged({ uid, gift: await values.load(nameOf(uid)).catch(() => null) }));
 
+/** @param {string} uid @returns {Thunk} */
 export const dropUnfinished =
   (uid) =>
   (dispatch, getState, { values }) => {

@@ -8,7 +8,11 @@ import { serverAction } from '../server';
 import { selectUid } from '../session/slice';
 import { partingAction, serverActionOnceSynced } from '../sync/operations';
 
-/** Resolves to the event, which is then ready for recording even if the signal goes at once. */
+/**
+ * The event is then ready for recording, even if the signal goes at once.
+ * @param {{ id, name, type, honoree, date, venue, copyOf? }} values
+ * @returns {Thunk<Promise<Event>>}
+ */
 export const createEvent = (values) => async (dispatch, getState) => {
   const uid = selectUid(getState());
   const { event } = await dispatch(serverAction('createEvent')(values));
@@ -17,13 +21,23 @@ export const createEvent = (values) => async (dispatch, getState) => {
   return event;
 };
 
+/** @type {Operation<{ eventId, name, type, honoree, date, venue, changed?: string[] }>} */
 export const updateEvent = serverAction('updateEvent');
+/** @type {Operation<{ eventId, smsSenderName: ?string }>} */
 export const setSenderName = serverAction('setSenderName');
+/** @type {Operation<{ eventId, autoSms: boolean }>} */
 export const setAutoSms = serverAction('setAutoSms');
+/** @type {Operation<{ eventId, name }>} */
 export const addRecipient = queuedAction('addRecipient');
+/** @type {Operation<{ eventId, name }>} */
 export const removeRecipient = queuedAction('removeRecipient');
+/** @type {Operation<{ eventId, otherId }>} */
 export const joinOccasion = serverAction('joinOccasion');
+/** @type {Operation<{ eventId }>} */
 export const leaveOccasions = serverAction('leaveOccasions');
+/** @type {Operation<{ eventId }>} */
 export const closeEvent = serverActionOnceSynced('closeEvent');
+/** @type {(input: { eventId }, onParted?: () => void) => Thunk} */
 export const deleteEvent = partingAction('deleteEvent');
+/** @type {Operation<{ eventId }>} */
 export const reopenEvent = serverAction('reopenEvent');

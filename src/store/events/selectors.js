@@ -4,9 +4,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectFeed } from '../feeds/slice';
 import { selectProfile } from '../session/slice';
 
-/** Null until the server has answered, or the phone has a copy. */
+/** @returns {?Event[]} null until the server has answered, or the phone has a copy */
 export const selectEvents = (state) => selectFeed(state, 'events').rows;
 
+/** @returns {Event | undefined} */
 export const selectEvent = (state, eventId) =>
   selectEvents(state)?.find(({ id }) => id === eventId);
 
@@ -25,8 +26,12 @@ const selectTrace = createSelector(
   }),
 );
 
-/** An event or, for someone no longer on its team, its name with their own as the roster. */
+/**
+ * An event or, for someone no longer on its team, its name with their own as the roster.
+ * @returns {Event | Pick<Event, 'id' | 'name' | 'roster'>}
+ */
 export const selectEventOrTrace = (state, eventId) =>
   selectEvent(state, eventId) ?? selectTrace(state, eventId);
 
+/** @returns {string} empty if it is not known */
 export const selectEventName = (state, eventId) => selectEventOrTrace(state, eventId).name;

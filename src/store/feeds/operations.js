@@ -14,6 +14,7 @@ const COPIED = ['events', 'inbox', 'invitations'];
 const changeFeed = (uid, name, changes) => (dispatch, getState) =>
   dispatch(feedChanged({ uid, name, feed: { ...selectFeed(getState(), name), ...changes } }));
 
+/** @param {string} uid @returns {Thunk} */
 export const loadFeeds =
   (uid) =>
   (dispatch, getState, { copies }) =>
@@ -24,7 +25,14 @@ export const loadFeeds =
       }),
     );
 
-/** Changes a feed's rows, in the store and on the phone. */
+/**
+ * Changes a feed's rows, in the store and on the phone.
+ * @param {string} uid
+ * @param {FeedName} name
+ * @param {(rows: object[]) => object[]} edit
+ * @param {{ problem: ?string }} [changes]
+ * @returns {Thunk}
+ */
 export const editRows =
   (uid, name, edit, changes) =>
   async (dispatch, getState, { copies }) => {
@@ -36,8 +44,10 @@ export const editRows =
 
 /**
  * Follows a query, and starts again if it is refused.
- * @param {(problem: string) => void} onProblem is told of a refusal, or of a long silence
- * @returns the function that stops it
+ * @param {object} query from one of QUERIES
+ * @param {(rows: object[]) => void} onRows
+ * @param {(problem: string) => void} [onProblem] is told of a refusal, or of a long silence
+ * @returns {Thunk<() => void>} gives the function that stops it
  */
 export const listen =
   (query, onRows, onProblem = () => {}) =>
@@ -79,6 +89,7 @@ const keepingNewer = (rows) => (known) =>
     (row) => known.find((each) => each.id === row.id && each.revision > row.revision) ?? row,
   );
 
+/** @param {FeedName} name @returns {Thunk<() => void>} gives the function that stops it */
 export const watchFeed = (name) => (dispatch, getState) => {
   const uid = selectUid(getState());
   return dispatch(

@@ -6,12 +6,16 @@ import { selectRequestCount } from '../book/reckonings';
 import { selectFeed } from '../feeds/slice';
 import { selectRefused, selectUnreadable, selectWaiting } from '../queue/slice';
 
+/** @param {object[]} notifications @param {{ ids: string[] }} marked @returns {object[]} */
 export const withRead = (notifications, { ids }) =>
   notifications.map((row) => (ids.includes(row.id) ? { ...row, read: true } : row));
 
 const rowsOf = (name) => (state) => selectFeed(state, name).rows;
 
-/** Invitations first, since they wait for an answer, and then the rest from the newest. */
+/**
+ * Invitations first, since they wait for an answer, and then the rest from the newest.
+ * @returns {object[]} documents of `notifications`, each with its `id`
+ */
 export const selectNotifications = createSelector(
   [rowsOf('invitations'), rowsOf('inbox'), selectWaiting],
   (invitations, inbox, items) =>
@@ -20,7 +24,7 @@ export const selectNotifications = createSelector(
       .reduce((shown, { data }) => withRead(shown, data), upsert(invitations ?? [], inbox ?? [])),
 );
 
-/** Refused items of one event, type and cause make one inbox item. */
+/** Refused items of one event, type and cause make one inbox item. @returns {QueueItem[][]} */
 export const selectRefusals = createSelector(selectRefused, (items) => {
   const groups = new Map();
   for (const item of items) {
@@ -30,9 +34,10 @@ export const selectRefusals = createSelector(selectRefused, (items) => {
   return [...groups.values()];
 });
 
-/** How many things stand above the notifications until they are dealt with. */
+/** How many things stand above the notifications until they are dealt with. @returns {number} */
 export const selectNeedsAnswerCount = (state) =>
   selectRefusals(state).length + selectUnreadable(state).length + selectRequestCount(state);
 
+/** @returns {number} */
 export const selectUnreadCount = (state) =>
   selectNotifications(state).filter(({ read }) => !read).length + selectNeedsAnswerCount(state);

@@ -18,7 +18,7 @@ import { addPledges, voidPledges } from '../pledges/operations';
 import { queuedInParts } from '../queue/operations';
 import { withIds } from './rowIds';
 
-/** Resolves to a source, as in src/lists, or to null if the user chose no file. */
+/** @returns {Thunk<Promise<?Source>>} null if the user chose no file */
 export const pickList =
   () =>
   async (dispatch, getState, { picker }) => {
@@ -28,6 +28,7 @@ export const pickList =
     return file && openFile(file.bytes, file.name);
   };
 
+/** @returns {Thunk<Promise<Source>>} */
 export const readCopiedList =
   () =>
   async (dispatch, getState, { clipboard }) => {
@@ -36,7 +37,7 @@ export const readCopiedList =
     return openText(text);
   };
 
-/** Resolves to the one gift in the text that the user has copied. */
+/** @returns {Thunk<Promise<ListGift>>} the one mobile-money gift in the copied text */
 export const readCopiedGift = () => async (dispatch) => {
   const today = toDay(dispatch(readClock()).time);
   const { rows } = readRows(await dispatch(readCopiedList()), { today });
@@ -85,11 +86,13 @@ function entryMaker(state, eventId, choices) {
 
 /**
  * Saves a list on the phone, all of it or none.
- * @param {import('../../lists/typed').Gift[]} gifts
+ * @param {string} eventId
+ * @param {ListGift[]} gifts
  * @param {{ as: 'gifts' | 'levy' | 'pledge', importId: string, collectorId: string, method: string,
- *   givenOn: ?string, announces: boolean, texts: boolean }} choices the middle three are for rows that
- *   do not say
- * @param {import('../../lists/rows').Row[]} list all its rows, as they were read
+ *   givenOn: ?string, announces: boolean, texts: boolean }} choices the collector, method and day
+ *   are for rows that do not say
+ * @param {Row[]} list all its rows, as they were read
+ * @returns {Thunk<?Promise<void>>} null if that `importId` is already in the book
  */
 export const importList = (eventId, gifts, choices, list) => (dispatch, getState) => {
   const { as, importId } = choices;
@@ -116,6 +119,12 @@ export const importList = (eventId, gifts, choices, list) => (dispatch, getState
   return dispatch(addPledges({ eventId, kind: as, importId, pledges }));
 };
 
-/** Voids all that still stands of one of `selectImports`. */
+/**
+ * Voids all that still stands of one of `selectImports`.
+ * @param {string} eventId
+ * @param {{ part: 'entries' | 'pledges', ids: string[] }} list
+ * @param {string} reason
+ * @returns {Thunk}
+ */
 export const voidImport = (eventId, { part, ids }, reason) =>
   (part === 'entries' ? voidContributions : voidPledges)({ eventId, ids, reason });

@@ -24,10 +24,16 @@ function secretsOf(list) {
 }
 
 /**
- * Gives each row an id that follows from what it and its list's first row say. So a list that two phones
- * bring in counts once, even if one has more lines at the end, and like rows of different lists count
- * each. If an id is taken the next is used, since the user has said that this row is another gift.
- * @param {import('../../lists/rows').Row[]} list as it was read, before the user's choices
+ * Gives each row an id that follows from what it and its list's first row say. So a list that two
+ * phones bring in counts once, even if one has more lines at the end, and like rows of different
+ * lists count each. If an id is taken the next is used, since the user has said that this row is
+ * another gift.
+ * @param {State} state
+ * @param {string} eventId
+ * @param {'entries' | 'pledges'} part
+ * @param {ListGift[]} rows
+ * @param {Row[]} list as it was read, before the user's choices
+ * @returns {(ListGift & { id: string })[]}
  */
 export function withIds(state, eventId, part, rows, list) {
   const { get } = selectDraft(state, eventId);

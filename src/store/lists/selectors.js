@@ -20,7 +20,8 @@ function importsIn(part, records) {
 
 /**
  * Latest first, with what still stands of each.
- * @returns {{ id, part: 'entries' | 'pledges', createdAt, ids: string[], pesewas, synced: number }[]}
+ * @returns {{ id: string, part: 'entries' | 'pledges', createdAt: number, ids: string[],
+ *   pesewas: number, synced: number }[]} `synced` counts the records that the server has
  */
 export const selectImports = createSelector(selectBook, (book) =>
   ['entries', 'pledges']

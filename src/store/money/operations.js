@@ -6,7 +6,9 @@ import { selectEvent } from '../events/selectors';
 import { queuedAction } from '../queue/operations';
 import { selectUid } from '../session/slice';
 
-/** A typed name that is a member's becomes their id, which stays theirs if they rename themselves. */
+/**
+ * A typed name that is a member's becomes their id, which stays theirs if they rename themselves.
+ */
 const withMembers = (type) => (input) => (dispatch, getState) => {
   const data = { ...input };
   for (const side of ['from', 'to', 'party']) {
@@ -22,16 +24,24 @@ const withMembers = (type) => (input) => (dispatch, getState) => {
   return dispatch(queuedAction(type)(data));
 };
 
+/** @type {Operation<{ id, eventId }>} with the values of `schemas.move` */
 export const recordMove = withMembers('recordMove');
+/** @type {Operation<{ eventId, moveId, party: Party }>} */
 export const statePocket = withMembers('statePocket');
+/** @type {Operation<{ id, eventId }>} with the values of `schemas.expense` */
 export const recordExpense = withMembers('recordExpense');
+/** @type {Operation<{ eventId, moveId, confirm: boolean, reason? }>} */
 export const answerMove = queuedAction('answerMove');
+/** @type {Operation<{ eventId, moveId, reason }>} */
 export const voidMove = queuedAction('voidMove');
+/** @type {Operation<{ eventId, expenseId, amountPesewas }>} */
 export const repriceExpense = queuedAction('repriceExpense');
+/** @type {Operation<{ eventId, expenseId, reason }>} */
 export const voidExpense = queuedAction('voidExpense');
+/** @type {Operation<{ eventId, shares: { name: string, share: string }[] }>} */
 export const setShares = queuedAction('setShares');
 
-/** Takes a list of inputs, one for each occasion. */
+/** @type {Operation<{ eventId, name, keeps: boolean }[]>} one input for each occasion */
 export const setKeeping = (inputs) => async (dispatch) => {
   for (const input of inputs) await dispatch(queuedAction('setKeeping')(input));
 };

@@ -16,8 +16,11 @@ import { selectBook, selectIsWhole, selectStoredBook } from '../book/selectors';
 import { selectEventOrTrace, selectEvents } from '../events/selectors';
 import { selectUid } from '../session/slice';
 
+/** @typedef {{ eventId: string, all?: boolean }} Scope the last two arguments of these selectors */
+
 const MONEY_PARTS = ['entries', 'moves', 'expenses', 'plans', 'pledges'];
 
+/** @param {State} state @param {string} eventId @param {boolean} [all=true] @returns {Event[]} */
 export function selectOccasions(state, eventId, all = true) {
   const others = (all && selectEvents(state)) || [];
   return sameList(...occasionsOf(selectEventOrTrace(state, eventId), others, selectUid(state)));
@@ -25,7 +28,7 @@ export function selectOccasions(state, eventId, all = true) {
 
 const withEvent = weakMapMemoize((book, event) => ({ ...book, event }));
 
-/** Each occasion's book, with its `event`. */
+/** Each occasion's book, with its `event`. @returns {Book[]} */
 export const selectBooks = (state, eventId, all = false) =>
   sameList(
     ...selectOccasions(state, eventId, all).map((event) =>
@@ -33,40 +36,62 @@ export const selectBooks = (state, eventId, all = false) =>
     ),
   );
 
-/** Whether the phone has every record behind the accounts, or else behind these `parts`. */
+/**
+ * Whether the phone has every record behind the accounts, or else behind these `parts`.
+ * @param {State} state
+ * @param {string} eventId
+ * @param {boolean} [all]
+ * @param {string[]} [parts]
+ * @returns {boolean}
+ */
 export const selectHasAccounts = (state, eventId, all = false, parts = MONEY_PARTS) =>
   selectOccasions(state, eventId, all).every(({ id }) => selectIsWhole(state, id, parts));
 
+/** @returns {Accounts} */
 export const selectAccounts = createSelector(selectBooks, accountsOf);
 
+/** @returns {{ byCollector, byMethod, byGivenTo, byDay, byOccasion }} see `subtotalsOf` */
 export const selectSubtotals = createSelector(selectBooks, subtotalsOfBooks);
 
+/** @returns {Totals} of the conflicts alone */
 export const selectConflictTotals = createSelector(selectBooks, (books) =>
   totalsOf(allOf(books, 'entries').filter(({ status }) => status === 'conflict')),
 );
 
+/** @returns {{ rows, expected, paid, owing }} see `pledgeListOf` */
 export const selectPledgeList = createSelector(selectBooks, (books) =>
   pledgeListOf({ entries: allOf(books, 'entries'), pledges: allOf(books, 'pledges') }),
 );
 
-/** @returns {{ event: object, owing: number }[]} each occasion at which levies or pledges are to come */
+/**
+ * Each occasion at which levies or pledges are to come.
+ * @returns {{ event: Event, owing: number }[]} in pesewas
+ */
 export const selectToCome = createSelector(selectBooks, (books) =>
   books
     .map((book) => ({ event: book.event, owing: pledgeListOf(book).owing }))
     .filter(({ owing }) => owing),
 );
 
+/** @returns {object} counts of givers, as `thanksProgressOf` gives them */
 export const selectThanksProgress = createSelector(selectBooks, (books) =>
   thanksProgressOf({ entries: allOf(books, 'entries'), messages: allOf(books, 'messages') }),
 );
 
-/** How far the queue will move the total raised, in pesewas. */
+/** How far the queue will move the total raised, in pesewas. @returns {number} */
 export const selectUnsyncedPesewas = (state, eventId, all = false) =>
   selectOccasions(state, eventId, all)
     .map(({ id }) => selectUnsynced(state, id))
     .reduce((sum, { added, removed }) => sum + added.totalPesewas - removed.totalPesewas, 0);
 
-/** The other members whose phones may hold gifts that this one lacks, in one line. Also takes the time. */
+/**
+ * The other members whose phones may hold gifts that this one lacks, in one line.
+ * @param {State} state
+ * @param {string} eventId
+ * @param {boolean} all
+ * @param {number} now
+ * @returns {string}
+ */
 export function selectUnheardNames(state, eventId, all, now) {
   const names = selectOccasions(state, eventId, all)
     .flatMap((event) => notHeardFrom(event, selectStoredBook(state, event.id).syncedAt, now))
@@ -75,7 +100,12 @@ export function selectUnheardNames(state, eventId, all, now) {
   return [...new Set(names)].join(', ');
 }
 
-/** In one event. Takes a collector's id in place of `all`. */
+/**
+ * @param {State} state
+ * @param {string} eventId
+ * @param {string} collectorId
+ * @returns {object} as `collectionsOf` gives it, for that one event
+ */
 export const selectCollections = createSelector(
   [(state, eventId) => selectBooks(state, eventId)[0], (state, eventId, id) => id],
   collectionsOf,

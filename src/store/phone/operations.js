@@ -9,7 +9,10 @@ import {
   valueUnreadable,
 } from './slice';
 
-/** A stored value, or null if there is none. A damaged one is noted, and counts as none. */
+/**
+ * A stored value, or null if there is none. A damaged one is noted, and counts as none.
+ * @param {string} name @returns {Thunk<Promise<any>>}
+ */
 export const loadValue =
   (name) =>
   (dispatch, getState, { values }) =>
@@ -18,6 +21,7 @@ export const loadValue =
       return null;
     });
 
+/** @param {string} name @param {any} value @returns {Thunk} */
 export const saveValue =
   (name, value) =>
   async (dispatch, getState, { values }) => {
@@ -25,6 +29,7 @@ export const saveValue =
     dispatch(valueReplaced(name));
   };
 
+/** @param {Partial<Preferences>} changes @returns {Thunk} */
 export const savePreferences =
   (changes) =>
   (dispatch, getState, { reportError }) => {
@@ -32,13 +37,19 @@ export const savePreferences =
     return dispatch(saveValue('preferences', selectPreferences(getState()))).catch(reportError);
   };
 
-/** With no `name` it takes the pin off. */
+/**
+ * With no `name` it takes the pin off.
+ * @param {string} eventId @param {string} [name] @returns {Thunk}
+ */
 export const pinRecipient = (eventId, name) => (dispatch, getState) =>
   dispatch(
     savePreferences({ pinned: { ...selectPreferences(getState()).pinned, [eventId]: name } }),
   );
 
-/** Learns how wrong the phone's clock is from the time in an answer of the server. */
+/**
+ * Learns how wrong the phone's clock is from the time in an answer of the server.
+ * @param {number} serverTime @returns {Thunk}
+ */
 export const checkClock =
   (serverTime) =>
   async (dispatch, getState, { now, values }) => {
@@ -50,8 +61,8 @@ export const checkClock =
 
 /**
  * The time, as well as this phone knows it.
- * @returns {{ time: number, source: null | 'corrected' | 'unknown' }} with a clock that is wrong by
- *   an unknown amount, `time` is when the server was last heard
+ * @returns {Thunk<{ time: number, source: null | 'corrected' | 'unknown' }>} with a clock that is
+ *   wrong by an unknown amount, `time` is when the server was last heard
  */
 export const readClock =
   () =>

@@ -2,6 +2,11 @@
 
 import { createSlice } from '@reduxjs/toolkit';
 
+/**
+ * @typedef {{ printer: ?{ name: string, address: string }, paperMm: 58 | 80, printOnSave: boolean,
+ *   hideAmounts: boolean, pinned: Object<string, string> }} Preferences
+ */
+
 export const phoneSlice = createSlice({
   name: 'phone',
   initialState: {
@@ -35,6 +40,13 @@ export const phoneSlice = createSlice({
 export const { clockChecked, linkChanged, preferencesChanged, valueReplaced, valueUnreadable } =
   phoneSlice.actions;
 
+/** @returns {boolean} */
 export const selectOnline = (state) => state.phone.online;
+/** @returns {Preferences} */
 export const selectPreferences = (state) => state.phone.preferences;
+/**
+ * @param {State} state
+ * @param {string} name
+ * @returns {boolean} whether that stored value was damaged
+ */
 export const selectIsUnreadable = (state, name) => state.phone.unreadable.includes(name);

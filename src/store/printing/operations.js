@@ -22,6 +22,7 @@ const NUMBER_WAIT_MS = 3000;
 const LOOK_EVERY_MS = 50;
 
 const markPrinted = queuedAction('markPrinted');
+/** @type {Operation<{ eventId, contributionId }>} */
 export const countReprint = queuedAction('countReprint');
 
 const sendToPrinter =
@@ -45,7 +46,9 @@ const print =
       ? dispatch(sendToPrinter((paperMm) => toBytes(content, paperMm)))
       : sharing.printPage(toHtml(content));
 
-/** With signal it waits a moment for the number, so that a slip is provisional only if it must be. */
+/**
+ * With signal it waits a moment for the number, so that a slip is provisional only if it must be.
+ */
 const entryToPrint = (eventId, id) => async (dispatch, getState) => {
   const current = () => selectEntry(getState(), eventId, id);
   for (let waited = 0; waited < NUMBER_WAIT_MS; waited += LOOK_EVERY_MS) {
@@ -58,9 +61,11 @@ const entryToPrint = (eventId, id) => async (dispatch, getState) => {
 
 /**
  * Every slip after an entry's first says REPRINT, and is counted once it has been made.
- * @param {{ reprint?: boolean, onlyFirst?: boolean }} [options] `reprint` marks even a first slip, and
- *   `onlyFirst` prints nothing if there has been one
- * @returns {Promise<?object>} the receipt as it was printed, or null if it was not
+ * @param {string} eventId
+ * @param {string} id the entry's
+ * @param {{ reprint?: boolean, onlyFirst?: boolean }} [options] `reprint` marks even a first slip,
+ *   and `onlyFirst` prints nothing if there has been one
+ * @returns {Thunk<Promise<?Receipt>>} the receipt as it was printed, or null if it was not
  */
 export const printReceipt =
   (eventId, id, { reprint = false, onlyFirst } = {}) =>
@@ -89,19 +94,26 @@ export const printReceipt =
     });
   };
 
-/** Prints each slip that failed, oldest first. It stops at the first that fails again. */
+/**
+ * Prints each slip that failed, oldest first. It stops at the first that fails again.
+ * @param {string} eventId @returns {Thunk}
+ */
 export const printUnprinted = (eventId) => async (dispatch, getState) => {
   for (const { id } of selectUnprinted(getState(), eventId)) {
     await dispatch(printReceipt(eventId, id, { onlyFirst: true }));
   }
 };
 
+/** @param {Entry[]} entries @returns {Thunk} */
 export const dismissUnprinted = (entries) => (dispatch, getState) => {
   const ids = entries.map(({ id }) => id);
   return dispatch(changeUnprinted(selectUid(getState()), ids));
 };
 
-/** A collector's closing slip as the phone's book has it now. */
+/**
+ * A collector's closing slip as the phone's book has it now.
+ * @param {string} eventId @param {string} collectorId @returns {Thunk<ClosingSlip>}
+ */
 export const readClosingSlip = (eventId, collectorId) => (dispatch, getState) => {
   const state = getState();
   return describeClosing({
@@ -114,6 +126,11 @@ export const readClosingSlip = (eventId, collectorId) => (dispatch, getState) =>
   });
 };
 
+/**
+ * @param {string} eventId
+ * @param {string} collectorId
+ * @returns {Thunk<Promise<boolean>>} false if the user closed the system's dialog
+ */
 export const printClosingSlip = (eventId, collectorId) => (dispatch) =>
   dispatch(
     print(dispatch(readClosingSlip(eventId, collectorId)), closingSlipBytes, closingSlipHtml),

@@ -20,7 +20,7 @@ export const printingSlice = createSlice({
 
 export const { slipPrinted, unprintedChanged } = printingSlice.actions;
 
-/** An event's entries whose first slip this phone still owes. */
+/** An event's entries whose first slip this phone still owes. @returns {Entry[]} */
 export const selectUnprinted = createSelector(
   [(state) => state.printing.unprinted, selectDraft],
   (unprinted, { event, get }) =>

@@ -4,6 +4,7 @@ import { unprintedChanged } from './slice';
 
 const nameOf = (uid) => `unprinted/${uid}`;
 
+/** @param {string} uid @returns {Thunk} */
 export const loadUnprinted =
   (uid) =>
   async (dispatch, getState, { values }) => {
@@ -11,7 +12,13 @@ export const loadUnprinted =
     if (unprinted) dispatch(unprintedChanged({ uid, unprinted }));
   };
 
-/** Takes entries off the list by their `ids`, and then adds the slips in `added`. */
+/**
+ * Takes entries off the list by their `ids`, and then adds the slips in `added`.
+ * @param {string} uid
+ * @param {string[]} ids
+ * @param {{ eventId: string, id: string }[]} [added]
+ * @returns {Thunk}
+ */
 export const changeUnprinted =
   (uid, ids, added = []) =>
   async (dispatch, getState, { reportError, values }) => {
@@ -22,6 +29,7 @@ export const changeUnprinted =
     await values.save(nameOf(uid), unprinted).catch(reportError);
   };
 
+/** @param {string} uid @returns {Thunk} */
 export const forgetUnprinted =
   (uid) =>
   (dispatch, getState, { values }) =>

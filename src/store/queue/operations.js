@@ -14,6 +14,7 @@ import { readClock } from '../phone/operations';
 import { selectUid } from '../session/slice';
 import { isEntry, isBulk, itemsRemoved, itemsSaved, seqsTaken } from './slice';
 
+/** @param {string} uid @param {QueueItem[]} items @returns {Thunk} */
 export const saveItems =
   (uid, items) =>
   async (dispatch, getState, { queue }) => {
@@ -22,6 +23,7 @@ export const saveItems =
     dispatch(itemsSaved({ uid, items }));
   };
 
+/** @param {string} uid @param {string[]} ids @returns {Thunk} */
 export const removeItems =
   (uid, ids) =>
   async (dispatch, getState, { queue }) => {
@@ -61,7 +63,7 @@ function sourcesIn(state, { type, eventId, data }) {
 /**
  * Saves several actions in one event, all or none. An input with an `id` of its own makes one item,
  * however often it is saved.
- * @param {[type: string, input: object][]} actions
+ * @param {[type: string, input: object][]} actions @returns {Thunk}
  */
 export const queueAll =
   (actions) =>
@@ -96,15 +98,22 @@ export const queueAll =
     }
   };
 
-/** Makes the operation for an action that works with no signal: a function from its input to a thunk. */
+/**
+ * Makes the operation for an action that works with no signal.
+ * @param {string} type a key of ACTIONS
+ * @returns {Operation<object>}
+ */
 export const queuedAction = (type) => (data) => queueAll([[type, data]]);
 
-/** The same, from a list of inputs. */
+/** The same, from a list of inputs. @param {string} type @returns {Operation<object[]>} */
 export const queuedActions = (type) => (list) => queueAll(list.map((data) => [type, data]));
 
 /**
- * The same for an action on many records, which goes in parts that the server can take at once.
+ * Saves an action on many records, in parts that the server can take at once.
+ * @param {string} type
+ * @param {any[]} rows
  * @param {(rows: any[]) => object} inputOf the input for one part
+ * @returns {Thunk}
  */
 export function queuedInParts(type, rows, inputOf) {
   const parts = inParts(rows, LIMITS.recordsAtOnce);
@@ -112,8 +121,9 @@ export function queuedInParts(type, rows, inputOf) {
 }
 
 /**
- * Whether the user may drop a refused item. An entry's slip may have been printed, so it can be dropped
- * only if it is void, its event is gone or its recorder was stopped.
+ * Whether the user may drop a refused item. An entry's slip may have been printed, so it can be
+ * dropped only if it is void, its event is gone or its recorder was stopped.
+ * @param {State} state @param {QueueItem} item @returns {boolean}
  */
 export function selectIsDismissible(state, item) {
   if (!item.refusal || !isEntry(item)) return Boolean(item.refusal);
@@ -123,7 +133,10 @@ export function selectIsDismissible(state, item) {
   );
 }
 
-/** Drops refused items, and the actions that wait behind an entry among them. */
+/**
+ * Drops refused items, and the actions that wait behind an entry among them.
+ * @param {QueueItem[]} items @returns {Thunk}
+ */
 export const dismiss = (items) => (dispatch, getState) => {
   const state = getState();
   const ids = items.filter((item) => selectIsDismissible(state, item)).map(({ id }) => id);
@@ -131,6 +144,7 @@ export const dismiss = (items) => (dispatch, getState) => {
   return dispatch(removeItems(selectUid(state), [...ids, ...behind.map(({ id }) => id)]));
 };
 
+/** @param {{ id: string }} item @returns {Thunk} */
 export const dismissUnreadable =
   ({ id }) =>
   (dispatch, getState) =>

@@ -1,11 +1,24 @@
 // The queue: actions that this phone has saved, and has not yet seen in the server's book.
-// An item is `{ id, seq, type, eventId, eventName, at, timeSource, data, sources?, about?, refusal? }`.
-// Its type is a row of ACTIONS, and `at` and `timeSource` are what `readClock` gave when it was made.
 
 import { createSelector, createSlice, original, weakMapMemoize } from '@reduxjs/toolkit';
 import { ACTIONS } from '../../../functions/domain/actions';
 import { upsert } from '../../utils/upsert';
 import { signedIn } from '../session/slice';
+
+/**
+ * @typedef {object} QueueItem
+ * @property {string} id its input's own, if that has one
+ * @property {number} seq its place in the queue
+ * @property {string} type a key of ACTIONS
+ * @property {?string} eventId null for a mark in the inbox
+ * @property {?string} eventName
+ * @property {number} at what `readClock` gave when it was made, as is `timeSource`
+ * @property {null | 'corrected' | 'unknown'} timeSource
+ * @property {object} data the action's input
+ * @property {string[]} [sources] of the entries that it adds or changes
+ * @property {{ name: ?string, sum: ?string }} [about] for showing it if the book has gone
+ * @property {{ code: string, params?: object }} [refusal]
+ */
 
 export const queueSlice = createSlice({
   name: 'queue',
@@ -50,31 +63,42 @@ export const { itemsFailed, itemsRemoved, itemsSaved, seqsTaken } = queueSlice.a
 
 const FAILURES_BEFORE_SHOWING = 3;
 
+/** @param {{ type: string }} item @returns {boolean} */
 export const isEntry = ({ type }) => Boolean(ACTIONS[type].uploaded);
+/** @param {{ type: string }} item @returns {boolean} whether it acts on many records */
 export const isBulk = ({ type }) => Boolean(ACTIONS[type].isBulk);
 const movesMoney = ({ type }) => !ACTIONS[type].minor;
 
-/** What an item's action is given. Its own id lets the server count it once. */
+/**
+ * What an item's action is given. Its own id lets the server count it once.
+ * @param {QueueItem} item @returns {object}
+ */
 export const inputOf = ({ id, data }) => ({ ...data, requestId: id });
 
+/** @returns {QueueItem[]} oldest first */
 export const selectItems = (state) => state.queue.items;
+/** @returns {{ id: string, type?, eventId?, eventName?, contributorName?, amountPesewas? }[]} */
 export const selectUnreadable = (state) => state.queue.unreadable;
 
-/** Items that still stand. A refused entry is still cash in a hand; a refused action did nothing. */
+/**
+ * Items that still stand. A refused entry is still cash in a hand; a refused action did nothing.
+ * @returns {QueueItem[]}
+ */
 export const selectWaiting = createSelector(selectItems, (items) =>
   items.filter((item) => isEntry(item) || !item.refusal),
 );
 
+/** @returns {QueueItem[]} */
 export const selectRefused = createSelector(selectItems, (items) =>
   items.filter((item) => item.refusal),
 );
 
-/** How many records an item stands for. */
+/** How many records an item stands for. @param {QueueItem} item @returns {number} */
 export const sizeOf = weakMapMemoize(({ type, data }) =>
   isBulk({ type }) ? ACTIONS[type].concerns(data).length : 1,
 );
 
-/** How many of the waiting records move money. */
+/** How many of the waiting records move money. @returns {number} */
 export const selectUnsyncedCount = createSelector(selectWaiting, (items) =>
   items.filter(movesMoney).reduce((count, item) => count + sizeOf(item), 0),
 );
@@ -82,14 +106,20 @@ export const selectUnsyncedCount = createSelector(selectWaiting, (items) =>
 const selectMoneyItems = (state, eventId) =>
   selectWaiting(state).filter((item) => item.eventId === eventId && movesMoney(item));
 
-/** Whether the phone's figures for an event hold money that the server's lack, even if it refused it. */
+/**
+ * Whether the queue holds money of an event that the server lacks, refused entries included.
+ * @returns {boolean}
+ */
 export const selectHasUnsent = (state, eventId) => selectMoneyItems(state, eventId).length > 0;
 
-/** Whether the queue is about to change an event's money. */
+/** The same, leaving out refused entries. @returns {boolean} */
 export const selectHasUnsynced = (state, eventId) =>
   selectMoneyItems(state, eventId).some(({ refusal }) => !refusal);
 
-/** `{ [item's id]: code }`, for each item that has failed too often to be mere bad luck. */
+/**
+ * The items that have failed often enough to be shown.
+ * @returns {Object<string, string>} the code of the last failure, by the item's id
+ */
 export const selectFailing = createSelector(
   (state) => state.queue.failures,
   (failures) =>
@@ -100,7 +130,7 @@ export const selectFailing = createSelector(
     ),
 );
 
-/** How many items need the user's eye: refused, failing or damaged. */
+/** How many items need the user's eye: refused, failing or damaged. @returns {number} */
 export const selectTroubleCount = createSelector(
   [selectItems, selectFailing, selectUnreadable],
   (items, failing, unreadable) =>

@@ -16,7 +16,10 @@ const setWanted =
   (dispatch, getState, { backgroundTask, reportError }) =>
     wanted !== undefined && backgroundTask.setWanted(wanted).catch(reportError);
 
-/** Keeps the task booked for as long as something waits. Returns the function that stops that. */
+/**
+ * Keeps the task booked for as long as something waits.
+ * @returns {Thunk<() => void>} gives the function that stops it
+ */
 export const keepTaskBooked = () => (dispatch) =>
   dispatch(onChange(selectIsWanted, (wanted) => dispatch(setWanted(wanted))));
 

@@ -15,7 +15,7 @@ import { keepSyncing } from './syncing';
 
 const FEEDS = ['events', 'inbox', 'invitations', 'profile'];
 
-/** Starts it all, and returns the function that stops it. */
+/** @returns {Thunk<() => void>} starts it all, and gives the function that stops it */
 export const keepRunning = () => (dispatch, getState, services) => {
   const { database, now, reportError, screenGuard } = services;
   const on = (select, react) => dispatch(onChange(select, react));

@@ -3,8 +3,10 @@
 import { addListener } from '@reduxjs/toolkit';
 
 /**
- * Calls `react(value, before)` now, and whenever what `select` gives changes.
- * @returns the function that stops it
+ * Calls `react` whenever what `select` gives changes, and now unless that is undefined.
+ * @param {(state: State) => any} select
+ * @param {(value: any, before: any) => void} react
+ * @returns {Thunk<() => void>} gives the function that stops it
  */
 export const onChange = (select, react) => (dispatch, getState) => {
   let last;

@@ -1,4 +1,5 @@
-// The phone's own notifications. None has a name or an amount, since they can show on the lock screen.
+// The phone's own notifications. None has a name or an amount, since they can show on the lock
+// screen.
 
 import { t } from '../../i18n';
 import { selectRequestCount } from '../book/reckonings';
@@ -17,7 +18,7 @@ export const cancelReminder =
   (dispatch, getState, { notifier }) =>
     notifier.cancel('unsynced');
 
-/** Returns the functions that stop it. */
+/** @returns {Thunk<Function[]>} gives the functions that stop it */
 export const keepReminding =
   () =>
   (dispatch, getState, { notifier, reportError }) => {

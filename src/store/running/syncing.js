@@ -67,7 +67,7 @@ const refreshOpen = () => (dispatch, getState) => {
   if (lock.leftAt === null && eventIds.length) dispatch(refreshWanted({ eventIds }));
 };
 
-/** Returns the functions that stop it. */
+/** @returns {Thunk<Function[]>} gives the functions that stop it */
 export const keepSyncing =
   () =>
   (dispatch, getState, { reportError }) => {

@@ -18,15 +18,19 @@ export const loadAllBooks = () => async (dispatch, getState) => {
 
 const shelfOf = weakMapMemoize((entries, eventId) => ({ eventId, entries }));
 
-/** @returns {{ eventId: string, entries: object[] }[]} all that the phone has, latest event first */
+/** @returns {{ eventId: string, entries: Entry[] }[]} all that the phone has, latest event first */
 export const selectAllEntries = (state) =>
   sameList(...selectEventIds(state).map((id) => shelfOf(selectBook(state, id).entries, id)));
 
-/** The ids of the events whose entries are not all on the phone. */
+/** The ids of the events whose entries are not all on the phone. @returns {string[]} */
 export const selectAbsentEvents = (state) =>
   sameList(...selectEventIds(state).filter((id) => !selectIsWhole(state, id, ['entries'])));
 
-/** Resolves to `{ query, entries }`, each entry with its `eventId`. */
+/**
+ * @param {string} query
+ * @param {string[]} eventIds
+ * @returns {Thunk<Promise<{ query: string, entries: Entry[] }>>} each entry with its `eventId`
+ */
 export const searchServer = (query, eventIds) => async (dispatch) => {
   if (!query || !eventIds.length) return { query, entries: [] };
   const { entries } = await dispatch(serverAction('searchEvents')({ query, eventIds }));

@@ -1,4 +1,5 @@
-// Ends this phone's past sign-ins on the server. One left with no signal is remembered until it can be.
+// Ends this phone's past sign-ins on the server. One left with no signal is remembered until it can
+// be.
 
 const NAME = 'endings';
 
@@ -26,7 +27,10 @@ export const sendEndings =
     }
   };
 
-/** Resolves once it is noted, without waiting for the server. On a full disk it is tried just once. */
+/**
+ * Resolves once it is noted, without waiting for the server. On a full disk it is tried just once.
+ * @param {Profile} profile @returns {Thunk}
+ */
 export const endSession =
   ({ id: userId, sessionId }) =>
   async (dispatch, getState, { reportError }) => {

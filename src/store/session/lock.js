@@ -36,17 +36,24 @@ export const lockSlice = createSlice({
 export const { appLeft, appReturned } = lockSlice.actions;
 const { lockSet, unlocked } = lockSlice.actions;
 
-/** The books are covered from the moment the app is left, so that none show when it comes back. */
+/**
+ * The books are covered from the moment the app is left, so that none show when it comes back.
+ * @returns {boolean}
+ */
 export const selectCovered = ({ lock }) => lock.locked || (lock.enabled && lock.leftAt !== null);
 
 const keyOf = (uid) => `nkae.unlock.${uid}`;
 
-/** A setting that cannot be read counts as on. */
+/**
+ * A setting that cannot be read counts as on.
+ * @param {string} uid @returns {Thunk<Promise<boolean>>}
+ */
 export const readLock =
   (uid) =>
   (dispatch, getState, { secureStore }) =>
     secureStore.get(keyOf(uid)).then(Boolean, () => true);
 
+/** @param {string} uid @returns {Thunk} */
 export const forgetLock =
   (uid) =>
   (dispatch, getState, { secureStore }) =>
@@ -58,6 +65,7 @@ export const unlock =
     if (await biometrics.authenticate(t('unlock.prompt'))) dispatch(unlocked());
   };
 
+/** @param {boolean} enabled @returns {Thunk} */
 export const setLock =
   (enabled) =>
   async (dispatch, getState, { biometrics, secureStore }) => {

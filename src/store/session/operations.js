@@ -10,7 +10,15 @@ import { endSession } from './endings';
 import { profileChanged, renewalBegan, renewalEnded, selectProfile, selectUid } from './slice';
 import { claimStorage, enter, forgetAccount } from './start';
 
-/** Keeps the stored profile in step with the server's. */
+/**
+ * @template Input
+ * @typedef {(input: Input, isPresent?: () => boolean) => Thunk} SignInOperation
+ */
+
+/**
+ * Keeps the stored profile in step with the server's.
+ * @param {Partial<Profile>} profile @returns {Thunk}
+ */
 export const keepProfile =
   ({ id, displayName, hasPassword, createdAt, sessionId }) =>
   async (dispatch, getState, { values }) => {
@@ -65,8 +73,8 @@ const renewing =
   };
 
 /**
- * Makes the operation for an action that answers with a session. An answer that comes after its user
- * has signed out, or has left the sign-in screen (`isPresent`), signs nobody in.
+ * Makes the operation for an action that answers with a session. An answer that comes after its
+ * user has signed out, or has left the sign-in screen (`isPresent`), signs nobody in.
  */
 const sessionAction =
   (name) =>
@@ -100,19 +108,27 @@ const sessionAction =
       },
     );
 
+/** @type {SignInOperation<{ phone, code }>} */
 export const signInWithCode = sessionAction('verifyCode');
+/** @type {SignInOperation<{ phone, password }>} */
 export const signInWithPassword = sessionAction('signInWithPassword');
+/** @type {SignInOperation<{ phone, code, password }>} */
 export const resetPassword = sessionAction('resetPassword');
+/** @type {SignInOperation<{ password, currentPassword? }>} */
 export const setPassword = sessionAction('setPassword');
+/** @type {SignInOperation<{ phone, ticket, answer, isPassword: boolean, password? }>} */
 export const proveAccount = sessionAction('proveAccount');
+/** @type {SignInOperation<{ phone, ticket, password? }>} */
 export const startAfresh = sessionAction('startAfresh');
 
-/** Resolves to `{ phones: [{ sessionId, phoneName, signedInAt, usedAt, isThis }] }`. */
+/** @returns {Thunk<Promise<{ phones: { sessionId, phoneName, signedInAt, usedAt, isThis }[] }>>} */
 export const listPhones = serverAction('listPhones');
 
+/** @param {string} sessionId @returns {Thunk} */
 export const signOutPhone = (sessionId) => (dispatch, getState) =>
   dispatch(serverAction('signOutPhone')({ userId: selectUid(getState()), sessionId }));
 
+/** @param {{ displayName: string }} values @returns {Thunk} */
 export const saveName =
   ({ displayName }) =>
   async (dispatch, getState) => {
@@ -121,9 +137,10 @@ export const saveName =
     await dispatch(keepProfile({ ...selectProfile(getState()), id, displayName }));
   };
 
-/** Resolves to `{ toHandOver, toDelete, toKeep }`, each a list of `{ id, name }`. */
+/** @returns {Thunk<Promise<{ toHandOver, toDelete, toKeep }>>} each a list of `{ id, name }` */
 export const planDeletion = serverAction('planDeletion');
 
+/** @param {{ confirmation: string }} confirmed @returns {Thunk} */
 export const deleteAccount = (confirmed) =>
   renewing('deletion-unsure', async (dispatch, getState) => {
     const profile = selectProfile(getState());
@@ -135,7 +152,10 @@ export const deleteAccount = (confirmed) =>
     await dispatch(forgetAccount(profile));
   });
 
-/** Gives `{ phone, resendAt }`. A code sent within the last minute is still good, so that is no failure. */
+/**
+ * A code sent within the last minute is still good, so that is no failure.
+ * @param {string} phone @returns {Thunk<Promise<{ phone: string, resendAt: number }>>}
+ */
 export const sendCode =
   (phone) =>
   async (dispatch, getState, { now }) => {

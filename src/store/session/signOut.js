@@ -1,11 +1,14 @@
-// Ends the sign-in on this phone. Their books go. Their queue, a half-typed gift, unprinted slips and
-// settings stay for their return.
+// Ends the sign-in on this phone. Their books go. Their queue, a half-typed gift, unprinted slips
+// and settings stay for their return.
 
 import { selectUnsyncedCount } from '../queue/slice';
 import { endSession } from './endings';
 import { selectProfile, signedOut } from './slice';
 
-/** @param {string} [cause] why the server has ended it, as a key under `welcome` in the wording */
+/**
+ * @param {string} [cause] why the server has ended it, as a key under `welcome` in the wording
+ * @returns {Thunk}
+ */
 export const signOut =
   (cause) =>
   async (dispatch, getState, { auth, copies, notifier, reportError, sharing, values }) => {

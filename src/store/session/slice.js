@@ -2,6 +2,11 @@
 
 import { createSlice } from '@reduxjs/toolkit';
 
+/**
+ * @typedef {{ id: string, phone: string, displayName: string, hasPassword: boolean,
+ *   createdAt?: number, sessionId?: string }} Profile one stored in format 1 may lack the last two
+ */
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: {
@@ -13,7 +18,8 @@ export const sessionSlice = createSlice({
     renewals: [],
     // Why the last sign-in ended, if the user did not ask for that.
     ended: null,
-    // The message to show if the sign-in ends after a password change or deletion whose reply was lost.
+    // The message to show if the sign-in ends after a password change or deletion whose reply was
+    // lost.
     unsure: null,
   },
   reducers: {
@@ -42,9 +48,11 @@ export const sessionSlice = createSlice({
 export const { profileChanged, renewalBegan, renewalEnded, signedIn, signedOut } =
   sessionSlice.actions;
 
+/** @returns {?Profile} */
 export const selectProfile = (state) => state.session.profile;
+/** @returns {string | undefined} */
 export const selectUid = (state) => state.session.profile?.id;
 
-/** Changes with each token that a signed-in user is given. */
+/** Changes with each token that a signed-in user is given. @returns {string | undefined} */
 export const selectSignInKey = (state) =>
   selectUid(state) && `${selectUid(state)} ${state.session.epoch}`;

@@ -26,6 +26,7 @@ const forgetUser =
 /**
  * Records which account owns what is stored under a uid. A number's new account has the uid of its
  * deleted one, and must not inherit that; the time at which each was made tells the two apart.
+ * @param {Profile} profile @returns {Thunk}
  */
 export const claimStorage =
   ({ id, createdAt }) =>
@@ -37,7 +38,10 @@ export const claimStorage =
     await values.save(ownerName(id), createdAt);
   };
 
-/** Takes a deleted account off the phone, unless its number's next account is already there. */
+/**
+ * Takes a deleted account off the phone, unless its number's next account is already there.
+ * @param {Profile} profile @returns {Thunk}
+ */
 export const forgetAccount =
   ({ id, createdAt }) =>
   async (dispatch, getState, { values }) => {
@@ -47,6 +51,7 @@ export const forgetAccount =
     await dispatch(forgetUser(id));
   };
 
+/** @param {Profile} profile @returns {Thunk} */
 export const enter =
   (profile) =>
   async (dispatch, getState, { copies, queue, reportError }) => {

@@ -1,4 +1,4 @@
-// Shares the accounts. A `scope` is `{ eventId, all }`, as in ../money/selectors.js.
+// Shares the accounts.
 
 import { combinedEvent } from '../../../functions/domain/occasions';
 import { ensure } from '../../../functions/domain/refusal';
@@ -29,10 +29,7 @@ const checkWithServer = (events) => async (dispatch, getState) => {
   }
 };
 
-/**
- * @returns {Promise<{ books: object[], madeAt: number, isDraft: boolean }>} a draft is the phone's own
- *   book with its queue, which the server could not confirm
- */
+/** @returns {Thunk<Promise<AccountsSource>>} */
 const gatherBooks =
   ({ eventId, all = false }) =>
   async (dispatch, getState) => {
@@ -40,7 +37,8 @@ const gatherBooks =
     const agrees = await dispatch(checkWithServer(events));
     await Promise.all(events.map(({ id }) => dispatch(loadRows(id))));
     const state = getState();
-    // The queue may hold an entry that the server refused, or one saved while the books were checked.
+    // The queue may hold an entry that the server refused, or one saved while the books were
+    // checked.
     const isDraft = !agrees || events.some(({ id }) => selectHasUnsent(state, id));
     ensure(selectHasAccounts(state, eventId, all), 'books-incomplete');
     const books = selectBooks(state, eventId, all).map((book) => {
@@ -55,7 +53,11 @@ function fileName({ books, isDraft }, extension, ...words) {
   return safeFileName([isDraft && 'Draft', ...words, name].filter(Boolean).join(' '), extension);
 }
 
-/** `options` are `statementHtml`'s `recipient` and `firstPageOnly`. */
+/**
+ * @param {Scope} scope
+ * @param {{ recipient?: ?string, firstPageOnly?: boolean }} [options] as `statementHtml` takes them
+ * @returns {Thunk}
+ */
 export const exportStatement =
   (scope, options = {}) =>
   async (dispatch, getState, { sharing }) => {
@@ -64,11 +66,13 @@ export const exportStatement =
     await sharing.sharePdf({ name, html: statementHtml({ ...source, ...options }) });
   };
 
+/** @param {Scope} scope @returns {Thunk} */
 export const exportSummary =
   (scope) =>
   async (dispatch, getState, { sharing }) =>
     sharing.shareText(summaryText(await dispatch(gatherBooks(scope))));
 
+/** @param {Scope} scope @returns {Thunk} */
 export const exportWorkbook =
   (scope) =>
   async (dispatch, getState, { sharing }) => {

@@ -25,6 +25,7 @@ const sharePdf =
   (dispatch, getState, { sharing }) =>
     sharing.sharePdf({ name: safeFileName(title, 'pdf'), html });
 
+/** @param {string} eventId @returns {Thunk} */
 export const exportEntries = (eventId) => async (dispatch) => {
   const { event, entries } = await dispatch(fetchWholeBook(eventId));
   await dispatch(shareCsv(event, entries));
@@ -34,20 +35,28 @@ export const exportEntries = (eventId) => async (dispatch) => {
 const asUnsynced = (entry) =>
   entry.status === 'conflict' ? { ...entry, status: 'pending_sync' } : entry;
 
-/** Queued entries that the server will not take, so that their record is not lost. */
+/**
+ * Queued entries that the server will not take, so that their record is not lost.
+ * @param {QueueItem[]} items at least one, all of one event
+ * @returns {Thunk}
+ */
 export const exportRefused = (items) => (dispatch, getState) => {
   const [{ eventId }] = items;
   const entries = items.map(({ id }) => selectEntry(getState(), eventId, id)).map(asUnsynced);
   return dispatch(shareCsv(selectEventOrTrace(getState(), eventId), entries));
 };
 
-/** The gifts that are only on this phone, as a list that an organiser can bring in. */
+/**
+ * The gifts that are only on this phone, as a list that an organiser can bring in.
+ * @param {string} eventId @param {string} collectorId @returns {Thunk}
+ */
 export const exportUnsynced = (eventId, collectorId) => (dispatch, getState) => {
   const event = selectEventOrTrace(getState(), eventId);
   const { unsynced } = selectCollections(getState(), eventId, collectorId);
   return dispatch(shareCsv(event, unsynced.map(asUnsynced), `Not synced ${event.name}`));
 };
 
+/** @param {string} eventId @returns {Thunk} */
 export const sharePledges =
   (eventId) =>
   (dispatch, getState, { sharing }) => {
@@ -56,12 +65,16 @@ export const sharePledges =
     return sharing.shareText(pledgeText(event, rows, dispatch(readClock()).time));
   };
 
+/** @param {string} eventId @param {string} collectorId @returns {Thunk} */
 export const shareClosingSlip = (eventId, collectorId) => (dispatch) => {
   const slip = dispatch(readClosingSlip(eventId, collectorId));
   return dispatch(sharePdf(`${slip.title} ${slip.collector}`, closingSlipHtml(slip)));
 };
 
-/** A ready message for someone who has been invited, since no SMS tells them. */
+/**
+ * A ready message for someone who has been invited, since no SMS tells them.
+ * @param {Event} event @param {string} phone @param {string} role @returns {Thunk}
+ */
 export const shareInvitation =
   (event, phone, role) =>
   (dispatch, getState, { sharing }) =>
@@ -74,8 +87,14 @@ export const shareInvitation =
       }),
     );
 
+/** @param {Receipt} receipt @returns {Thunk} */
 export const shareReceiptPdf = (receipt) => sharePdf(receipt.number, receiptHtml(receipt));
 
+/**
+ * @param {Receipt} receipt
+ * @param {object} view the mounted view that shows it
+ * @returns {Thunk}
+ */
 export const shareReceiptImage =
   (receipt, view) =>
   async (dispatch, getState, { capture, sharing }) =>

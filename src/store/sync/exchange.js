@@ -1,6 +1,6 @@
 // One job's talk with the server. Its entries are written to Firestore; then one call numbers them,
-// runs its actions and brings the book's changes. An item leaves the queue only once the stored book
-// shows what became of it, so the phone's figures hold it exactly once at every moment.
+// runs its actions and brings the book's changes. An item leaves the queue only once the stored
+// book shows what became of it, so the phone's figures hold it exactly once at every moment.
 
 import { ACTIONS } from '../../../functions/domain/actions';
 import { FORMATS } from '../../../functions/domain/formats';
@@ -46,7 +46,9 @@ const upload = (entries) => (dispatch, getState) => {
   });
 };
 
-/** Calls a list of actions, leaving out any that is false, and gives each one's outcome by itself. */
+/**
+ * Calls a list of actions, leaving out any that is false, and gives each one's outcome by itself.
+ */
 const callAll = (uid, list) => async (dispatch, getState) => {
   const calls = list.filter(Boolean);
   ensure(uid === selectUid(getState()), 'signed-out');
@@ -103,7 +105,9 @@ function foundIn(state, arrived) {
   return unsure.filter(({ id }) => ids.has(id));
 }
 
-/** Whether to tell the organisers that, once these entries are in, nothing is left on this phone. */
+/**
+ * Whether to tell the organisers that, once these entries are in, nothing is left on this phone.
+ */
 function shouldReport(state, eventId, uploaded, now) {
   const isLeft = (item) => item.eventId === eventId && !uploaded.includes(item);
   const mayBeLeft = (item) => (item.eventId ?? eventId) === eventId;
@@ -122,7 +126,7 @@ const exchangeInEvent =
       .filter((item) => taken && !isEntry(item))
       .map((item) => [item, callOf(item)]);
 
-    // So that the next page is asked for before this one is drawn.
+    // Screens hear of these a frame later, so the next page is asked for before this one is drawn.
     const note = (action) => dispatch(byNextFrame(action));
     note(exchangeBegan({ uid, eventId }));
     const began = now();
@@ -184,6 +188,9 @@ const exchangeInbox = (uid, items) => async (dispatch) => {
   );
 };
 
-/** Rejects if the link or the server fails. Any part of it can be sent again, and counts once. */
+/**
+ * Rejects if the link or the server fails. Any part of it can be sent again, and counts once.
+ * @param {string} uid @param {Job} job @returns {Thunk}
+ */
 export const exchange = (uid, job) =>
   job.eventId ? exchangeInEvent(uid, job) : exchangeInbox(uid, job.items);

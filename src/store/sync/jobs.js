@@ -1,5 +1,4 @@
-// Chooses what to ask of the server next. A job is `{ eventId, items }`: some of one event's queue,
-// or none when its book only needs bringing up to date.
+// Chooses what to ask of the server next.
 
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { recordsOf } from '../../../functions/domain/actions';
@@ -7,11 +6,17 @@ import { selectStoredBook } from '../book/selectors';
 import { selectEvent, selectEvents } from '../events/selectors';
 import { isEntry, isBulk, selectWaiting } from '../queue/slice';
 
+/**
+ * @typedef {{ eventId: ?string, items: QueueItem[] }} Job some of one event's queue, or none when
+ *   its book only needs bringing up to date. Marks in the inbox have no event.
+ */
+
 const LONGEST_REST_MS = 60_000;
 
 /**
  * Whether the phone keeps all of an event's book up to date, rather than only its totals. Closing
  * does not stop that, since the accounts come afterwards.
+ * @returns {boolean}
  */
 export function selectIsFollowed(state, eventId) {
   if (state.sync.open.some((screen) => screen.eventId === eventId)) return true;
@@ -29,6 +34,7 @@ const selectEventIds = (state) => [
   ]),
 ];
 
+/** @returns {string[]} */
 export const selectFollowedIds = (state) =>
   selectEventIds(state).filter((eventId) => selectIsFollowed(state, eventId));
 
@@ -41,13 +47,20 @@ function isBehind(state, eventId) {
   return selectIsFollowed(state, eventId) && Math.max(revision, news[eventId] ?? 0) > cursor;
 }
 
-/** An entry that the rules refused is tried again, but nothing brings a deleted event back. */
+/**
+ * An entry that the rules refused is tried again, but nothing brings a deleted event back.
+ * @param {QueueItem} item @returns {boolean}
+ */
 export const isSendable = ({ refusal }) => refusal?.code !== 'event-gone';
 
+/** @returns {boolean} */
 export const selectHasWork = (state) =>
   selectWaiting(state).some(isSendable) || selectEventIds(state).some((id) => isBehind(state, id));
 
-/** Whether an item has failed too lately to be tried again. The wait doubles with each failure. */
+/**
+ * Whether an item has failed too lately to be tried again. The wait doubles with each failure.
+ * @param {State} state @param {QueueItem} item @param {number} now @returns {boolean}
+ */
 export function isResting(state, { id }, now) {
   const { count, at } = state.queue.failures[id] ?? {};
   return Math.abs(now - at) < Math.min(500 * 2 ** count, LONGEST_REST_MS);
@@ -58,9 +71,10 @@ const keysOf = weakMapMemoize(({ type, data, eventId, sources = [] }) =>
 );
 
 /**
- * The oldest items that can go together. Order holds per record: an item waits only for earlier ones
- * on a record or a source that it concerns. One that has failed goes alone, after the rest, so that it
- * cannot take others down with it. So does a part of a long list, so that no giver waits for the list.
+ * The oldest items that can go together. Order holds per record: an item waits only for earlier
+ * ones on a record or a source that it concerns. One that has failed goes alone, after the rest, so
+ * that it cannot take others down with it. So does a part of a long list, so that no giver waits
+ * for the list.
  */
 function nextItems(state, mayGo) {
   const { failures } = state.queue;
@@ -88,9 +102,10 @@ function nextItems(state, mayGo) {
 
 /**
  * Sending comes first, so a long download never holds up a gift.
- * @param {(item: object) => boolean} mayGo
+ * @param {State} state
+ * @param {(item: QueueItem) => boolean} mayGo
  * @param {(eventId: string) => boolean} mayFetch
- * @returns the job, or null if there is none
+ * @returns {?Job}
  */
 export function nextJob(state, mayGo, mayFetch) {
   const items = nextItems(state, mayGo);

@@ -32,8 +32,10 @@ const isUntouched = ({ queue }, item) => queue.items.includes(item) && !queue.fa
  * Rejects with the first failure, after doing all that it could.
  * @param {object} [options]
  * @param {boolean} [options.atOnce] also tries items that are resting after a failure
- * @param {boolean} [options.brief] fetches at most a page of a book, and only where it sent something
+ * @param {boolean} [options.brief] fetches at most a page of a book, and only where it sent
+ *   something
  * @param {string} [options.only] the one event to deal with
+ * @returns {Thunk}
  */
 export const syncPass =
   ({ atOnce, brief, only } = {}) =>
@@ -88,8 +90,9 @@ export const sendNow = () => syncPass({ atOnce: true, brief: true });
 
 /**
  * Keeps all of a book on the phone and up to date, for as long as a screen shows it.
+ * @param {string} eventId
  * @param {string} [entryKey] an entry to fetch before the others
- * @returns the function to call when the screen closes
+ * @returns {Thunk<() => void>} gives the function to call when the screen closes
  */
 export const openBook =
   (eventId, entryKey) =>
@@ -102,7 +105,10 @@ export const openBook =
     return () => void dispatch(screenClosed({ key }));
   };
 
-/** Brings all of one event's book up to date, after sending its part of the queue. */
+/**
+ * Brings all of one event's book up to date, after sending its part of the queue.
+ * @param {string} eventId @returns {Thunk}
+ */
 export const refreshBook = (eventId) => async (dispatch) => {
   const close = dispatch(openBook(eventId));
   await dispatch(loadRows(eventId));
@@ -110,7 +116,11 @@ export const refreshBook = (eventId) => async (dispatch) => {
   await dispatch(syncPass({ only: eventId })).finally(close);
 };
 
-/** Like `serverAction`, for a step after which this phone's waiting entries would be conflicts. */
+/**
+ * Like `serverAction`, but sends the event's queue first, and refuses with `sync-first` if money is
+ * still waiting in it.
+ * @param {string} name @returns {Operation<{ eventId }, Promise<any>>}
+ */
 export const serverActionOnceSynced = (name) => (data) => async (dispatch, getState) => {
   const isWaiting = () => selectHasUnsynced(getState(), data.eventId);
   if (isWaiting()) await dispatch(syncPass({ atOnce: true, brief: true, only: data.eventId }));
@@ -121,6 +131,7 @@ export const serverActionOnceSynced = (name) => (data) => async (dispatch, getSt
 /**
  * The same, for a step that parts the user from an event, which then leaves the phone at once. Its
  * screens go with it, so the operation takes an `onParted` to call first.
+ * @param {string} name @returns {(input: { eventId }, onParted?: () => void) => Thunk}
  */
 export const partingAction = (name) => (data, onParted) => async (dispatch, getState) => {
   const uid = selectUid(getState());
@@ -132,7 +143,8 @@ export const partingAction = (name) => (data, onParted) => async (dispatch, getS
 /**
  * An organiser's book as the server holds it now, checked against the server's totals. Refuses
  * rather than let part of it pass for the whole.
- * @returns {Promise<{ event, entries, moves, expenses, plans, pledges, messages, syncedAt }>}
+ * @param {string} eventId
+ * @returns {Thunk<Promise<Book & { syncedAt: Object<string, number> }>>} its event has `nextSeq`
  */
 export const fetchWholeBook = (eventId) => async (dispatch, getState) => {
   for (let tries = 0; tries < 2; tries += 1) {

@@ -21,9 +21,9 @@ const MOST_ASKED = 50;
 export const PARTS_MADE = ['entries', 'moves', 'expenses', 'pledges'];
 
 /**
- * Records that cannot wait for their page: the job's own, an open receipt, and those which the page's
- * totals may already count. They are of failed or damaged items, and of the next part of a long list,
- * whose reply may have been lost.
+ * Records that cannot wait for their page: the job's own, an open receipt, and those which the
+ * page's totals may already count. They are of failed or damaged items, and of the next part of a
+ * long list, whose reply may have been lost.
  */
 function urgentRecords(state, { eventId, items }, { lacks }) {
   const receipts = state.sync.open.filter((each) => each.eventId === eventId && each.entryKey);
@@ -42,7 +42,12 @@ function urgentRecords(state, { eventId, items }, { lacks }) {
   ];
 }
 
-/** The input of `readBook` for a job. */
+/**
+ * The input of `readBook` for a job.
+ * @param {State} state
+ * @param {Job} job
+ * @returns {{ eventId, role, after, seen, syncedAfter, limit, also }} see docs/data.md
+ */
 export function selectPageRequest(state, job) {
   const { eventId, items } = job;
   const book = selectStoredBook(state, eventId);
@@ -59,14 +64,19 @@ export function selectPageRequest(state, job) {
   };
 }
 
-/** Takes an event off the phone, with its book. */
+/**
+ * Takes an event off the phone, with its book.
+ * @param {string} uid @param {string} eventId @returns {Thunk}
+ */
 export const forgetEvent = (uid, eventId) => async (dispatch, getState) => {
   const others = (events) => events.filter(({ id }) => id !== eventId);
   if (selectEvent(getState(), eventId)) await dispatch(editRows(uid, 'events', others));
   await dispatch(keepBook(uid, eventId, null));
 };
 
-/** A page says whether the user is still on the team, unless the listener has said something newer. */
+/**
+ * A page says whether the user is still on the team, unless the listener has said something newer.
+ */
 const takeEvent =
   (uid, { eventId, role: roleAsked }, page) =>
   async (dispatch, getState) => {
@@ -86,11 +96,14 @@ const unpackTotals = ({ byCollector, recent, ...totals }) => ({
 });
 
 /**
- * Puts a page in the store and on the disk. Refuses with `busy` if the user's role or the stored
- * revision has changed since it was asked for.
+ * Puts a page in the store, and starts writing it to the disk. Refuses with `busy` if the user's
+ * role or the stored revision has changed since it was asked for.
+ * @param {string} uid
+ * @param {object} request from `selectPageRequest`
+ * @param {object} page the answer of `readBook`
  * @param {number} serverTime when the server answered
- * @returns {Promise<{ arrived: { [part: string]: object[] }, stored: Promise }>} the rows that it
- *   brought, and the end of the write
+ * @returns {Thunk<Promise<{ arrived: { [part: string]: object[] }, stored: Promise<void> }>>} the
+ *   rows that it brought, and the end of the write, before which no item may leave the queue
  */
 export const takePage = (uid, request, page, serverTime) => async (dispatch, getState) => {
   const { eventId } = request;

@@ -7,7 +7,8 @@ const LONGEST_WAIT_MS = 30_000;
 /**
  * @param {() => Promise} pass sends the queue once, and never rejects
  * @param {() => boolean} hasWork
- * @returns `kick` asks for a pass soon, just after the screen has been drawn. Passes never overlap.
+ * @returns {{ kick: () => void, stop: () => void }} `kick` asks for a pass soon, just after the
+ *   screen has been drawn. Passes never overlap.
  */
 export function createScheduler(pass, hasWork) {
   let timer;
