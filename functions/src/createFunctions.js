@@ -26,6 +26,11 @@ const compressAnswer = compression();
 const callerOf = (ctx, request) =>
   addressOf(request.get('x-forwarded-for'), ctx.settings.proxyHops);
 
+/**
+ * Throws a Refusal as an HttpsError, and any other error as it is.
+ * @param {unknown} error
+ * @returns {never}
+ */
 function toHttpsError(error) {
   if (!(error instanceof Refusal)) throw error;
   const { code, params } = error;
@@ -33,13 +38,16 @@ function toHttpsError(error) {
 }
 
 /**
- * @param {{ setUp: () => { settings: object, gateway: object }, secrets?: object[] }} parts
- *   `setUp` runs at an instance's first request, since secrets are absent while deploying.
+ * @param {object} parts
+ * @param {() => { settings: ServerSettings, gateway: Gateway }} parts.setUp runs at an instance's
+ *   first request, since secrets are absent while deploying
+ * @param {object[]} [parts.secrets] from `defineSecret`
+ * @returns {Object<string, Function>} the Cloud Functions, by name
  */
 function createFunctions({ setUp, secrets = [] }) {
   const app = initializeApp();
   let made;
-  // Cloud Functions would log a thrown error whole, so a fault is reported here and a bare one thrown.
+  // Cloud Functions logs a thrown error whole, so a fault is reported here and a bare one thrown.
   const handler =
     (work) =>
     async (...given) => {

@@ -12,6 +12,28 @@ const { applyEffect, wasDone } = require('./book/applyEffect');
 const { readEvent } = require('./book/open');
 const { HANDLERS } = require('./handlers');
 
+/**
+ * What a handler is told about one action.
+ * @typedef {object} ActionRequest
+ * @property {object} action its row of ACTIONS
+ * @property {object} data its input, as that row's schema read it
+ * @property {string} [uid] absent, like `sessionId`, for an action that anyone may ask for
+ * @property {string} [sessionId]
+ * @property {string} address the caller's, as `addressOf` gives it
+ * @property {Event} [event] for an action in an event, as read before any transaction
+ * @property {string} [requestId] makes an action with an effect count once
+ * @property {() => Promise<{ uid: string, sessionId: string }>} identify refuses with `signed-out`
+ * @property {(event: ?Event) => void} ensureAllowed refuses unless the caller may do this there
+ * @property {(event: Event) => number} timeMade when the phone saved it if that is credible, or
+ *   else now
+ */
+
+/**
+ * What became of one action in a list.
+ * @typedef {{ result: any } | { refusal: { code: string, params: object } } | { failed: true }
+ *   | { skipped: true }} ActionOutcome
+ */
+
 // A phone gives up after 20 s. Queued actions not begun by this time are left for its next request.
 const LIST_BUDGET_MS = 8000;
 
@@ -35,7 +57,7 @@ async function runAction(ctx, caller, { name, data, madeAt }) {
     try {
       request.ensureAllowed(request.event);
     } catch (refusal) {
-      // If its user lost the right only after a first sending, it counts, and must not seem refused.
+      // An action that was done before its user lost the right must not seem refused when resent.
       if (await wasDone(ctx, data.eventId, request.requestId)) return null;
       throw refusal;
     }
@@ -47,7 +69,7 @@ async function runAction(ctx, caller, { name, data, madeAt }) {
 /**
  * Runs a list of actions in order. Each has its own outcome, so one that fails stops only those
  * behind it on the same record.
- * @returns {{ now: number, outcomes: ({ result } | { refusal } | { failed } | { skipped })[] }}
+ * @returns {Promise<{ now: number, outcomes: ActionOutcome[] }>}
  */
 async function runList(ctx, caller, { format, actions }) {
   ensure(format >= OLDEST_APP_FORMAT, 'update-app');
@@ -80,7 +102,13 @@ async function runList(ctx, caller, { format, actions }) {
 
 const CALLABLE_NAMES = [...OWN_CALLABLES, 'act'];
 
-/** Runs a callable for whoever holds `auth`, the verified token as Firebase gives it. */
+/**
+ * Runs a callable for whoever holds `auth`, the verified token as Firebase gives it.
+ * @param {Context} ctx
+ * @param {string} name one of CALLABLE_NAMES
+ * @param {{ auth?: { uid: string, token: object }, data: any, address: string }} call
+ * @returns {Promise<any>} the action's result, or for `act` what `runList` gives
+ */
 function runCallable(ctx, name, { auth, data, address }) {
   let identified;
   const caller = { address, identify: () => (identified ??= identify(ctx, auth)) };

@@ -29,8 +29,24 @@ const members = require('./team/members');
 const { reportSynced } = require('./team/synced');
 
 /**
- * For each action in domain/actions.js that needs more than its effect: `(ctx, request)`, as
- * dispatch.js makes it.
+ * Carries out an action, or throws a Refusal. It resolves to nothing unless its comment says so.
+ * @callback Handler
+ * @param {Context} ctx
+ * @param {ActionRequest} request
+ * @returns {Promise<object | void> | object}
+ */
+
+/**
+ * Answers a request for a public address. `query` and `body` may hold anything.
+ * @callback PageHandler
+ * @param {Context} ctx
+ * @param {{ method: string, query: object, body: object, address: string }} request
+ * @returns {PageAnswer | Promise<PageAnswer>}
+ */
+
+/**
+ * For each action in domain/actions.js that needs more than its effect.
+ * @type {Object<string, Handler>}
  */
 const HANDLERS = {
   requestCode,
@@ -64,14 +80,14 @@ const HANDLERS = {
   ...thanks,
 };
 
-/** `run(ctx, documentId)`, when one is created. Each is safe to deliver late, twice or all at once. */
+/** `run(ctx, id)` when a document is created. Each is safe to run late, twice or all at once. */
 const TRIGGERS = {
   numberContribution: { collection: 'contributions', run: numberContribution },
   sendReceiptSms: { collection: 'smsLogs', run: sendQueued },
   finishDeletion: { collection: 'deletions', run: finishDeletion },
 };
 
-/** `(ctx, { method, query, body, address })`, giving `{ status, html }`. */
+/** @type {Object<string, PageHandler>} */
 const PAGES = {
   verify: verifyPage,
   privacy: privacyPage,

@@ -2,6 +2,19 @@
 
 const { GATEWAY_NAMES } = require('./sms/gateways');
 
+/**
+ * @typedef {object} ServerSettings
+ * @property {string} publicUrl with no slash at its end
+ * @property {string} operatorContact
+ * @property {string} defaultSender
+ * @property {string} uidSecret
+ * @property {string} codeSecret
+ * @property {string} callbackSecret
+ * @property {{ name: string, account: string, key: string }} gateway
+ * @property {typeof DEFAULT_CAPS} caps
+ * @property {number} proxyHops as `addressOf` takes it
+ */
+
 const PLAIN_SETTINGS = ['PUBLIC_URL', 'SMS_GATEWAY', 'SMS_DEFAULT_SENDER', 'OPERATOR_CONTACT'];
 const SECRET_SETTINGS = [
   'UID_SECRET',
@@ -34,7 +47,11 @@ const SHAPES = {
   SMS_CALLBACK_SECRET: longSecret,
 };
 
-/** Throws one error that names every setting that is missing or wrong. */
+/**
+ * Throws one error that names every setting that is missing or wrong.
+ * @param {Object<string, string | undefined>} env
+ * @returns {ServerSettings}
+ */
 function readSettings(env) {
   const faults = [];
   for (const name of [...PLAIN_SETTINGS, ...SECRET_SETTINGS]) {

@@ -1,11 +1,13 @@
-// Copies of the server's data, for use with no signal. A copy is some `notes` and some named `lists`
-// of rows. It can always be fetched again, so one that cannot be written or read is dropped, and the
-// queue's needs come first.
+// Copies of the server's data, for use with no signal. A copy is some `notes` and some named
+// `lists` of rows. It can always be fetched again, so one that cannot be written or read is
+// dropped, and the queue's needs come first.
 
 import pLimit from 'p-limit';
 import { FORMATS } from '../../functions/domain/formats';
 import { inParts, pack, unpack } from '../../functions/domain/packing';
 import { pause } from '../utils/pause';
+
+/** @typedef {Object<string, object[]>} CopyLists rows, by the name of their list */
 
 const ROOT = `nkae/copies-${FORMATS.copies}/`;
 // Without the list of events nothing can be recorded offline, so it is never given up.
@@ -31,6 +33,8 @@ function parseHead(text) {
 /**
  * A copy's head names its chunks. A changed chunk is written under a new number before the head is,
  * so an app that is killed at any point finds the old copy or the new one, and never a mixture.
+ * @param {PhoneStorage} storage
+ * @returns {{ open, load, save, remove, clear, makeRoom }} none of them rejects
  */
 export function createCopyStorage(storage) {
   // By key: the head as it is on the disk, and its lists if they have been read or written.
@@ -105,13 +109,28 @@ export function createCopyStorage(storage) {
   }
 
   return {
-    /** The notes of each of a user's copies, by its name. Every other user's copies are removed. */
+    /**
+     * The notes of each of a user's copies, by its name. Every other user's copies are removed.
+     * @param {string} uid
+     * @returns {Promise<Object<string, object>>}
+     */
     open: (uid) => inTurn(() => readHeads(`${ROOT}${uid}/`), {}),
 
-    /** The lists of a copy that `open` found, or null unless they are whole. */
+    /**
+     * The lists of a copy that `open` found, or null unless they are whole.
+     * @param {string} uid
+     * @param {string} name
+     * @returns {Promise<?CopyLists>}
+     */
     load: (uid, name) => inTurn(() => readLists(`${ROOT}${uid}/${name}`)),
 
-    /** Resolves to whether it was stored. With no `lists` the stored ones stay. */
+    /**
+     * @param {string} uid
+     * @param {string} name a feed's, or `books/<eventId>`
+     * @param {object} notes
+     * @param {?CopyLists} [lists] without them the stored ones stay
+     * @returns {Promise<boolean>} whether it was stored
+     */
     save(uid, name, notes, lists) {
       const key = `${ROOT}${uid}/${name}`;
       // An old book must not outlive a failed write: it lacks what is about to leave the queue.
@@ -119,6 +138,7 @@ export function createCopyStorage(storage) {
       return inTurn(() => write(key, notes, lists).then(() => true, giveUp), false);
     },
 
+    /** @param {string} uid @param {string} name @returns {Promise<void>} */
     remove: (uid, name) => inTurn(() => remove(`${ROOT}${uid}/${name}`)),
 
     clear: () => inTurn(() => removeWhere(() => true)),

@@ -5,6 +5,7 @@ import { scrubEvent } from '../utils/scrub';
 
 /**
  * Starts reporting uncaught errors and rejections.
+ * @param {string} dsn
  * @returns {(error: unknown) => void} reports an error that the app caught itself
  */
 export function startCrashReports(dsn) {

@@ -15,11 +15,15 @@ function targetOf(db, { path, where, orderBy, limit }) {
   );
 }
 
+/** @param {() => FirebaseClients} firebase @returns {{ watch, createEntries, reconnect }} */
 export function createDatabaseService(firebase) {
   return {
     /**
      * Follows one of ./queries, and returns the function that stops.
+     * @param {LiveQuery} query
      * @param {(rows: ?object[]) => void} onRows is given null while the server is out of reach
+     * @param {(error: Error) => void} onError is given what `toRefusal` makes of the error
+     * @returns {() => void}
      */
     watch(query, onRows, onError) {
       // An unchanged row stays the same object, so that it is neither drawn nor stored again.
@@ -43,6 +47,8 @@ export function createDatabaseService(firebase) {
     /**
      * Creates all of these contributions or none. `not-allowed` can mean that one of them is there
      * already, from a request whose reply was lost.
+     * @param {object[]} entries each with its `id` and the keys that a phone writes (docs/data.md)
+     * @returns {Promise<void>}
      */
     createEntries(entries) {
       const { liteDb } = firebase();

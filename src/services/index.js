@@ -10,14 +10,26 @@ import { createQueueStorage } from './queueStorage';
 import { createServerService } from './serverService';
 import { createValueStorage } from './valueStorage';
 
+/** @typedef {typeof import('@react-native-async-storage/async-storage').default} PhoneStorage */
+
+/**
+ * @typedef {object} FirebaseClients
+ * @property {import('firebase/auth').Auth} auth
+ * @property {import('firebase/firestore').Firestore} db for listening
+ * @property {import('firebase/firestore/lite').Firestore} liteDb for writing
+ */
+
 /**
  * @param {object} parts
- * @param {() => { auth, db, liteDb }} parts.connect starts Firebase; called on first use, so that
- *   the first screen is drawn from the phone without waiting for it
+ * @param {() => FirebaseClients} parts.connect starts Firebase; called on first use, so that the
+ *   first screen is drawn from the phone without waiting for it
  * @param {Function} parts.fetch
  * @param {string} parts.functionsUrl where the callables are
- * @param {object} parts.storage AsyncStorage
+ * @param {PhoneStorage} parts.storage
  * @param {object} parts.device the adapters in ./device, or stand-ins for them
+ * @param {(error: unknown) => void} parts.reportError
+ * @returns {{ auth, server, database, copies, queue, values, printer, reportError }} with each of
+ *   the device's adapters, and any part that is not named here as it was given
  */
 export function createServices(parts) {
   const { connect, fetch, functionsUrl, storage, device, reportError, ...others } = parts;
@@ -29,7 +41,10 @@ export function createServices(parts) {
   return {
     ...others,
     ...device,
-    /** A Refusal is an answer, not a fault. One that a fault caused is reported once for each kind. */
+    /**
+     * A Refusal is an answer, not a fault. One that a fault caused is reported once for each kind.
+     * @param {unknown} error
+     */
     reportError(error) {
       if (!(error instanceof Refusal)) reportError(error);
       else if (error.cause && !reported.has(error.cause.code)) {

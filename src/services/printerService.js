@@ -13,8 +13,10 @@ const BUILT_IN_NAME = 'InnerPrinter';
 const notFound = () => new Refusal('printer-not-found');
 
 /**
- * `list` and `print` refuse with `printer-permission`, `printer-bluetooth-off` or `printer-not-found`.
+ * `list` and `print` refuse with `printer-permission`, `printer-bluetooth-off` or
+ * `printer-not-found`.
  * @param {object} bluetooth the device adapter
+ * @returns {{ supported: boolean, list, print }}
  */
 export function createPrinterService(bluetooth) {
   const inTurn = pLimit(1);
@@ -24,7 +26,10 @@ export function createPrinterService(bluetooth) {
       throw notFound();
     });
 
-  /** The paired devices, a terminal's own printer first. */
+  /**
+   * The paired devices, a terminal's own printer first.
+   * @returns {Promise<{ address: string, name: string, builtIn: boolean }[]>}
+   */
   async function list() {
     if (!bluetooth.supported) return [];
     // No time-out here: the user may take a while over the question.
@@ -45,7 +50,12 @@ export function createPrinterService(bluetooth) {
     );
   }
 
-  /** Prints ESC/POS bytes once every earlier print has ended. */
+  /**
+   * Prints ESC/POS bytes once every earlier print has ended.
+   * @param {string} address
+   * @param {Uint8Array} bytes
+   * @returns {Promise<void>}
+   */
   const print = (address, bytes) => inTurn(() => printNow(address, bytes));
 
   return { supported: bluetooth.supported, list, print };

@@ -1,4 +1,12 @@
-// Everything that the app listens to in Firestore. A book's records come through the server instead.
+// Everything that the app listens to in Firestore. A book's records come through the server.
+
+/**
+ * @typedef {object} LiveQuery
+ * @property {string} path a collection's, or with no `where` a single document's
+ * @property {[field: string, operator: string, value: any][]} [where]
+ * @property {[field: string, direction: 'asc' | 'desc']} [orderBy]
+ * @property {number} [limit] needed with `orderBy`, and ignored without it
+ */
 
 const INBOX_LENGTH = 200;
 
@@ -7,7 +15,10 @@ const noticesTo = (uid, ...more) => ({
   where: [['userId', '==', uid], ...more],
 });
 
-/** Each takes `{ uid, eventId }`. One with no `where` is a single document. */
+/**
+ * `news` takes the `eventId`, and the others the `uid`.
+ * @type {Object<string, (ids: { uid?: string, eventId?: string }) => LiveQuery>}
+ */
 export const QUERIES = {
   profile: ({ uid }) => ({ path: `users/${uid}` }),
   events: ({ uid }) => ({ path: 'events', where: [['memberIds', 'array-contains', uid]] }),

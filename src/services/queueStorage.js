@@ -24,15 +24,21 @@ function remnantOf(text, field) {
 
 const REMNANTS = ['type', 'eventId', 'eventName', 'contributorName', 'amountPesewas'];
 
-/** @param {() => Promise} makeRoom frees storage that only holds copies of the server's data */
+/**
+ * @param {PhoneStorage} storage
+ * @param {() => Promise} makeRoom frees storage that only holds copies of the server's data
+ * @returns {{ load, save, clear, remove }}
+ */
 export function createQueueStorage(storage, makeRoom) {
   const keysOf = async (uid) =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(prefixOf(uid)));
 
   return {
     /**
-     * @returns {Promise<{ items: object[], unreadable: object[] }>} a user's items, oldest first. One
-     *   that is damaged is left as it is, and given as its `id` with whatever else can be made out.
+     * A user's items, oldest first. One that is damaged is left as it is, and given as its `id`
+     * with whichever of REMNANTS can be made out.
+     * @param {string} uid
+     * @returns {Promise<{ items: QueueItem[], unreadable: { id: string }[] }>}
      */
     async load(uid) {
       const keys = await keysOf(uid);
@@ -50,7 +56,11 @@ export function createQueueStorage(storage, makeRoom) {
       return { items: items.sort((a, b) => a.seq - b.seq), unreadable };
     },
 
-    /** Takes an item or a list of them. Refuses with `storage-full` if they could not be written. */
+    /**
+     * Refuses with `storage-full` if they could not be written.
+     * @param {string} uid
+     * @param {QueueItem | QueueItem[]} items
+     */
     async save(uid, items) {
       const pairs = [items]
         .flat()
@@ -66,11 +76,13 @@ export function createQueueStorage(storage, makeRoom) {
       }
     },
 
+    /** @param {string} uid */
     async clear(uid) {
       const keys = await keysOf(uid);
       if (keys.length) await storage.multiRemove(keys);
     },
 
+    /** @param {string} uid @param {string[]} ids @returns {Promise<void>} */
     remove: (uid, ids) => storage.multiRemove(ids.map((id) => prefixOf(uid) + id)),
   };
 }

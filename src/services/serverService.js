@@ -1,6 +1,6 @@
 // Calls Nkae's Cloud Functions by the callable protocol (firebase.google.com/docs/functions/
-// callable-reference). The SDK's own client cannot abort a call, and gives a lost link and a fault of
-// the server the same code.
+// callable-reference). The SDK's own client cannot abort a call, and gives a lost link and a fault
+// of the server the same code.
 
 import { OWN_CALLABLES } from '../../functions/domain/actions';
 import { FORMATS } from '../../functions/domain/formats';
@@ -10,13 +10,20 @@ import { TIMEOUT_MS, serverFault } from './requests';
 // These work through a whole book.
 const LONG_WAITS = { deleteAccount: 300_000, sendThanks: 120_000 };
 
-/** The result of one action in a list, or its failure thrown as a Refusal. */
+/**
+ * The result of one action in a list, or its failure thrown as a Refusal.
+ * @param {ActionOutcome} outcome
+ * @returns {any}
+ */
 export function resultOf({ result, refusal }) {
   if (result !== undefined) return result;
   throw refusal ? new Refusal(refusal.code, refusal.params) : new Refusal('server-fault');
 }
 
-/** @param {{ auth: object, fetch: Function, functionsUrl: string }} parts */
+/**
+ * @param {{ auth: object, fetch: Function, functionsUrl: string }} parts
+ * @returns {{ call, callList }}
+ */
 export function createServerService({ auth, fetch, functionsUrl }) {
   async function post(name, data, token, timeoutMs) {
     const aborter = new AbortController();
@@ -31,7 +38,7 @@ export function createServerService({ auth, fetch, functionsUrl }) {
         body: JSON.stringify({ data }),
         signal: aborter.signal,
       });
-      // A network that wants a top-up answers with its own page, which is no JSON and no fault of ours.
+      // A network that wants a top-up answers with its own page: not JSON, and no fault of ours.
       if (response.ok) return await response.json();
       const body = await response.json().catch(() => null);
       return { error: { ...body?.error, http: response.status } };
@@ -62,14 +69,20 @@ export function createServerService({ auth, fetch, functionsUrl }) {
   /**
    * @param {{ name: string, data: object, madeAt?: number }[]} actions
    * @param {?string} uid the user to call as, if one is signed in
-   * @returns {Promise<{ now: number, outcomes: object[] }>} the server's time, and each one's outcome
+   * @returns {Promise<{ now: number, outcomes: ActionOutcome[] }>} `now` is the server's time
    */
   function callList(actions, uid) {
     const timeoutMs = LONG_WAITS[actions[0].name];
     return invoke('act', { format: FORMATS.database, actions }, uid, timeoutMs);
   }
 
-  /** One action's result. */
+  /**
+   * One action's result, or its failure thrown as a Refusal.
+   * @param {string} name a key of ACTIONS
+   * @param {object} [data]
+   * @param {?string} [uid] the user to call as, if one is signed in
+   * @returns {Promise<any>}
+   */
   async function call(name, data, uid) {
     if (OWN_CALLABLES.includes(name)) return invoke(name, data);
     return resultOf((await callList([{ name, data }], uid)).outcomes[0]);

@@ -7,9 +7,21 @@ const { changeBookFor } = require('./change');
 const { followChanges } = require('./consequences');
 const { COLLECTIONS } = require('./parts');
 
+/**
+ * @param {Context} ctx
+ * @param {string} eventId
+ * @param {string} requestId
+ * @returns {DocRef} a document that exists once the request has been carried out
+ */
 const requestRef = (ctx, eventId, requestId) => ref(ctx, 'events', eventId, 'requests', requestId);
 
-/** Whether a request has been carried out, though its reply may never have arrived. */
+/**
+ * Whether a request has been carried out, though its reply may never have arrived.
+ * @param {Context} ctx
+ * @param {string} eventId
+ * @param {?string} [requestId]
+ * @returns {Promise<boolean>}
+ */
 const wasDone = async (ctx, eventId, requestId) =>
   Boolean(requestId && (await read(requestRef(ctx, eventId, requestId))));
 
@@ -23,7 +35,13 @@ async function isFirstSending(ctx, book, requestId) {
 
 const UNSETTLED = new Error('An action concerns an entry that could not be settled.');
 
-/** Runs `decide(book)`. An action can outrun the trigger, so its entries are settled first. */
+/**
+ * Runs `decide(book)`. An action can outrun the trigger, so its entries are settled first.
+ * @param {Context} ctx
+ * @param {ActionRequest} request its entries are `data.ids`, or else `data.contributionId`
+ * @param {(book: OpenBook) => any} decide
+ * @returns {Promise<void>}
+ */
 function changeSettled(ctx, request, decide) {
   const { eventId, contributionId, ids = contributionId ? [contributionId] : [] } = request.data;
   const attempt = () =>
@@ -45,6 +63,7 @@ async function loadConcerns(book, concerns) {
   }
 }
 
+/** @type {Handler} */
 function applyEffect(ctx, request) {
   const { action, uid, data, requestId, timeMade } = request;
   return changeSettled(ctx, request, async (book) => {

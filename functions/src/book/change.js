@@ -14,10 +14,28 @@ const { inBook } = require('./open');
 const { eventRef, numberedRef, recordRef, writeLedger } = require('./parts');
 const { phoneRowOf } = require('./views');
 
+/**
+ * A draft of the book, with what only the server needs. `get` finds only records that have been
+ * loaded or put. Its writes wait until all reading is done.
+ * @typedef {Draft & HeldBook & BookAccess} OpenBook
+ */
+
+/**
+ * @typedef {object} BookAccess
+ * @property {(part: string, ids: string[]) => Promise<void>} load
+ * @property {(entries: Entry[]) => Promise<void>} loadTwins
+ * @property {(receiptSeq: number) => Promise<void>} loadNumbered lets `get` find it by that place
+ * @property {(target: DocRef, fields: object, options?: { merge: boolean }) => void} set
+ * @property {(target: DocRef, fields: object) => void} update
+ * @property {(target: DocRef) => void} delete
+ * @property {(() => void)[]} writes what those three have put off
+ * @property {Set<string>} elsewhere
+ */
+
 // Firestore takes this many values in one query.
 const KEYS_AT_ONCE = 30;
 
-/** Asked outside the transaction, where it locks nothing: holding the ledger keeps the answer true. */
+/** Asked outside the transaction, so it locks nothing. Holding the ledger keeps it true. */
 async function idsHolding(ctx, eventId, keys) {
   const queries = inParts(keys, KEYS_AT_ONCE).map((some) =>
     matching(ctx, 'contributions', { eventId }).where('searchTerms', 'array-contains-any', some),
@@ -26,7 +44,7 @@ async function idsHolding(ctx, eventId, keys) {
   return [...new Set(found.map(({ id }) => id))];
 }
 
-/** A draft of the book, with what only the server needs. Its writes wait until all reading is done. */
+/** @param {Context} ctx @param {HeldBook} held @returns {OpenBook} */
 function openDraft(ctx, { tx, event, ledger }) {
   const loaded = new Map();
   const elsewhere = new Set();
@@ -52,8 +70,8 @@ function openDraft(ctx, { tx, event, ledger }) {
     elsewhere,
 
     /**
-     * Reads records so that `get` finds them. An entry brings its gift's other versions with it, and
-     * an expense its payments.
+     * Reads records so that `get` finds them. An entry brings its gift's other versions with it,
+     * and an expense its payments.
      */
     async load(part, ids) {
       const wanted = [...new Set(ids)].filter((id) => !loaded.has(`${part}/${id}`));
@@ -137,7 +155,11 @@ async function save(ctx, book) {
 
 /**
  * Runs `decide(book)` and saves what it changed. `book.event` is null if the event is gone.
- * @returns what `decide` returned
+ * @template T
+ * @param {Context} ctx
+ * @param {string} eventId
+ * @param {(book: OpenBook) => T | Promise<T>} decide runs again if the transaction is retried
+ * @returns {Promise<T>}
  */
 const changeBook = (ctx, eventId, decide) =>
   inTurn(ctx, `book ${eventId}`, () =>
@@ -149,7 +171,14 @@ const changeBook = (ctx, eventId, decide) =>
     }),
   );
 
-/** `changeBook` for a caller, whose role is checked again now that the transaction holds it still. */
+/**
+ * `changeBook` for a caller, whose right to act is checked again inside the transaction.
+ * @template T
+ * @param {Context} ctx
+ * @param {ActionRequest} request the event is its `data.eventId`
+ * @param {(book: OpenBook) => T | Promise<T>} decide
+ * @returns {Promise<T>}
+ */
 const changeBookFor = (ctx, { data, ensureAllowed }, decide) =>
   changeBook(ctx, data.eventId, (book) => {
     ensureAllowed(book.event);

@@ -1,5 +1,5 @@
-// What follows on the server from an effect: inbox items and text messages. It goes by what changed,
-// so it does not matter which action changed it.
+// What follows on the server from an effect: inbox items and text messages. It goes by what
+// changed, so it does not matter which action changed it.
 
 const { canHandle } = require('../../domain/roles');
 const { notices } = require('../inbox/notices');
@@ -56,7 +56,11 @@ function followMove(ctx, book, change) {
   }
 }
 
-/** To be called once, after all of a transaction's effects. */
+/**
+ * To be called once, after all of a transaction's effects.
+ * @param {Context} ctx
+ * @param {OpenBook} book
+ */
 async function followChanges(ctx, book) {
   const entries = book.changesTo('entries');
   const voids = entries

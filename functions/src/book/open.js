@@ -4,7 +4,12 @@ const { read, readEach, transact } = require('../common/store');
 const { isOutdated, migrateEvent } = require('../migrations');
 const { eventRef, ledgerRef } = require('./parts');
 
-/** The event, or null if it is gone. */
+/**
+ * An event as a transaction read it. `event` and `ledger` are null if the event is gone.
+ * @typedef {{ tx: Transaction, event: ?Event, ledger: ?Ledger }} HeldBook
+ */
+
+/** @param {Context} ctx @param {string} eventId @returns {Promise<?Event>} null if it is gone */
 async function readEvent(ctx, eventId) {
   const event = await read(eventRef(ctx, eventId));
   if (!isOutdated(event)) return event;
@@ -14,7 +19,15 @@ async function readEvent(ctx, eventId) {
 
 const OUTDATED = Symbol('outdated');
 
-/** Runs `work({ tx, event, ledger })` in a transaction. Both are null if the event is gone. */
+/**
+ * Runs `work` in a transaction that has read the event and its ledger.
+ * @template T
+ * @param {Context} ctx
+ * @param {string} eventId
+ * @param {(held: HeldBook) => T | Promise<T>} work
+ * @param {{ readOnly?: boolean }} [options]
+ * @returns {Promise<T>}
+ */
 async function inBook(ctx, eventId, work, options) {
   const refs = [eventRef(ctx, eventId), ledgerRef(ctx, eventId)];
   const open = async (tx) => {

@@ -73,7 +73,10 @@ function packedTotals({ event, ledger }, uid) {
   return { ...totals, ...lists, nextSeq: ledger.nextSeq };
 }
 
-/** See "Reading a book" in docs/data.md. All of an answer is from one moment. */
+/**
+ * All of an answer is from one moment.
+ * @type {Handler} resolves to a page, as in "Reading a book" in docs/data.md
+ */
 function readBook(ctx, { uid, data, ensureAllowed }) {
   async function answer(book) {
     const { event, ledger } = book;

@@ -9,6 +9,9 @@ const EVERY_RECORD = [{}];
 /**
  * For each part, the filters of the queries that together find a reader's records. A former member
  * keeps sight of what they recorded and of the moves that name them.
+ * @param {Event} event
+ * @param {string} uid
+ * @returns {Object<string, Object<string, string>[]>} `[]` finds none of a part, and `[{}]` all
  */
 function scopesOf(event, uid) {
   if (can(event, uid, 'readAll')) {
@@ -31,7 +34,11 @@ const SERVER_ONLY = new Set(
    claimedAt giverId phoneRow`.split(/\s+/),
 );
 
-/** A record without the fields that only the server uses. */
+/**
+ * A record without the fields that only the server uses.
+ * @param {object} record
+ * @returns {object}
+ */
 function forPhone(record) {
   const row = {};
   for (const field in record) if (!SERVER_ONLY.has(field)) row[field] = record[field];
@@ -39,13 +46,19 @@ function forPhone(record) {
 }
 
 /**
- * Each record also stores that as one string, `phoneRow`. A page reads only that field, which takes
- * a quarter of the time of decoding them all.
+ * `forPhone` as JSON, which each record stores as `phoneRow`. A page reads only that field, which
+ * takes a quarter of the time of decoding them all.
+ * @param {object} record
+ * @returns {string}
  */
 const phoneRowOf = (record) => JSON.stringify(forPhone(record));
 
 /**
  * A record as a reader may have it.
+ * @param {Event} event
+ * @param {string} uid
+ * @param {string} part
+ * @param {object} record
  * @returns {?[part: string, row: object]} null if they may have none of it
  */
 function viewOf(event, uid, part, record) {
@@ -64,7 +77,8 @@ function viewOf(event, uid, part, record) {
     return ['announcements', { id, revision, ...pledgeAnnouncementOf(record) }];
   }
   if (part !== 'entries' || !record.receiptSeq) return null;
-  // Not the entry's own id, which opens its Verify page. A row with nothing more withdraws the gift.
+  // Not the entry's own id, which opens its Verify page. A row with nothing more withdraws the
+  // gift.
   const row = { id: String(record.receiptSeq), revision: record.revision };
   return ['announcements', { ...row, ...announcementOf(record) }];
 }

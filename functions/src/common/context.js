@@ -5,10 +5,27 @@ const { getFirestore } = require('firebase-admin/firestore');
 const logger = require('firebase-functions/logger');
 const { fault } = require('./logs');
 
+/**
+ * @typedef {object} Context
+ * @property {import('firebase-admin/firestore').Firestore} db
+ * @property {import('firebase-admin/auth').Auth} auth
+ * @property {Gateway} gateway
+ * @property {ServerSettings} settings
+ * @property {(entry: LogEntry) => void} log
+ * @property {(error: unknown) => void} reportError tells the operator of a fault
+ * @property {() => number} now in milliseconds
+ * @property {Map<string, Promise<void>>} drains
+ * @property {Map<string, { run: Function, waiting: number }>} turns
+ */
+
 /** No handler runs for longer. */
 const TIMEOUT_SECONDS = 300;
 
-/** `log(entry)` takes an entry from logs.js, and `reportError(error)` tells the operator of a fault. */
+/**
+ * @param {{ app: import('firebase-admin/app').App, gateway: Gateway, settings: ServerSettings,
+ *   log?: Context['log'], reportError?: Context['reportError'], now?: () => number }} parts
+ * @returns {Context}
+ */
 function createContext({
   app,
   gateway,

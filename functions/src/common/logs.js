@@ -1,4 +1,6 @@
-// Entries for the operator's log. They hold fixed words and places in the code, and nothing of a user's.
+// Entries for the operator's log: fixed words and places in the code, and nothing of a user's.
+
+/** @typedef {{ severity: 'WARNING' | 'ERROR', kind: string, message: string }} LogEntry */
 
 // Cloud Error Reporting picks up an entry of this type, with or without a stack.
 const REPORTED = {
@@ -33,15 +35,17 @@ function entryOf(kind, cause, more) {
 /**
  * @param {string} error the gateway's, such as `no-funds`
  * @param {string} purpose what the message was for, such as `receipt` or `signIn`
+ * @returns {LogEntry}
  */
 const smsFailed = (error, purpose) => entryOf('sms-failed', error, { purpose });
 
-/** @param {string} cap its name in the settings, such as `smsPerOwner` */
+/** @param {string} cap its name in the settings, such as `smsPerOwner` @returns {LogEntry} */
 const capFull = (cap) => entryOf('cap-full', cap);
 
 /**
  * An unforeseen error. Its message may quote a name or a number, so its code stands in for it.
  * @param {unknown} error
+ * @returns {LogEntry}
  */
 function fault(error) {
   const { name, code, message, stack } = error ?? {};

@@ -4,8 +4,11 @@ const { giftTime } = require('../../domain/clock');
 const { readSentGift } = require('../../domain/giftFields');
 
 /**
+ * @param {Context} ctx
+ * @param {Event} event
  * @param {object} sent the document, which may hold anything
- * @returns {{ fields: object, malformed: boolean }} `fields` are safe to store and show either way
+ * @returns {{ fields: Gift & { givenAt: number, timeSource: ?string }, malformed: boolean }}
+ *   `fields` are safe to store and show either way
  */
 function readArrival(ctx, event, sent) {
   const { values, malformed } = readSentGift(sent);

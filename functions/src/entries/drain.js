@@ -37,13 +37,22 @@ function joinDrain(ctx, eventId, gatherMs) {
   return ctx.drains.get(eventId);
 }
 
-/** Settles all that had arrived before this call. A drain already ending may have missed some. */
+/**
+ * Settles all that had arrived before this call. A drain that is under way may have missed some, so
+ * this waits for it and then runs another.
+ * @param {Context} ctx
+ * @param {string} eventId
+ */
 async function drain(ctx, eventId) {
   await Promise.allSettled([ctx.drains.get(eventId)]);
   await joinDrain(ctx, eventId, 0);
 }
 
-/** The trigger on a new entry. It returns only once that entry has been tried. */
+/**
+ * The trigger on a new entry. It returns only once that entry has been tried.
+ * @param {Context} ctx
+ * @param {string} id
+ */
 async function numberContribution(ctx, id) {
   const target = recordRef(ctx, 'entries', id);
   const entry = await read(target);
@@ -56,9 +65,16 @@ async function numberContribution(ctx, id) {
   await settle(ctx, entry.eventId, [id]);
 }
 
+/** @type {Handler} */
 const drainEvent = (ctx, { data }) => drain(ctx, data.eventId);
 
-/** `changeBookFor`, after numbering what has arrived, so that closing or removal makes no conflict of it. */
+/**
+ * Settles the entries that have arrived and then runs `changeBookFor`, so that closing the event or
+ * removing a member does not turn them into conflicts.
+ * @param {Context} ctx
+ * @param {ActionRequest} request
+ * @param {(book: OpenBook) => any} decide
+ */
 async function changeDrained(ctx, request, decide) {
   await drainEvent(ctx, request);
   await changeBookFor(ctx, request, decide);

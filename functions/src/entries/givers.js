@@ -1,4 +1,4 @@
-// One server-only counter per name and per phone. They keep the contributor count right through voids.
+// A server-only counter per name and per phone keeps the contributor count right through voids.
 
 const { giverTallies, isContributor } = require('../../domain/totals');
 const { shortDigest } = require('../common/secrets');
@@ -18,7 +18,13 @@ function movesOf(changes) {
   return [...moves.values()];
 }
 
-/** Moves the counters for these changes, and returns how far the contributor count moves. */
+/**
+ * Moves the counters for these changes, and returns how far the contributor count moves.
+ * @param {Context} ctx
+ * @param {OpenBook} book
+ * @param {{ before: Entry, after: Entry }[]} changes
+ * @returns {Promise<number>}
+ */
 async function moveGivers(ctx, book, changes) {
   const moves = movesOf(changes);
   const refs = moves.map(({ key }) =>

@@ -1,4 +1,4 @@
-// Takes a part of a list of gifts. It writes them as a phone would, and they are settled as any others.
+// Writes a part of a list of gifts as a phone would. They are then settled like any others.
 
 const { withTimestamps } = require('../../domain/documents');
 const { FORMATS } = require('../../domain/formats');
@@ -9,6 +9,7 @@ const { recordRef } = require('../book/parts');
 const { readEach, serverTime, transact } = require('../common/store');
 const { drain } = require('./drain');
 
+/** @type {Handler} */
 async function importGifts(ctx, { uid, event, data, requestId, timeMade }) {
   const gifts = [...new Map(unpack(data.gifts).map((gift) => [gift.id, gift])).values()];
   const refs = gifts.map(({ id }) => recordRef(ctx, 'entries', id));

@@ -29,7 +29,11 @@ function giveNumber(ctx, book, entry) {
   }
 }
 
-/** Numbers each entry that an effect has let into the books, and gives a new pledge its place. */
+/**
+ * Numbers each entry that an effect has let into the books, and gives a new pledge its place.
+ * @param {Context} ctx
+ * @param {OpenBook} book
+ */
 function giveNumbers(ctx, book) {
   for (const { before, after } of book.changesTo('pledges')) {
     if (!before) book.put('pledges', after.id, { beforeSeq: book.ledger.nextSeq });

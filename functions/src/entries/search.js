@@ -29,7 +29,7 @@ async function candidatesIn(ctx, event, uid, terms) {
 
 /**
  * Gives every match, or refuses: some of a person's gifts must not pass for all of them.
- * @returns {{ entries: any[][] }} packed, each with its `eventId`
+ * @type {Handler} resolves to `{ entries: any[][] }`, packed, each with its `eventId`
  */
 async function searchEvents(ctx, { uid, data: { query, eventIds } }) {
   const terms = termsToAsk(query);

@@ -1,5 +1,5 @@
-// The index that finds entries by their words, numbers and sources. For a search it only narrows them
-// down; domain/search.js then decides which match.
+// The index that finds entries by their words, numbers and sources. For a search it only narrows
+// them down; domain/search.js then decides which match.
 
 const { readProvisionalNumber, readReceiptNumber } = require('../../domain/receiptNumbers');
 const { keysOf, readQuery } = require('../../domain/search');
@@ -18,7 +18,7 @@ const nearKeys = (word) => nearKeysOf(spellingOf(cut(word)));
 /** Each word run together with the next, for Osei Tutu and Oseitutu. */
 const pairsOf = (words) => words.slice(1).map((word, at) => cut(words[at] + word));
 
-/** @returns {string[]} what is stored with an entry as `searchTerms` */
+/** @param {Entry} entry @returns {string[]} what is stored with an entry as `searchTerms` */
 function searchTermsOf(entry) {
   const { names, text } = keysOf(entry);
   const words = names.map(({ word }) => word);
@@ -33,7 +33,12 @@ function searchTermsOf(entry) {
   return [...new Set(terms.filter(Boolean))];
 }
 
-/** Terms of which every entry that has the query's whole words or whole number has one. */
+/**
+ * The terms to look for in `searchTerms`. An entry that has the query's whole words, or its whole
+ * number, holds at least one of them.
+ * @param {string} query as typed
+ * @returns {string[]}
+ */
 function termsToAsk(query) {
   const { typed, needed, figures } = readQuery(query);
   const [longest] = [...needed].sort((a, b) => b.length - a.length);

@@ -11,6 +11,7 @@ const { readArrival } = require('./arrival');
 const { giveNumbers } = require('./numbering');
 const { searchTermsOf } = require('./searchTerms');
 
+/** @param {?Entry} entry @returns {boolean} */
 const isPending = (entry) => entry?.status === 'pending_sync';
 
 const onArrival = (ctx) => ({ syncedAt: ctx.now(), reprintCount: 0, smsIds: [] });
@@ -68,6 +69,9 @@ const changePending = (ctx, eventId, ids, change) =>
 /**
  * A batch that fails is halved until the entry at fault stands alone. That one becomes a conflict
  * or, if even that fails, stays pending. Only an outage of the database rejects.
+ * @param {Context} ctx
+ * @param {string} eventId
+ * @param {string[]} ids in the order in which to number them
  */
 async function settle(ctx, eventId, ids) {
   const unlessOutage = (error) => {

@@ -28,7 +28,11 @@ async function recentAfter(ctx, { event, ledger }, changes) {
 // Of a settled entry's fields that can change, these are the ones that the summary depends on.
 const SUMMED = ['status', 'voidRequest', 'announce', 'collectorId'];
 
-/** Changes `book.ledger` in place. A mark or a reprint leaves it alone, and so sends nobody totals. */
+/**
+ * Changes `book.ledger` in place. A mark or a reprint leaves it alone, so no totals are resent.
+ * @param {Context} ctx
+ * @param {OpenBook} book
+ */
 async function updateSummary(ctx, book) {
   const { ledger } = book;
   const { summary } = ledger;

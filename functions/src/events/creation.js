@@ -55,6 +55,7 @@ async function copyKeepers(ctx, fromId, eventId) {
   });
 }
 
+/** @type {Handler} resolves to `{ event: Event }` */
 async function createEvent(ctx, { uid, data: { id, copyOf, ...details } }) {
   // Derived, so that nobody can choose the id of a deleted event and receive its late entries.
   const eventId = sign(ctx, 'event', `${uid}:${id}`).toString('hex').slice(0, 24);

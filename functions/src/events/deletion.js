@@ -7,7 +7,12 @@ const { countOf, deleteAll, matching, writeEach } = require('../common/store');
 const { notices } = require('../inbox/notices');
 const { post } = require('../inbox/post');
 
-/** Removes all that is left of an event whose document is gone, but for one user's membership. */
+/**
+ * Removes all that is left of an event whose document is gone, but for one user's membership.
+ * @param {Context} ctx
+ * @param {string} eventId
+ * @param {string} keptUserId
+ */
 async function purgeEvent(ctx, eventId, keptUserId) {
   await writeEach(ctx, matching(ctx, 'memberships', { eventId }), (batch, each) => {
     if (each.id !== `${eventId}_${keptUserId}`) batch.delete(each);
@@ -21,8 +26,9 @@ async function purgeEvent(ctx, eventId, keptUserId) {
 }
 
 /**
- * Only the owner may, and only while the event has no record of any kind. It is one transaction,
- * since nobody could ask again for the rest of an event that is gone.
+ * Only the owner may, and only while the event has no record but its plan. It is one transaction,
+ * since a deletion that was cut short could not be asked for again once the event is gone.
+ * @type {Handler}
  */
 const deleteEvent = (ctx, request) =>
   changeBookFor(ctx, request, async (book) => {

@@ -6,7 +6,10 @@ const { notices } = require('../inbox/notices');
 const { post, renameInInboxes, withdraw } = require('../inbox/post');
 const { prefixFor } = require('./prefix');
 
-/** Saves only the details that the form `changed`, so that it undoes nobody else's. */
+/**
+ * Saves only the details that the form `changed`, so that it undoes nobody else's.
+ * @type {Handler}
+ */
 async function updateEvent(ctx, request) {
   const { eventId, changed, ...details } = request.data;
   const changes = Object.entries(details).filter(([name]) => !changed || changed.includes(name));
@@ -21,12 +24,20 @@ async function updateEvent(ctx, request) {
   await renameInInboxes(ctx, eventId);
 }
 
-/** Saves a form's values on the event. */
+/**
+ * Saves a form's values on the event.
+ * @type {Handler}
+ */
 function saveSetting(ctx, request) {
   const { eventId, ...values } = request.data;
   return changeBookFor(ctx, request, (book) => book.changeEvent(values));
 }
 
+/**
+ * @param {'active' | 'closed'} status
+ * @param {typeof post} tell posts or withdraws the notice that the event is closed
+ * @returns {Handler}
+ */
 const setStatus = (status, tell) => (ctx, request) =>
   changeDrained(ctx, request, (book) => {
     const { event } = book;

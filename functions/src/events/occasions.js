@@ -10,7 +10,14 @@ const { eventRef } = require('../book/parts');
 const { eventsOf, read, readAll } = require('../common/store');
 const { newMember } = require('../team/roster');
 
-/** Puts an event in a group, or else makes sure that it has one. Returns the group's id. */
+/**
+ * Puts an event in the `wanted` group, or else makes sure that it has one.
+ * @param {Context} ctx
+ * @param {string} uid must be one of its organisers
+ * @param {string} eventId
+ * @param {string} [wanted]
+ * @returns {Promise<string>} the group's id
+ */
 const groupEvent = (ctx, uid, eventId, wanted) =>
   changeBook(ctx, eventId, (book) => {
     ensureAllowed(book.event, uid, 'manageEvent');
@@ -20,8 +27,9 @@ const groupEvent = (ctx, uid, eventId, wanted) =>
   });
 
 /**
- * Each event brings the occasions that it has already, as far as the caller organises them. The group
- * that stays is the same whichever event asks, so two who join them at once agree.
+ * Each event brings the occasions that it has already, as far as the caller organises them. The
+ * group that stays is the same whichever event asks, so two who join them at once agree.
+ * @type {Handler}
  */
 async function joinOccasion(ctx, { uid, event, data: { otherId } }) {
   const other = await readEvent(ctx, otherId);
@@ -37,11 +45,16 @@ async function joinOccasion(ctx, { uid, event, data: { otherId } }) {
   }
 }
 
+/** @type {Handler} */
 const leaveOccasions = (ctx, request) =>
   changeBookFor(ctx, request, (book) => book.changeEvent({ groupId: null }));
 
 /**
  * What a new occasion takes from an earlier one.
+ * @param {Context} ctx
+ * @param {Transaction} tx
+ * @param {string} uid must be one of its organisers
+ * @param {string} eventId the earlier one's
  * @returns {Promise<{ settings: object, team: { userId, phone, member }[] }>} the team lacks the
  *   caller, and anyone who can join no more events
  */

@@ -12,7 +12,11 @@ const FILLER = new Set(
    nana opanin obaapanin`.split(/\s+/),
 );
 
-/** The words of an event's or an honoree's name that say whose it is. */
+/**
+ * The words of an event's or an honoree's name that say whose it is.
+ * @param {string} text
+ * @returns {string[]} as `searchKey` spells them
+ */
 const tellingWords = (text) =>
   searchKey(text)
     .split(' ')
@@ -30,13 +34,24 @@ function* candidates(text) {
   for (const second of ALPHABET) for (const third of ALPHABET) yield letters[0] + second + third;
 }
 
-/** `AMA` for "Funeral of Ama", or the nearest prefix that is not among `taken`. */
+/**
+ * `AMA` for "Funeral of Ama", or the nearest prefix that is not among `taken`.
+ * @param {{ honoree?: ?string, name: string }} event
+ * @param {string[]} taken
+ * @returns {string}
+ */
 function choosePrefix({ honoree, name }, taken) {
   for (const prefix of candidates(honoree ?? name)) if (!taken.includes(prefix)) return prefix;
   throw new Error('A user cannot have as many events as there are prefixes.');
 }
 
-/** A prefix for an event, unlike those of a user's other events. */
+/**
+ * A prefix for an event, unlike those of a user's other events.
+ * @param {Context} ctx
+ * @param {string} uid
+ * @param {{ id: string, honoree?: ?string, name: string }} event
+ * @returns {Promise<string>}
+ */
 async function prefixFor(ctx, uid, event) {
   const events = await readAll(eventsOf(ctx, uid).select('receiptPrefix'));
   const taken = events.filter(({ id }) => id !== event.id).map((other) => other.receiptPrefix);

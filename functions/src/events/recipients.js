@@ -17,6 +17,7 @@ async function spellingOf(ctx, event, name) {
   return name;
 }
 
+/** @type {Handler} */
 async function addRecipient(ctx, request) {
   const name = await spellingOf(ctx, request.event, request.data.name);
   return applyEffect(ctx, { ...request, data: { ...request.data, name } });

@@ -1,4 +1,4 @@
-// Puts notices in inboxes, and takes them out. A `writer` is a transaction, a batch or a book.
+// Puts notices in inboxes, and takes them out.
 
 const { activeMembersOf } = require('../../domain/event');
 const { noticeText } = require('../../domain/noticeText');
@@ -6,22 +6,44 @@ const { roleOf } = require('../../domain/roles');
 const { shortDigest } = require('../common/secrets');
 const { inPages, matching, read, readEach, ref, serverTime, transact } = require('../common/store');
 
+/** @typedef {Transaction | WriteBatch | OpenBook} Writer */
+
+/**
+ * @param {Context} ctx
+ * @param {?string} eventId null for a notice about the user's account
+ * @param {string} userId
+ * @param {NewNotice} notice
+ * @returns {DocRef}
+ */
 function noticeRef(ctx, eventId, userId, { kind, topic = '' }) {
   return ref(ctx, 'notifications', shortDigest([eventId, userId, kind, topic].join('/')));
 }
 
+/** @param {Event} event @returns {string[]} the active ones' ids */
 const organisersOf = (event) =>
   activeMembersOf(event)
     .filter(({ role }) => role === 'organiser')
     .map(({ id }) => id);
 
-/** Everyone who may read an entry, and so may be told about it. */
+/**
+ * Everyone who may read an entry, and so may be told about it.
+ * @param {Event} event
+ * @param {Entry} entry
+ * @returns {string[]} user ids, which may repeat
+ */
 const readersOf = (event, entry) => [
   ...organisersOf(event),
   entry.recordedById,
   ...(roleOf(event, entry.collectorId) ? [entry.collectorId] : []),
 ];
 
+/**
+ * @param {Context} ctx
+ * @param {Writer} writer
+ * @param {Pick<Event, 'id' | 'name' | 'roster'>} event
+ * @param {(?string)[]} userIds repeats, nulls and deleted accounts are passed over
+ * @param {NewNotice} notice
+ */
 function post(ctx, writer, event, userIds, notice) {
   const {
     kind,
@@ -52,10 +74,21 @@ function post(ctx, writer, event, userIds, notice) {
 
 const NO_EVENT = { id: null, name: null, roster: {} };
 
-/** Posts a notice about the user's own account. */
+/**
+ * Posts a notice about the user's own account.
+ * @param {Context} ctx
+ * @param {Writer} writer
+ * @param {string} userId
+ * @param {NewNotice} notice
+ */
 const postToUser = (ctx, writer, userId, notice) => post(ctx, writer, NO_EVENT, [userId], notice);
 
-/** Gives an event's inbox items its present name, and starts over if that changes meanwhile. */
+/**
+ * Gives an event's inbox items its present name, and starts over if that changes meanwhile.
+ * @param {Context} ctx
+ * @param {string} eventId
+ * @param {string} [nameGiven] the name that its last round gave; callers leave it out
+ */
 async function renameInInboxes(ctx, eventId, nameGiven) {
   const eventName = (await read(ref(ctx, 'events', eventId)))?.name;
   if (!eventName || eventName === nameGiven) return;
@@ -63,7 +96,12 @@ async function renameInInboxes(ctx, eventId, nameGiven) {
   await renameInInboxes(ctx, eventId, eventName);
 }
 
-/** Takes a deleted user's name or number out of other people's inboxes. */
+/**
+ * Takes a deleted user's name or number out of other people's inboxes.
+ * @param {Context} ctx
+ * @param {string} personId
+ * @returns {Promise<void>}
+ */
 const forgetInInboxes = (ctx, personId) =>
   changeEach(ctx, { personId }, ({ message, values: named }) => {
     const values = { ...named, person: null };
@@ -81,12 +119,22 @@ const changeEach = (ctx, match, fieldsOf) =>
     }),
   );
 
-/** Removes a question that has been answered. */
+/**
+ * Removes a notice that no longer applies, such as an invitation that has been answered.
+ * @param {Context} ctx
+ * @param {Writer} writer
+ * @param {Event} event
+ * @param {string[]} userIds
+ * @param {NewNotice} notice only its kind and topic matter
+ */
 function withdraw(ctx, writer, event, userIds, notice) {
   for (const userId of userIds) writer.delete(noticeRef(ctx, event.id, userId, notice));
 }
 
-/** An item may have been withdrawn since it was read, and that is no failure. */
+/**
+ * An item may have been withdrawn since it was read, and that is no failure.
+ * @type {Handler}
+ */
 const markRead = (ctx, { uid, data }) =>
   transact(ctx, async (tx) => {
     const refs = data.ids.map((id) => ref(ctx, 'notifications', id));

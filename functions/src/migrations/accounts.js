@@ -2,7 +2,13 @@
 
 const { read, ref } = require('../common/store');
 
-/** In format 1 all of an account's phones shared one sign-in, its `generation`. */
+/**
+ * In format 1 all of an account's phones shared one sign-in, its `generation`.
+ * @param {Context} ctx
+ * @param {?StoredDoc} stored
+ * @param {Transaction} [tx]
+ * @returns {Promise<?UserAccount>}
+ */
 async function migrateAccount(ctx, stored, tx) {
   if (!stored?.generation) return stored;
   const { generation, ...account } = stored;

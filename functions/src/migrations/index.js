@@ -12,8 +12,10 @@ const { toFormat2 } = require('./toFormat2');
  */
 const MIGRATIONS = { 1: toFormat2 };
 
+/** @param {?{ format: number }} event @returns {boolean} false for null */
 const isOutdated = (event) => event?.format < FORMATS.database;
 
+/** @param {Context} ctx @param {string} eventId @returns {Promise<void>} */
 const migrateEvent = (ctx, eventId) =>
   inTurn(ctx, `migration ${eventId}`, async () => {
     const current = () => read(eventRef(ctx, eventId));

@@ -1,6 +1,6 @@
 // Format 1 to 2. Totals leave the event, an entry gains its time and the announcer's mark,
-// handovers and payments become moves, and every record gains a revision. No entry's status changes: a
-// gift that counts twice is left for an organiser, who is shown it.
+// handovers and payments become moves, and every record gains a revision. No entry's status
+// changes: a gift that counts twice is left for an organiser, who is shown it.
 
 const { FieldValue } = require('firebase-admin/firestore');
 const fromFormat1 = require('../../domain/accounts/fromFormat1');
@@ -75,6 +75,7 @@ async function upgradeExpenses(ctx, tx, event, refs) {
   });
 }
 
+/** @param {Context} ctx @param {StoredDoc} event in format 1 */
 async function toFormat2(ctx, event) {
   const all = (collection, fields) => matching(ctx, collection, { eventId: event.id, ...fields });
   const eachPage = (collection, work) =>

@@ -56,6 +56,7 @@ async function step(ctx, form, address) {
   return note('good', 'Deleted', 'Nkae no longer has an account for this number.');
 }
 
+/** @type {PageHandler} */
 async function deletionPage(ctx, { method, body, address }) {
   if (method !== 'POST') return page(TITLE, phoneForm(''));
   const [phone, code, confirmation] = [body.phone, body.code, body.confirmation].map(typed);

@@ -2,6 +2,8 @@
 
 const { markup } = require('../../domain/html');
 
+/** @typedef {{ status: number, html: string }} PageAnswer */
+
 const PAGE_HEADERS = {
   'Content-Type': 'text/html; charset=utf-8',
   'Content-Security-Policy':
@@ -32,15 +34,34 @@ footer{text-align:center}
 
 const SIGNS = { good: '✓', waiting: '…', bad: '✕' };
 
+/**
+ * @param {'good' | 'waiting' | 'bad'} tone
+ * @param {string} title
+ * @param {string} text
+ * @returns {Markup}
+ */
 const note = (tone, title, text) =>
   markup`<p class="note ${tone}" role="status"><b><span aria-hidden="true">${SIGNS[tone]} </span>${title}</b>${text}</p>`;
 
+/**
+ * @param {string} name
+ * @param {string} label
+ * @param {string | undefined} value
+ * @param {Markup} attributes
+ * @param {boolean} [required]
+ * @returns {Markup}
+ */
 const input = (name, label, value, attributes, required = true) =>
   markup`<label for="${name}">${label}</label><input id="${name}" name="${name}" value="${value}" ${required && 'required'} ${attributes}>`;
 
-/** A field of a query or form as short text. One that is repeated or nested counts as absent. */
+/**
+ * A field of a query or form as short text. One that is repeated or nested counts as absent.
+ * @param {unknown} value
+ * @returns {string} empty if it is absent
+ */
 const typed = (value) => (typeof value === 'string' ? value.slice(0, 64) : '');
 
+/** @param {string} title @param {Markup} body @param {number} [status] @returns {PageAnswer} */
 const page = (title, body, status = 200) => ({
   status,
   html: String(markup`<!doctype html>

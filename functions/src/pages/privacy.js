@@ -3,6 +3,7 @@
 const { markup } = require('../../domain/html');
 const { page } = require('./layout');
 
+/** @type {PageHandler} */
 const privacyPage = (ctx) =>
   page(
     'Privacy notice',

@@ -127,6 +127,7 @@ async function linkPage(ctx, id, address) {
   return found ? result(ctx, found[0]) : form({}, THROTTLED, 429);
 }
 
+/** @type {PageHandler} */
 async function verifyPage(ctx, { query, address }) {
   const id = typed(query.id).toLowerCase();
   if (UUID.test(id)) return linkPage(ctx, id, address);

@@ -9,8 +9,11 @@ const GIVE_UP_MS = 3 * DAY_MS;
 
 /**
  * The fields of a message that has just failed. Its wait doubles from a minute to an hour.
+ * @param {Context} ctx
  * @param {{ at: number, failures?: number }} log
- * @returns {{ status: 'failed', error: string, dueAt?: number, failures?: number, claimedAt?: null }}
+ * @param {string} error such as `no-funds`
+ * @returns {{ status: 'failed', error: string, dueAt?: number, failures?: number, claimedAt?: null
+ *   }}
  */
 function afterFailure(ctx, { at, failures = 0 }, error) {
   const failed = { status: 'failed', error };

@@ -1,5 +1,5 @@
-// The daily caps on messages to givers. Each owner has one counter, and the day's total is their sum,
-// so that no two families write to the same document.
+// The daily caps on messages to givers. Each owner has one counter, and the day's total is their
+// sum, so that no two families write to the same document.
 
 const { AggregateField } = require('firebase-admin/firestore');
 const { Refusal } = require('../../domain/refusal');
@@ -9,7 +9,7 @@ const { capFull } = require('../common/logs');
 const { matching, read, transact } = require('../common/store');
 const { inTurn } = require('../common/turns');
 
-/** Read without a lock, so owners who send at the same moment can each pass the total by a message. */
+/** Read without a lock, so owners who send at once can each pass the cap by a message. */
 async function sentByAll(ctx, smsDay) {
   const total = matching(ctx, 'counters', { smsDay }).aggregate({
     sum: AggregateField.sum('count'),
@@ -27,6 +27,8 @@ function fullCap(caps, own, all) {
 
 /**
  * Counts one message against an owner, or refuses it as `daily-cap`.
+ * @param {Context} ctx
+ * @param {?string} ownerId null for an event with no owner
  * @returns {Promise<() => Promise<void>>} gives it back, if the message surely was not sent
  */
 async function spendOnMessage(ctx, ownerId) {

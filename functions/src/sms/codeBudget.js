@@ -18,10 +18,12 @@ async function counterWithRoom(ctx, tx, { cap, name, code }) {
 }
 
 /**
- * The counters that one more code goes on. It is refused if any cap is full. Numbers that Nkae knows
- * share no counter with the rest.
+ * The counters that one more code goes on. It is refused if any cap is full. Numbers that Nkae
+ * knows share no counter with the rest.
+ * @param {Context} ctx
+ * @param {Transaction} tx
  * @param {{ phone: string, address: string, isKnown: boolean }} asking
- * @returns {Promise<{ target: object, expiresAt: Date }[]>}
+ * @returns {Promise<Counter[]>}
  */
 async function countersForCode(ctx, tx, { phone, address, isKnown }) {
   const group = isKnown ? 'codesOverall' : 'codesToNewNumbers';

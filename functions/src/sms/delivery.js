@@ -11,6 +11,7 @@ const { sendQueued } = require('./send');
 const recordDelivery = (ctx, log, status) =>
   recordOutcome(ctx, log, { status, error: status === 'failed' ? 'undelivered' : null });
 
+/** @type {Handler} */
 async function checkDelivery(ctx, { uid, event, data: { eventId, contributionId } }) {
   const entry = await read(recordRef(ctx, 'entries', contributionId));
   ensure(entry?.eventId === eventId && canHandle(event, uid, entry), 'not-allowed');
@@ -22,7 +23,10 @@ async function checkDelivery(ctx, { uid, event, data: { eventId, contributionId 
   }
 }
 
-/** Reports are unsigned, so the address that the operator gives the gateway carries a secret. */
+/**
+ * Reports are unsigned, so the address that the operator gives the gateway carries a secret.
+ * @type {PageHandler}
+ */
 async function receiveReport(ctx, { method, query, body }) {
   const { secret } = query;
   if (typeof secret !== 'string' || !sameSecret(secret, ctx.settings.callbackSecret)) {

@@ -24,7 +24,10 @@ async function dueByEvent(ctx, purpose) {
   return [...lists.values()];
 }
 
-/** Each event's messages go one at a time, beside those of the other events. */
+/**
+ * Each event's messages go one at a time, beside those of the other events.
+ * @param {Context} ctx
+ */
 async function sendDue(ctx) {
   const deadline = ctx.now() + RUN_MS;
   const limit = pLimit(EVENTS_AT_ONCE);

@@ -1,5 +1,5 @@
-// Queues many messages at once. They come due a minute's worth at a time, so that they do not fill the
-// function that sends everyone's receipts.
+// Queues many messages at once. They come due a minute's worth at a time, so that they do not fill
+// the function that sends everyone's receipts.
 
 const { changeBookFor } = require('../book/change');
 const { MINUTE_MS } = require('../common/counters');
@@ -20,10 +20,12 @@ function queuePage(ctx, request, messages) {
 }
 
 /**
- * A message's id holds its phone and which try it is, so none goes twice.
+ * A message's id is made from its phone, purpose, event and try, so none goes twice.
+ * @param {Context} ctx
+ * @param {ActionRequest} request
  * @param {{ to: string, tries: number, eventId: string, waitingId?: ?string }[]} people `waitingId`
  *   names a message of theirs to hurry, in place of a new one
- * @param {{ purpose: string }} fields those that all of the messages share
+ * @param {{ purpose: string, wording?: string }} fields those that all of the messages share
  */
 async function queueForEach(ctx, request, people, fields) {
   const messages = people.map(({ to, tries, waitingId, eventId }, place) => ({

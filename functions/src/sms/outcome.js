@@ -6,9 +6,12 @@ const { notices } = require('../inbox/notices');
 const { noticeRef, organisersOf, post, readersOf } = require('../inbox/post');
 
 /**
- * Moves a log on from the status and claim that it was read with. A late or repeated outcome does
- * nothing.
- * @param {{ status: string, error?: ?string, dueAt?: number }} outcome final unless it has a `dueAt`
+ * Saves an outcome only if the message still has the status and claim that it was read with, so a
+ * late or repeated one does nothing.
+ * @param {Context} ctx
+ * @param {Message} log
+ * @param {Partial<Message> & { status: string }} outcome final unless it has a `dueAt`
+ * @returns {Promise<void>}
  */
 function recordOutcome(ctx, log, outcome) {
   const { error = null, dueAt = null } = outcome;
@@ -27,7 +30,12 @@ function recordOutcome(ctx, log, outcome) {
   });
 }
 
-/** Tells each organiser once per name. */
+/**
+ * Tells each organiser once per name.
+ * @param {Context} ctx
+ * @param {Event} event
+ * @param {string} name the sender name that the gateway refused
+ */
 async function reportRefusedSender(ctx, event, name) {
   const notice = notices.senderRefused(name, ctx.settings.defaultSender);
   const organisers = organisersOf(event);

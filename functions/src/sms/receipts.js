@@ -6,7 +6,12 @@ const { isQueried } = require('../../domain/entry');
 const { isGhanaMobile } = require('../../domain/phone');
 const { mayHaveGone, queueSms } = require('./log');
 
-/** An entry lists its messages, so that a transaction can read them all without a query. */
+/**
+ * An entry lists its messages, so that a transaction can read them all without a query.
+ * @param {OpenBook} book
+ * @param {Entry[]} entries
+ * @returns {Promise<Message[]>}
+ */
 async function logsOf(book, entries) {
   const ids = entries.flatMap(({ smsIds }) => smsIds ?? []);
   await book.load('messages', ids);
@@ -29,12 +34,22 @@ function queueFor(ctx, book, { id: contributionId }, id, fields) {
   queueSms(ctx, book, id, { ...fields, contributionId, collectorId, to });
 }
 
+/**
+ * @param {Context} ctx
+ * @param {OpenBook} book
+ * @param {Entry} entry
+ * @param {string} request ends the message's id, such as `auto` or `asked-<requestId>`
+ * @param {{ reprint?: boolean, corrects?: ?string }} fields `corrects` is a receipt's number
+ */
 const queueReceipt = (ctx, book, entry, request, fields) =>
   queueFor(ctx, book, entry, receiptMessageId(entry, request), { purpose: 'receipt', ...fields });
 
 /**
  * Queues an entry's own message, once, when it is numbered and nobody doubts it. A giver who has an
  * earlier version is sent the correction even if automatic messages are off.
+ * @param {Context} ctx
+ * @param {OpenBook} book
+ * @param {Entry} entry
  */
 async function textAutomatically(ctx, book, entry) {
   if (entry.status !== 'recorded' || isQueried(entry)) return;
@@ -50,7 +65,12 @@ async function textAutomatically(ctx, book, entry) {
   queueReceipt(ctx, book, entry, `auto${stopped.length || ''}`, { corrects });
 }
 
-/** Tells a giver who was sent a receipt. One still waiting to be sent is stopped when it comes due. */
+/**
+ * Tells a giver who was sent a receipt. One that is still waiting is stopped when it comes due.
+ * @param {Context} ctx
+ * @param {OpenBook} book
+ * @param {Entry} entry
+ */
 async function textVoid(ctx, book, entry) {
   const heard = entry.receiptNo && (await lastHeardBy(book, entry));
   if (heard) queueFor(ctx, book, entry, `${entry.id}_void`, { purpose: 'void' });

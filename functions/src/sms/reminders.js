@@ -10,7 +10,10 @@ const { queueForEach } = require('./many');
 const payments = (ctx, fields) =>
   readAll(matching(ctx, 'contributions', fields).select('status', 'pledgeId', 'amountPesewas'));
 
-/** With a `pledgeId`, only the person whose it is. */
+/**
+ * With a `pledgeId`, it reminds only the person who owes that one.
+ * @type {Handler}
+ */
 async function sendReminders(ctx, request) {
   const { eventId, pledgeId } = request.data;
   await drain(ctx, eventId);
@@ -25,7 +28,13 @@ async function sendReminders(ctx, request) {
   await queueForEach(ctx, request, inEvent, { purpose: 'reminder' });
 }
 
-/** It says what is owing as it goes, and does not go to someone who has paid meanwhile. */
+/**
+ * Words a reminder with what is owing now. Refuses with `voided` if nothing is.
+ * @param {Context} ctx
+ * @param {Event} event
+ * @param {string} contributorPhone
+ * @returns {Promise<string>}
+ */
 async function composeReminder(ctx, event, contributorPhone) {
   const eventId = event.id;
   const pledges = await readAll(matching(ctx, 'pledges', { eventId, contributorPhone }));

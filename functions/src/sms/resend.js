@@ -25,6 +25,7 @@ function ensureUnderCap(ctx, sends) {
 /**
  * Queues a message, or sends at once the one that is waiting to be tried again. `sentBefore` is how
  * many the user knew of. If more have gone since, the giver has what was asked for.
+ * @type {Handler}
  */
 async function textReceipt(ctx, request) {
   const { contributionId, requestId, reprint, sentBefore } = request.data;

@@ -66,7 +66,11 @@ async function transmit(ctx, event, log, { text, refund }) {
   if (sender !== log.sender) await reportRefusedSender(ctx, event, log.sender);
 }
 
-/** Does nothing to a message that is not due, so it is safe to call for any, at any time. */
+/**
+ * Does nothing to a message that is not due, so it is safe to call for any, at any time.
+ * @param {Context} ctx
+ * @param {string} id
+ */
 async function sendQueued(ctx, id) {
   const target = ref(ctx, 'smsLogs', id);
   const seen = await read(target);

@@ -12,7 +12,9 @@ const NUDGED_AT_ONCE = 10;
 
 const GIFT_FIELDS = 'eventId status contributorName contributorPhone voidRequest held'.split(' ');
 
-/** As much as says whom to thank, of the books of all the occasions that the caller organises. */
+/**
+ * The entries and messages that say whom to thank, from each occasion that the caller organises.
+ */
 async function readThanks(ctx, { event, uid }) {
   const others = event.groupId ? await readAll(eventsOf(ctx, uid)) : [];
   const fromEach = async (queryOf) => {
@@ -28,7 +30,10 @@ async function readThanks(ctx, { event, uid }) {
   return { entries, messages };
 }
 
-/** Also picks up a few messages whose trigger was lost, or whose sender died. */
+/**
+ * Also picks up a few messages whose trigger was lost, or whose sender died.
+ * @type {Handler} resolves to what `thanksProgressOf` gives, with `wordings: { key, text }[]`
+ */
 async function thanksProgress(ctx, request) {
   const { event } = request;
   const book = await readThanks(ctx, request);
@@ -42,6 +47,7 @@ async function thanksProgress(ctx, request) {
 /**
  * Queues thanks for those who have none, and hurries any that wait. Each goes in the book of an
  * occasion at which they gave, so that no team learns of another's contributors.
+ * @type {Handler}
  */
 async function sendThanks(ctx, request) {
   const givers = giversToThank(await readThanks(ctx, request)).filter(isUnthanked);

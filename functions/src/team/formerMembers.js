@@ -9,7 +9,10 @@ const { drain } = require('../entries/drain');
 const { textAutomatically } = require('../sms/receipts');
 const { saveMembers } = require('./roster');
 
-/** Each step can be run again, so one that is cut short is finished by asking once more. */
+/**
+ * Each step can be run again, so one that is cut short is finished by asking once more.
+ * @type {Handler}
+ */
 async function stopFormerMember(ctx, request) {
   const { eventId, userId, reason } = request.data;
   const by = { uid: request.uid, at: ctx.now() };

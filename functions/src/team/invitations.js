@@ -39,6 +39,7 @@ function putInvitation(ctx, book, { userId, invitedPhone, role }, sender) {
   post(ctx, book, event, [userId], notices.invite(role, sender));
 }
 
+/** @type {Handler} */
 async function inviteMember(ctx, request) {
   const { phone, role } = request.data;
   const userId = await holderOf(ctx, phone);
@@ -62,6 +63,7 @@ function dropInvitation(ctx, book, { userId, role, wasActive }) {
   withdraw(ctx, book, book.event, [userId], notices.invite(role));
 }
 
+/** @param {Context} ctx @param {OpenBook} book */
 async function dropInvitations(ctx, book) {
   const open = matching(ctx, 'memberships', { eventId: book.event.id, status: 'invited' });
   for (const invitation of await readAll(open, book.tx)) dropInvitation(ctx, book, invitation);
@@ -70,7 +72,12 @@ async function dropInvitations(ctx, book) {
 // An invitation older than this may have been meant for a number's earlier holder.
 const RECENT_MS = 30 * DAY_MS;
 
-/** Takes a number's open invitations from its earlier holder, and gives the new one those that are recent. */
+/**
+ * Takes a number's open invitations from its earlier holder. The new holder gets the recent ones.
+ * @param {Context} ctx
+ * @param {string} earlierId
+ * @param {string} phone in E.164
+ */
 async function passOnInvitations(ctx, earlierId, phone) {
   const userId = await holderOf(ctx, phone);
   const open = matching(ctx, 'memberships', { userId: earlierId, status: 'invited' });
@@ -85,6 +92,7 @@ async function passOnInvitations(ctx, earlierId, phone) {
   }
 }
 
+/** @type {Handler} */
 function answerInvitation(ctx, { uid, data: { eventId, accept } }) {
   const target = membershipRef(ctx, eventId, uid);
   return changeBook(ctx, eventId, async (book) => {
@@ -107,6 +115,7 @@ function answerInvitation(ctx, { uid, data: { eventId, accept } }) {
   });
 }
 
+/** @type {Handler} */
 function cancelInvitation(ctx, request) {
   const { eventId, userId } = request.data;
   return changeBookFor(ctx, request, async (book) => {

@@ -8,13 +8,14 @@ const { notices } = require('../inbox/notices');
 const { post } = require('../inbox/post');
 const { removal, saveMembers } = require('./roster');
 
-/** Changes a member, and tells them. Only the owner can give up owning, by handing the event over. */
+/** Changes a member, and tells them. Nobody else may change the owner. */
 function changeMember(ctx, book, { uid, data: { userId } }, change, notice) {
   ensure(userId !== book.event.ownerId || userId === uid, 'owner-stays');
   saveMembers(ctx, book, { [userId]: change });
   if (userId !== uid) post(ctx, book, book.event, [userId], notice);
 }
 
+/** @type {Handler} */
 function changeRole(ctx, request) {
   const { userId, role } = request.data;
   return changeDrained(ctx, request, (book) => {
@@ -24,6 +25,7 @@ function changeRole(ctx, request) {
   });
 }
 
+/** @type {Handler} */
 function removeMember(ctx, request) {
   return changeDrained(ctx, request, (book) => {
     if (!roleOf(book.event, request.data.userId)) return;
@@ -31,6 +33,7 @@ function removeMember(ctx, request) {
   });
 }
 
+/** @type {Handler} */
 function leaveEvent(ctx, request) {
   const { uid } = request;
   return changeDrained(ctx, request, (book) => {
@@ -38,6 +41,7 @@ function leaveEvent(ctx, request) {
   });
 }
 
+/** @type {Handler} */
 function handOverEvent(ctx, request) {
   const { userId } = request.data;
   return changeBookFor(ctx, request, (book) => {

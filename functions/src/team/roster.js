@@ -6,7 +6,12 @@ const { roleOf } = require('../../domain/roles');
 const { cleanText } = require('../../domain/text');
 const { countOf, eventsOf, membershipRef, read, ref } = require('../common/store');
 
-/** Applies `{ [uid]: { name?, role?, status?, leftAt? } }` to the roster. Null takes a line out. */
+/**
+ * Refuses with `hand-over-first` if the owner would not be an active organiser.
+ * @param {OpenBook} book
+ * @param {Object<string, ?Partial<Member>>} changes by uid. Null takes a line out.
+ * @param {?string} [ownerId] the present owner if left out; null for none
+ */
 function saveRoster(book, changes, ownerId = book.event.ownerId) {
   const roster = { ...book.event.roster, ...book.eventChanges()?.roster };
   for (const [id, change] of Object.entries(changes)) {
@@ -22,7 +27,13 @@ function saveRoster(book, changes, ownerId = book.event.ownerId) {
   book.changeEvent({ roster, memberIds, ownerId });
 }
 
-/** `saveRoster`, with the same change to the memberships that rules read. */
+/**
+ * `saveRoster`, with the same change to the memberships that rules read.
+ * @param {Context} ctx
+ * @param {OpenBook} book
+ * @param {Object<string, Partial<Member>>} changes by uid
+ * @param {?string} [ownerId]
+ */
 function saveMembers(ctx, book, changes, ownerId) {
   saveRoster(book, changes, ownerId);
   for (const [id, { leftAt, ...change }] of Object.entries(changes)) {
@@ -30,10 +41,23 @@ function saveMembers(ctx, book, changes, ownerId) {
   }
 }
 
-/** The change that takes someone off a team. */
+/**
+ * The change that takes someone off a team.
+ * @param {Context} ctx
+ * @returns {{ status: 'removed', leftAt: number }}
+ */
 const removal = (ctx) => ({ status: 'removed', leftAt: ctx.now() });
 
-/** The roster entry for a user who is about to join one more event. */
+/**
+ * The phone and the roster's line for a user who is about to join an event. It refuses one who has
+ * no account, no name or too many events.
+ * @param {Context} ctx
+ * @param {Transaction} tx
+ * @param {string} uid
+ * @param {string} role
+ * @returns {Promise<{ phone: string, member: { name: string, role: string, status: 'active',
+ *   leftAt: null, stopped: false } }>}
+ */
 async function newMember(ctx, tx, uid, role) {
   const user = await read(ref(ctx, 'users', uid), tx);
   ensure(user, 'signed-out');

@@ -3,14 +3,18 @@
 
 const { matching, membershipRef, readAll } = require('../common/store');
 
+/** @type {Handler} */
 async function reportSynced(ctx, { uid, data }) {
   await membershipRef(ctx, data.eventId, uid).update({ syncedAt: new Date(ctx.now()) });
 }
 
 /**
  * The organisers' part of a page of the book.
+ * @param {Context} ctx
+ * @param {HeldBook} held
  * @param {?number} syncedAfter null for the whole team; otherwise only later reports are given
- * @returns {{ syncedAt: { [userId: string]: number }, memberships?: object[] }}
+ * @returns {Promise<{ syncedAt: { [userId: string]: number }, memberships?: { userId: string,
+ *   invitedPhone: string, role: string, status: string }[] }>}
  */
 async function teamOf(ctx, { tx, event }, syncedAfter) {
   const everyone = matching(ctx, 'memberships', { eventId: event.id });

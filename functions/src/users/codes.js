@@ -79,6 +79,7 @@ async function storeCode(ctx, target, hash, { phone, address }) {
 
 /**
  * Texts a new code. One that surely did not go costs nothing, and is refused with the cause.
+ * @param {Context} ctx
  * @param {'signIn' | 'deletion'} purpose
  * @param {string} phone in E.164
  * @param {string} address the caller's, as `addressOf` gives it
@@ -96,7 +97,14 @@ async function sendCode(ctx, purpose, phone, address) {
   }
 }
 
-/** Uses up the code, or one attempt. The transaction keeps parallel guesses to three. */
+/**
+ * Uses up the code, or refuses. A wrong one costs an attempt, and the transaction keeps parallel
+ * guesses to three.
+ * @param {Context} ctx
+ * @param {'signIn' | 'deletion'} purpose
+ * @param {string} phone in E.164
+ * @param {string} code
+ */
 async function spendCode(ctx, purpose, phone, code) {
   const target = codeRef(ctx, purpose, phone);
   const refusal = await transact(ctx, async (tx) => {
@@ -114,6 +122,7 @@ async function spendCode(ctx, purpose, phone, code) {
   if (refusal) throw refusal;
 }
 
+/** @type {Handler} */
 const requestCode = (ctx, { data, address }) => sendCode(ctx, 'signIn', data.phone, address);
 
 module.exports = { requestCode, sendCode, spendCode };

@@ -11,7 +11,11 @@ const { forgetMember, hasOthersRecords } = require('./forget');
 const isShared = (event) => event.memberIds.length > 1;
 const mustHandOver = (event, uid) => isShared(event) && event.ownerId === uid;
 
-/** The events, as `{ id, name }`, that stand in the way, that would go, and that nobody could open. */
+/**
+ * Lists the events that must be handed over first, those that would be deleted, and those that
+ * would stay, with no member, because others have records there.
+ * @type {Handler} resolves to `{ toHandOver, toDelete, toKeep }`, each a list of `{ id, name }`
+ */
 async function planDeletion(ctx, { uid }) {
   const plan = { toHandOver: [], toDelete: [], toKeep: [] };
   for (const event of await readAll(eventsOf(ctx, uid))) {
@@ -23,7 +27,12 @@ async function planDeletion(ctx, { uid }) {
   return plan;
 }
 
-/** Ends every sign-in at once, then removes the rest. */
+/**
+ * Ends every sign-in at once, then removes the rest. Refuses with `hand-over-first` while the user
+ * owns a shared event.
+ * @param {Context} ctx
+ * @param {string} uid
+ */
 async function removeAccount(ctx, uid) {
   await transact(ctx, async (tx) => {
     if (!(await read(ref(ctx, 'accounts', uid), tx))) return;
@@ -55,6 +64,8 @@ async function erase(ctx, uid, formerId) {
 /**
  * Returns once no deletion of this uid is under way. One worker holds it at a time: a second one
  * that ran late would erase the account of the number's next holder.
+ * @param {Context} ctx
+ * @param {string} uid
  */
 async function finishDeletion(ctx, uid) {
   const target = ref(ctx, 'deletions', uid);
@@ -79,6 +90,7 @@ async function finishDeletion(ctx, uid) {
   }
 }
 
+/** @type {Handler} */
 const deleteAccount = (ctx, { uid }) => removeAccount(ctx, uid);
 
 module.exports = { deleteAccount, finishDeletion, planDeletion, removeAccount };

@@ -24,7 +24,13 @@ const MENTIONS = {
   messages: ['collectorId'],
 };
 
-/** Whether anyone but this user has recorded or collected anything in an event. */
+/**
+ * Whether anyone but this user has recorded or collected anything in an event.
+ * @param {Context} ctx
+ * @param {Event} event
+ * @param {string} uid
+ * @returns {Promise<boolean>}
+ */
 async function hasOthersRecords(ctx, { id: eventId }, uid) {
   for (const [part, paths] of Object.entries(MENTIONS)) {
     const count = (fields) => countOf(matching(ctx, COLLECTIONS[part], { eventId, ...fields }));
@@ -103,6 +109,12 @@ async function anonymise(ctx, eventId, uid, formerId) {
   });
 }
 
+/**
+ * @param {Context} ctx
+ * @param {string} eventId
+ * @param {string} uid
+ * @param {string} formerId the random id that takes the place of `uid` in the event's records
+ */
 async function forgetMember(ctx, eventId, uid, formerId) {
   await drain(ctx, eventId);
   if (await leave(ctx, eventId, uid, formerId)) await anonymise(ctx, eventId, uid, formerId);

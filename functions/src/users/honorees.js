@@ -9,7 +9,8 @@ const { readAccount, writeAccount } = require('./account');
 // Names are far easier to guess than passwords, so these never come back with time.
 const MOST_GUESSES = 10;
 
-// There are only fourteen day names. Where one alone would do, a try at it uses half of the guesses.
+// There are only fourteen day names. Where one alone would do, a try at it uses half of the
+// guesses.
 const DAY_NAME_COST = 5;
 
 const namesIn = (text) =>
@@ -24,7 +25,12 @@ function isNameOf(typed, names) {
   return known.length > 0 && known.length >= Math.min(2, names.length) && strange.length <= 1;
 }
 
-/** Refuses unless the answer names someone honoured in the user's events. It uses up a guess. */
+/**
+ * Refuses unless the answer names someone honoured in the user's events. It uses up a guess.
+ * @param {Context} ctx
+ * @param {string} uid
+ * @param {string} answer
+ */
 async function guessHonoree(ctx, uid, answer) {
   const events = await readAll(eventsOf(ctx, uid).select('name', 'honoree'));
   const honorees = events.map(({ honoree, name }) => namesIn(honoree ?? name));

@@ -9,6 +9,8 @@ const { sameSecret } = require('../common/secrets');
 const { read, transact } = require('../common/store');
 const { holdersOf } = require('./numbers');
 
+/** @typedef {{ salt: string, cost: typeof COST, key: string }} PasswordHash */
+
 // Stored with each hash, so that it can be raised without locking anyone out.
 const COST = { N: 2 ** 15, r: 8, p: 3 };
 const FREE_FAILURES = 5;
@@ -20,6 +22,7 @@ async function hash(password, { salt = randomBytes(16).toString('hex'), cost = C
   return { salt, cost, key: key.toString('hex') };
 }
 
+/** @param {string} password @param {string} phone the user's own, in E.164 */
 function refuseCommon(password, phone) {
   // Loaded here: only a new password needs the list.
   const { dictionary } = require('@zxcvbn-ts/language-common');
@@ -32,6 +35,12 @@ function refuseCommon(password, phone) {
   ensure(!guessable, 'password-common');
 }
 
+/**
+ * Refuses with `password-common` if it is easy to guess.
+ * @param {string} password
+ * @param {string} phone
+ * @returns {Promise<PasswordHash>}
+ */
 async function hashNew(password, phone) {
   refuseCommon(password, phone);
   return hash(password);
@@ -42,6 +51,9 @@ const failuresRef = (ctx, phone) => counterRef(ctx, `password failures of ${phon
 /**
  * Clears the count of wrong passwords, unless the number has had several holders: the new one could
  * then guess the earlier one's password without limit. True if it was cleared.
+ * @param {Context} ctx
+ * @param {string} phone
+ * @returns {Promise<boolean>}
  */
 async function forgiveFailures(ctx, phone) {
   if ((await holdersOf(ctx, phone)).length > 1) return false;
@@ -74,7 +86,11 @@ const returnAttempt = (ctx, phone) =>
 
 /**
  * The account with this password, or null. An unknown phone costs the same work as a known one.
- * @param {?object[]} accounts those of the number, with null for one that does not exist
+ * @param {Context} ctx
+ * @param {string} phone
+ * @param {(?UserAccount)[]} accounts those of the number, with null for one that does not exist
+ * @param {string} password
+ * @returns {Promise<?UserAccount>}
  */
 async function findByPassword(ctx, phone, accounts, password) {
   await takeAttempt(ctx, phone);

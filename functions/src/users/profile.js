@@ -4,7 +4,10 @@ const { changeBook } = require('../book/change');
 const { eventsOf, read, ref, refsOf } = require('../common/store');
 const { saveRoster } = require('../team/roster');
 
-/** If it is cut short the user is told so, and saving again finishes it. */
+/**
+ * If it is cut short the user is told so, and saving again finishes it.
+ * @type {Handler}
+ */
 async function setName(ctx, { uid, data: { displayName } }) {
   const userRef = ref(ctx, 'users', uid);
   await userRef.update({ displayName });

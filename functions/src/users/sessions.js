@@ -1,4 +1,5 @@
-// Sign-ins. Each has a random id, which its token carries as `gen`, and lasts while its account lists it.
+// Sign-ins. Each has a random id, which its token carries as `gen`, and lasts while its account
+// lists it.
 
 const { randomUUID } = require('node:crypto');
 const { withTimestamps } = require('../../domain/documents');
@@ -12,11 +13,23 @@ const { readAccount, writeAccount } = require('./account');
 const { finishDeletion } = require('./deletion');
 const { holderOf } = require('./numbers');
 
+/**
+ * @typedef {object} OpenedSession
+ * @property {string} token a custom token for Firebase Auth
+ * @property {{ id: string, phone: string, displayName: string, hasPassword: boolean,
+ *   createdAt: number, sessionId: string }} profile
+ */
+
 const MOST_PHONES = 20;
 
 const userRef = (ctx, uid) => ref(ctx, 'users', uid);
 
-/** `{ uid, sessionId }` of a live sign-in. Its use is noted about once a day. */
+/**
+ * Refuses with `signed-out` unless the sign-in is live. Its use is noted about once a day.
+ * @param {Context} ctx
+ * @param {{ uid: string, token: { gen?: string } }} [auth]
+ * @returns {Promise<{ uid: string, sessionId: string }>}
+ */
 async function identify(ctx, auth) {
   const { uid, token: { gen: sessionId } = {} } = auth ?? {};
   const readLive = async (tx) => {
@@ -34,7 +47,12 @@ async function identify(ctx, auth) {
   return { uid, sessionId };
 }
 
-/** Whether an account has been signed in on the phone that made this id. */
+/**
+ * Whether an account has been signed in on the phone that made this id.
+ * @param {UserAccount} account
+ * @param {?string} [phoneId]
+ * @returns {boolean}
+ */
 const knowsPhone = (account, phoneId) =>
   Boolean(phoneId) && account.knownPhones.includes(shortDigest(phoneId));
 
@@ -61,12 +79,15 @@ function withSession(account, sessionId, proof, now) {
 
 /**
  * Signs in someone who has proved who they are, making the account if it is new.
+ * @param {Context} ctx
+ * @param {string} phone in E.164
  * @param {object} [proof]
  * @param {string} [proof.uid] the account, if it may not be that of the number's present holder
- * @param {(account: ?object) => void} [proof.ensureStill] refuses if the proof has lapsed meanwhile
- * @param {object} [proof.passwordHash] becomes the password, which ends every other sign-in
+ * @param {(account: ?UserAccount) => void} [proof.ensureStill] refuses if the proof has lapsed
+ * @param {PasswordHash} [proof.passwordHash] becomes the password, which ends every other sign-in
  * @param {?string} [proof.phoneId] with `phoneName`, as the phone gave them
  * @param {?string} [proof.phoneKey] in place of `phoneId`, from that phone's last sign-in
+ * @returns {Promise<OpenedSession>}
  */
 async function openSession(ctx, phone, proof = {}) {
   const uid = proof.uid ?? (await holderOf(ctx, phone));
@@ -101,6 +122,7 @@ async function openSession(ctx, phone, proof = {}) {
   return { token, profile: { id: uid, phone, displayName, hasPassword, createdAt, sessionId } };
 }
 
+/** @type {Handler} */
 async function signOutPhone(ctx, request) {
   const { userId, sessionId } = request.data;
   const caller = await request.identify().catch((error) => {
@@ -111,7 +133,8 @@ async function signOutPhone(ctx, request) {
     const account = await readAccount(ctx, userId, tx);
     if (!account || !Object.hasOwn(account.sessions, sessionId)) return;
     const { [sessionId]: ended, ...sessions } = account.sessions;
-    // A lost phone may still hold the SIM, so it is forgotten: signing in again then raises the new-phone notice.
+    // A lost phone may still hold the SIM, so it is forgotten: signing in again then raises the
+    // new-phone notice.
     const isLost =
       isFromAfar && Object.values(sessions).every(({ phoneKey }) => phoneKey !== ended.phoneKey);
     const knownPhones = account.knownPhones.filter((key) => !isLost || key !== ended.phoneKey);
@@ -121,6 +144,9 @@ async function signOutPhone(ctx, request) {
   });
 }
 
+/**
+ * @type {Handler} resolves to `{ phones: { sessionId, phoneName, signedInAt, usedAt, isThis }[] }`
+ */
 async function listPhones(ctx, { uid, sessionId }) {
   const { sessions } = await readAccount(ctx, uid);
   const phones = latestUsed(sessions).map(([id, { phoneKey, ...each }]) => ({
@@ -131,7 +157,10 @@ async function listPhones(ctx, { uid, sessionId }) {
   return { phones: phones.sort((a, b) => b.isThis - a.isThis) };
 }
 
-/** The dispatch has already refused a sign-in that has ended. */
+/**
+ * The dispatch has already refused a sign-in that has ended.
+ * @type {Handler} gives `{ sessionId }`
+ */
 const checkSession = (ctx, { sessionId }) => ({ sessionId });
 
 module.exports = { checkSession, identify, knowsPhone, listPhones, openSession, signOutPhone };

@@ -1,4 +1,5 @@
-// The ways to sign in. A code shows only who has the number now, so a dormant account asks for more.
+// The ways to sign in. A code shows only who has the number now, so a dormant account asks for
+// more.
 
 const { Refusal, ensure } = require('../../domain/refusal');
 const { sameSecret, sign } = require('../common/secrets');
@@ -39,7 +40,10 @@ async function open(ctx, { phone, password, phoneId, phoneName }, proof) {
   return session;
 }
 
-/** Serves `resetPassword` too. */
+/**
+ * Serves `resetPassword` too.
+ * @type {Handler} resolves to an OpenedSession
+ */
 async function verifyCode(ctx, { data }) {
   if (data.password) passwords.refuseCommon(data.password, data.phone);
   await spendCode(ctx, 'signIn', data.phone, data.code);
@@ -55,6 +59,7 @@ async function verifyCode(ctx, { data }) {
 const stillHasPassword = (checked, code) => (account) =>
   ensure(account?.passwordHash?.key === checked.passwordHash.key, code);
 
+/** @type {Handler} resolves to an OpenedSession */
 async function signInWithPassword(ctx, { data: { password, ...data } }) {
   // Someone whose number has gone to another can still reach their books this way.
   const uids = await holdersOf(ctx, data.phone);
@@ -67,7 +72,10 @@ async function signInWithPassword(ctx, { data: { password, ...data } }) {
   });
 }
 
-/** Opens a dormant account with its password, or the name of someone honoured in its events. */
+/**
+ * Opens a dormant account with its password, or the name of someone honoured in its events.
+ * @type {Handler} resolves to an OpenedSession
+ */
 async function proveAccount(ctx, { data }) {
   const account = await accountOfTicket(ctx, data);
   if (!(await passwords.findByPassword(ctx, data.phone, [account], data.answer))) {
@@ -78,7 +86,10 @@ async function proveAccount(ctx, { data }) {
   return open(ctx, data, { uid: account.id, ensureStill: stillUnused(account) });
 }
 
-/** Gives the number an empty account, and leaves the dormant one its books. */
+/**
+ * Gives the number an empty account, and leaves the dormant one its books.
+ * @type {Handler} resolves to an OpenedSession
+ */
 async function startAfresh(ctx, { data }) {
   const account = await accountOfTicket(ctx, data);
   await transact(ctx, async (tx) => {
@@ -89,6 +100,7 @@ async function startAfresh(ctx, { data }) {
   return open(ctx, data);
 }
 
+/** @type {Handler} resolves to an OpenedSession */
 async function setPassword(ctx, { uid, sessionId, data: { password, currentPassword } }) {
   const account = await readAccount(ctx, uid);
   const { phone } = await read(ref(ctx, 'users', uid));

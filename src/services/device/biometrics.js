@@ -4,9 +4,14 @@ import { authenticateAsync, hasHardwareAsync, isEnrolledAsync } from 'expo-local
 import { ensure } from '../../../functions/domain/refusal';
 
 export const biometrics = {
+  /** @returns {Promise<boolean>} */
   isEnrolled: async () => (await hasHardwareAsync()) && isEnrolledAsync(),
 
-  /** Whether the user passed, by biometrics or by the phone's passcode. */
+  /**
+   * Whether the user passed, by biometrics or by the phone's passcode.
+   * @param {string} promptText
+   * @returns {Promise<boolean>}
+   */
   async authenticate(promptText) {
     const { success, error } = await authenticateAsync({
       promptMessage: promptText,

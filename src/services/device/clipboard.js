@@ -2,4 +2,5 @@
 
 import { getStringAsync } from 'expo-clipboard';
 
+/** @type {{ readText: () => Promise<string> }} */
 export const clipboard = { readText: () => getStringAsync() };

@@ -23,13 +23,16 @@ const channel = Notifications.setNotificationChannelAsync(channelId, {
 });
 
 export const notifier = {
-  /** Whether notifications may be shown. */
+  /** @returns {Promise<boolean>} whether notifications may be shown */
   async requestPermission() {
     await channel;
     return (await Notifications.requestPermissionsAsync()).granted;
   },
 
-  /** Shows a notification now or after a delay. It replaces an earlier one with the same id. */
+  /**
+   * Shows a notification now or after a delay. It replaces an earlier one with the same id.
+   * @param {{ id: string, title: string, body: string, afterSeconds?: number }} notification
+   */
   async show({ id, title, body, afterSeconds }) {
     const type = Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL;
     await channel;
@@ -40,7 +43,10 @@ export const notifier = {
     });
   },
 
-  /** Withdraws a notification, whether scheduled or shown. */
+  /**
+   * Withdraws a notification, whether scheduled or shown.
+   * @param {string} id
+   */
   async cancel(id) {
     await channel;
     await Notifications.cancelScheduledNotificationAsync(id);
@@ -53,7 +59,11 @@ export const notifier = {
     await Notifications.dismissAllNotificationsAsync();
   },
 
-  /** Calls back once with the id of each tapped notification, even one that started the app. */
+  /**
+   * Calls back once with the id of each tapped notification, even one that started the app.
+   * @param {(id: string) => void} callback
+   * @returns {() => void} stops listening
+   */
   onOpen(callback) {
     const open = (response) => {
       Notifications.clearLastNotificationResponse();

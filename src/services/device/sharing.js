@@ -44,7 +44,11 @@ async function makePdf(html) {
 }
 
 export const sharing = {
-  // Written as bytes, so that no native string conversion can drop the byte order mark.
+  /**
+   * Written as bytes, so that no native string conversion can drop the byte order mark.
+   * @param {{ name: string, text: string }} csv
+   * @returns {Promise<void>}
+   */
   shareCsv: ({ name, text }) =>
     share(name, CSV, (file) => file.write(new TextEncoder().encode(text))),
 
@@ -59,8 +63,10 @@ export const sharing = {
       await pdf.move(file, { overwrite: true });
     }),
 
+  /** @param {{ name: string, bytes: Uint8Array }} workbook @returns {Promise<void>} */
   shareWorkbook: ({ name, bytes }) => share(name, XLSX, (file) => file.write(bytes)),
 
+  /** @param {{ name: string, base64: string }} image a PNG @returns {Promise<void>} */
   shareImage: ({ name, base64 }) =>
     share(name, PNG, (file) => file.write(base64, { encoding: 'base64' })),
 
@@ -73,7 +79,10 @@ export const sharing = {
     await Share.share({ message: text });
   },
 
-  /** Resolves false when the user closes iOS's dialog without printing. */
+  /**
+   * @param {string} html
+   * @returns {Promise<boolean>} false when the user closes iOS's dialog without printing
+   */
   async printPage(html) {
     try {
       await printAsync({ html, ...A4 });

@@ -1,5 +1,5 @@
-// Brings a user's copies to the newest format, with no need of signal. Each format has its own keys,
-// and a migration removes the old ones last, so one that is cut short simply runs again.
+// Brings a user's copies to the newest format, with no need of signal. Each format has its own
+// keys, and a migration removes the old ones last, so one that is cut short simply runs again.
 
 import { moveOfHandover, paymentOfExpense } from '../../../functions/domain/accounts/fromFormat1';
 import { firstPaymentId } from '../../../functions/domain/accounts/moves';
@@ -110,6 +110,11 @@ async function fromFormat1(storage, copies, uid) {
 /** Oldest first. Each does nothing unless it finds its format's keys. */
 const MIGRATIONS = [fromFormat1];
 
+/**
+ * @param {PhoneStorage} storage
+ * @param {{ open, save }} copies from `createCopyStorage`
+ * @param {string} uid
+ */
 export async function migrateCopies(storage, copies, uid) {
   for (const migrate of MIGRATIONS) await migrate(storage, copies, uid);
 }

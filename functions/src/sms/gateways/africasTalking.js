@@ -28,6 +28,7 @@ const OUTCOMES = new Map([
   ['Expired', 'failed'],
 ]);
 
+/** @param {GatewaySettings} settings @returns {Gateway} */
 function createAfricasTalking({
   account,
   key,

@@ -24,6 +24,7 @@ const ERROR_BY_HTTP_STATUS = new Map([
 
 const UNDELIVERED = /^(failed|undeliver|rejected|expired|blacklisted|unrout|nack)/i;
 
+/** @param {GatewaySettings} settings @returns {Gateway} */
 function createHubtel({ account, key, baseUrl = 'https://sms.hubtel.com', timeoutMs }) {
   const headers = {
     Accept: 'application/json',

@@ -6,8 +6,11 @@ const NEVER_CONNECTED = ['ENOTFOUND', 'EAI_AGAIN', 'ECONNREFUSED', 'UND_ERR_CONN
 
 /**
  * Never throws.
+ * @param {string} url
+ * @param {RequestInit & { timeoutMs?: number }} options
  * @returns {Promise<{ ok: boolean, status?: number, body?: any, turnedAway: boolean }>} `body` is
- *   the reply's JSON, if any. `turnedAway` means that the gateway surely did not act on the request.
+ *   the reply's JSON, if any. `turnedAway` means that the gateway surely did not act on the
+ *   request.
  */
 async function request(url, { timeoutMs = TIMEOUT_MS, ...options }) {
   try {
@@ -26,13 +29,21 @@ async function request(url, { timeoutMs = TIMEOUT_MS, ...options }) {
   }
 }
 
-/** The error for a reply that gives no reason of its own. */
+/**
+ * The error for a reply that gives no reason of its own.
+ * @param {{ status?: number, turnedAway: boolean }} reply
+ * @returns {'bad-key' | 'gateway-error' | 'unknown'}
+ */
 function unexplained({ status, turnedAway }) {
   if (status === 401) return 'bad-key';
   return turnedAway ? 'gateway-error' : 'unknown';
 }
 
-/** Whether a value from a gateway can stand as a message's id. */
+/**
+ * Whether a value from a gateway can stand as a message's id.
+ * @param {unknown} value
+ * @returns {boolean}
+ */
 const isMessageId = (value) => typeof value === 'string' && value !== '';
 
 module.exports = { isMessageId, request, unexplained };
