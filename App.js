@@ -32,6 +32,8 @@ function App({ store }) {
 /**
  * Returns the root component. The system can start the app for its background task alone, with no
  * screen, so the store and the task are set up here rather than in a component.
+ * @param {object} services by name; they become the thunks' extra argument
+ * @returns {() => ReactNode}
  */
 export function createApp(services) {
   globalThis.fetch = abortingLateRequests(globalThis.fetch);

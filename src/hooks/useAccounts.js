@@ -9,8 +9,9 @@ import { useReckoning } from './useBook';
 
 /**
  * Keeps the occasions' books at hand.
- * @param {{ eventId: string, all?: boolean }} scope
- * @returns {{ occasions: object[], whole: boolean, problem: ?string }} as in `useBookStatus`
+ * @param {Scope} scope
+ * @param {string[]} [parts] those that must be whole; by default all that the accounts draw on
+ * @returns {BookStatus & { occasions: Event[] }}
  */
 export function useOccasions({ eventId, all = false }, parts) {
   const dispatch = useDispatch();
@@ -29,7 +30,12 @@ export function useOccasions({ eventId, all = false }, parts) {
   };
 }
 
-/** The same, with the `accounts` that `accountsOf` gives. */
+/**
+ * As `useOccasions`, with the accounts of those occasions.
+ * @param {Scope} scope
+ * @param {string[]} [parts]
+ * @returns {BookStatus & { occasions: Event[], accounts: Accounts }}
+ */
 export const useAccounts = (scope, parts) => ({
   ...useOccasions(scope, parts),
   accounts: useReckoning(selectAccounts, scope.eventId, Boolean(scope.all)),

@@ -7,9 +7,17 @@ import { isLinkFailure } from '../services/requests';
 import { selectHasPassed } from '../store/failures';
 import { useServices } from './useServices';
 
+/**
+ * @typedef {{ code?: string, params?: object }} ShownError a Refusal or its like. Any other error
+ *   is shown as a general sentence.
+ * @typedef {{ run: (thunk: Thunk, name?: string | true,
+ *   onDone?: (result: *) => void) => Promise<void>, busy: ?(string | true), done: ?(string | true),
+ *   error: ?ShownError, isPresent: () => boolean, clear: () => void }} Runner
+ */
+
 const IDLE = { busy: null, done: null, error: null };
 
-// Replaces an offline error when the signal returns. It says to try again, since nothing was retried.
+// Replaces an offline error when the signal returns. It says to try again: nothing was retried.
 const SIGNAL_IS_BACK = { code: 'signal-back' };
 
 /** Gives a function that says whether the user is still where this component is. */
@@ -26,11 +34,11 @@ function useIsPresent() {
 }
 
 /**
- * `run(thunk, name, onDone)` never rejects. `busy` and `done` hold the name, so that several buttons
- * can share one action. Whatever moves the user goes in `onDone`, which is given the thunk's result,
- * and is not called if they have gone elsewhere by then. An `error` goes when its cause does.
- * @returns {{ run: Function, busy: *, done: *, error: ?{ code: string, params: object },
- *   isPresent: () => boolean, clear: () => void }}
+ * `run(thunk, name, onDone)` never rejects. `busy` and `done` hold the name, so that several
+ * buttons can share one action. Whatever moves the user goes in `onDone`, which is given the
+ * thunk's result, and is not called if they have gone elsewhere by then. An `error` goes when its
+ * cause does.
+ * @returns {Runner}
  */
 export function useAction() {
   const dispatch = useDispatch();

@@ -5,7 +5,7 @@ import { useServices } from './useServices';
 /** A comma with at most two digits after it, in an amount that has no point. */
 const DECIMAL_COMMA = /^([^.]*),(\d{0,2})$/;
 
-/** Gives a function from an amount's text to what its box should show. */
+/** @returns {(text: string) => string} from an amount as typed to what its box should show */
 export function useAmountTyping() {
   const { hasCommaKeypad } = useServices();
   return (text) =>

@@ -11,12 +11,24 @@ import { useBookStatus, useReckoning } from './useBook';
 import { useHeldList } from './useHeldList';
 import { useServices } from './useServices';
 
+/**
+ * @typedef {Announcement & { id: string,
+ *   key: { contributionId?: string, receiptSeq?: number, pledgeId?: string } }} AnnouncerRow `key`
+ *   names the gift, by one of the three
+ */
+
 const MARK_LENGTH = 8;
 
 /**
+ * `rows` move only after one of this user's own steps, or `catchUp`, and a withdrawn gift's row has
+ * only its id. `last` holds the marks that `undo` would take off.
+ * @param {string} eventId
  * @param {{ list: 'unread' | 'announced', query: string, givenTo: ?string }} view
- * @returns `rows` move only after one of this user's own steps, or `catchUp`. `last` is `{ rows,
- *   mark }` for the marks that `undo` would take off.
+ * @returns {BookStatus & { rows: (AnnouncerRow | { id: string })[], isBehind: boolean,
+ *   unreadCount: number, error: ?ShownError, last: ?{ rows: AnnouncerRow[], mark: string },
+ *   catchUp: () => void, mark: (rows: AnnouncerRow[]) => void, undo: () => Promise<void>,
+ *   putBack: (row: AnnouncerRow) => Promise<void>,
+ *   readNext: (row: AnnouncerRow) => Promise<void> }}
  */
 export function useAnnouncements(eventId, { list, query, givenTo }) {
   const { keepAwake, newId } = useServices();

@@ -9,7 +9,7 @@ import { useServices } from './useServices';
 const RETRY_MS = 5000;
 
 /**
- * @param {() => Function} operation takes no input
+ * @param {() => Thunk} operation is asked again whenever it is a new function
  * @returns {{ answer: ?object, problem: ?string, askAgain: () => void }}
  */
 export function useAnswer(operation) {

@@ -3,6 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+/** @param {(action: NavigationAction) => boolean} handler */
 export function useBeforeLeaving(handler) {
   const navigation = useNavigation();
   const onLeaving = useEffectEvent((event) => {

@@ -6,7 +6,17 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { selectIsWhole, selectProblem } from '../store/book/selectors';
 import { openBook } from '../store/sync/operations';
 
-/** Keeps all of a book at hand while the caller is mounted. `entryKey` is an entry to fetch first. */
+/**
+ * @typedef {{ whole: boolean, problem: ?string }} BookStatus unless its parts are `whole`, a screen
+ *   may show what there is but must not say that there is no more. `problem` is the code for why
+ *   the rest is not coming.
+ */
+
+/**
+ * Keeps all of a book at hand while the caller is mounted.
+ * @param {?string} eventId
+ * @param {string} [entryKey] an entry to fetch first
+ */
 export function useOpenBook(eventId, entryKey) {
   const dispatch = useDispatch();
   useEffect(
@@ -16,16 +26,23 @@ export function useOpenBook(eventId, entryKey) {
 }
 
 /**
- * @param {string[]} parts those that the screen draws on
- * @returns {{ whole: boolean, problem: ?string }} unless they are `whole`, the screen may show what
- *   there is but must not say that there is no more. `problem` is why the rest is not coming.
+ * @param {string} eventId
+ * @param {string[]} [parts] those that the screen draws on; by default all
+ * @returns {BookStatus}
  */
 export const useBookStatus = (eventId, parts) => ({
   whole: useReckoning(selectIsWhole, eventId, parts),
   problem: useSelector((state) => selectProblem(state, eventId)),
 });
 
-/** One of store/book/reckonings. It stands still while the screen is covered, so saving stays quick. */
+/**
+ * Runs a selector. Its result stands still while the screen is covered, so saving stays quick.
+ * @template T
+ * @param {(state: object, eventId: string, detail: *) => T} select
+ * @param {string} [eventId]
+ * @param {*} [detail]
+ * @returns {T}
+ */
 export function useReckoning(select, eventId, detail) {
   const store = useStore();
   const focused = useIsFocused();

@@ -4,7 +4,12 @@ import { useEffect, useState } from 'react';
 import { sendCode } from '../store/session/operations';
 import { useServices } from './useServices';
 
-/** `resend` is a thunk. `resendAt` is when the wait after the first code ends. */
+/** @typedef {{ phone: string, resendAt: number }} SentCode `resendAt` is when the wait ends */
+
+/**
+ * @param {SentCode} sent
+ * @returns {{ seconds: number, resend: Thunk }} `seconds` is what is left of the wait
+ */
 export function useCodeResend({ phone, resendAt }) {
   const { now } = useServices();
   const [until, setUntil] = useState(resendAt);

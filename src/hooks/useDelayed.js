@@ -2,6 +2,11 @@
 
 import { useEffect, useState } from 'react';
 
+/**
+ * @param {number} ms
+ * @param {boolean} [condition]
+ * @returns {boolean}
+ */
 export function useDelayed(ms, condition = true) {
   const [held, setHeld] = useState(false);
   useEffect(() => {

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { savePreferences } from '../store/phone/operations';
 import { selectPreferences } from '../store/phone/slice';
 
+/** @returns {{ hidden: boolean, veil: (amount: string) => string, toggle: () => void }} */
 export function useDiscreet() {
   const dispatch = useDispatch();
   const hidden = useSelector((state) => selectPreferences(state).hideAmounts);

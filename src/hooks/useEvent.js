@@ -6,7 +6,8 @@ import { selectEvent } from '../store/events/selectors';
 import { selectUid } from '../store/session/slice';
 
 /**
- * @returns {{ event: object | undefined, uid: string, may: (permission: string) => boolean,
+ * @param {string} [eventId]
+ * @returns {{ event: Event | undefined, uid: string, may: (permission: string) => boolean,
  *   takesEntries: boolean }} there is no `event` for someone who is not on its team
  */
 export function useEvent(eventId) {

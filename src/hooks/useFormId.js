@@ -3,4 +3,5 @@
 import { useState } from 'react';
 import { useServices } from './useServices';
 
+/** @returns {string} */
 export const useFormId = () => useState(useServices().newId)[0];

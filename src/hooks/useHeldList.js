@@ -12,10 +12,11 @@ function hold(held, live, findGone) {
 
 /**
  * A row that leaves the list stays in its place, and a new one goes last, until `version` changes.
- * @param {object[]} live the list as it is now
+ * @param {{ id: string }[]} live the list as it is now
  * @param {(id: string) => ?object} findGone what has become of a row that left. It must change only
  *   when its answers may have.
- * @returns {{ rows: object[], isBehind: boolean }} a row of which nothing is known has only its `id`
+ * @param {string} version
+ * @returns {{ rows: object[], isBehind: boolean }} a row that cannot be found has only its `id`
  */
 export function useHeldList(live, findGone, version) {
   const [shown, setShown] = useState({ live, findGone, version, rows: live });

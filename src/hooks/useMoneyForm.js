@@ -5,8 +5,18 @@ import { LIMITS } from '../../functions/domain/limits';
 import { useSchemaForm } from './useSchemaForm';
 
 /**
- * Takes what `useSchemaForm` does. `allTyped` says that the user typed the starting values too.
- * @returns that form, with `question`: the props of a LargeAmountSheet while one is to be shown
+ * @typedef {SchemaForm & { question: ?{ amount: number, onConfirm: () => void,
+ *   onCancel: () => void } }} MoneyForm `question` is the props of a LargeAmountSheet while one is
+ *   to be shown
+ */
+
+/**
+ * @param {string} schema a key of the domain's `schemas`
+ * @param {object} defaultValues
+ * @param {(values: object) => Thunk} save is given the clean values
+ * @param {(result: *) => void} [onSaved]
+ * @param {{ allTyped?: boolean }} [options] whether the user typed the starting values too
+ * @returns {MoneyForm}
  */
 export function useMoneyForm(schema, defaultValues, save, onSaved, { allTyped } = {}) {
   const form = useSchemaForm(schema, defaultValues, save, onSaved);

@@ -10,9 +10,12 @@ import { useEvent } from './useEvent';
 import { useFormId } from './useFormId';
 
 /**
- * @param {{ eventId: string, all?: boolean }} scope
+ * @param {Scope} scope
  * @param {boolean} [isTied] the record belongs with another, so its occasion cannot be chosen
- * @returns `event` is the occasion in whose books it will go, and `own` the user's pocket
+ * @returns {{ subject: { id: string, eventId: string }, today: string, own: Party, event: Event,
+ *   accounts: Accounts, whole: boolean, occasions: Event[],
+ *   chooseOccasion: (eventId: string) => void, leave: () => void }} `event` is the occasion in
+ *   whose books it will go, and `own` the user's pocket. `leave` goes back without asking.
  */
 export function useMoneyRecord(scope, isTied) {
   const navigation = useNavigation();

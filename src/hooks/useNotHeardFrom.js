@@ -6,7 +6,10 @@ import { selectStoredBook } from '../store/book/selectors';
 import { selectUid } from '../store/session/slice';
 import { useClock } from './useClock';
 
-/** @returns {{ id: string, name: string, syncedAt: ?number }[]} */
+/**
+ * @param {Event} event
+ * @returns {{ id: string, name: string, syncedAt: ?number }[]}
+ */
 export function useNotHeardFrom(event) {
   const uid = useSelector(selectUid);
   const syncedAt = useSelector((state) => selectStoredBook(state, event.id).syncedAt);

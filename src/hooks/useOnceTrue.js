@@ -2,6 +2,10 @@
 
 import { useState } from 'react';
 
+/**
+ * @param {*} condition
+ * @returns {boolean}
+ */
 export function useOnceTrue(condition) {
   const [hasHeld, setHasHeld] = useState(false);
   if (condition && !hasHeld) setHasHeld(true);

@@ -10,7 +10,11 @@ import { useQuestions } from './useQuestions';
 import { submitAtOnce, useFields } from './useSchemaForm';
 import { useServices } from './useServices';
 
-/** @returns `ids` are the entries saved in this sitting, latest first. */
+/**
+ * @param {string} eventId
+ * @returns {{ form: UseFormReturn, ids: string[], error: ?ShownError, question: ?QuestionProps,
+ *   submit: () => void }} `ids` are the entries saved since the screen opened, latest first
+ */
 export function usePaperBook(eventId) {
   const dispatch = useDispatch();
   const { haptics, newId } = useServices();

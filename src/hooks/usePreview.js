@@ -8,6 +8,11 @@ import { selectBook } from '../store/book/selectors';
 import { useReckoning } from './useBook';
 import { useClock } from './useClock';
 
+/**
+ * @typedef {Row & { id: string, state: 'toMend' | 'toAdd' | 'repeats' | 'leftOut',
+ *   repeats: ?(Entry | Pledge) }} PreviewRow
+ */
+
 export const ROW_STATES = ['toMend', 'toAdd', 'repeats', 'leftOut'];
 
 // That a row has not been paid is no fault in a list of levies or pledges.
@@ -42,10 +47,15 @@ function stateOf({ gift, fault, repeats }, isWanted) {
 }
 
 /**
+ * `read` are the rows before any choice, and `lists` has those in each of ROW_STATES. `totals` are
+ * the list's own, each beside the sum of its rows. `mend` gives the fault that is left, if any.
+ * @param {string} eventId
+ * @param {Source} source
  * @param {'gifts' | 'levy' | 'pledge'} as what the rows are to become
- * @returns `read` are the rows before any choice. `lists` has those in each of ROW_STATES, each with its
- *   `id`, its `state` and the record that it `repeats`.
- *   `mend(row, typed)` gives the fault that is left, if any.
+ * @returns {{ read: Row[], lists: Object<string, PreviewRow[]>,
+ *   totals: { line: number, sheet?: string, stated: number, sum: number }[], fields?: (?string)[],
+ *   isEdited: boolean, mend: (row: PreviewRow, typed: Typed) => ?Fault,
+ *   leaveOut: (rows: PreviewRow[]) => void, assign: (column: number, field: ?string) => void }}
  */
 export function usePreview(eventId, source, as) {
   const [today] = useState(toDay(useClock().time));

@@ -5,8 +5,10 @@ import { useDispatch } from 'react-redux';
 import { questionsAbout } from '../store/entries/questions';
 
 /**
- * @param {(values: object) => void} save is called once every question has had a yes
- * @returns {{ check: (values: object) => void, question: ?object }} `question` is a QuestionSheet's props
+ * @param {(values: Gift & { id: string, eventId: string }) => void} save is called once every
+ *   question has had a yes
+ * @returns {{ check: (values: Gift & { id: string, eventId: string }) => void,
+ *   question: ?QuestionProps }}
  */
 export function useQuestions(save) {
   const dispatch = useDispatch();

@@ -16,9 +16,10 @@ const BLANK_ENTRY = {
 };
 
 /**
+ * @param {string} eventId
  * @param {string} entryKey the entry's id, or its place in the run of receipts
- * @param {{ reprint: boolean, isBlank?: boolean }} options a blank one has only a receipt's usual shape
- * @returns {{ entry: ?object, receipt: ?object }} both null if the phone lacks the entry
+ * @param {{ reprint: boolean, isBlank?: boolean }} options a blank one has only the usual layout
+ * @returns {{ entry: ?Entry, receipt: ?Receipt }} both null if the phone lacks the entry
  */
 export function useReceipt(eventId, entryKey, { reprint, isBlank }) {
   const { publicUrl } = useServices();

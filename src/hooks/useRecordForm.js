@@ -13,11 +13,16 @@ import { submitAtOnce, useFields } from './useSchemaForm';
 import { useServices } from './useServices';
 
 /**
- * @param {{ eventId: string, uid: string, id: string, replacing?: object }} subject `replacing` is the
- *   entry that is being corrected. Nothing happens to it until this form is saved.
- *   `typed` are the values of a form that a sign-out cut short, and `preset` those of a payment towards
- *   a pledge.
- * @returns `question` is as in `useQuestions`
+ * @typedef {{ replacing?: Entry, typed?: object, preset?: Partial<Gift> }} RecordStart what the
+ *   form opens with. `replacing` is the entry that is being corrected; nothing happens to it until
+ *   the form is saved. `typed` are the values of a form that a sign-out cut short, and `preset`
+ *   those of a payment towards a pledge.
+ */
+
+/**
+ * @param {RecordStart & { eventId: string, uid: string, id: string }} subject of the new entry
+ * @returns {{ form: UseFormReturn, needsReason: boolean, error: ?ShownError, submit: () => void,
+ *   question: ?QuestionProps }}
  */
 export function useRecordForm({ eventId, uid, replacing, typed, preset, id }) {
   const dispatch = useDispatch();

@@ -7,12 +7,22 @@ import { parse } from '../../functions/domain/fields';
 import { schemas } from '../../functions/domain/schemas';
 import { useAction } from './useAction';
 
+/** @typedef {UseFormReturn & Runner & { submit: () => Promise<void> }} SchemaForm */
+
+/**
+ * @param {string} schema a key of the domain's `schemas`
+ * @param {object} defaultValues
+ * @returns {UseFormReturn}
+ */
 export const useFields = (schema, defaultValues) =>
   useForm({ resolver: yupResolver(schemas[schema]), defaultValues });
 
 /**
- * Hands a form's clean values to `onValid` with no wait. The form's own submit takes a moment and draws
- * every field twice, so it is used only when there is a fault to show.
+ * Hands a form's clean values to `onValid` with no wait. The form's own submit takes a moment and
+ * draws every field twice, so it is used only when there is a fault to show.
+ * @param {UseFormReturn} form
+ * @param {string} schema
+ * @param {(values: object) => void} onValid
  */
 export function submitAtOnce(form, schema, onValid) {
   let values;
@@ -26,8 +36,13 @@ export function submitAtOnce(form, schema, onValid) {
 }
 
 /**
- * `submit` checks the fields, then runs the thunk that `save(values, isPresent)` makes of their clean
- * values. `onSaved(result, fields)` and `isPresent` are as in `useAction`.
+ * `submit` checks the fields, then runs the thunk that `save` makes of their clean values.
+ * @param {string} schema a key of the domain's `schemas`
+ * @param {object} defaultValues
+ * @param {(values: object, isPresent: () => boolean) => Thunk} save
+ * @param {(result: *, fields: UseFormReturn) => void} [onSaved] is not called if the user has gone
+ *   elsewhere
+ * @returns {SchemaForm}
  */
 export function useSchemaForm(schema, defaultValues, save, onSaved) {
   const fields = useFields(schema, defaultValues);

@@ -38,9 +38,10 @@ function matchesOf(books, fetched, query) {
 }
 
 /**
- * @returns {{ people: object[], lacking: number, askedServer?: boolean, problem: ?string }} `people`
- *   are as `contributorsOf` gives them. `lacking` counts the events not searched yet, and `problem` is
- *   why they will not be.
+ * @param {string} typed
+ * @returns {{ people: object[], lacking: number, askedServer?: boolean, problem: ?string }}
+ *   `people` are as `contributorsOf` gives them. `lacking` counts the events not searched yet, and
+ *   `problem` is why they will not be.
  */
 export function useSearch(typed) {
   const dispatch = useDispatch();

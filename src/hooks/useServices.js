@@ -4,4 +4,5 @@ import { useDispatch } from 'react-redux';
 
 const getServices = (dispatch, getState, services) => services;
 
+/** @returns {object} the services by name, as `createApp` was given them */
 export const useServices = () => useDispatch()(getServices);

@@ -3,7 +3,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSchemaForm } from './useSchemaForm';
 
-/** `operation` is one of the session's; `onSignedIn` is for a user who was signed in already. */
+/**
+ * @param {string} schema a key of the domain's `schemas`
+ * @param {{ phone: string, code: string, password?: string }} defaultValues
+ * @param {(values: object, isPresent: () => boolean) => Thunk} operation one of store/session's
+ * @param {() => void} [onSignedIn] for a user who was signed in already, whose screens stay mounted
+ * @returns {SchemaForm}
+ */
 export function useSignInForm(schema, defaultValues, operation, onSignedIn) {
   const navigation = useNavigation();
   const save = (values, isPresent) => (dispatch) =>

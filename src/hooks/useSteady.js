@@ -5,7 +5,8 @@ import { DOUBLE_TAP_MS } from '../constants/theme';
 
 /**
  * @param {*} [place] any value that changes when the button moves
- * @returns {boolean} false for a moment at first and after each change. With no `place`, always true.
+ * @returns {boolean} false for a moment at first and after each change. With no `place`,
+ *   always true.
  */
 export function useSteady(place) {
   const [seen, setSeen] = useState();

@@ -8,7 +8,10 @@ import { selectIsWhole } from '../store/book/selectors';
 
 const WARM_AT_ONCE = 100;
 
-/** It waits until the book is whole, so as not to slow its download. */
+/**
+ * It waits until the book is whole, so as not to slow its download.
+ * @param {string} eventId
+ */
 export function useWarmSearch(eventId) {
   const store = useStore();
   const whole = useSelector((state) => selectIsWhole(state, eventId, ['entries']));

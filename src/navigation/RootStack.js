@@ -27,6 +27,10 @@ const THEME = {
   },
 };
 
+/**
+ * @param {{ screens: Object<string, { getComponent: Function, layout: Function }> }} props one of
+ *   the sets in screens.js
+ */
 export default function RootStack({ screens }) {
   const navigation = useNavigationContainerRef();
   const { notifier, reportError } = useServices();

@@ -3,6 +3,16 @@
 import CrashGuard from '../components/common/CrashGuard';
 import EventGate from '../components/events/EventGate';
 
+/**
+ * @template Params
+ * @typedef {{ navigation: object, route: { params: Params } }} ScreenProps
+ */
+
+/**
+ * @typedef {(screen: string, params?: object) => void} Open goes to a screen, with the calling
+ *   screen's event or scope added to the params
+ */
+
 /** `needs` is what the user's role must allow in the event that the screen is about. */
 const screen = (load, needs) => ({
   getComponent: () => load().default,

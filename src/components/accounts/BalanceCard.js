@@ -10,6 +10,7 @@ import Figure from '../common/Figure';
 import Line from '../common/Line';
 import PocketTags from './PocketTags';
 
+/** @param {{ account: Account }} props */
 export default function BalanceCard({ account }) {
   const { party } = account;
   if (party.kind === 'unstated') {

@@ -8,6 +8,10 @@ import Line from '../common/Line';
 import Meter from '../common/Meter';
 import Tap from '../common/Tap';
 
+/**
+ * @param {{ title: string, rows: { key: string, pesewas: number }[],
+ *   nameOf: (key: string) => string, onOpen: (key: string) => void }} props
+ */
 export default function Bars({ title, rows, nameOf, onOpen }) {
   if (!rows.length) return null;
   const most = Math.max(1, ...rows.map(({ pesewas }) => pesewas));

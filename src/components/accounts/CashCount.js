@@ -10,6 +10,11 @@ import AppText from '../common/AppText';
 import Stack from '../common/Stack';
 import Input from '../forms/Input';
 
+/**
+ * `counts` holds the text typed for each denomination, by its value in pesewas.
+ * @param {{ counts: Object<number, string>,
+ *   onChange: (counts: Object<number, string>) => void }} props
+ */
 export default function CashCount({ counts, onChange }) {
   return DENOMINATIONS.map((pesewas) => {
     const name = denominationName(pesewas);

@@ -13,7 +13,10 @@ import { fillIn } from '../forms/fillIn';
 import { worded } from '../forms/options';
 import CashCount from './CashCount';
 
-/** It sets the form's `amountPesewas` and, while the cash is being counted, its `counted`. */
+/**
+ * It sets the form's `amountPesewas` and, while the cash is being counted, its `counted`.
+ * @param {{ form: UseFormReturn, label: string }} props
+ */
 export default function CashField({ form, label }) {
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'counted' });

@@ -15,6 +15,7 @@ import Notice from '../common/Notice';
 import Stack from '../common/Stack';
 import PrintFailure from '../receipt/PrintFailure';
 
+/** @param {{ eventId: string, collectorId: string }} props */
 export default function ClosingSlipCard({ eventId, collectorId }) {
   const { printer } = useServices();
   const { run, busy, done, error } = useAction();

@@ -10,6 +10,7 @@ import Card from '../common/Card';
 import Line from '../common/Line';
 import Notice from '../common/Notice';
 
+/** @param {{ eventId: string, collectorId: string, open: Open }} props */
 export default function CollectionsCard({ eventId, collectorId, open }) {
   const collections = useReckoning(selectCollections, eventId, collectorId);
   const { collected, conflicts, totals, unsynced } = collections;

@@ -7,7 +7,12 @@ import Button from '../common/Button';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
 
-/** `action` is `{ label, onPress }`, or false when nothing is due. */
+/**
+ * `action` is false when nothing is due.
+ * @param {{ name: string, sum: string, note: string,
+ *   action: false | { label: string, onPress: () => void }, onOpen: () => void,
+ *   testID?: string }} props
+ */
 export default function DueRow({ name, sum, note, action, onOpen, testID }) {
   return (
     <Stack row style={styles.row} testID={testID}>

@@ -8,6 +8,7 @@ import MenuRow from '../common/MenuRow';
 import Sheet from '../common/Sheet';
 import ReasonSheet from '../forms/ReasonSheet';
 
+/** @param {{ line: Line, onClose: () => void }} props the line must have an `expense` */
 export default function ExpenseMenu({ line: { eventId, expense, isVoid }, onClose }) {
   const navigation = useNavigation();
   const [voiding, setVoiding] = useState(false);

@@ -29,6 +29,7 @@ function andForeign(foreign) {
 
 const ifAny = (words, pesewas) => pesewas !== 0 && t(words, { amount: formatMoney(pesewas) });
 
+/** @param {{ scope: Scope, accounts: Accounts, open: Open }} props */
 export default function FiguresCard({ scope: { eventId, all }, accounts, open }) {
   const { inHand, belowZero, owed, overpaid, surplus, foreignHeld, creditors } = accounts;
   const [explaining, setExplaining] = useState(false);

@@ -14,6 +14,7 @@ import SumRow from '../common/SumRow';
 import PocketTags from './PocketTags';
 import { describeCheques } from './wording';
 
+/** @param {{ scope: Scope, accounts: Accounts, open: Open }} props */
 export default function HoldersCard({ scope: { eventId, all }, accounts, open }) {
   const { time } = useClock();
   const names = useSelector((state) => selectUnheardNames(state, eventId, all, time));

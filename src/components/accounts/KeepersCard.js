@@ -10,6 +10,7 @@ import Card from '../common/Card';
 import Notice from '../common/Notice';
 import SwitchRow from '../common/SwitchRow';
 
+/** @param {{ scope: Scope, accounts: Accounts }} props */
 export default function KeepersCard({ scope: { eventId, all }, accounts }) {
   const books = useReckoning(selectBooks, eventId, Boolean(all));
   const { run, error } = useAction();

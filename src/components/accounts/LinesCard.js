@@ -68,8 +68,10 @@ function Tags({ record: { status, answers = {}, voidReason, disputeReason, unsyn
 }
 
 /**
- * `lines` are one `party`'s, or else those of all the pockets. For a creditor, what adds to the debt
- * shows as positive. `occasions` are those that the lines come from.
+ * `lines` are one `party`'s, or else those of all the pockets. For a creditor, what adds to the
+ * debt shows as positive. `occasions` are those that the lines come from.
+ * @param {{ event: Event, lines: Line[], occasions: Event[], party?: Party, uid: string,
+ *   mayKeep: boolean, open: Open }} props `mayKeep` is the right to keep the accounts
  */
 export default function LinesCard({ event, lines, occasions, party, uid, mayKeep, open }) {
   const [chosenId, setChosenId] = useState(null);

@@ -11,7 +11,12 @@ import LeaveGuard from '../forms/LeaveGuard';
 import { people } from '../forms/options';
 import SaveButton from '../forms/SaveButton';
 
-/** `form` is from `useMoneyForm`, and `books` from `useMoneyRecord`. `above` goes over the button. */
+/**
+ * `useMoneyRecord` gives what `books` needs. `label` is the button's, and `above` goes over it.
+ * @param {{ title: string, label?: string, form: MoneyForm | SchemaForm,
+ *   books: { event: Event, occasions: Event[], chooseOccasion?: (eventId: string) => void },
+ *   above?: ReactNode, children: ReactNode }} props
+ */
 export default function MoneyFormScreen({ title, label, form, books, above, children }) {
   const { event, occasions, chooseOccasion } = books;
   return (

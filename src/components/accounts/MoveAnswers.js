@@ -9,7 +9,10 @@ import Notice from '../common/Notice';
 import Stack from '../common/Stack';
 import ReasonSheet from '../forms/ReasonSheet';
 
-/** `place` changes when the buttons move on the screen. */
+/**
+ * The line must have a `move` and a `side`. `place` changes when the buttons move on the screen.
+ * @param {{ line: Line, place: number }} props
+ */
 export default function MoveAnswers({ line: { eventId, move, side }, place }) {
   const { run, busy, error } = useAction();
   const [disputing, setDisputing] = useState(false);

@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import MenuSheet from '../common/MenuSheet';
 import { occasionOf } from './occasionOf';
 
+/** @param {{ accounts: Accounts, whole: boolean, open: Open, onClose: () => void }} props */
 export default function MoveMenu({ accounts: { pockets, foreignHeld }, whole, open, onClose }) {
   const withNotes = pockets.find(({ foreign }) => Object.values(foreign).some((sum) => sum > 0));
   const choice = (name, icon, screen, params) => ({

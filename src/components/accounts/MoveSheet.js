@@ -14,6 +14,7 @@ import Line from '../common/Line';
 import Sheet from '../common/Sheet';
 import ReasonSheet from '../forms/ReasonSheet';
 
+/** @param {{ event: Event, line: Line, onClose: () => void }} props the line must have a `move` */
 export default function MoveSheet({ event, line: { eventId, move }, onClose }) {
   const { may } = useEvent(eventId);
   const [voiding, setVoiding] = useState(false);

@@ -6,6 +6,7 @@ import { t } from '../../i18n';
 import FieldFrame from '../forms/FieldFrame';
 import Input from '../forms/Input';
 
+/** @param {{ control: Control, currencies: string[] }} props */
 export default function NotesField({ control, currencies }) {
   const { field, fieldState } = useController({ control, name: 'foreign' });
   const asTyped = useAmountTyping();

@@ -30,7 +30,11 @@ function partiesOf(event, { pockets, creditors }, kinds) {
 const POCKETS = ['hands', 'mobile_money', 'bank'];
 const KINDS = { pocket: POCKETS, payer: [...POCKETS, 'lender'], lender: ['lender'] };
 
-/** `choosing` is a key of KINDS. A party that is `isTyped` has a box for its name. */
+/**
+ * A `payer` is a pocket or a lender. A party that is `isTyped` has a box for its name.
+ * @param {{ control: Control, name: string, label: string, choosing?: keyof typeof KINDS,
+ *   event: Event, accounts: Accounts, whole: boolean }} props
+ */
 export default function PartyField({ control, name, label, choosing = 'pocket', ...books }) {
   const { event, accounts, whole } = books;
   const { field, fieldState } = useController({ control, name });

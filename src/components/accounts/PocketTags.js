@@ -8,6 +8,7 @@ import Tag from '../common/Tag';
 const isBelowZero = ({ pesewas, cheques, foreign }) =>
   [pesewas - cheques, cheques, ...Object.values(foreign)].some((amount) => amount < 0);
 
+/** @param {{ pocket: Account }} props */
 export default function PocketTags({ pocket }) {
   if (pocket.party.kind === 'unstated')
     return <Tag tone="waiting" label={t('accounts.unstated')} />;

@@ -11,6 +11,7 @@ import Card from '../common/Card';
 import Notice from '../common/Notice';
 import DueRow from './DueRow';
 
+/** @param {{ eventId: string, accounts: Accounts, open: Open }} props */
 export default function SharesCard({ eventId, accounts: { toShare, shares }, open }) {
   const { run, error } = useAction();
   if (!toShare && !shares.length) return null;

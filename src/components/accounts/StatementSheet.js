@@ -11,6 +11,7 @@ import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
 import { plain } from '../forms/options';
 
+/** @param {{ scope: Scope, accounts: Accounts, onClose: () => void }} props */
 export default function StatementSheet({ scope, accounts, onClose }) {
   const { run, busy, error } = useAction();
   const [recipient, setRecipient] = useState(null);

@@ -8,6 +8,7 @@ import { t } from '../../i18n';
 import { selectOccasions, selectSubtotals } from '../../store/money/selectors';
 import Bars from './Bars';
 
+/** @param {{ scope: Scope, open: Open }} props */
 export default function Subtotals({ scope: { eventId, all }, open }) {
   const { byOccasion, byGivenTo, byMethod, byDay } = useReckoning(selectSubtotals, eventId, all);
   const occasions = useSelector((state) => selectOccasions(state, eventId, all));

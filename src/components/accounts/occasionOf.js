@@ -2,7 +2,10 @@
 
 import { totalOf } from '../../../functions/domain/accounts/sums';
 
-/** `{ eventId }` for the occasion that has most of the account, or null if it has no lines. */
+/**
+ * @param {Account} account
+ * @returns {?{ eventId: string }} the occasion that has most of it, or null if it has no lines
+ */
 export function occasionOf({ lines }) {
   const sizeIn = (eventId) => {
     const { pesewas, foreign } = totalOf(

@@ -11,19 +11,40 @@ const ICONS = {
   expense: 'cart-outline',
 };
 
+/**
+ * @param {?Party} party
+ * @returns {string}
+ */
 export const iconOf = (party) => ICONS[party?.kind] ?? 'account-outline';
 
-/** Which of several occasions a line is from. */
+/**
+ * Which of several occasions a line is from.
+ * @param {Event[]} occasions
+ * @param {Line} line
+ * @returns {MaybeText} false if there is only one
+ */
 export const occasionName = (occasions, { eventId }) =>
   occasions.length > 1 && occasions.find(({ id }) => id === eventId)?.name;
 
-/** Each currency on a line of its own. */
+/**
+ * Each currency on a line of its own.
+ * @param {Sum} sum
+ * @returns {string}
+ */
 export const stackSum = (sum) => describeSum(sum).replaceAll(' + ', '\n');
 
+/**
+ * @param {Sum} sum
+ * @returns {string | false} false if it has none
+ */
 export const describeCheques = ({ cheques }) =>
   cheques !== 0 && t('accounts.inCheques', { amount: formatMoney(cheques) });
 
-/** `Holds GHS 7,450.00 + GBP 200.00, with GHS 5,000.00 in cheques` */
+/**
+ * `Holds GHS 7,450.00 + GBP 200.00, with GHS 5,000.00 in cheques`
+ * @param {Sum} pocket
+ * @returns {string}
+ */
 export function describeHolding(pocket) {
   if (isNothing(pocket) && !pocket.cheques) return t('accounts.holdsNothing');
   const sum = t('accounts.holds', { sum: describeSum(pocket) });

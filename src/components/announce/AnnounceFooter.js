@@ -6,7 +6,10 @@ import Button from '../common/Button';
 import Notice from '../common/Notice';
 import Stack from '../common/Stack';
 
-/** `note` says what the list lacks. It is here, since above the list it would move the rows. */
+/**
+ * `note` says what the list lacks. It is here, since above the list it would move the rows.
+ * @param {{ announcements: ReturnType<typeof useAnnouncements>, note: string }} props
+ */
 export default function AnnounceFooter({ announcements, note }) {
   const { last, isBehind, error, catchUp, undo } = announcements;
   return (

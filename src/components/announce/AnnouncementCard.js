@@ -36,6 +36,8 @@ function Gift({ row: { gift, from, givenTo, queried, pledgeId }, note }) {
 /**
  * `done` is true on the list of those already read. `row` has only an id if its gift was withdrawn.
  * The card never shrinks, and ignores taps just after its `place` changes.
+ * @param {{ row: AnnouncerRow | { id: string }, place: number, isNext: boolean, done: boolean,
+ *   onMark: (row: AnnouncerRow) => void, onMore: (row: AnnouncerRow) => void }} props
  */
 export default function AnnouncementCard({ row, place, isNext, done, onMark, onMore }) {
   const [minHeight, setMinHeight] = useState(0);

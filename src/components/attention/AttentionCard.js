@@ -21,6 +21,7 @@ const KINDS = [
   ['unprinted', 'record', 'printer-alert', 'unsent.slips', 'Unsent'],
 ];
 
+/** @param {{ eventId: string, open: Open }} props */
 export default function AttentionCard({ eventId, open }) {
   const { may } = useEvent(eventId);
   const { veil } = useDiscreet();

@@ -8,6 +8,11 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import MenuRow from '../common/MenuRow';
 
+/**
+ * Taking them for one gift voids the `first`. `place` is the card's place in a list.
+ * @param {{ eventId: string, first: Entry, second: Entry, place: number,
+ *   onOpen: (entry: Entry) => void }} props
+ */
 export default function DoubleCard({ eventId, first, second, place, onOpen }) {
   const reason = t('attention.double.reason', { number: numberOf(second) });
   const answer = (isOneGift) =>

@@ -29,7 +29,10 @@ const changesOf = (event, entry, proposal) =>
     ])
     .filter(([, before, after]) => before !== after);
 
-/** `place` is the request's place in a list. */
+/**
+ * The entry must have a `voidRequest`. `place` is the request's place in a list.
+ * @param {{ event: Event, entry: Entry, proposal: ?Entry, place?: number }} props
+ */
 export default function RequestDetails({ event, entry, proposal, place = 0 }) {
   const { id: voidRequestId, by, reason, replacementId } = entry.voidRequest;
   const { may } = useEvent(event.id);

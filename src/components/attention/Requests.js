@@ -6,7 +6,10 @@ import AppText from '../common/AppText';
 import EntryCard from '../contributions/EntryCard';
 import RequestDetails from './RequestDetails';
 
-/** With `named`, each says which event it is from. */
+/**
+ * With `named`, each says which event it is from.
+ * @param {{ event: Event, named?: boolean }} props
+ */
 export default function Requests({ event, named }) {
   useOpenBook(event.id);
   const { requests } = useReckoning(selectAttention, event.id);

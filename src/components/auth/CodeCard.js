@@ -9,7 +9,10 @@ import Card from '../common/Card';
 import Notice from '../common/Notice';
 import TextField from '../forms/TextField';
 
-/** `sent` is `{ phone, resendAt }`. The children follow the code, inside the card. */
+/**
+ * The children follow the code, inside the card.
+ * @param {{ form: SchemaForm, sent: SentCode, children: ReactNode }} props
+ */
 export default function CodeCard({ form, sent, children }) {
   const { seconds, resend } = useCodeResend(sent);
   return (

@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import { sendCode } from '../../store/session/operations';
 import Button from '../common/Button';
 
+/** @param {{ form: SchemaForm, phone: string }} props */
 export default function ForgotPassword({ form, phone }) {
   const navigation = useNavigation();
   const openReset = (sent) => navigation.replace('ResetPassword', sent);

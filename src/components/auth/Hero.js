@@ -8,6 +8,7 @@ import { GAP, GRADIENT, OVERLAP, PALETTE, RADIUS } from '../../constants/theme';
 import { t } from '../../i18n';
 import AppText from '../common/AppText';
 
+/** @param {{ title?: string, text: string }} props */
 export default function Hero({ title = t('app'), text }) {
   const insets = useSafeAreaInsets();
   return (

@@ -4,6 +4,7 @@ import { t } from '../../i18n';
 import Submit from '../forms/Submit';
 import TextField from '../forms/TextField';
 
+/** @param {{ form: SchemaForm }} props */
 export default function NewPasswordFields({ form }) {
   return (
     <>

@@ -5,6 +5,7 @@ import { selectUnsyncedCount } from '../../store/queue/slice';
 import { signOut } from '../../store/session/signOut';
 import ConfirmSheet from '../common/ConfirmSheet';
 
+/** @param {{ onClose: () => void }} props */
 export default function SignOutSheet({ onClose }) {
   const count = useSelector(selectUnsyncedCount);
   return <ConfirmSheet words="signOut" params={{ count }} thunk={signOut()} onClose={onClose} />;

@@ -5,7 +5,10 @@ import Button from './Button';
 import Notice from './Notice';
 import Stack from './Stack';
 
-/** `answer(true | false)` makes the thunk to run. `guard` is as for a Button. */
+/**
+ * `no` and `yes` are the labels. `guard` is as for a Button.
+ * @param {{ no: string, yes: string, answer: (isYes: boolean) => Thunk, guard?: * }} props
+ */
 export default function Answers({ no, yes, answer, guard }) {
   const { run, busy, error } = useAction();
   return (

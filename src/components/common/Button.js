@@ -8,10 +8,15 @@ import Icon from './Icon';
 import Tap from './Tap';
 
 /**
- * One with only an icon needs an `aria-label`.
- * @param {object} props
- * @param {*} [props.guard] for a button that can appear under a thumb. It ignores taps for a moment
- *   after it appears and whenever this value changes, without looking any different.
+ * @typedef {{ label?: string, icon?: string, look?: 'solid' | 'outline' | 'quiet', busy?: *,
+ *   disabled?: boolean, guard?: *, grow?: boolean, onPress: () => void }} ButtonProps any truthy
+ *   `busy` shows a spinner. `guard` is for a button that can appear under a thumb: it ignores taps
+ *   for a moment after it appears and whenever this value changes, without looking any different.
+ */
+
+/**
+ * One with only an icon needs an `aria-label`. Other props go to the Tap.
+ * @param {ButtonProps} props
  */
 export default function Button(props) {
   const { label, icon, look = 'solid', busy, disabled, guard, grow, onPress, ...rest } = props;

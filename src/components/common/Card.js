@@ -5,7 +5,11 @@ import { GAP, LIFT, PALETTE, RADIUS } from '../../constants/theme';
 import Heading from './Heading';
 import Tap from './Tap';
 
-/** A `dense` one has less room inside. A `flush` one is a row of a list, with hardly any. */
+/**
+ * A `dense` one has less room inside. A `flush` one is a row of a list, with hardly any.
+ * @param {{ title?: string, dense?: boolean, flush?: boolean, style?: StyleProp,
+ *   onPress?: () => void, children: ReactNode }} props others go to the View or the Tap
+ */
 export default function Card({ title, dense, flush, style, children, ...rest }) {
   const Frame = rest.onPress ? Tap : View;
   return (

@@ -6,7 +6,11 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Tap from './Tap';
 
-/** With `fill` it shares its row's width with the others. Other props go to the button. */
+/**
+ * With `fill` it shares its row's width with the others. Other props go to the button.
+ * @param {{ label: string, icon?: MaybeText, chosen?: boolean, fill?: boolean,
+ *   onPress: () => void }} props
+ */
 export default function Chip({ label, icon, chosen, fill, onPress, ...rest }) {
   const color = chosen ? PALETTE.brand : PALETTE.ink;
   return (

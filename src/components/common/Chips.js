@@ -5,8 +5,10 @@ import Stack from './Stack';
 import Strip from './Strip';
 
 /**
- * `options` are `{ value, label, icon? }`. With `fill` the chips share the row's width, and with
- * `oneLine` they scroll sideways and do not wrap.
+ * With `fill` the chips share the row's width, and with `oneLine` they scroll sideways and do not
+ * wrap. `label` is for screen readers.
+ * @param {{ label: string, options: Option[], value: *, fill?: boolean, oneLine?: boolean,
+ *   onChange: (value: *) => void }} props
  */
 export default function Chips({ label, options, value, fill, oneLine, onChange }) {
   const Row = oneLine ? Strip : Stack;

@@ -6,7 +6,12 @@ import AppText from './AppText';
 import Notice from './Notice';
 import Sheet from './Sheet';
 
-/** `words` names the wording: a title, a text and the button's label. */
+/**
+ * `words` is the key of wording with a `title`, a `text` and a `confirm`. `params` fill in the
+ * first two.
+ * @param {{ words: string, params?: object, thunk: Thunk, onClose: () => void,
+ *   children?: ReactNode }} props
+ */
 export default function ConfirmSheet({ words, params, thunk, onClose, children }) {
   const { run, busy, error } = useAction();
   const onPress = () => run(thunk, true, onClose);

@@ -1,4 +1,5 @@
-// Shown in place of a screen that crashed. The queue lives outside screens, so nothing saved is lost.
+// Shown in place of a screen that crashed. The queue lives outside screens, so nothing saved is
+// lost.
 
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { t } from '../../i18n';
 import Button from './Button';
 import EmptyState from './EmptyState';
 
+/** @param {{ onBack?: () => void, children: ReactNode }} props */
 export default function CrashGuard({ onBack, children }) {
   const { reportError } = useServices();
   const fallback = ({ resetErrorBoundary }) => (

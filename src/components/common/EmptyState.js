@@ -6,6 +6,7 @@ import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
 
+/** @param {{ icon: string, title: string, text: string, children?: ReactNode }} props */
 export default function EmptyState({ icon, title, text, children }) {
   return (
     <Card style={styles.card}>

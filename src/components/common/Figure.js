@@ -9,6 +9,7 @@ import Stack from './Stack';
 // Longer than this would not fit on one line of a small phone.
 const FULL_SIZE_LENGTH = 14;
 
+/** @param {{ label: string, value: string, testID?: string }} props */
 export default function Figure({ label, value, testID }) {
   return (
     <Stack gap="xs" style={styles.figure}>

@@ -12,7 +12,11 @@ import IconButton from './IconButton';
 import Stack from './Stack';
 import SyncBanner from './SyncBanner';
 
-/** `actions` are IconButton's props, or false. A `top` screen has no way back. */
+/**
+ * A `top` screen has no way back.
+ * @param {{ title: string, subtitle?: MaybeText, top?: boolean,
+ *   actions?: (IconButtonProps | false)[] }} props
+ */
 function Header({ title, subtitle, top, actions = [] }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();

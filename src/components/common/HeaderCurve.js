@@ -1,5 +1,5 @@
-// The header's rounded lower edge, which the first card rises into. It scrolls away with that card, so
-// that the others slide under a straight edge and are never cut square against the curve.
+// The header's rounded lower edge, which the first card rises into. It scrolls away with that card,
+// so that the others slide under a straight edge and are never cut square against the curve.
 
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';

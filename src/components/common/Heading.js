@@ -2,6 +2,7 @@
 
 import AppText from './AppText';
 
+/** @param {{ children: string }} props */
 export default function Heading({ children }) {
   return (
     <AppText type="label" role="heading" aria-level={2}>

@@ -9,6 +9,7 @@ import { PALETTE } from '../../constants/theme';
 // Material Design Icons (Apache 2.0), cut down by `npm run icons`.
 const Glyph = createIconSet(icons, 'nkae-icons', font);
 
+/** @param {{ name: string, size?: number, color?: string }} props */
 function Icon({ name, size = 22, color = PALETTE.muted }) {
   return <Glyph name={name} size={size} color={color} aria-hidden />;
 }

@@ -5,6 +5,12 @@ import { PALETTE } from '../../constants/theme';
 import Icon from './Icon';
 import Tap from './Tap';
 
+/**
+ * @typedef {{ icon: string, label: string, color?: string, busy?: *,
+ *   onPress: () => void }} IconButtonProps any truthy `busy` shows a spinner
+ */
+
+/** @param {IconButtonProps} props */
 export default function IconButton({ icon, label, color = PALETTE.brand, busy, onPress }) {
   return (
     <Tap

@@ -5,7 +5,10 @@ import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 import Stack from './Stack';
 
-/** An amount keeps its width and the label wraps. With `prose` it is the other way round. */
+/**
+ * An amount keeps its width and the label wraps. With `prose` it is the other way round.
+ * @param {{ label: string, value: string, prose?: boolean, testID?: string }} props
+ */
 function Line({ label, value, prose, testID }) {
   return (
     <Stack row spread gap="md" style={styles.line}>

@@ -6,6 +6,12 @@ import Icon from './Icon';
 import Tap from './Tap';
 import TitleAndDetail from './TitleAndDetail';
 
+/**
+ * @typedef {{ icon: string, title: string, detail?: MaybeText, end?: ?string,
+ *   onPress: () => void }} MenuRowProps `end` is the icon on the right, or null for none
+ */
+
+/** @param {MenuRowProps} props others go to the Tap */
 export default function MenuRow({ icon, title, detail, end = 'chevron-right', onPress, ...rest }) {
   return (
     <Tap style={styles.row} onPress={() => onPress()} {...rest}>

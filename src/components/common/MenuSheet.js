@@ -3,7 +3,11 @@
 import MenuRow from './MenuRow';
 import Sheet from './Sheet';
 
-/** `choices` are MenuRow's props, or false for one that does not apply. */
+/**
+ * A choice that does not apply is false. One whose title may not be unique needs a `key`.
+ * @param {{ title: string, choices: ((MenuRowProps & { key?: string }) | false | undefined)[],
+ *   onClose: () => void }} props
+ */
 export default function MenuSheet({ title, choices, onClose }) {
   return (
     <Sheet title={title} onClose={onClose}>

@@ -3,6 +3,7 @@
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, RADIUS } from '../../constants/theme';
 
+/** @param {{ share: number }} props from 0 to 1 */
 export default function Meter({ share }) {
   return (
     <View style={styles.track}>

@@ -1,4 +1,5 @@
-// A message in a tinted box: a failure (`error`), or any `text` in a tone. Draws nothing without one.
+// A message in a tinted box: a failure (`error`), or any `text` in a tone. Draws nothing without
+// one.
 
 import { StyleSheet } from 'react-native';
 import { GAP, RADIUS, TONES } from '../../constants/theme';
@@ -8,6 +9,12 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Stack from './Stack';
 
+/** @typedef {string | false | null | undefined} MaybeText nothing is shown unless it is text */
+
+/**
+ * @param {{ error?: ?ShownError, text?: MaybeText, tone?: 'plain' | 'good' | 'waiting' | 'bad',
+ *   children?: ReactNode }} props
+ */
 export default function Notice({ error, text, tone = error ? 'bad' : 'plain', children }) {
   useSpoken(error && errorText(error));
   if (!error && !text) return null;

@@ -3,6 +3,7 @@
 import { t } from '../../i18n';
 import Tag from './Tag';
 
+/** @param {BookStatus} props */
 export default function PartialTag({ whole, problem }) {
   return whole ? null : (
     <Tag tone="waiting" label={t(problem ? 'book.partial' : 'book.fetching')} />

@@ -10,10 +10,10 @@ import HeaderCurve from './HeaderCurve';
  * Other props go to the header.
  * @param {object} props
  * @param {boolean} [props.fixed] the screen brings its own CardList
- * @param {object} [props.scroller] a ref through which any other screen can be scrolled
+ * @param {object} [props.scroller] a ref to the ScrollView of a screen that is not `fixed`
  * @param {{ refreshing: boolean, onRefresh: Function }} [props.refresh] for pulling down
  * @param {*} [props.hero] is drawn in place of the header
- * @param {*} [props.footer] holds the main action, which so covers nothing
+ * @param {*} [props.footer] holds the main action, below the content and never over it
  */
 export default function Screen(props) {
   const { children, footer, fixed, refresh, hero, scroller, ...header } = props;

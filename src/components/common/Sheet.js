@@ -10,9 +10,10 @@ import Button from './Button';
 import Stack from './Stack';
 
 /**
- * It takes only the room that the keyboard leaves, and scrolls if it needs more.
- * @param {{ title: string, typing?: boolean, closeLabel?: string, action?: object, onClose: Function }}
- *   props `action` is a Button's props. One for `typing` sits at the top, and a stray tap does not close it.
+ * It takes only the room that the keyboard leaves, and scrolls if it needs more. One for `typing`
+ * sits at the top, and a stray tap does not close it.
+ * @param {{ title: string, typing?: boolean, closeLabel?: string, action?: ButtonProps | false,
+ *   onClose: () => void, children: ReactNode }} props
  */
 export default function Sheet({ title, typing, closeLabel, action, onClose, children }) {
   useEffect(() => {

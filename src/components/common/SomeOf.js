@@ -4,7 +4,11 @@ import { useState } from 'react';
 import { t } from '../../i18n';
 import Button from './Button';
 
-/** `children` draws one row. */
+/**
+ * `children` draws one row.
+ * @template T
+ * @param {{ rows: T[], atOnce?: number, children: (row: T) => ReactNode }} props
+ */
 export default function SomeOf({ rows, atOnce = 30, children }) {
   const [shown, setShown] = useState(atOnce);
   return (

@@ -3,6 +3,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import Stack from './Stack';
 
+/** @param {{ children: ReactNode }} row and any other props of a Stack */
 export default function Strip(row) {
   return (
     <ScrollView

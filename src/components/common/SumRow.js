@@ -1,4 +1,5 @@
-// One line of a table: a name with any note under it, and a sum. Tapping it shows what is behind that.
+// One line of a table: a name with any note under it, and a sum. Tapping it shows what is behind
+// that.
 
 import { StyleSheet } from 'react-native';
 import { GAP, PALETTE } from '../../constants/theme';
@@ -7,7 +8,11 @@ import Icon from './Icon';
 import Stack from './Stack';
 import Tap from './Tap';
 
-/** `children` are tags. One that is `struck` is void. */
+/**
+ * `children` are tags. One that is `struck` is void.
+ * @param {{ title: string, note?: MaybeText, value: string, struck?: boolean, onPress: () => void,
+ *   children?: ReactNode }} props others go to the Tap
+ */
 export default function SumRow({ title, note, value, struck, onPress, children, ...rest }) {
   return (
     <Tap style={styles.row} onPress={() => onPress()} {...rest}>

@@ -5,6 +5,10 @@ import { GAP, PALETTE, RADIUS } from '../../constants/theme';
 import Tap from './Tap';
 import TitleAndDetail from './TitleAndDetail';
 
+/**
+ * @param {{ title: string, detail?: MaybeText, value: boolean, disabled?: boolean,
+ *   onChange: (isOn: boolean) => void }} props
+ */
 export default function SwitchRow({ title, detail, value, disabled, onChange }) {
   return (
     <Tap

@@ -1,4 +1,5 @@
-// Says how much is waiting on this phone and, with no signal, how fresh the screen is. It opens the queue.
+// Says how much is waiting on this phone and, with no signal, how fresh the screen is. It opens the
+// queue.
 
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';

@@ -6,7 +6,11 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Stack from './Stack';
 
-/** A `whole` one keeps its width, and leaves the wrapping to the text beside it. */
+/**
+ * A `whole` one keeps its width, and leaves the wrapping to the text beside it.
+ * @param {{ label: string, tone?: 'plain' | 'good' | 'waiting' | 'bad', icon?: string,
+ *   whole?: boolean }} props
+ */
 export default function Tag({ tone = 'plain', icon = TONES[tone].icon, label, whole }) {
   const { ink, wash } = TONES[tone];
   return (

@@ -30,7 +30,8 @@ const Tile = memo(function Tile({ look, icon, label, busy, onChoose }) {
 
 /**
  * @param {object} props
- * @param {Array<false | { icon: string, label: string, busy?: boolean, onPress: Function }>} props.tiles
+ * @param {Array<false | { icon: string, label: string, busy?: boolean,
+ *   onPress: () => void }>} props.tiles each with a label of its own
  * @param {boolean} [props.bar] lays them flat along a footer, and not as a grid of cards
  */
 export default function Tiles({ tiles, bar }) {

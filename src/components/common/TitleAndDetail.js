@@ -3,6 +3,7 @@
 import AppText from './AppText';
 import Stack from './Stack';
 
+/** @param {{ title: string, detail?: MaybeText }} props */
 export default function TitleAndDetail({ title, detail }) {
   return (
     <Stack grow gap={null}>

@@ -6,6 +6,7 @@ import { errorText, t } from '../../i18n';
 import Card from './Card';
 import EmptyState from './EmptyState';
 
+/** @param {{ problem?: ?string | false }} props a Refusal's code */
 export default function Waiting({ problem }) {
   if (problem === 'not-allowed' || problem === 'event-gone') {
     return (

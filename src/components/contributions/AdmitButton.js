@@ -7,7 +7,10 @@ import Button from '../common/Button';
 import Notice from '../common/Notice';
 import { useTwin } from './RepeatedGifts';
 
-/** `place` is the entry's place in a list. */
+/**
+ * `place` is the entry's place in a list.
+ * @param {{ eventId: string, entry: Entry, place?: number }} props
+ */
 export default function AdmitButton({ eventId, entry, place = 0 }) {
   const { id, conflictReason } = entry;
   const twin = useTwin(eventId, entry);

@@ -39,7 +39,13 @@ function Gift({ entry, eventName, onOpen }) {
   );
 }
 
-/** `person` is one of `contributorsOf`'s, and `nameOf` gives an event's name by its id. */
+/**
+ * `person` is one of `contributorsOf`'s, and `nameOf` gives an event's name by its id.
+ * @param {{ person: { id: string, contributorName: string, contributorPhone: ?string,
+ *   from: ?string, entries: (Entry & { eventId: string })[] },
+ *   nameOf: (eventId: string) => ?string,
+ *   onOpen: (entry: Entry & { eventId: string }) => void }} props
+ */
 export default function ContributorCard({ person, nameOf, onOpen }) {
   const { contributorName, contributorPhone: phone, from, entries } = person;
   const totals = totalsOf(entries.filter(counts).map(asRecorded));

@@ -21,7 +21,12 @@ import Tag from '../common/Tag';
 
 const TONES = { pending_sync: 'waiting', conflict: 'waiting', proposed: 'waiting', void: 'bad' };
 
-/** In the team's view of an entry, the name and the gift are absent if the giver withheld them. */
+/**
+ * In the team's view of an entry, the name and the gift are absent if the giver withheld them.
+ * @param {{ entry: Partial<Entry>, roster?: Event['roster'], veil?: (gift: string) => string,
+ *   onOpen?: (entry: Partial<Entry>) => void, children?: ReactNode }} props with a `roster` it
+ *   names the collector
+ */
 function EntryCard({ entry, roster, veil = String, onOpen, children }) {
   const { status, from, givenTo, method, paperNo } = entry;
   // An item that came with money goes on the second line, so that the name keeps its room.

@@ -10,6 +10,12 @@ import FieldFrame from '../forms/FieldFrame';
 import { worded } from '../forms/options';
 import { choicesFor } from './filterChoices';
 
+/**
+ * `readsAll` says that the user sees every collector's entries. `shown` counts those that match.
+ * @param {{ event: Event, readsAll: boolean, filters: Filters, order: 'time' | 'name' | 'amount',
+ *   shown: number, onChange: (filters: Filters) => void, onOrder: (order: string) => void,
+ *   onClose: () => void }} props
+ */
 export default function FilterSheet(props) {
   const { event, readsAll, filters, order, shown, onChange, onOrder, onClose } = props;
   const choices = choicesFor(event);

@@ -11,6 +11,7 @@ import { stopFormerMember } from '../../store/team/operations';
 import Button from '../common/Button';
 import ReasonSheet from '../forms/ReasonSheet';
 
+/** @param {{ event: Event, filerIds: string[] }} props */
 export default function FormerFilers({ event, filerIds }) {
   const { conflicts } = useReckoning(selectAttention, event.id);
   const [chosenId, setChosenId] = useState(null);

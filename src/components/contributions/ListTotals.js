@@ -8,6 +8,10 @@ import { sumsByStatus } from '../../utils/filters';
 import AppText from '../common/AppText';
 import Line from '../common/Line';
 
+/**
+ * `status` is that of the entries in the main sum; by default, recorded.
+ * @param {{ entries: Entry[], status?: ?string }} props
+ */
 export default function ListTotals({ entries, status }) {
   const sums = useMemo(() => sumsByStatus(entries), [entries]);
   const { [status ?? 'recorded']: main = 0, ...others } = sums;

@@ -11,13 +11,21 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ReasonSheet from '../forms/ReasonSheet';
 
-/** The entry that a conflict repeats, if that one still counts and the user may read it. */
+/**
+ * The entry that a conflict repeats, if that one still counts and the user may read it.
+ * @param {string} eventId
+ * @param {Entry} entry
+ * @returns {?Entry}
+ */
 export function useTwin(eventId, entry) {
   const twin = twinOfConflict(useReckoning(selectDraft, eventId), entry);
   return counts(twin) ? twin : null;
 }
 
-/** Names the entry that a conflict repeats, where the user may read it. */
+/**
+ * Names the entry that a conflict repeats, where the user may read it.
+ * @param {{ eventId: string, entry: Entry }} props
+ */
 export function Twin({ eventId, entry }) {
   const twin = twinOfConflict(useReckoning(selectDraft, eventId), entry);
   const words = twin && {
@@ -28,6 +36,7 @@ export function Twin({ eventId, entry }) {
   return twin ? <AppText type="caption">{t('conflicts.twin', words)}</AppText> : null;
 }
 
+/** @param {{ eventId: string, conflicts: Entry[] }} props */
 export default function RepeatedGifts({ eventId, conflicts }) {
   const draft = useReckoning(selectDraft, eventId);
   const [ids, setIds] = useState(null);

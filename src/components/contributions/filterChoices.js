@@ -7,7 +7,11 @@ import { formatDate } from '../../../functions/domain/time';
 import { t } from '../../i18n';
 import { named, people, plain } from '../forms/options';
 
-/** The options of each filter that is a choice, by its name. */
+/**
+ * The options of each filter that is a choice, by its name.
+ * @param {Event} event
+ * @returns {Object<string, Option[]>}
+ */
 export const choicesFor = (event) => ({
   status: named(STATUS_NAMES),
   collector: people(membersOf(event)),
@@ -19,7 +23,13 @@ export const choicesFor = (event) => ({
   ],
 });
 
-/** `Method: Cash` or `First day: 7 Jan 2027`. */
+/**
+ * `Method: Cash` or `First day: 7 Jan 2027`.
+ * @param {Event} event
+ * @param {keyof Filters} name
+ * @param {string} value
+ * @returns {string}
+ */
 export function describeFilter(event, name, value) {
   const options = choicesFor(event)[name];
   if (!options) return `${t(`filters.${name}`)}: ${formatDate(value)}`;

@@ -3,7 +3,7 @@
 import { t } from '../../i18n';
 import FormSheet from '../forms/FormSheet';
 
-/** `save({ name })` makes the thunk to run. */
+/** @param {{ save: (values: { name: string }) => Thunk, onClose: () => void }} props */
 export default function AddRecipientSheet({ save, onClose }) {
   return (
     <FormSheet

@@ -5,6 +5,10 @@ import { t } from '../../i18n';
 import MenuSheet from '../common/MenuSheet';
 import Tiles from '../common/Tiles';
 
+/**
+ * @param {{ may: (permission: string) => boolean, uid: string, takesEntries: boolean,
+ *   open: Open }} props
+ */
 export default function DashboardActions({ may, uid, takesEntries, open }) {
   const [adding, setAdding] = useState(false);
   const tile = (words, icon, screen, params) => ({

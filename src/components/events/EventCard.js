@@ -14,6 +14,7 @@ import { eventLine } from './eventLine';
 
 const TAGS = { active: { tone: 'good' }, closed: { icon: 'lock-outline' } };
 
+/** @param {{ event: Event, onPress: () => void }} props */
 export default function EventCard({ event, onPress }) {
   const { veil } = useDiscreet();
   const totals = useSelector((state) => selectTotals(state, event.id));

@@ -20,6 +20,10 @@ function Barred() {
   );
 }
 
+/**
+ * `needs` is a permission, and `entryKey` an entry to fetch first.
+ * @param {{ eventId: string, entryKey?: string, needs?: string, children: ReactNode }} props
+ */
 export default function EventGate({ eventId, entryKey, needs, children }) {
   useOpenBook(eventId, entryKey);
   const { may } = useEvent(eventId);

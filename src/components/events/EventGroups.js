@@ -11,7 +11,10 @@ import Heading from '../common/Heading';
 import Stack from '../common/Stack';
 import EventCard from './EventCard';
 
-/** A group stands where its first event would. */
+/**
+ * A group stands where its first event would.
+ * @param {{ events: Event[] }} props
+ */
 export default function EventGroups({ events }) {
   const navigation = useNavigation();
   const [everyEvent, uid] = [useSelector(selectEvents), useSelector(selectUid)];

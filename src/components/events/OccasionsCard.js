@@ -16,6 +16,7 @@ import MenuSheet from '../common/MenuSheet';
 import Notice from '../common/Notice';
 import { eventLine } from './eventLine';
 
+/** @param {{ event: Event, uid: string }} props */
 export default function OccasionsCard({ event: { id: eventId }, uid }) {
   const navigation = useNavigation();
   const occasions = useSelector((state) => selectOccasions(state, eventId));

@@ -10,7 +10,12 @@ import Heading from '../common/Heading';
 import Stack from '../common/Stack';
 import EntryCard from '../contributions/EntryCard';
 
-/** `isEmpty` says that the event is known to have no contributions. */
+/**
+ * `isEmpty` says that the event is known to have no contributions.
+ * @param {{ event: Event, uid: string, isEmpty: boolean,
+ *   onOpen: (entry: { id: string }) => void }} props that `id` may be a place in the run of
+ *   receipts
+ */
 export default function RecentEntries({ event, uid, isEmpty, onOpen }) {
   const { veil } = useDiscreet();
   const entries = useReckoning(selectLatest, event.id);

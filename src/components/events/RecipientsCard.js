@@ -14,6 +14,7 @@ import Notice from '../common/Notice';
 import Stack from '../common/Stack';
 import AddRecipientSheet from './AddRecipientSheet';
 
+/** @param {{ event: Event }} props */
 export default function RecipientsCard({ event: { id: eventId } }) {
   const recipients = useSelector((state) => selectRecipients(state, eventId));
   const [adding, setAdding] = useState(false);

@@ -9,6 +9,7 @@ import SwitchRow from '../common/SwitchRow';
 import Submit from '../forms/Submit';
 import TextField from '../forms/TextField';
 
+/** @param {{ event: Event }} props */
 export default function SmsSettingsCard({ event: { id: eventId, smsSenderName, autoSms } }) {
   const form = useSchemaForm('sender', { smsSenderName: smsSenderName ?? '' }, (values) =>
     setSenderName({ eventId, ...values }),

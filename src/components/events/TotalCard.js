@@ -23,7 +23,10 @@ const listed = (totals, veil) =>
     .filter(Boolean)
     .join(t('common.and'));
 
-/** `totals` are the server's, or null if the phone does not have them yet. */
+/**
+ * `totals` are the server's, or null if the phone does not have them yet.
+ * @param {{ eventId: string, totals: ?Totals }} props
+ */
 export default function TotalCard({ eventId, totals }) {
   const { hidden, veil, toggle } = useDiscreet();
   const unsynced = useReckoning(selectUnsynced, eventId);

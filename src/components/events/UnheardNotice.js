@@ -6,6 +6,7 @@ import { t } from '../../i18n';
 import Line from '../common/Line';
 import Notice from '../common/Notice';
 
+/** @param {{ event: Event }} props */
 export default function UnheardNotice({ event }) {
   const unheard = useNotHeardFrom(event);
   return (

@@ -3,4 +3,8 @@
 import { formatDate } from '../../../functions/domain/time';
 import { t } from '../../i18n';
 
+/**
+ * @param {Event} event
+ * @returns {string}
+ */
 export const eventLine = ({ type, date }) => `${t(`eventTypes.${type}`)} · ${formatDate(date)}`;

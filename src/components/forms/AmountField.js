@@ -16,6 +16,7 @@ function inWords(text) {
   }
 }
 
+/** @param {Partial<TextFieldProps> & { control: Control }} props */
 export default function AmountField(props) {
   return (
     <TextField

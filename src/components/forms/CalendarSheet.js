@@ -10,7 +10,12 @@ const LOCALE = 'en-GB';
 
 registerTranslation(LOCALE, enGB);
 
-// The calendar works in the phone's own zone, so days go in and come out by that zone too.
+/**
+ * Days are written as `2027-01-07`. The calendar works in the phone's own zone, so they go in and
+ * come out by that zone too.
+ * @param {{ title: string, day: ?string, lastDay?: string, onPick: (day: string) => void,
+ *   onClose: () => void }} props
+ */
 export default function CalendarSheet({ title, day, lastDay, onPick, onClose }) {
   return (
     <Sheet title={title} onClose={onClose}>

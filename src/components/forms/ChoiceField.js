@@ -4,6 +4,10 @@ import { useController } from 'react-hook-form';
 import Chips from '../common/Chips';
 import FieldFrame from './FieldFrame';
 
+/**
+ * @param {{ control: Control, name: string, label: string, options: Option[],
+ *   hint?: (value: *) => string, fill?: boolean }} props
+ */
 export default function ChoiceField({ control, name, label, options, hint, fill }) {
   const { field, fieldState } = useController({ control, name });
   return (

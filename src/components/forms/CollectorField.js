@@ -6,6 +6,7 @@ import { t } from '../../i18n';
 import ChoiceField from './ChoiceField';
 import { people } from './options';
 
+/** @param {{ control: Control, eventId: string }} props */
 export default function CollectorField({ control, eventId }) {
   const { event, may } = useEvent(eventId);
   const members = activeMembersOf(event);

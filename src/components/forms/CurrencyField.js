@@ -14,7 +14,10 @@ const COMMON = named(CURRENCY_NAMES).slice(0, 3);
 const OTHERS = named(CURRENCY_NAMES).slice(3);
 const OTHER = 'other';
 
-/** `implied` is the currency that a typed sign names. */
+/**
+ * `implied` is the currency that a typed sign names.
+ * @param {{ control: Control, name: string, implied: ?string }} props
+ */
 export default function CurrencyField({ control, name, implied }) {
   const { field, fieldState } = useController({ control, name });
   const [choosing, setChoosing] = useState(false);

@@ -5,6 +5,10 @@ import { formatDate } from '../../../functions/domain/time';
 import CalendarSheet from './CalendarSheet';
 import PickerBox from './PickerBox';
 
+/**
+ * @param {{ label: string, value: ?string, placeholder?: string, lastDay?: string,
+ *   onChange: (day: string) => void }} props `lastDay` is the latest that can be picked
+ */
 export default function DayPicker({ label, value, placeholder, lastDay, onChange }) {
   const [open, setOpen] = useState(false);
   const pick = (day) => {

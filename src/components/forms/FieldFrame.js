@@ -7,7 +7,11 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 
-/** `error` is the form's error for the field, whose message is a refusal. */
+/**
+ * `error` is the form's error for the field, whose message is a refusal.
+ * @param {{ label: string, error?: { message: ShownError } | false, hint?: MaybeText,
+ *   children: ReactNode }} props
+ */
 export default function FieldFrame({ label, error, hint, children }) {
   useSpoken(error && `${label}: ${errorText(error.message)}`);
   return (

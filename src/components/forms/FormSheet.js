@@ -6,7 +6,12 @@ import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
 import TextField from './TextField';
 
-/** `save(values)` makes the thunk to run. `field` is TextField's props. */
+/**
+ * `label` is the button's, `schema` a key of the domain's `schemas`, and `value` the starting text.
+ * @param {{ title: string, text?: string, label: string, schema: string,
+ *   field: Omit<TextFieldProps, 'control'>, value?: string, save: (values: object) => Thunk,
+ *   onClose: () => void }} props
+ */
 export default function FormSheet({
   title,
   text,

@@ -7,6 +7,11 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 
+/**
+ * `label` is for screen readers. Other props go to the TextInput.
+ * @param {{ label: string, icon?: ?string, prefix?: ?string, end?: ReactNode, invalid?: boolean,
+ *   large?: boolean, onBlur?: () => void }} props
+ */
 export default function Input({ label, icon, prefix, end, invalid, large, onBlur, ...rest }) {
   const [focused, setFocused] = useState(false);
   return (

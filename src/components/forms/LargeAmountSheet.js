@@ -9,7 +9,11 @@ import Sheet from '../common/Sheet';
 
 const OLD_CEDIS_PER_CEDI = 10_000;
 
-/** `amount` is in hundredths: of a cedi, or of a foreign `currency`. `name` is who gave it. */
+/**
+ * `amount` is in hundredths: of a cedi, or of a foreign `currency`. `name` is who gave it.
+ * @param {{ amount: number, currency?: ?string, name?: string, onConfirm: () => void,
+ *   onCancel: () => void }} props
+ */
 export default function LargeAmountSheet({ amount, currency, name, onConfirm, onCancel }) {
   const meant = formatMoney(Math.round(amount / OLD_CEDIS_PER_CEDI));
   const sentences = [

@@ -12,7 +12,10 @@ import Sheet from '../common/Sheet';
 // action that says `isSaved`.
 const AFTER_SAVING = ['REPLACE', 'POP_TO'];
 
-/** `alsoTyped` is for text outside the form. `only` names the fields that are worth asking about. */
+/**
+ * `alsoTyped` is for text outside the form. `only` names the fields that are worth asking about.
+ * @param {{ control: Control, only?: string[], alsoTyped?: boolean }} props
+ */
 export default function LeaveGuard({ control, only, alsoTyped = false }) {
   const navigation = useNavigation();
   const state = useFormState({ control });

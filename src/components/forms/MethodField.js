@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import ChoiceField from './ChoiceField';
 import { named } from './options';
 
+/** @param {{ control: Control, fill?: boolean }} field */
 export default function MethodField(field) {
   return (
     <ChoiceField

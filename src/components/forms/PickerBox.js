@@ -6,6 +6,10 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Tap from '../common/Tap';
 
+/**
+ * @param {{ icon: string, label: string, text: MaybeText, placeholder?: string,
+ *   onPress: () => void }} props `label` is for screen readers
+ */
 export default function PickerBox({ icon, label, text, placeholder, onPress }) {
   return (
     <Tap style={styles.box} aria-label={`${label}: ${text || placeholder}`} onPress={onPress}>

@@ -3,7 +3,14 @@
 import { t } from '../../i18n';
 import FormSheet from './FormSheet';
 
-/** `words` names the wording: a title, a text and the button's label. */
+/**
+ * @typedef {{ words: string, params?: object, value?: string,
+ *   save: (values: { reason: string }) => Thunk }} ReasonProps `words` is the key of wording with a
+ *   `title`, a `text` and a `confirm`, and `params` fill in the first two. `value` is a reason to
+ *   start with.
+ */
+
+/** @param {ReasonProps & { onClose: () => void }} props */
 export default function ReasonSheet({ words, params, ...rest }) {
   return (
     <FormSheet

@@ -5,7 +5,7 @@ import { useFormState } from 'react-hook-form';
 import { t } from '../../i18n';
 import Button from '../common/Button';
 
-/** `control` is the form's. Other props go to the Button. */
+/** @param {ButtonProps & { control: Control }} props */
 export default function SaveButton({ control, label = t('common.save'), ...button }) {
   const { isDirty } = useFormState({ control });
   return <Button label={label} guard={isDirty ? undefined : true} {...button} />;

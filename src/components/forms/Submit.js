@@ -3,6 +3,7 @@
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 
+/** @param {Partial<ButtonProps> & { form: SchemaForm }} props */
 export default function Submit({ form, ...button }) {
   return (
     <>

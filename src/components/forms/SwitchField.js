@@ -3,7 +3,11 @@
 import { useController } from 'react-hook-form';
 import SwitchRow from '../common/SwitchRow';
 
-/** With `inverted`, the switch is on when the form's value is not. */
+/**
+ * With `inverted`, the switch is on when the form's value is not.
+ * @param {{ control: Control, name: string, inverted?: boolean, title: string, detail?: MaybeText,
+ *   disabled?: boolean }} props
+ */
 export default function SwitchField({ control, name, inverted = false, ...row }) {
   const { field } = useController({ control, name });
   return (

@@ -9,6 +9,12 @@ import IconButton from '../common/IconButton';
 import FieldFrame from './FieldFrame';
 import Input from './Input';
 
+/**
+ * @typedef {{ control: Control, name: string, label: string, kind?: keyof typeof KINDS,
+ *   hint?: string | ((typed: string) => string), onNext?: () => void,
+ *   onSubmit?: () => void }} TextFieldProps
+ */
+
 const KINDS = {
   name: { autoCapitalize: 'words' },
   phone: { inputMode: 'tel', icon: 'phone-outline', placeholder: '024 123 4567' },
@@ -25,8 +31,8 @@ const KINDS = {
 };
 
 /**
- * `hint` may be a function of what is typed. The keyboard's key is Next if there is an `onNext`, and
- * otherwise runs `onSubmit`.
+ * The keyboard's key is Next if there is an `onNext`, and otherwise runs `onSubmit`.
+ * @param {TextFieldProps} props others go to the Input
  */
 export default function TextField(props) {
   const { control, name, label, kind, hint, onNext, onSubmit, ...rest } = props;

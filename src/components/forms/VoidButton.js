@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import Button from '../common/Button';
 import ReasonSheet from './ReasonSheet';
 
+/** @param {ReasonProps} sheet */
 export default function VoidButton(sheet) {
   const [asking, setAsking] = useState(false);
   return (

@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import { answerInvitation } from '../../store/team/operations';
 import Answers from '../common/Answers';
 
+/** @param {{ eventId: string }} props */
 export default function InvitationAnswers({ eventId }) {
   const navigation = useNavigation();
   // The invitation, and these buttons with it, may be gone before the answer comes.

@@ -15,6 +15,12 @@ import Tap from '../common/Tap';
 import TitleAndDetail from '../common/TitleAndDetail';
 import InvitationAnswers from './InvitationAnswers';
 
+/**
+ * @typedef {{ id: string, kind: string, message?: string, values?: object, text: string,
+ *   eventId?: ?string, eventName?: ?string, contributionId?: ?string, collectorId?: ?string,
+ *   read: boolean, at: number }} InboxItem a document of `notifications`
+ */
+
 const ICONS = {
   invite: 'account-plus-outline',
   void: 'cancel',
@@ -45,6 +51,7 @@ const SCREENS_BY_MESSAGE = {
   newPassword: 'ChangePassword',
 };
 
+/** @param {{ item: InboxItem, onRead: (item: InboxItem) => void }} props */
 export default function NotificationCard({ item, onRead }) {
   const navigation = useNavigation();
   const { kind, message, eventId, contributionId, collectorId, read } = item;

@@ -29,6 +29,10 @@ function GiftChoices({ event, control }) {
   );
 }
 
+/**
+ * @param {{ event: Event, as: 'gifts' | 'levy' | 'pledge', control: Control,
+ *   onClose: () => void }} props
+ */
 export default function ChoicesSheet({ event, as, control, onClose }) {
   return (
     <Sheet title={t('lists.choices')} closeLabel={t('common.done')} onClose={onClose}>

@@ -10,6 +10,11 @@ import Sheet from '../common/Sheet';
 
 const nameOf = (field) => t(field ? `lists.fields.${field}` : 'lists.unused');
 
+/**
+ * `fields` has what each column is read as, or null for one that is not used.
+ * @param {{ columns: { heading: string, sample: string }[], fields: (?string)[],
+ *   onAssign: (column: number, field: ?string) => void, onClose: () => void }} props
+ */
 export default function ColumnsSheet({ columns, fields, onAssign, onClose }) {
   const [place, setPlace] = useState(null);
   const headingOf = (at) => columns[at].heading || t('lists.column', { place: at + 1 });

@@ -17,6 +17,7 @@ import ReasonSheet from '../forms/ReasonSheet';
 const titleOf = ({ part, ids }) =>
   t(part === 'entries' ? 'counts.contributions' : 'lists.pledgeCount', { count: ids.length });
 
+/** @param {{ eventId: string }} props */
 export default function ImportsCard({ eventId }) {
   const imports = useReckoning(selectImports, eventId);
   const [chosen, setChosen] = useState(null);

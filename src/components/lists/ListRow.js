@@ -12,9 +12,17 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 
+/**
+ * @param {{ sheet?: string, line: number }} row
+ * @returns {string}
+ */
 export const nameOfRow = ({ sheet, line }) => dotted(sheet, t('lists.row', { line }));
 
-/** Why a row is not simply added, or null. */
+/**
+ * Why a row is not simply added, or null.
+ * @param {PreviewRow} row
+ * @returns {?string}
+ */
 export function remarkOn({ fault, skipped, repeats, state }) {
   if (fault) return errorText(fault);
   if (skipped) return t(`lists.skipped.${skipped}`);
@@ -24,6 +32,7 @@ export function remarkOn({ fault, skipped, repeats, state }) {
     : t('lists.listed');
 }
 
+/** @param {{ row: PreviewRow, onOpen: (row: PreviewRow) => void }} props */
 export default function ListRow({ row, onOpen }) {
   const { gift, fault, text } = row;
   const remark = remarkOn(row);

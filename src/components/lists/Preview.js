@@ -78,7 +78,11 @@ function describeChoices(event, gifts, { collectorId, givenOn, method }) {
   );
 }
 
-/** `onClose` returns to choosing a list. It is given `{ as, count }` if this one was saved. */
+/**
+ * `onClose` returns to choosing a list. It is told what was added, if this one was saved.
+ * @param {{ eventId: string, source: Source,
+ *   onClose: (added?: { as: 'gifts' | 'levy' | 'pledge', count: number }) => void }} props
+ */
 export default function Preview({ eventId, source, onClose }) {
   const { event, uid, takesEntries } = useEvent(eventId);
   const status = useBookStatus(eventId, ['entries', 'pledges']);

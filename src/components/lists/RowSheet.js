@@ -14,6 +14,9 @@ import { nameOfRow, remarkOn } from './ListRow';
 const KEYPADS = { amountPesewas: 'decimal', foreignAmount: 'decimal', contributorPhone: 'tel' };
 const ACTIONS = { toAdd: 'common.save', repeats: 'lists.addAgain' };
 
+/**
+ * @param {{ row: PreviewRow, preview: ReturnType<typeof usePreview>, onClose: () => void }} props
+ */
 export default function RowSheet({ row, preview, onClose }) {
   const [typed, setTyped] = useState(row.typed);
   // Past faults are kept, so that a mended field stays in sight.

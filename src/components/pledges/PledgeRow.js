@@ -15,6 +15,8 @@ import IconButton from '../common/IconButton';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
 
+/** @typedef {Pledge & { paid: number, owing: number }} ListedPledge both in pesewas */
+
 function describeReminder(message) {
   if (!message || message.error === 'voided') return null;
   if (message.status === 'queued' || isWaiting(message)) return t('pledges.reminders.waiting');
@@ -22,13 +24,21 @@ function describeReminder(message) {
   return t('pledges.reminders.sent', { date: formatDate(message.wentAt ?? message.at) });
 }
 
+/**
+ * @param {ListedPledge} pledge
+ * @returns {string}
+ */
 export const describePledge = ({ kind, amountPesewas, paid }) =>
   dotted(
     `${PLEDGE_KIND_NAMES[kind]} ${formatMoney(amountPesewas)}`,
     paid && t('pledges.paidPart', { amount: formatFigures(paid) }),
   );
 
-/** `reminder` is the latest message to its phone. */
+/**
+ * `reminder` is the latest one to its phone.
+ * @param {{ pledge: ListedPledge, reminder?: Message, onPay: (pledge: ListedPledge) => void,
+ *   onMore: (pledge: ListedPledge) => void }} props
+ */
 export default function PledgeRow({ pledge, reminder, onPay, onMore }) {
   const { contributorName: name, owing, unsynced } = pledge;
   const state = dotted(unsynced && t('book.unsynced'), owing && describeReminder(reminder));

@@ -21,6 +21,10 @@ import { describePledge } from './PledgeRow';
 
 const MOST_OFFERED = 5;
 
+/**
+ * @param {{ eventId: string, pledge: ListedPledge, onOpen: (payment: Entry) => void,
+ *   onClose: () => void }} props
+ */
 export default function PledgeSheet({ eventId, pledge, onOpen, onClose }) {
   const book = useReckoning(selectBook, eventId);
   const { time } = useClock();

@@ -18,6 +18,7 @@ import Stack from '../common/Stack';
 import TitleAndDetail from '../common/TitleAndDetail';
 import { describeItem } from './describeItem';
 
+/** @param {{ items: QueueItem[] }} props at least one, all of one event and type */
 export default function RefusalCard({ items }) {
   const { run, busy, error } = useAction();
   const [confirming, setConfirming] = useState(false);

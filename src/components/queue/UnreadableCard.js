@@ -14,6 +14,10 @@ import Notice from '../common/Notice';
 import Stack from '../common/Stack';
 import TitleAndDetail from '../common/TitleAndDetail';
 
+/**
+ * @param {{ item: { id: string, type?: string, eventName?: string, contributorName?: string,
+ *   amountPesewas?: number } }} props
+ */
 export default function UnreadableCard({ item }) {
   const [confirming, setConfirming] = useState(false);
   const { id, type, eventName, contributorName, amountPesewas } = item;

@@ -5,7 +5,10 @@ import { t } from '../../i18n';
 import { isEntry, sizeOf } from '../../store/queue/slice';
 import { dotted } from '../../utils/dotted';
 
-/** @returns {{ title: string, detail: string }} what kind of thing it is, and which one */
+/**
+ * @param {QueueItem} item
+ * @returns {{ title: string, detail: string }} what kind of thing it is, and which one
+ */
 export function describeItem(item) {
   const { id, type, data } = item;
   const count = sizeOf(item);

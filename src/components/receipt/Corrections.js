@@ -1,4 +1,5 @@
-// Putting a wrong entry right: an organiser voids or corrects it, anyone else asks. All work offline.
+// Putting a wrong entry right: an organiser voids or corrects it, anyone else asks. All work
+// offline.
 
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
@@ -10,6 +11,7 @@ import Button from '../common/Button';
 import MenuSheet from '../common/MenuSheet';
 import ReasonSheet from '../forms/ReasonSheet';
 
+/** @param {{ eventId: string, entry: Entry, guard?: * }} props `guard` is as for a Button */
 export default function Corrections({ eventId, entry, guard }) {
   const navigation = useNavigation();
   const route = useRoute();

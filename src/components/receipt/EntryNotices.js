@@ -1,4 +1,5 @@
-// What hangs over an entry: a conflict, a request, a change that is not yet sent, or another version.
+// What hangs over an entry: a conflict, a request, a change that is not yet sent, or another
+// version.
 
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
@@ -13,6 +14,7 @@ import MenuRow from '../common/MenuRow';
 import Notice from '../common/Notice';
 import AdmitButton from '../contributions/AdmitButton';
 
+/** @param {{ eventId: string, entry: Entry }} props */
 export default function EntryNotices({ eventId, entry }) {
   const { may } = useEvent(eventId);
   const { id, status, voidRequest } = entry;

@@ -7,6 +7,7 @@ import Button from '../common/Button';
 import Notice from '../common/Notice';
 import Stack from '../common/Stack';
 
+/** @param {{ error: ?ShownError, onShare: () => void }} props */
 export default function PrintFailure({ error, onShare }) {
   const navigation = useNavigation();
   return (

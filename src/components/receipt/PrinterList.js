@@ -10,6 +10,9 @@ import Card from '../common/Card';
 import Notice from '../common/Notice';
 import RadioRow from '../common/RadioRow';
 
+/** @typedef {{ address: string, name: string, builtIn: boolean }} PairedDevice */
+
+/** @param {{ chosen: ?PairedDevice, onChoose: (device: PairedDevice) => void }} props */
 export default function PrinterList({ chosen, onChoose }) {
   const { printer } = useServices();
   const { run, busy, error } = useAction();

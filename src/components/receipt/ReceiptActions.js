@@ -17,7 +17,12 @@ import Tiles from '../common/Tiles';
 import PrintFailure from './PrintFailure';
 import ShareSheet from './ShareSheet';
 
-/** `onReprint` marks the copy on the screen; it is absent for someone who may not reprint. */
+/**
+ * `card` is the ReceiptCard's ref. `onReprint` marks the copy on the screen as a reprint; it is
+ * null for someone who may not reprint.
+ * @param {{ eventId: string, entry: Entry, receipt: Receipt, card: RefObject<View>,
+ *   justSaved: boolean, onReprint: ?(() => void) }} props
+ */
 export default function ReceiptActions({ eventId, entry, receipt, card, justSaved, onReprint }) {
   const store = useStore();
   const { printer } = useServices();

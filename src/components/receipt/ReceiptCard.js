@@ -1,4 +1,5 @@
-// The receipt itself. The shared image is a picture of its paper, without the card's corners or shadow.
+// The receipt itself. The shared image is a picture of its paper, without the card's corners or
+// shadow.
 
 import { StyleSheet, View } from 'react-native';
 import { GAP, PALETTE, RADIUS } from '../../constants/theme';
@@ -10,7 +11,10 @@ import ReceiptQr from './ReceiptQr';
 
 const MARK_COLOURS = { VOID: PALETTE.bad, PROVISIONAL: PALETTE.goldInk, REPRINT: PALETTE.ink };
 
-/** Unless `inFull`, it leaves out how to verify it, which is below the first screen. */
+/**
+ * The QR code, which lies below the first screenful, is drawn only when `inFull`.
+ * @param {{ receipt: Receipt, inFull: boolean, ref: RefObject<View> }} props
+ */
 export default function ReceiptCard({ receipt, inFull, ref }) {
   const { labels, marks } = receipt;
   return (

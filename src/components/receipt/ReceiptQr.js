@@ -7,6 +7,7 @@ import AppText from '../common/AppText';
 
 const SIZE = 148;
 
+/** @param {{ receipt: Receipt }} props */
 export default function ReceiptQr({ receipt: { link, labels, address } }) {
   return (
     <View>

@@ -20,8 +20,9 @@ import SmsCard from './SmsCard';
 const ARRIVAL_MS = 5000;
 
 /**
- * @param {{ eventId: string, id: string, onNext?: Function, isBlank?: boolean }} props `onNext` is given
- *   for an entry that has just been saved. Until it has been, its receipt `isBlank` and must be hidden.
+ * `id` is the entry's id, or its place in the run of receipts. `onNext` is given for an entry that
+ * has just been saved. Until it has been, its receipt `isBlank` and must be hidden.
+ * @param {{ eventId: string, id: string, isBlank?: boolean, onNext?: () => void }} props
  */
 export default function ReceiptView({ eventId, id, isBlank, onNext }) {
   const { event, uid, takesEntries } = useEvent(eventId);

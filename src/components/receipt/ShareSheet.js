@@ -4,6 +4,11 @@ import { t } from '../../i18n';
 import { shareReceiptImage, shareReceiptPdf } from '../../store/sharing/operations';
 import MenuSheet from '../common/MenuSheet';
 
+/**
+ * `card` is the ReceiptCard's ref. `onShare` is handed the thunk to run.
+ * @param {{ receipt: Receipt, card: RefObject<View>, onShare: (thunk: Thunk) => void,
+ *   onClose: () => void }} props
+ */
 export default function ShareSheet({ receipt, card, onShare, onClose }) {
   const choices = [
     {

@@ -42,6 +42,7 @@ function Message({ log, entry }) {
   );
 }
 
+/** @param {{ eventId: string, entry: Entry }} props */
 export default function SmsCard({ eventId, entry }) {
   const { id, contributorPhone } = entry;
   const isDue = useSelector((state) => selectIsTextDue(state, eventId, entry));

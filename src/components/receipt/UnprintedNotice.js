@@ -15,6 +15,7 @@ import Notice from '../common/Notice';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
 
+/** @param {{ eventId: string }} props */
 export default function UnprintedNotice({ eventId }) {
   const navigation = useNavigation();
   const entries = useSelector((state) => selectUnprinted(state, eventId), shallowEqual);

@@ -13,8 +13,10 @@ import SomeOf from '../common/SomeOf';
 import Stack from '../common/Stack';
 
 /**
- * `rows` are `{ entry, detail }`, `send` is `{ label, thunk }` and `dismiss` a thunk. `place` is 0 for
- * the top card, and changes when the card moves on the screen.
+ * `place` is 0 for the top card, and changes when the card moves on the screen.
+ * @param {{ title: string, icon: string, rows: { entry: Entry, detail: string }[],
+ *   send: { label: string, thunk: Thunk } | false, dismiss: Thunk, place?: number,
+ *   onOpen: (entry: Entry) => void }} props
  */
 export default function UnsentCard({ title, icon, rows, send, dismiss, place = 0, onOpen }) {
   const { run, busy, error } = useAction();

@@ -6,8 +6,8 @@ import { formatTime } from '../../../functions/domain/time';
 import { t } from '../../i18n';
 
 /**
- * @param {{ status: string, purpose: string, error: string, dueAt?: ?number }} message
- * @param {object} entry the entry that it is about
+ * @param {Message} message one with an `error`
+ * @param {Entry} entry the entry that it is about
  * @returns {{ status: 'waiting' | 'failed', text: string }}
  */
 export function describeFailure(message, entry) {

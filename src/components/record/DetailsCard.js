@@ -77,7 +77,11 @@ function Details({ form, collectors, pasteAlert, showTop, onSubmit, children }) 
   );
 }
 
-/** `scroller` is the screen's, to bring into view whatever a tap here has opened. */
+/**
+ * `scroller` is the screen's, to bring into view whatever a tap here has opened.
+ * @param {{ form: UseFormReturn, scroller: RefObject<ScrollView>, startsOpen: boolean,
+ *   collectors: Member[], onSubmit: () => void, children?: ReactNode }} props
+ */
 export default function DetailsCard({ form, scroller, startsOpen, ...details }) {
   const [wanted, setWanted] = useState(startsOpen);
   const { errors } = useFormState({ control: form.control, name: TYPED });

@@ -15,9 +15,14 @@ import TextField from '../forms/TextField';
 
 const FIRST_FIELDS = { cedis: 'amountPesewas', in_kind: 'item', foreign: 'foreignAmount' };
 
+/** @param {UseFormReturn} form */
 export const focusGift = (form) => form.setFocus(FIRST_FIELDS[form.getValues('kind')]);
 
-/** Changes the kind of gift. A typed amount moves to the field that then shows. */
+/**
+ * Changes the kind of gift. A typed amount moves to the field that then shows.
+ * @param {UseFormReturn} form
+ * @param {'cedis' | 'in_kind' | 'foreign'} kind
+ */
 export function chooseKind(form, kind) {
   const [from, to] =
     kind === 'foreign' ? ['amountPesewas', 'foreignAmount'] : ['foreignAmount', 'amountPesewas'];
@@ -63,6 +68,10 @@ function ForeignNotes({ control, onNext }) {
   );
 }
 
+/**
+ * `amounts` are the usual ones, in pesewas.
+ * @param {{ form: UseFormReturn, amounts: number[], onNext: () => void }} props
+ */
 export default function GiftFields({ form, amounts, onNext }) {
   const { control, setFocus } = form;
   const kind = useWatch({ control, name: 'kind' });

@@ -5,6 +5,7 @@ import { useClock } from '../../hooks/useClock';
 import { t } from '../../i18n';
 import DayField from '../forms/DayField';
 
+/** @param {{ control: Control }} field */
 export default function GivenOnField(field) {
   return (
     <DayField

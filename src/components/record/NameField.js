@@ -11,7 +11,7 @@ import Chips from '../common/Chips';
 import { fillIn } from '../forms/fillIn';
 import TextField from '../forms/TextField';
 
-// Enough of a number to tell namesakes apart, on a screen that the queue can see.
+// Enough of a number to tell namesakes apart, and no more, since onlookers can see the screen.
 const PHONE_END = 3;
 
 const labelOf = ({ contributorName, from, contributorPhone: phone }) =>
@@ -56,6 +56,7 @@ function Suggestions({ form, eventId }) {
   ) : null;
 }
 
+/** @param {Partial<TextFieldProps> & { form: UseFormReturn, eventId: string }} props */
 export default function NameField({ form, eventId, ...field }) {
   return (
     <>

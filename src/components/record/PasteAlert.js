@@ -18,7 +18,11 @@ const TAKEN = [
   'givenOn',
 ];
 
-/** `pasted` are the values that an earlier alert put in the form, as `onFilled` was given them. */
+/**
+ * `pasted` are the values that an earlier alert put in the form, as `onFilled` was given them.
+ * @param {{ form: UseFormReturn, pasted: Object<string, string>,
+ *   onFilled: (values: Object<string, string>) => void }} props
+ */
 export default function PasteAlert({ form, pasted, onFilled }) {
   const { run, error } = useAction();
 

@@ -8,11 +8,13 @@ import Notice from '../common/Notice';
 
 const SHOWN_MS = 6000;
 
+/** @param {{ name: string }} props who pledged */
 export function PledgeNoted({ name }) {
   const isOld = useDelayed(SHOWN_MS);
   return <Notice tone="good" text={!isOld && t('pledges.noted', { name })} />;
 }
 
+/** @param {{ form: UseFormReturn, eventId: string }} props */
 export default function PledgeInstead({ form, eventId }) {
   const navigation = useNavigation();
   return (

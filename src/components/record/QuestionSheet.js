@@ -6,6 +6,13 @@ import AppText from '../common/AppText';
 import Sheet from '../common/Sheet';
 import LargeAmountSheet from '../forms/LargeAmountSheet';
 
+/**
+ * @typedef {{ kind: 'large' | 'source' | 'duplicate', values: Gift & { id: string }, twin?: ?Entry,
+ *   onConfirm: () => void, onCancel: () => void }} QuestionProps `twin` is the entry that already
+ *   has the gift's source
+ */
+
+/** @param {QuestionProps} props */
 export default function QuestionSheet({ kind, values, twin, onConfirm, onCancel }) {
   const earlier = twin ?? values;
   if (kind === 'large') {

@@ -17,6 +17,7 @@ import AddRecipientSheet from '../events/AddRecipientSheet';
 import FieldFrame from '../forms/FieldFrame';
 import { fillIn } from '../forms/fillIn';
 
+/** @param {{ form: UseFormReturn, eventId: string, onAdded?: () => void }} props */
 export default function RecipientField({ form, eventId, onAdded }) {
   const dispatch = useDispatch();
   const { event, may } = useEvent(eventId);
@@ -25,7 +26,8 @@ export default function RecipientField({ form, eventId, onAdded }) {
   const givenTo = useWatch({ control: form.control, name: 'givenTo' });
   const [first, setFirst] = useState(givenTo);
   const [adding, setAdding] = useState(false);
-  // The choice that the form starts with comes first, in sight. A chosen name stays if it leaves the list.
+  // The choice that the form starts with comes first, in sight. A chosen name stays if it leaves
+  // the list.
   const choices = [...new Set([first, ...recipients, givenTo, ''])];
   const names = choices.filter(Boolean);
   const choose = (name) => fillIn(form, { givenTo: name });

@@ -27,6 +27,10 @@ import QuestionSheet from './QuestionSheet';
 import RecipientField from './RecipientField';
 import TownAndPhone from './TownAndPhone';
 
+/**
+ * `id` is the new entry's. `pledged` is a pledge that has just been noted, to say so.
+ * @param {RecordStart & { eventId: string, id: string, pledged?: { name: string } }} props
+ */
 export default function RecordForm({ eventId, id, replacing, typed, preset, pledged }) {
   const store = useStore();
   const { event, uid, may, takesEntries } = useEvent(eventId);

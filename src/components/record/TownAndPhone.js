@@ -36,6 +36,7 @@ function Towns({ form, eventId }) {
   ) : null;
 }
 
+/** @param {{ form: UseFormReturn, eventId: string, onSubmit: () => void }} props */
 export default function TownAndPhone({ form, eventId, onSubmit }) {
   const { control, setFocus } = form;
   const hasBook = useSelector((state) => selectIsWhole(state, eventId, ['entries']));

@@ -11,6 +11,10 @@ import Notice from '../common/Notice';
 import Stack from '../common/Stack';
 import TitleAndDetail from '../common/TitleAndDetail';
 
+/**
+ * @param {{ event: Event,
+ *   invitations: { userId: string, invitedPhone: string, role: string }[] }} props
+ */
 export default function InvitationsCard({ event, invitations }) {
   const eventId = event.id;
   const { run, busy, error } = useAction();

@@ -11,7 +11,10 @@ import { worded } from '../forms/options';
 import Submit from '../forms/Submit';
 import TextField from '../forms/TextField';
 
-/** `invitations` are those that wait for an answer. */
+/**
+ * `invitations` are those that wait for an answer.
+ * @param {{ eventId: string, invitations: object[] }} props
+ */
 export default function InviteCard({ eventId, invitations }) {
   const form = useSchemaForm(
     'invitation',

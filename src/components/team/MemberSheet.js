@@ -13,6 +13,10 @@ import { worded } from '../forms/options';
 
 const CONFIRMED = { changeRole, handOverEvent, removeMember };
 
+/**
+ * `isOwner` says that the signed-in user owns the event.
+ * @param {{ eventId: string, member: Member, isOwner: boolean, onClose: () => void }} props
+ */
 export default function MemberSheet({ eventId, member, isOwner, onClose }) {
   const [role, setRole] = useState(null);
   const [asking, setAsking] = useState(null);

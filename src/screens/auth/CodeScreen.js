@@ -7,6 +7,7 @@ import { useSignInForm } from '../../hooks/useSignInForm';
 import { t } from '../../i18n';
 import { signInWithCode } from '../../store/session/operations';
 
+/** @param {ScreenProps<SentCode>} props */
 export default function CodeScreen({ route: { params: sent } }) {
   const form = useSignInForm('code', { phone: sent.phone, code: '' }, signInWithCode);
   return (

@@ -15,7 +15,10 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n';
 import { proveAccount, startAfresh } from '../../store/session/operations';
 
-/** Its params are the `phone`, the server's `ticket`, and the `password` if one is being reset. */
+/**
+ * `ticket` is the server's. There is a `password` if one is being reset.
+ * @param {ScreenProps<{ phone: string, ticket: string, password?: string }>} props
+ */
 export default function DormantScreen({ route: { params } }) {
   const [way, setWay] = useState('name');
   const [starting, setStarting] = useState(false);

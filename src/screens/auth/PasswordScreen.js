@@ -10,6 +10,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n';
 import { signInWithPassword } from '../../store/session/operations';
 
+/** @param {ScreenProps<{ phone: string }>} props */
 export default function PasswordScreen({ route }) {
   const { phone } = route.params;
   const form = useSchemaForm('passwordSignIn', { phone, password: '' }, signInWithPassword);

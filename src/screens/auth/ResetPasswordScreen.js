@@ -9,6 +9,7 @@ import { t } from '../../i18n';
 import { selectUid } from '../../store/session/slice';
 import { resetPassword } from '../../store/session/operations';
 
+/** @param {ScreenProps<SentCode>} props */
 export default function ResetPasswordScreen({ navigation, route: { params: sent } }) {
   const uid = useSelector(selectUid);
   const form = useSignInForm(

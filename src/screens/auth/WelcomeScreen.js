@@ -14,6 +14,7 @@ import { t } from '../../i18n';
 import { selectIsUnreadable } from '../../store/phone/slice';
 import { sendCode } from '../../store/session/operations';
 
+/** @param {ScreenProps<undefined>} props */
 export default function WelcomeScreen({ navigation }) {
   const ended = useSelector((state) => state.session.ended);
   const isLost = useSelector((state) => selectIsUnreadable(state, 'session'));

@@ -16,10 +16,12 @@ import { useAccounts } from '../../../hooks/useAccounts';
 import { t } from '../../../i18n';
 import { selectOccasions } from '../../../store/money/selectors';
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function AccountsScreen({ navigation, route }) {
   const { eventId } = route.params;
   const hasOthers = useSelector((state) => selectOccasions(state, eventId).length > 1);
-  // One occasion's cash often pays for another's costs, so only together do they say who holds what.
+  // One occasion's cash often pays for another's costs, so only together do they say who holds
+  // what.
   const [wantsAll, setWantsAll] = useState(true);
   const scope = { eventId, all: hasOthers && wantsAll };
   const { accounts, whole, problem } = useAccounts(scope);

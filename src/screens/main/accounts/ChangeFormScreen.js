@@ -18,6 +18,7 @@ import { recordMove } from '../../../store/money/operations';
 
 const EVERYONE = 'everyone';
 
+/** @param {ScreenProps<Scope & { from: Party }>} props `from` is a pocket that holds notes */
 export default function ChangeFormScreen({ route }) {
   const books = useMoneyRecord(route.params);
   const { subject, today, accounts, leave } = books;

@@ -14,6 +14,7 @@ import { useMoneyRecord } from '../../../hooks/useMoneyRecord';
 import { t } from '../../../i18n';
 import { recordExpense } from '../../../store/money/operations';
 
+/** @param {ScreenProps<Scope>} props */
 export default function ExpenseFormScreen({ route }) {
   const books = useMoneyRecord(route.params);
   const { subject, today, own, leave } = books;

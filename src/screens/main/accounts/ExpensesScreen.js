@@ -53,6 +53,7 @@ function stateOf({ pesewas }, { status, voidReason }) {
   return t(`expenses.states.${words}`, { amount: formatMoney(Math.abs(pesewas)) });
 }
 
+/** @param {ScreenProps<Scope>} props */
 export default function ExpensesScreen({ navigation, route }) {
   const { accounts, occasions, whole, problem } = useAccounts(route.params);
   const open = (screen, params) => navigation.navigate(screen, { ...route.params, ...params });

@@ -19,6 +19,7 @@ import { recordMove } from '../../../store/money/operations';
 
 const NO_SUMS = { amountPesewas: '', counted: null, chequesPesewas: '', foreign: {} };
 
+/** @param {ScreenProps<Scope & { from?: Party }>} props */
 export default function MoveFormScreen({ route }) {
   const books = useMoneyRecord(route.params);
   const { subject, today, own, accounts, leave } = books;

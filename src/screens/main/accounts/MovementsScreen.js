@@ -35,6 +35,10 @@ function nextStepFor({ party, owed, overpaid }, whole) {
   return isOverpaid && ['settle.refund', 'PaymentForm', { from: party, due: overpaid }];
 }
 
+/**
+ * A `collectorId` stands for the party that is that member's hands.
+ * @param {ScreenProps<Scope & { party?: Party, collectorId?: string }>} props
+ */
 export default function MovementsScreen({ navigation, route }) {
   const { eventId, all, collectorId, party = collectorId && handsOf(collectorId) } = route.params;
   // Someone removed from the team has no event, and can still answer for their handovers.

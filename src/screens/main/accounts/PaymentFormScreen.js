@@ -20,6 +20,7 @@ const NEW_LENDER = { kind: 'lender', name: '', isTyped: true };
 /**
  * Its route names whom money goes `to`, or whom it comes `from`, with the sum that is `due`. With
  * neither it is a loan.
+ * @param {ScreenProps<Scope & { to?: Party, from?: Party, due?: Sum | { pesewas: number } }>} props
  */
 export default function PaymentFormScreen({ route }) {
   const { from, to, due } = route.params;

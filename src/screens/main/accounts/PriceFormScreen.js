@@ -9,6 +9,7 @@ import { useMoneyRecord } from '../../../hooks/useMoneyRecord';
 import { t } from '../../../i18n';
 import { repriceExpense } from '../../../store/money/operations';
 
+/** @param {ScreenProps<{ eventId: string, expense: Expense }>} props */
 export default function PriceFormScreen({ route }) {
   const { eventId, expense } = route.params;
   const books = useMoneyRecord({ eventId });

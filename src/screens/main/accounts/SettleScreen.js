@@ -13,6 +13,7 @@ import Waiting from '../../../components/common/Waiting';
 import { useAccounts } from '../../../hooks/useAccounts';
 import { t } from '../../../i18n';
 
+/** @param {ScreenProps<Scope>} props */
 export default function SettleScreen({ navigation, route }) {
   const scope = route.params;
   const { accounts, whole, problem } = useAccounts(scope);

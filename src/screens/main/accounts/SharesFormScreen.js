@@ -17,6 +17,7 @@ import { setShares } from '../../../store/money/operations';
 
 const BLANK = { name: '', share: '1' };
 
+/** @param {ScreenProps<Scope>} props */
 export default function SharesFormScreen({ route }) {
   const { eventId } = route.params;
   const books = useMoneyRecord(route.params, true);

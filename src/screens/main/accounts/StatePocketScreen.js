@@ -13,6 +13,7 @@ import { t } from '../../../i18n';
 import { selectDraft } from '../../../store/book/selectors';
 import { statePocket } from '../../../store/money/operations';
 
+/** @param {ScreenProps<Scope & { moveId: string }>} props */
 export default function StatePocketScreen({ route }) {
   const { eventId, moveId } = route.params;
   const books = useMoneyRecord(route.params, true);

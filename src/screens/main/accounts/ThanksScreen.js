@@ -30,6 +30,7 @@ import { selectThanksProgress } from '../../../store/money/selectors';
 // Thanks go in a batch each minute, so a shorter pause is no sign of trouble.
 const STUCK_MS = 90_000;
 
+/** @param {ScreenProps<{ eventId: string }>} props it covers all of that event's occasions */
 export default function ThanksScreen({ route }) {
   const { eventId } = route.params;
   const dispatch = useDispatch();

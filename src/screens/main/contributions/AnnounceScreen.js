@@ -26,6 +26,7 @@ const EVERY_GIFT = { query: '', givenTo: null };
 
 const isToRead = (row) => row.key && !row.announced && !row.queried;
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function AnnounceScreen({ route }) {
   const { eventId } = route.params;
   const { event, may } = useEvent(eventId);

@@ -31,6 +31,7 @@ import { voidContribution } from '../../../store/entries/operations';
 import { reopenEvent } from '../../../store/events/operations';
 import { selectEventName } from '../../../store/events/selectors';
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function ConflictsScreen({ route }) {
   const { eventId } = route.params;
   const { event, may } = useEvent(eventId);

@@ -32,6 +32,7 @@ import { ORDERS, activeFilters, filterEntries } from '../../../utils/filters';
 // As many rows as a small phone shows.
 const SCREENFUL = 6;
 
+/** @param {ScreenProps<{ eventId: string, filters?: Filters }>} props */
 export default function ContributionsScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, may, takesEntries } = useEvent(eventId);

@@ -18,6 +18,7 @@ import { t } from '../../../i18n';
 import { openText } from '../../../lists';
 import { pickList, readCopiedList } from '../../../store/lists/operations';
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function ListScreen({ route }) {
   const { eventId } = route.params;
   const { event } = useEvent(eventId);

@@ -67,6 +67,7 @@ function Lines({ event, typed, onOpen }) {
   );
 }
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function PaperBookScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, takesEntries } = useEvent(eventId);

@@ -38,6 +38,11 @@ function Contribution({ eventId, onNext, ...start }) {
   );
 }
 
+/**
+ * `pledged` is the pledge that the user has just come back from noting.
+ * @param {ScreenProps<RecordStart & { eventId: string,
+ *   pledged?: { id: string, name: string } }>} props
+ */
 export default function RecordScreen({ navigation, route }) {
   const { replacing, typed, preset, pledged } = route.params;
   const [turn, setTurn] = useState(0);

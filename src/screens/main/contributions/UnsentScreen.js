@@ -1,4 +1,5 @@
-// Receipts that did not reach their contributors: slips that did not print and messages that failed.
+// Receipts that did not reach their contributors: slips that did not print and messages that
+// failed.
 
 import { useSelector } from 'react-redux';
 import { numberOf } from '../../../../functions/domain/entry';
@@ -20,6 +21,7 @@ import { selectUnprinted } from '../../../store/printing/slice';
 const isWorthSending = ({ entry, message }) =>
   message.purpose === 'receipt' && message.error !== 'bad-number' && isStillWanted(message, entry);
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function UnsentScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event } = useEvent(eventId);

@@ -15,6 +15,7 @@ import { useEvent } from '../../../hooks/useEvent';
 import { t } from '../../../i18n';
 import { selectAttention } from '../../../store/book/reckonings';
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function AttentionScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event } = useEvent(eventId);

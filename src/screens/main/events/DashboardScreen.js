@@ -23,6 +23,7 @@ import { t } from '../../../i18n';
 import { selectTotals } from '../../../store/book/reckonings';
 import { refreshBook } from '../../../store/sync/operations';
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function DashboardScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, uid, may, takesEntries } = useEvent(eventId);

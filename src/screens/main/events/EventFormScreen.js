@@ -1,4 +1,4 @@
-// Creates an event, by itself or as another occasion of the one that it is a `copyOf`, or changes the details of one.
+// Creates an event, alone or as another occasion of a bereavement, or changes its details.
 
 import { useState } from 'react';
 import { EVENT_TYPES } from '../../../../functions/domain/event';
@@ -33,6 +33,10 @@ function following({ type, honoree }) {
   return { name, type: next, honoree };
 }
 
+/**
+ * `eventId` is the event to change. `copyOf` is the id of one to add another occasion to.
+ * @param {ScreenProps<{ eventId?: string, copyOf?: string } | undefined>} props
+ */
 export default function EventFormScreen({ navigation, route }) {
   const { eventId, copyOf } = route.params ?? {};
   const earlier = useEvent(copyOf).event;

@@ -17,6 +17,7 @@ import { closeEvent, deleteEvent, reopenEvent } from '../../../store/events/oper
 
 const CONFIRMED = { closeEvent, deleteEvent, reopenEvent };
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function EventSettingsScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, uid } = useEvent(eventId);

@@ -15,6 +15,7 @@ import UnfinishedNotice from '../../../components/record/UnfinishedNotice';
 import { useFeed } from '../../../hooks/useFeed';
 import { t } from '../../../i18n';
 
+/** @param {ScreenProps<undefined>} props */
 export default function EventsScreen({ navigation }) {
   const { rows, problem } = useFeed('events');
   const isInvited = useFeed('invitations').rows?.length > 0;

@@ -21,6 +21,7 @@ function lackText(count, code) {
   return isLinkFailure({ code }) ? t('search.noSignal', { count }) : errorText({ code });
 }
 
+/** @param {ScreenProps<undefined>} props */
 export default function SearchScreen({ navigation }) {
   const events = useSelector(selectEvents) ?? [];
   const [query, setQuery] = useState('');

@@ -22,6 +22,7 @@ import { t } from '../../../i18n';
 import { selectStoredBook } from '../../../store/book/selectors';
 import { leaveEvent } from '../../../store/team/operations';
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function TeamScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, uid, may } = useEvent(eventId);

@@ -12,6 +12,7 @@ import { t } from '../../../i18n';
 import { addPledges } from '../../../store/pledges/operations';
 import { idFrom } from '../../../utils/idFrom';
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function LevyFormScreen({ route }) {
   const books = useMoneyRecord({ eventId: route.params.eventId });
   const { id, eventId } = books.subject;

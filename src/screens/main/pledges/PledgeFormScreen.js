@@ -14,6 +14,10 @@ import { useMoneyForm } from '../../../hooks/useMoneyForm';
 import { t } from '../../../i18n';
 import { notePledge } from '../../../store/pledges/operations';
 
+/**
+ * `typed` are the Record form's values, as they were typed.
+ * @param {ScreenProps<{ eventId: string, typed: object }>} props
+ */
 export default function PledgeFormScreen({ navigation, route }) {
   const { eventId, typed } = route.params;
   const { event } = useEvent(eventId);

@@ -47,6 +47,7 @@ const paymentOf = ({ id, kind, owing, contributorName, contributorPhone, from, a
 /** It appears under the thumb that saved a form, and must not get its second tap. */
 const FooterButton = (button) => <Button grow guard={useIsFocused()} {...button} />;
 
+/** @param {ScreenProps<{ eventId: string }>} props */
 export default function PledgesScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, takesEntries } = useEvent(eventId);

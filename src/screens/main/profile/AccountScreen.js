@@ -17,6 +17,7 @@ import { selectPreferences } from '../../../store/phone/slice';
 import { selectProfile } from '../../../store/session/slice';
 import { saveName } from '../../../store/session/operations';
 
+/** @param {ScreenProps<{ passwordSaved?: boolean } | undefined>} props */
 export default function AccountScreen({ navigation, route }) {
   const { displayName, phone, hasPassword } = useSelector(selectProfile);
   const { printer } = useSelector(selectPreferences);

@@ -12,6 +12,7 @@ import { t } from '../../../i18n';
 import { selectProfile } from '../../../store/session/slice';
 import { setPassword } from '../../../store/session/operations';
 
+/** @param {{ navigation: object }} props */
 export default function ChangePasswordScreen({ navigation }) {
   // As it was on opening: the profile changes just before the screen closes.
   const [{ phone, hasPassword }] = useState(useSelector(selectProfile));

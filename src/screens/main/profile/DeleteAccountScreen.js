@@ -16,6 +16,7 @@ import { t } from '../../../i18n';
 import { exportEntries } from '../../../store/sharing/operations';
 import { deleteAccount, planDeletion } from '../../../store/session/operations';
 
+/** @param {ScreenProps<undefined>} props */
 export default function DeleteAccountScreen({ navigation }) {
   const { answer: plan, problem } = useAnswer(planDeletion);
   const form = useSchemaForm('deletion', { confirmation: '' }, deleteAccount);
