@@ -8,6 +8,20 @@ const { ensure } = require('./refusal');
 const { schemas } = require('./schemas');
 const { cleanText } = require('./text');
 
+/**
+ * A row of ACTIONS.
+ * @typedef {object} ActionRow
+ * @property {string} who may ask: ANYONE, SIGNED_IN, EVER_A_MEMBER or a key of PERMISSIONS
+ * @property {import('yup').ObjectSchema} input
+ * @property {boolean} [inEvent] its input has an `eventId`
+ * @property {Effect<object>} [effect] only for an action that works with no signal
+ * @property {(data: object) => [part: string, key: string][]} [concerns] the effect's records
+ * @property {boolean} [minor] it moves no money
+ * @property {boolean} [isBulk] it concerns many records, and is sent by itself
+ * @property {boolean} [uploaded] the phone writes its document, and does not send it to `act`
+ * @property {string} [otherwise] the action that it becomes if its user loses the right to it
+ */
+
 // Who may act, besides those with one of a role's PERMISSIONS in the event.
 const ANYONE = 'anyone';
 const SIGNED_IN = 'signedIn';
@@ -17,24 +31,45 @@ const EVER_A_MEMBER = 'everAMember';
 const id = field(readId);
 const { reason } = schemas.reason.fields;
 
-/** An action that is about no event, or one whose caller is not yet on its team. */
+/**
+ * An action that is about no event, or one whose caller is not yet on its team.
+ * @param {string} who
+ * @param {YupFields} [input]
+ * @returns {ActionRow}
+ */
 const general = (who, input = {}) => ({ who, input: object(input) });
 
-/** A way to sign in. The phone may say what it is called, and give an id that it made for itself. */
+/**
+ * A way to sign in. The phone may say what it is called, and give an id that it made for itself.
+ * @param {import('yup').ObjectSchema} schema
+ * @param {YupFields} [more]
+ * @returns {ActionRow}
+ */
 const signingIn = (schema, more) =>
   general(ANYONE, { ...schema.fields, ...more, phoneId: optional(readId), phoneName });
 
 const phoneName = optional((value) => cleanText(cleanText(value).slice(0, LIMITS.recipient)));
 
+/** Whether a value can name a record. @param {*} value @returns {boolean} */
 const isKey = (value) => Boolean(value) && typeof value !== 'object';
 
-/** An action in an event that needs signal. */
+/**
+ * An action in an event that needs signal.
+ * @param {string} who
+ * @param {YupFields} [input] besides `eventId`
+ * @returns {ActionRow}
+ */
 const online = (who, input) => ({ who, inEvent: true, input: object({ eventId: id, ...input }) });
 
 /**
  * An action that is saved on the phone and sent when there is signal.
- * @param {string} part the part of the book that it changes
- * @param {string[]} keys the inputs that name the records that it concerns
+ * @param {string} who
+ * @param {YupFields} input besides `eventId`
+ * @param {Effect<object>} effect
+ * @param {string} [part] the part of the book that it changes
+ * @param {string[]} [keys] the inputs that name its records. A caller that leaves out these two
+ *   sets `concerns` itself.
+ * @returns {ActionRow}
  */
 const queued = (who, input, effect, part, keys) => ({
   ...online(who, input),
@@ -43,23 +78,43 @@ const queued = (who, input, effect, part, keys) => ({
     keys.filter((key) => isKey(data[key])).map((key) => [part, String(data[key])]),
 });
 
+/**
+ * @param {string} who
+ * @param {YupFields} input besides `contributionId`
+ * @param {Effect<object>} effect
+ * @param {...string} otherKeys other inputs that name an entry
+ * @returns {ActionRow}
+ */
 const onEntry = (who, input, effect, ...otherKeys) =>
   queued(who, { contributionId: id, ...input }, effect, 'entries', [
     'contributionId',
     ...otherKeys,
   ]);
 
+/**
+ * @param {string} who
+ * @param {YupFields} input besides `moveId`
+ * @param {Effect<object>} effect
+ * @returns {ActionRow}
+ */
 const onMove = (who, input, effect) =>
   queued(who, { moveId: id, ...input }, effect, 'moves', ['moveId']);
 
+/** @param {YupFields} input @param {Effect<object>} effect @returns {ActionRow} */
 const onExpense = (input, effect) =>
   queued('keepAccounts', { expenseId: id, ...input }, effect, 'expenses', ['expenseId']);
 
+/** @param {YupFields} input @param {Effect<object>} effect @returns {ActionRow} */
 const onPlan = (input, effect) => queued('keepAccounts', input, effect, 'plans', ['eventId']);
 
+/** @param {ActionRow} row @returns {ActionRow} */
 const minor = (row) => ({ ...row, minor: true });
 
-/** An action that also concerns the pledge that its input may name. */
+/**
+ * An action that also concerns the pledge that its input may name.
+ * @param {ActionRow} row
+ * @returns {ActionRow}
+ */
 const orPledge = (row) => ({
   ...row,
   concerns: (data) => [
@@ -68,6 +123,7 @@ const orPledge = (row) => ({
   ],
 });
 
+/** @param {YupFields} input @param {Effect<object>} effect @returns {ActionRow} */
 const onAnnouncement = (input, effect) =>
   minor(
     orPledge(
@@ -107,23 +163,41 @@ const onMany = (input, effect, part, idsOf) => ({
   isBulk: true,
 });
 
+/** @param {Effect<object>} effect @param {string} part @returns {ActionRow} */
 const voidingMany = (effect, part) =>
   onMany({ ids: field(readList(readId, LIMITS.recordsAtOnce)), reason }, effect, part, ({ ids }) =>
     [ids].flat(),
   );
 
+/**
+ * @param {string} list the name of the input that holds the packed rows
+ * @param {import('yup').ObjectSchema} schema of one row
+ * @param {YupFields} input the other inputs
+ * @param {Effect<object>} effect
+ * @param {string} part
+ * @returns {ActionRow}
+ */
 const addingMany = (list, schema, input, effect, part) =>
   onMany({ [list]: packedList(schema), ...input }, effect, part, (data) =>
     rowsIn(data[list]).map((row) => row.id),
   );
 
+/** @param {Effect<{ name: string }>} effect @returns {ActionRow} */
 const onRecipients = (effect) =>
   minor({
     ...queued('manageEvent', schemas.recipient.fields, effect),
     concerns: () => [['event', 'recipients']],
   });
 
-/** `otherOf(data)` gives `[part, key]` for a second record that it may concern. */
+/**
+ * An organiser's action that adds one record, under the input's `id`.
+ * @param {string} part
+ * @param {import('yup').ObjectSchema} schema
+ * @param {Effect<object>} effect
+ * @param {(data: object) => [part: string, key: ?string]} otherOf a second record that it may
+ *   concern
+ * @returns {ActionRow}
+ */
 const newRecord = (part, schema, effect, otherOf) => ({
   ...queued('keepAccounts', { id, ...schema.fields }, effect),
   concerns: (data) => [[part, data.id], otherOf(data)].filter(([, key]) => key),

@@ -55,11 +55,7 @@ const afterCode = {
   password: optional((value) => parse(schemas.newPassword, { password: value }).password),
 };
 
-/**
- * A row has `who` may ask, and the schema of its `input`. One that works with no signal also has an
- * `effect` on the book, and `concerns(data)`: its records, as `[part, key]`. Of those, one that moves
- * no money is `minor`, and `otherwise` names what it becomes if its user loses the right to it.
- */
+/** @type {Object<string, ActionRow>} */
 const ACTIONS = {
   requestCode: general(ANYONE, schemas.phone.fields),
   verifyCode: signingIn(schemas.code),
@@ -70,7 +66,8 @@ const ACTIONS = {
     isPassword: field((value) => value === true),
   }),
   startAfresh: signingIn(schemas.phone, afterCode),
-  // A sign-in's id is a secret of its account, so a phone that is already signed out can end its own.
+  // A sign-in's id is a secret of its account, so a phone that is already signed out can end its
+  // own.
   signOutPhone: general(ANYONE, { userId: id, sessionId: id }),
   listPhones: general(SIGNED_IN),
   checkSession: general(SIGNED_IN),
@@ -207,6 +204,8 @@ const ACTIONS = {
 
 /**
  * Refuses unless a user may act in an event. A stranger and a missing event get one answer.
+ * @param {?Event} event
+ * @param {string} uid
  * @param {string} who as in a row of ACTIONS
  */
 function ensureAllowed(event, uid, who) {
@@ -214,7 +213,12 @@ function ensureAllowed(event, uid, who) {
   ensure(!(who in PERMISSIONS) || can(event, uid, who), 'not-allowed');
 }
 
-/** The records that an action concerns, as `<part>/<key>`. Actions on one record keep their order. */
+/**
+ * The records that an action concerns, as `<part>/<key>`. Actions on one record keep their order.
+ * @param {string} name a key of ACTIONS; any other has no records
+ * @param {object} data its input, which need not have been checked
+ * @returns {string[]}
+ */
 const recordsOf = (name, data) =>
   (ACTIONS[name]?.concerns?.(data) ?? [])
     .filter(([, key]) => isKey(key))

@@ -16,7 +16,7 @@ function correctedAmong(entries) {
 /**
  * Pairs of entries that both count although one re-enters the other. No correction can end so, but
  * books begun in format 1 may hold some.
- * @returns {{ first: object, second: object }[]}
+ * @returns {{ first: Entry, second: Entry }[]}
  */
 function doublesOf(linked) {
   const firsts = new Map();
@@ -51,9 +51,10 @@ function failedMessagesOf({ entries, messages }) {
 }
 
 /**
- * @param {{ entries: object[], moves: object[], messages: object[] }} book
- * @returns {{ requests: { entry, proposal }[], doubles: { first, second }[], conflicts: object[],
- *   disputes: object[], failedMessages: { entry, message }[] }} a request's `proposal` is the entry
+ * @param {Pick<Book, 'entries' | 'moves' | 'messages'>} book
+ * @returns {{ requests: { entry: Entry, proposal?: Entry }[],
+ *   doubles: { first: Entry, second: Entry }[], conflicts: Entry[], disputes: Move[],
+ *   failedMessages: { entry: Entry, message: Message }[] }} a request's `proposal` is the entry
  *   that would take its place, if it is a correction
  */
 function attentionOf(book) {
@@ -73,7 +74,9 @@ function attentionOf(book) {
 /**
  * The members whose phones may hold something that the books lack: those that have not had an empty
  * queue since the event closed or they left the team, or else in the last few minutes.
+ * @param {Event} event
  * @param {{ [userId: string]: number }} syncedAt when each one's phone last had nothing to send
+ * @param {number} now
  * @returns {{ id: string, name: string, syncedAt: ?number }[]}
  */
 const notHeardFrom = (event, syncedAt, now) =>

@@ -7,6 +7,11 @@ const WEEKDAYS = '(mon|fri|sun)(day)?|tue(sday)?|wed(nesday)?|thu(rsday)?|sat(ur
 const VALUE_WORD = new RegExp(`^(${MONTHS}|${WEEKDAYS}|[ap]m?|ghs?|[etz])$`, 'i');
 const CONSTANT = /^(true|false|#n\/a|#[a-z/0]+[!?])$/i;
 
+/**
+ * Whether a spreadsheet may take text for a number, a date, a truth value or an error.
+ * @param {string} text
+ * @returns {boolean}
+ */
 const looksLikeValue = (text) =>
   CONSTANT.test(text) ||
   (/\d/.test(text) && (text.match(/[a-z]+/gi) ?? []).every((word) => VALUE_WORD.test(word)));

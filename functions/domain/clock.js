@@ -19,6 +19,12 @@ const firstWithin = (times, earliest, latest) =>
       Number.isFinite(time) && time >= earliest - TOLERANCE_MS && time <= latest + TOLERANCE_MS,
   ) ?? null;
 
+/**
+ * Whether two times are more than ten minutes apart.
+ * @param {number} a
+ * @param {number} b
+ * @returns {boolean}
+ */
 const disagree = (a, b) => !(Math.abs(a - b) <= TOLERANCE_MS);
 
 /**
@@ -36,12 +42,16 @@ function trueTime(clock, now) {
 /**
  * When a record was made: the phone's word if that is possible, or else its time of arrival.
  * @param {{ createdAt: number }} event nothing was recorded before it existed
+ * @param {?number} claimed
+ * @param {number} arrivedAt
+ * @returns {number}
  */
 const timeMade = (event, claimed, arrivedAt) =>
   firstWithin([claimed], event.createdAt, arrivedAt) ?? arrivedAt;
 
 /**
  * The time of a gift, which receipts, Verify, filters and days use.
+ * @param {{ createdAt: number }} event
  * @param {{ createdAt: number, receivedAt: number, givenAt?: number, sentAt?: number }} entry
  *   `createdAt` and `sentAt` are by the phone's clock, and `givenAt` is the phone's `trueTime`
  * @returns {{ givenAt: number, timeSource: null | 'corrected' | 'arrival' }}
@@ -54,8 +64,10 @@ function giftTime(event, { createdAt, receivedAt, givenAt, sentAt }) {
 }
 
 /**
- * An entry's times, given when it was entered and the day that its user gave, if any. Only an earlier
- * day counts, and the gift's time is then the start of it.
+ * An entry's times, given when it was entered and the day that its user gave, if any. Only an
+ * earlier day counts, and the gift's time is then the start of it.
+ * @param {?string} givenOn such as `2027-01-07`
+ * @param {number} enteredAt
  * @returns {{ givenAt: number, givenOn: ?string, enteredAt: ?number }}
  */
 const datedOn = (givenOn, enteredAt) =>

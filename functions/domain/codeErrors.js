@@ -35,7 +35,11 @@ const CODE_ERRORS = { ...ABOUT_THE_CODE, ...NOT_SENT };
  */
 const codeErrorText = ({ code, params }) => CODE_ERRORS[code]?.(params);
 
-/** Whether a refusal means that no code is coming. */
+/**
+ * Whether a refusal means that no code is coming.
+ * @param {{ code: string }} refusal
+ * @returns {boolean}
+ */
 const meansNoCode = ({ code }) => code in NOT_SENT;
 
 module.exports = { CODE_ERRORS, codeErrorText, meansNoCode };

@@ -7,8 +7,10 @@ const vagueness = ({ contributorPhone, from }) => (contributorPhone ? 0 : 1 + !f
 
 /**
  * An entry with no phone goes with a namesake only if there is just one whom it could be.
+ * @param {Entry[]} entries
  * @returns {{ id: string, contributorName: string, contributorPhone: ?string, from: ?string,
- *   entries: object[] }[]} people in the order of their first entries, and each one's entries in order
+ *   entries: Entry[] }[]} people in the order of their first entries, and each one's entries in
+ *   order
  */
 function contributorsOf(entries) {
   const people = new Map();

@@ -39,7 +39,12 @@ const SIGNS = CURRENCIES.map((code) => {
   return [code, new RegExp(`^(?:${sign} ?){1,2}(?=\\d)|(?<=\\d) ?${sign}$`, 'gi')];
 });
 
-/** Typed text without one currency's sign or name. Another's is left, to be refused. */
+/**
+ * Typed text without one currency's sign or name. Another's is left, to be refused.
+ * @param {string} text
+ * @param {?string} currency a code such as `GBP`
+ * @returns {string}
+ */
 function withoutSign(text, currency) {
   const [, sign] = SIGNS.find(([code]) => code === currency) ?? [];
   return sign ? cleanText(text).normalize('NFKC').replace(sign, '') : text;
@@ -48,7 +53,11 @@ function withoutSign(text, currency) {
 const currenciesIn = (text) =>
   CURRENCIES.filter((code) => withoutSign(text, code) !== cleanText(text).normalize('NFKC'));
 
-/** The currency that text such as `£100` names, or null. A bare `$` is the US dollar. */
+/**
+ * The currency that text such as `£100` names, or null. A bare `$` is the US dollar.
+ * @param {string} text
+ * @returns {?string} one of CURRENCIES
+ */
 function currencyIn(text) {
   const all = currenciesIn(text);
   // Of `$20 CAD`, only one currency accounts for both signs.
@@ -57,14 +66,23 @@ function currencyIn(text) {
   return named.length === 1 || named[0] === 'USD' ? named[0] : null;
 }
 
-/** Hundredths, from typed figures or a stored number. */
+/**
+ * Hundredths, from typed figures or a stored number.
+ * @param {string | number} value figures with no sign, or hundredths
+ * @returns {number}
+ */
 function readForeignAmount(value) {
   if (typeof value === 'number') return checkAmount(value);
   ensure(!currenciesIn(value).length, 'currency-differs');
   return toHundredths(value);
 }
 
-/** Whether an amount of notes is so large that it is more likely a slip of the thumb. */
+/**
+ * Whether an amount of notes is so large that it may be a typing mistake.
+ * @param {?number} hundredths
+ * @param {?string} currency
+ * @returns {boolean}
+ */
 const isLargeForeign = (hundredths, currency) =>
   hundredths >= LIMITS.confirmForeign * (NOTES[currency]?.[2] ? 500 : 1);
 

@@ -1,6 +1,10 @@
 // Firestore documents as the rest of the code sees them, from the app's SDK or the server's.
 
-/** A snapshot's data with its id, and its times as milliseconds. Null if it does not exist. */
+/**
+ * A snapshot's data with its id, and its times as milliseconds. Null if it does not exist.
+ * @param {{ id: string, data: () => object | undefined }} snapshot
+ * @returns {?object}
+ */
 function fromSnapshot(snapshot) {
   const data = snapshot.data();
   if (!data) return null;
@@ -11,7 +15,11 @@ function fromSnapshot(snapshot) {
   return data;
 }
 
-/** Fields as they are stored: a time, which is named `at` or `…At`, becomes a timestamp. */
+/**
+ * Fields as they are stored: a time, which is named `at` or `…At`, becomes a timestamp.
+ * @param {object} fields with times in milliseconds
+ * @returns {object} a copy, with a `Date` for each top-level time
+ */
 const withTimestamps = (fields) =>
   Object.fromEntries(
     Object.entries(fields).map(([name, value]) => [

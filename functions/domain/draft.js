@@ -4,11 +4,54 @@
 const { keysHeldBy } = require('./sources');
 
 /**
- * @param {object} event
+ * The records of an event that one user may read. Each list is a "part". docs/data.md says what the
+ * records' fields mean. Times are milliseconds, and a field that may be null may also be absent.
+ * @typedef {object} Book
+ * @property {Event} event
+ * @property {Entry[]} entries
+ * @property {Announcement[]} announcements others' gifts and pledges, for an announcer
+ * @property {Move[]} moves
+ * @property {Expense[]} expenses
+ * @property {Plan[]} plans one at most
+ * @property {Pledge[]} pledges
+ * @property {Message[]} messages
+ */
+
+/**
+ * @typedef {object} Draft
+ * @property {Event} event as it was before the changes
+ * @property {Map<string, Change>} changes by `<part>/<id>`
+ * @property {(part: string, key: ?string) => ?object} get
+ * @property {(part: string, id: string, fields: object) => object} put
+ * @property {(key: string) => Entry[]} withSource
+ * @property {(part: string) => Change[]} changesTo
+ * @property {(fields?: Partial<Event>) => void} changeEvent
+ * @property {() => ?Partial<Event>} eventChanges
+ */
+
+/**
+ * @typedef {{ part: string, before: ?object, after: object }} Change a new record has no `before`
+ */
+
+/** @typedef {{ uid: string, at: number }} Actor who asked for an action, and when */
+
+/**
+ * What an action does to a book. It throws any Refusal before it changes anything, and running it a
+ * second time changes nothing more.
+ * @template Input
+ * @callback Effect
+ * @param {Draft} book
+ * @param {Input} input the action's clean values
+ * @param {Actor} by
+ * @returns {void}
+ */
+
+/**
+ * @param {Event} event
  * @param {(part: string, key: string) => ?object} find a stored record, by its id or, for an entry,
  *   by its place in the run of receipts
- * @param {(key: string) => object[]} findBySource the stored entries that hold a key of ./sources.js
- * @returns a draft whose `changes` map holds `{ part, before, after }` for each record that changed
+ * @param {(key: string) => Entry[]} [findBySource] stored entries that hold a key of ./sources.js
+ * @returns {Draft}
  */
 function createDraft(event, find, findBySource = () => []) {
   const changes = new Map();
@@ -25,7 +68,9 @@ function createDraft(event, find, findBySource = () => []) {
     event,
     changes,
 
-    /** Changes the event's settings or team. With no fields it only tells phones to read them again. */
+    /**
+     * Changes the event's settings or team. With no fields it only tells phones to read them again.
+     */
     changeEvent(fields = {}) {
       eventChanges = { ...eventChanges, ...fields };
     },

@@ -2,6 +2,22 @@
 
 const { searchKey } = require('./names');
 
+/**
+ * docs/data.md says what each field means. `type` is one of EVENT_TYPES.
+ * @typedef {{ id: string, format: number, name: string, type: string, honoree: ?string,
+ *   date: string, venue: ?string, status: 'active' | 'closed', closedAt: ?number, ownerId: ?string,
+ *   smsSenderName: ?string, autoSms: boolean, receiptPrefix: string, createdAt: number,
+ *   recipients: string[], recipientsEver: string[], groupId: ?string, memberIds: string[],
+ *   roster: Object<string, Omit<Member, 'id'>>, revision: number }} Event
+ */
+
+/**
+ * Someone who is or was on the team. `id` is their user id, or one that stands in for it once their
+ * account is `deleted`. `place` orders namesakes.
+ * @typedef {{ id: string, name: string, role: Role, status: 'active' | 'removed' | 'deleted',
+ *   place?: number, leftAt: ?number, stopped?: boolean }} Member
+ */
+
 const EVENT_TYPES = ['one_week', 'funeral', 'forty_days', 'memorial', 'thanksgiving'];
 
 const FORMER_MEMBER = 'Former member';
@@ -27,18 +43,35 @@ function namesOf(roster) {
   return namesByRoster.get(roster);
 }
 
-/** A name that tells this member apart from all others in the event. */
+/**
+ * A name that tells this member apart from all others in the event.
+ * @param {Pick<Event, 'roster'>} event
+ * @param {?string} userId
+ * @returns {string} FORMER_MEMBER for anyone who is not on the roster
+ */
 const memberName = (event, userId) => namesOf(event.roster).get(userId) ?? FORMER_MEMBER;
 
-/** Everyone who is or was on the team, by name, as `{ id, name, role, status, leftAt }`. */
+/**
+ * Everyone who is or was on the team, in the order of their `memberName`s.
+ * @param {Pick<Event, 'roster'>} event
+ * @returns {Member[]}
+ */
 const membersOf = (event) =>
   Object.entries(event.roster)
     .map(([id, member]) => ({ id, ...member, name: memberName(event, id) }))
     .sort((a, b) => a.name.localeCompare(b.name));
 
+/** @param {Pick<Event, 'roster'>} event @returns {Member[]} */
 const activeMembersOf = (event) => membersOf(event).filter(({ status }) => status === 'active');
 
-/** The member whom a typed name stands for: its writer if it is theirs, or else its only bearer. */
+/**
+ * The member whom a typed name stands for: whoever typed it, if it is their own name, or else the
+ * only member who has it.
+ * @param {Pick<Event, 'roster'>} event
+ * @param {?string} typed
+ * @param {string} [writerId] who typed it
+ * @returns {?string} a user id
+ */
 function memberNamed(event, typed, writerId) {
   const key = searchKey(typed);
   const bears = (id) =>

@@ -7,7 +7,19 @@ const { Refusal, ensure } = require('./refusal');
 const { cleanText } = require('./text');
 const { toDay } = require('./time');
 
-/** A field whose value is whatever `read` makes of the input. */
+/**
+ * Makes a clean value of what was typed or sent, or throws a Refusal.
+ * @template T
+ * @typedef {(value: any) => T} ValueReader
+ */
+
+/** @typedef {Object<string, import('yup').Schema>} YupFields */
+
+/**
+ * A field whose value is whatever `read` makes of the input.
+ * @param {ValueReader<any>} read
+ * @returns {import('yup').Schema}
+ */
 function field(read) {
   const attempt = (value) => {
     try {
@@ -29,11 +41,17 @@ function field(read) {
 
 const isBlank = (value) => value == null || (typeof value === 'string' && !cleanText(value));
 
-/** Like `field`, with null for a blank. */
+/**
+ * Like `field`, with null for a blank.
+ * @param {ValueReader<any>} read
+ * @returns {import('yup').Schema}
+ */
 const optional = (read) => field((value) => (isBlank(value) ? null : read(value)));
 
+/** A field that ignores its input. @param {*} value @returns {import('yup').Schema} */
 const always = (value) => field(() => value);
 
+/** @param {number} most characters @param {number} [least] @returns {ValueReader<string>} */
 const readText =
   (most, least = 1) =>
   (value) => {
@@ -44,6 +62,7 @@ const readText =
     return text;
   };
 
+/** @param {number} most characters @param {number} [least] @returns {ValueReader<string>} */
 const readName = (most, least) => (value) => {
   ensure(!isBlank(value), 'name-empty');
   const name = readText(most, least)(value);
@@ -51,15 +70,21 @@ const readName = (most, least) => (value) => {
   return name;
 };
 
+/** @template T @param {T[]} choices @returns {ValueReader<T>} */
 const readChoice = (choices) => (value) => {
   ensure(choices.includes(value), 'choice-missing');
   return value;
 };
 
-/** A form holds typed cedis; a stored or sent value is already a number of pesewas. */
+/**
+ * A form holds typed cedis; a stored or sent value is already a number of pesewas.
+ * @param {number} most pesewas
+ * @returns {ValueReader<number>}
+ */
 const readPesewas = (most) => (value) =>
   typeof value === 'number' ? checkAmount(value, most) : toPesewas(value, { most });
 
+/** A day such as `2027-01-07`. @type {ValueReader<string>} */
 function readDay(value) {
   const ms =
     typeof value === 'string' && /^20\d\d-\d\d-\d\d$/.test(value) ? Date.parse(value) : NaN;
@@ -67,7 +92,7 @@ function readDay(value) {
   return value;
 }
 
-/** A document's id, safe to put in a path. */
+/** A document's id, safe to put in a path. @type {ValueReader<string>} */
 function readId(value) {
   ensure(typeof value === 'string' && /^[A-Za-z0-9][\w-]{0,127}$/.test(value), 'id-invalid');
   return value;
@@ -75,16 +100,19 @@ function readId(value) {
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
+/** @type {ValueReader<string>} */
 function readUuid(value) {
   ensure(typeof value === 'string' && UUID.test(value), 'id-invalid');
   return value;
 }
 
+/** A whole number from 0 up. Text is refused. @type {ValueReader<number>} */
 function readWhole(value) {
   ensure(Number.isSafeInteger(value) && value >= 0, 'malformed');
   return value;
 }
 
+/** @template T @param {ValueReader<T>} readEach @param {number} most @returns {ValueReader<T[]>} */
 const readList = (readEach, most) => (value) => {
   ensure(Array.isArray(value) && value.length <= most, 'malformed');
   return value.map((each) => readEach(each));
@@ -96,13 +124,22 @@ const canonical = (value) =>
     each && typeof each === 'object' && !Array.isArray(each) ? Object.entries(each).sort() : each,
   );
 
-/** Refuses a second sending of a record with other values, so a lost reply never hides which stand. */
+/**
+ * Refuses a second sending of a record with other values, so a lost reply never hides which stand.
+ * @param {object} saved
+ * @param {object} values only these keys are compared
+ */
 function ensureSameValues(saved, values) {
   const same = ([key, value]) => canonical(saved[key]) === canonical(value);
   ensure(Object.entries(values).every(same), 'already-saved');
 }
 
-/** The schema's clean values, with no other keys. Throws the first Refusal. */
+/**
+ * The schema's clean values, with no other keys. Throws the first Refusal.
+ * @param {import('yup').ObjectSchema} schema
+ * @param {?object} input
+ * @returns {object}
+ */
 function parse(schema, input) {
   const keys = Object.keys(schema.fields);
   const known = Object.fromEntries(keys.map((key) => [key, input?.[key]]));

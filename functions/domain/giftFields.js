@@ -1,6 +1,6 @@
 // The fields of a gift, as one table. The schema, the form's starting values, the server's check,
-// receipts, exports, lists and search all read it. A new field also needs its input on the form, and
-// its bounds in firestore.rules.
+// receipts, exports, lists and search all read it. A new field also needs its input on the form,
+// and its bounds in firestore.rules.
 
 const { object } = require('yup');
 const { CURRENCIES, currencyIn, readForeignAmount, withoutSign } = require('./currencies');
@@ -12,6 +12,18 @@ const { formatPhone, toE164 } = require('./phone');
 const { Refusal, ensure } = require('./refusal');
 const { readPaperNumber } = require('./sources');
 const { cleanText } = require('./text');
+
+/**
+ * The Record form's values once they are read. docs/data.md says what each means.
+ * @typedef {Given & { contributorName: string, contributorPhone: ?string, from: ?string,
+ *   givenTo: ?string, method: null | 'cash' | 'mobile_money' | 'cheque' | 'bank',
+ *   reference: ?string, note: ?string, collectorId: string,
+ *   announce: 'full' | 'name_only' | 'none', givenOn: ?string, paperNo: ?string,
+ *   skipAnnouncing: ?true, skipSms: ?true, pledgeId: ?string, importId: ?string,
+ *   replacesId: ?string, correctionReason: ?string }} Gift
+ */
+
+/** @typedef {Record<keyof Gift, string | boolean>} TypedGift the form's text and switches */
 
 const { always, field, optional, readChoice, readId, readName, readPesewas, readText } = fields;
 
@@ -139,6 +151,8 @@ const isTyped = (value) => typeof value === 'string' && cleanText(value) !== '';
 /**
  * A form's values with the choices that its text implies: an amount beside a gift in kind makes it
  * cedis with an item, and a sign such as £ names the currency.
+ * @param {Partial<TypedGift>} typed
+ * @returns {Partial<TypedGift>}
  */
 function withImpliedChoices(typed) {
   const { kind, amountPesewas, foreignAmount } = typed;
@@ -164,19 +178,26 @@ const giftSchema = object(byName(schemaOf)).transform(withImpliedChoices);
 
 /**
  * A form's starting values.
- * @param {object} gift an entry that is being corrected, or only the values that are already known
+ * @param {Partial<Gift>} gift an entry that is being corrected, or the values already known
+ * @returns {TypedGift}
  */
 const formValuesOf = (gift) =>
   byName(({ name, blank = '', typed = String }) => (gift[name] ? typed(gift[name]) : blank));
 
-/** A field's value in an entry as a receipt or an export words it, or null if it has none. */
+/**
+ * A field's value in an entry as a receipt or an export words it, or null if it has none.
+ * @param {{ name: string, shown?: (value: any) => string }} field a row of GIFT_FIELDS
+ * @param {Gift} entry
+ * @returns {?string}
+ */
 const shownValue = ({ name, shown = String }, entry) => (entry[name] ? shown(entry[name]) : null);
 
 /**
  * Reads a gift that a phone has already receipted. The app and the server may be of different ages,
  * and disagree about a phone number or a letter, so only a required value can spoil it.
  * @param {object} sent may hold anything
- * @returns {{ values: object, malformed: boolean }} `values` are safe to show either way
+ * @returns {{ values: Gift, malformed: boolean }} `values` are safe to show either way, but a
+ *   malformed gift lacks a required one
  */
 function readSentGift(sent) {
   let malformed = false;

@@ -18,7 +18,12 @@ function render(value) {
   return value == null || value === false ? '' : escapeHtml(value);
 }
 
-/** Lists are joined; null, undefined and false draw nothing. `String()` gives the source. */
+/**
+ * Lists are joined; null, undefined and false draw nothing. `String()` gives the source.
+ * @param {TemplateStringsArray} parts
+ * @param {...*} values
+ * @returns {Markup}
+ */
 const markup = (parts, ...values) =>
   new Markup(parts.reduce((source, part, at) => source + render(values[at - 1]) + part));
 

@@ -27,8 +27,8 @@ const LIMITS = {
   members: 100,
   membersEver: 500,
   events: 200,
-  // One request to the server: its actions, the ids in a list, the records that one action adds or voids,
-  // and the records in a page of a book.
+  // One request to the server: its actions, the ids in a list, the records that one action adds or
+  // voids, and the records in a page of a book.
   actionsAtOnce: 50,
   idsAtOnce: 500,
   recordsAtOnce: 100,

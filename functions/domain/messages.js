@@ -23,8 +23,10 @@ function fit(template, texts) {
 }
 
 /**
- * The message for a receipt, as `describeReceipt` gives it. Its marks come first.
- * @param {?string} [corrects] the number of the receipt that the giver has, if this one replaces it
+ * The message for a receipt. Its marks come first.
+ * @param {Receipt} receipt
+ * @param {?string} [corrects] the number of the giver's receipt, if this one replaces it
+ * @returns {string}
  */
 function receiptMessage(receipt, corrects) {
   const { number, marks, gift, contributor, eventName, code, link } = receipt;
@@ -55,12 +57,18 @@ const THANKS = {
 
 const THANKS_WORDINGS = Object.keys(THANKS);
 
+/** @param {Event} event @param {string} wording one of THANKS_WORDINGS @returns {string} */
 const thanksMessage = (event, wording) => fit(THANKS[wording], [harmless(event.name) || 'Nkae']);
 
-/** `[{ key, text }]`: each wording as this event would send it. */
+/**
+ * Each wording as this event would send it.
+ * @param {Event} event
+ * @returns {{ key: string, text: string }[]}
+ */
 const thanksWordingsOf = (event) =>
   THANKS_WORDINGS.map((key) => ({ key, text: thanksMessage(event, key) }));
 
+/** @param {Event} event @param {number} pesewas still owing @returns {string} */
 const reminderMessage = (event, pesewas) =>
   fit(
     (name) =>

@@ -13,17 +13,27 @@ const WITH_PESEWAS = new RegExp(`^(?:(.+?) ?${CEDI},? (?:and )?)?(\\d{1,2}) ?(?:
 const OTHER_CURRENCY = /[$£€₦¥]|\b(?:usd|gbp|eur|cfa|dollars?|pounds?|euros?|naira)/;
 const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}([, ])\d{3}(?:\1\d{3})*)$/;
 
-/** `1,250.50` for 125050. */
+/** `1,250.50` for 125050. @param {number} hundredths @returns {string} */
 function formatFigures(hundredths) {
   const digits = String(Math.abs(hundredths)).padStart(3, '0');
   const whole = digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, ',');
   return `${hundredths < 0 ? '-' : ''}${whole}.${digits.slice(-2)}`;
 }
 
-/** `GHS 1,250.50` for 125050. */
+/**
+ * `GHS 1,250.50` for 125050.
+ * @param {number} hundredths
+ * @param {string} [currency]
+ * @returns {string}
+ */
 const formatMoney = (hundredths, currency = 'GHS') => `${currency} ${formatFigures(hundredths)}`;
 
-/** Returns a whole number of hundredths that lies within the limits. */
+/**
+ * Refuses an amount unless it is a whole number from 1 to `most`.
+ * @param {number} hundredths
+ * @param {number} [most] hundredths
+ * @returns {number} the same amount
+ */
 function checkAmount(hundredths, most = LIMITS.pesewas) {
   ensure(!(hundredths > most), 'amount-too-large', { most: formatFigures(most) });
   ensure(Number.isInteger(hundredths), 'amount-not-a-number');
@@ -31,7 +41,12 @@ function checkAmount(hundredths, most = LIMITS.pesewas) {
   return hundredths;
 }
 
-/** Reads plain figures, with no currency, as hundredths. */
+/**
+ * Reads plain figures, with no currency, as hundredths.
+ * @param {?string} text
+ * @param {number} [most] hundredths
+ * @returns {number}
+ */
 function toHundredths(text, most) {
   const figures = cleanText(text).normalize('NFKC');
   ensure(figures, 'amount-empty');
@@ -43,7 +58,12 @@ function toHundredths(text, most) {
   return checkAmount(Number(whole.replace(/\D/g, '') + decimals.padEnd(2, '0')), most);
 }
 
-/** Reads a typed cedi amount, such as `GH₵ 1,250.50` or `50 cedis`, as pesewas. */
+/**
+ * Reads a typed cedi amount, such as `GH₵ 1,250.50` or `50 cedis`, as pesewas.
+ * @param {?string} text
+ * @param {{ most?: number }} [limits] in pesewas
+ * @returns {number}
+ */
 function toPesewas(text, { most } = {}) {
   const typed = cleanText(text).normalize('NFKC').toLowerCase().replace(FLOURISH, '');
   ensure(!OTHER_CURRENCY.test(typed), 'amount-other-currency');
@@ -57,13 +77,13 @@ function toPesewas(text, { most } = {}) {
   return toHundredths(figures, most);
 }
 
-/** `One Hundred and Five` for 105. */
+/** `One Hundred and Five` for 105. @param {number} count @returns {string} */
 const numberInWords = (count) =>
   toCardinal(count).replace(/\b(?!and\b)[a-z]/g, (letter) => letter.toUpperCase());
 
 const countInWords = (count, unit) => `${numberInWords(count)} ${unit}${count === 1 ? '' : 's'}`;
 
-/** `Fifty Ghana Cedis Only` for 5000, as on a cheque. */
+/** `Fifty Ghana Cedis Only` for 5000, as on a cheque. @param {number} pesewas @returns {string} */
 function pesewasInWords(pesewas) {
   ensure(Number.isSafeInteger(pesewas) && pesewas >= 0, 'amount-not-a-number');
   const cedis = Math.floor(pesewas / 100);

@@ -59,7 +59,11 @@ function readBrackets(text) {
 const readThrees = (word) =>
   word !== '3rd' && /^(3+[a-z]3*)?[a-z][a-z3]*$/.test(word) ? word.replace(/3/g, 'e') : word;
 
-/** Lower-case words, equal for two spellings of one name. */
+/**
+ * Lower-case words, equal for two spellings of one name.
+ * @param {?string} text
+ * @returns {string}
+ */
 function searchKey(text) {
   return readBrackets(withoutAccents(text).toLowerCase())
     .replace(/['‘’ʼ`]/g, '')
@@ -69,7 +73,11 @@ function searchKey(text) {
     .trim();
 }
 
-/** Text that GSM-7 and any thermal printer carry as it is. Other scripts and emoji drop out. */
+/**
+ * Text that GSM-7 and any thermal printer carry as it is. Other scripts and emoji drop out.
+ * @param {?string} text
+ * @returns {string}
+ */
 function toPlainLetters(text) {
   return cleanText(
     withoutAccents(text)

@@ -46,6 +46,7 @@ const WORDING = {
 /**
  * An item's sentence. One whose message this code does not know is shown by its stored `text`.
  * @param {{ message?: string, values?: object, text?: string }} item
+ * @returns {string}
  */
 const noticeText = ({ message, values, text }) => WORDING[message]?.(values) ?? text;
 

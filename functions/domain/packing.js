@@ -12,7 +12,11 @@ function pack(rows) {
   return [fields, ...rows.map((row) => fields.map((field) => row[field] ?? null))];
 }
 
-/** The rows that `pack` was given. A field that was null in all of them is left out. */
+/**
+ * The rows that `pack` was given. A field that was null in all of them is left out.
+ * @param {any[][]} packed
+ * @returns {object[]}
+ */
 function unpack([fields, ...rows]) {
   const blank = Object.fromEntries(fields.map((field) => [field, null]));
   return rows.map((values) => {
@@ -22,7 +26,13 @@ function unpack([fields, ...rows]) {
   });
 }
 
-/** @returns {any[][]} a list cut into parts of at most `size` */
+/**
+ * A list cut into parts of at most `size`.
+ * @template T
+ * @param {T[]} rows
+ * @param {number} size
+ * @returns {T[][]}
+ */
 const inParts = (rows, size) =>
   Array.from({ length: Math.ceil(rows.length / size) }, (_, at) =>
     rows.slice(at * size, (at + 1) * size),

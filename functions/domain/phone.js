@@ -19,7 +19,11 @@ function faultOf(typed, number) {
   return faults[validatePhoneNumberLength(typed, GHANA)] ?? 'phone-invalid';
 }
 
-/** `+233241234567` for `024 123 4567`. A number with no country code is Ghanaian. */
+/**
+ * `+233241234567` for `024 123 4567`. A number with no country code is Ghanaian.
+ * @param {?string} text refused unless it is one valid number
+ * @returns {string}
+ */
 function toE164(text) {
   const typed = cleanText(text)
     .normalize('NFKC')
@@ -33,17 +37,25 @@ function toE164(text) {
   throw new Refusal(faultOf(typed, number));
 }
 
-/** Whether an E.164 number can sign in and be texted. */
+/** Whether an E.164 number can sign in and be texted. @param {?string} e164 @returns {boolean} */
 const isGhanaMobile = (e164) => /^\+233[25]\d{8}$/.test(e164 ?? '');
 
-/** Like toE164, for a number that must be a Ghanaian mobile. */
+/**
+ * Like toE164, for a number that must be a Ghanaian mobile.
+ * @param {?string} text
+ * @returns {string}
+ */
 function toGhanaMobile(text) {
   const e164 = toE164(text);
   ensure(isGhanaMobile(e164), 'phone-not-ghana-mobile');
   return e164;
 }
 
-/** `024 123 4567` for a Ghanaian number, `+44 7400 123456` for any other. */
+/**
+ * `024 123 4567` for a Ghanaian number, `+44 7400 123456` for any other.
+ * @param {string} e164
+ * @returns {string}
+ */
 function formatPhone(e164) {
   // Exports format thousands of numbers, nearly all Ghanaian, so those skip the parser.
   const local = /^\+233(\d\d)(\d{3})(\d{4})$/.exec(e164);

@@ -5,16 +5,29 @@ const { isSentOrGoing, isWaiting } = require('./messageState');
 const { isGhanaMobile } = require('./phone');
 const { DAY_MS } = require('./time');
 
+/**
+ * A levy or a promise. docs/data.md says what each field means.
+ * @typedef {PledgeValues & Stamps & { kind: 'levy' | 'pledge', status: 'recorded' | 'void',
+ *   skipAnnouncing?: boolean, importId: ?string, beforeSeq?: number, announced?: boolean,
+ *   marks?: string[], markedAt: ?number, nextAt: ?number }} Pledge
+ */
+
+/**
+ * @typedef {{ id: string, contributorName: string, contributorPhone: ?string, from: ?string,
+ *   amountPesewas: number, announce: 'full' | 'name_only' | 'none' }} PledgeValues
+ */
+
 const PLEDGE_KIND_NAMES = { levy: 'Levy', pledge: 'Pledge' };
 const PLEDGE_KINDS = Object.keys(PLEDGE_KIND_NAMES);
 
 const REMIND_AFTER_MS = 7 * DAY_MS;
 
 /**
- * @param {{ pledges: object[], entries: object[] }} book
- * @returns {{ rows: object[], expected: number, paid: number, owing: number }} a row is a pledge that
- *   stands, with what is `paid` and `owing`, and whether it or a payment `isPrivate`. One person's extra
- *   never covers another's debt.
+ * The pledges that are not void, with figures in pesewas. A row `isPrivate` if it or a payment is.
+ * One person's extra never covers another's debt.
+ * @param {Pick<Book, 'pledges' | 'entries'>} book
+ * @returns {{ rows: (Pledge & { paid: number, owing: number, isPrivate: boolean })[],
+ *   expected: number, paid: number, owing: number }}
  */
 function pledgeListOf({ pledges, entries }) {
   const paidBy = new Map();
@@ -38,8 +51,9 @@ function pledgeListOf({ pledges, entries }) {
 
 /**
  * One row for each Ghanaian mobile that still owes, and has had no reminder for a week.
- * @param {{ pledges: object[], entries: object[], messages: object[] }} book
- * @returns {{ to: string, tries: number }[]}
+ * @param {Pick<Book, 'pledges' | 'entries' | 'messages'>} book
+ * @param {number} now
+ * @returns {{ to: string, tries: number }[]} `tries` counts the earlier reminders
  */
 function peopleToRemind(book, now) {
   const people = new Map();
@@ -56,7 +70,11 @@ function peopleToRemind(book, now) {
   return [...people.values()];
 }
 
-/** As `announcementOf`. It is read out just before the receipt that came after it. */
+/**
+ * As `announcementOf`. It is read out just before the receipt that came after it.
+ * @param {Pledge} pledge
+ * @returns {?Announcement}
+ */
 function pledgeAnnouncementOf(pledge) {
   const row = announcementOf({ ...pledge, kind: 'cedis' });
   return row && { ...row, pledgeId: pledge.id, beforeSeq: pledge.beforeSeq };

@@ -8,6 +8,25 @@ const { pesewasInWords } = require('./money');
 const { isSlipNumber } = require('./sources');
 const { formatDate, formatDateTime } = require('./time');
 
+/**
+ * @typedef {object} Receipt
+ * @property {string} number permanent or provisional
+ * @property {boolean} isVoid
+ * @property {boolean} isProvisional
+ * @property {boolean} isReprint
+ * @property {string[]} marks the words stamped on every copy, for those three
+ * @property {?string} note explains a provisional receipt
+ * @property {string} eventName
+ * @property {string} contributor
+ * @property {string} gift
+ * @property {string} giftInWords the cedis in words, or a caption for another kind of gift
+ * @property {{ label: string, value: string }[]} lines follow the gift, in order
+ * @property {?string} code the verification code, once there is a permanent number
+ * @property {string} link to its Verify page
+ * @property {string} address where to type the number and the code
+ * @property {Record<'number' | 'contributor' | 'code' | 'scan' | 'type', string>} labels
+ */
+
 const GIFT_CAPTIONS = { in_kind: 'Gift in kind', foreign: 'Foreign notes, not converted' };
 
 /** What a receipt with no permanent number says, by its entry's status. */
@@ -20,7 +39,12 @@ const PROVISIONAL_NOTES = {
 
 const DETAILS = GIFT_FIELDS.filter(({ onReceipt }) => onReceipt);
 
-/** The Verify page's address for an entry. Printed slips carry it, so its form never changes. */
+/**
+ * The Verify page's address for an entry. Printed slips carry it, so its form never changes.
+ * @param {string} publicUrl with no slash at its end
+ * @param {Entry} entry
+ * @returns {string}
+ */
 function verifyLink(publicUrl, entry) {
   const query = entry.receiptNo
     ? `no=${entry.receiptNo}&code=${entry.verifyCode}`
@@ -29,10 +53,8 @@ function verifyLink(publicUrl, entry) {
 }
 
 /**
- * @param {{ entry: object, event: object, publicUrl: string, reprint?: boolean }} source
- * @returns `marks` are the words stamped on every copy, for `isVoid`, `isProvisional` and
- *   `isReprint`, and `note` explains them. `lines` follow the gift, in order. `address` is where to
- *   type the number and the code.
+ * @param {{ entry: Entry, event: Event, publicUrl: string, reprint?: boolean }} source
+ * @returns {Receipt}
  */
 function describeReceipt({ entry, event, publicUrl, reprint = false }) {
   const isVoid = entry.status === 'void';

@@ -1,4 +1,5 @@
-// A recipient is one person however their name was typed: two phones with no signal can each add it.
+// A recipient is one person however their name was typed: two phones with no signal can each add
+// it.
 
 const { searchKey } = require('./names');
 const { remembered } = require('./remembered');

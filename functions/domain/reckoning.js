@@ -7,11 +7,30 @@ const { METHODS, announcementOf, counts, teamView } = require('./entry');
 const { pledgeAnnouncementOf } = require('./pledges');
 const { RECENT, sumPesewas, tally, tallyForTeam, totalsOf } = require('./totals');
 
+/**
+ * @typedef {object} Collections
+ * @property {string} collectorId
+ * @property {Object<string, { count: number, pesewas: number }>} collected by method
+ * @property {{ count: number, pesewas: number }} conflicts which lie outside the totals
+ * @property {Totals} totals of their gifts that count, synced or not
+ * @property {Entry[]} unsynced
+ * @property {Account} pocket the account of their hands
+ * @property {number} received by moves. This and the next three are pesewas of cash alone.
+ * @property {number} handedOver
+ * @property {number} paidOut
+ * @property {number} inHand
+ * @property {Sum} waiting the moves that they have not answered
+ * @property {Sum} disputed the moves that they dispute
+ */
+
+/** A copy that totals will count. @param {Entry} entry @returns {Entry} */
 const asRecorded = (entry) => ({ ...entry, status: 'recorded' });
 
 /**
  * What the queue will add to the server's totals, and take from them.
- * @returns {{ added: object, removed: object }} totals, as the reader's role is given them
+ * @param {Change[]} changes to entries
+ * @param {boolean} readsAll false leaves withheld gifts out of the sums
+ * @returns {{ added: Totals, removed: Totals }}
  */
 function unsyncedOf(changes, readsAll) {
   const moved = (to, from) =>
@@ -26,7 +45,10 @@ function unsyncedOf(changes, readsAll) {
 
 /**
  * The last ten gifts as the whole team may see them, this phone's unsynced ones first.
- * @returns {object[]} each with the `id` to open it by, and its `status`
+ * @param {TeamView[]} recent from the server's totals
+ * @param {Change[]} changes to entries
+ * @returns {(Omit<TeamView, 'gift'> & Partial<Given> & { id: string, status: string })[]} `id`
+ *   opens the entry: it is the entry's own, or its `receiptSeq`
  */
 function latestOf(recent, changes) {
   const changed = new Map(changes.map(({ after }) => [after.receiptSeq, after]));
@@ -47,8 +69,8 @@ function latestOf(recent, changes) {
 /**
  * The announcer's two lists: what is to be read, oldest first after any that were put first, and
  * what was read, latest first.
- * @param {{ entries: object[], announcements: object[], pledges: object[] }} book
- * @returns {{ unread: object[], announced: object[] }} a row's `key` names it in `markAnnounced`
+ * @param {Pick<Book, 'entries' | 'announcements' | 'pledges'>} book
+ * @returns {Record<'unread' | 'announced', (Announcement & { id: string, key: GiftKey })[]>}
  */
 function announcerListsOf({ entries, announcements, pledges }) {
   const rows = [];
@@ -72,11 +94,9 @@ const countAndSum = (rows) => ({ count: rows.length, pesewas: sumPesewas(rows) }
 
 /**
  * All that a collector would account for at the end of the day.
- * @param {object} book with its `event`
- * @returns {{ collectorId, collected, conflicts, totals, unsynced, pocket, received, handedOver,
- *   paidOut, inHand, waiting, disputed }} `collected` has a `{ count, pesewas }` for each method, and
- *   `conflicts` is one for what lies outside the total. `pocket` is their account. The four figures
- *   after it are pesewas of cash alone, and the last two are sums.
+ * @param {Book} book
+ * @param {string} collectorId
+ * @returns {Collections}
  */
 function collectionsOf(book, collectorId) {
   const own = book.entries.filter((entry) => entry.collectorId === collectorId);

@@ -13,7 +13,12 @@ class Refusal extends Error {
   }
 }
 
-/** Throws a Refusal unless the condition holds. */
+/**
+ * Throws a Refusal unless the condition holds.
+ * @param {*} condition
+ * @param {string} code
+ * @param {object} [params]
+ */
 function ensure(condition, code, params) {
   if (!condition) throw new Refusal(code, params);
 }

@@ -1,5 +1,7 @@
 // What each role may do. Screens and callables both ask this table.
 
+/** @typedef {'organiser' | 'agent' | 'announcer'} Role */
+
 const ROLES = ['organiser', 'agent', 'announcer'];
 
 const ORGANISER = ['organiser'];
@@ -18,16 +20,33 @@ const PERMISSIONS = {
   thank: ORGANISER,
 };
 
-/** A user's role in an event, or null for anyone who is not an active member. */
+/**
+ * A user's role in an event, or null for anyone who is not an active member.
+ * @param {?Event} event
+ * @param {string} userId
+ * @returns {?Role}
+ */
 function roleOf(event, userId) {
   const member = event?.roster?.[userId];
   return member?.status === 'active' ? member.role : null;
 }
 
-/** Whether a user may do something, named as in PERMISSIONS, in an event. */
+/**
+ * Whether a user may do something, named as in PERMISSIONS, in an event.
+ * @param {?Event} event
+ * @param {string} userId
+ * @param {keyof typeof PERMISSIONS} action
+ * @returns {boolean}
+ */
 const can = (event, userId, action) => PERMISSIONS[action].includes(roleOf(event, userId));
 
-/** Whether an entry is a user's to read, reprint or query. */
+/**
+ * Whether an entry is a user's to read, reprint or query.
+ * @param {?Event} event
+ * @param {string} userId
+ * @param {{ recordedById?: string, collectorId?: string }} entry or a pledge
+ * @returns {boolean}
+ */
 const canHandle = (event, userId, entry) =>
   can(event, userId, 'readAll') ||
   entry.recordedById === userId ||

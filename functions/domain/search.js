@@ -18,7 +18,7 @@ const TEXT_FIELDS = fieldsSearchedAs('text');
 // How well a row matches. A row is as good as the worst match among the typed words.
 const [MISSED, NEAR, EXACT] = [0, 1, 2];
 
-/** The words of a text, as `searchKey` spells them. */
+/** The words of a text, as `searchKey` spells them. @type {(text: string) => string[]} */
 const wordsOf = remembered((text) => searchKey(text).split(' ').filter(Boolean));
 const spelt = remembered(spellingOf);
 
@@ -28,8 +28,8 @@ const keysByRow = new WeakMap();
 
 /**
  * What a row is found by.
- * @param {object} row an entry, or anything with some of an entry's fields
- * @returns {{ names: object[], joined: string, words: string[], text: string, numbers: string }}
+ * @param {Partial<Entry>} row
+ * @returns {{ names: Spelling[], joined: string, words: string[], text: string, numbers: string }}
  */
 function keysOf(row) {
   let keys = keysByRow.get(row);
@@ -54,7 +54,10 @@ function keysOf(row) {
 
 const indexes = new WeakMap();
 
-/** For each different word and name in a list, the places of its rows. So each is compared only once. */
+/**
+ * For each different word and name in a list, the places of its rows. So each is compared only
+ * once.
+ */
 function indexOf(rows) {
   if (indexes.has(rows)) return indexes.get(rows);
   const index = { keys: rows.map(keysOf), words: new Map(), names: new Map(), joined: new Map() };
@@ -100,6 +103,7 @@ function matchFigures({ keys }, figures) {
 
 /**
  * A query's parts.
+ * @param {?string} query
  * @returns {{ typed: string, words: string[], needed: string[], figures: string[] }} a title is not
  *   `needed`. Figures typed in groups, as a phone number is, stay together.
  */
@@ -112,8 +116,10 @@ function readQuery(query) {
 }
 
 /**
- * @param {object[]} rows are indexed at their first search, so the list must not be changed afterwards
- * @returns {object[]} those that have all that was typed: exact matches first, each kind in its order
+ * @template {Partial<Entry>} T
+ * @param {T[]} rows are indexed at their first search, so the list must not be changed afterwards
+ * @param {?string} query a blank one gives every row
+ * @returns {T[]} those that have all that was typed: exact matches first, each kind in its order
  */
 function searchEntries(rows, query) {
   const { typed, words, needed, figures } = readQuery(query);

@@ -35,7 +35,11 @@ function patternsOf(typed) {
   ];
 }
 
-/** A test for an entry's numbers, as `<receipt> +<phone> P-<id>`. Null if no number was typed. */
+/**
+ * A test for an entry's numbers, as `<receipt> +<phone> P-<id>`. Null if no number was typed.
+ * @param {string} typed
+ * @returns {?RegExp}
+ */
 function numberPatternOf(typed) {
   const patterns = [...patternsOf(typed), shortNumberPattern(typed)].filter(Boolean);
   return patterns.length ? new RegExp(patterns.join('|')) : null;

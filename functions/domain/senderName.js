@@ -7,11 +7,15 @@ const { cleanText } = require('./text');
 // Long names are refused wherever they stand in the sender name.
 const RESERVED_PARTS =
   /mtn|telecel|vodafone|vodacash|airtel|tigocash|mobilemoney|mobmoney|zeepay|hubtel|expresspay|paystack|stanbic|stanchart|fidelity|zenith|socgen|omnibsic|ghipss|ssnit|police|govt|govgh|ghgov|ghanagov|government|ministry|parliament|ghanapost|ghanacard|ghanapay|bank(?!ole|as)/;
-// Short ones occur inside real names (Grace, Antigo, Momodu), so they must stand alone or with a tag.
+// Short ones occur inside real names (Grace, Antigo, Momodu), so they must stand alone or with a
+// tag.
 const RESERVED_WORDS =
   /^(?:my|the|gh)?(?:momo|tigo|voda|glo|at|atmoney|gmoney|gcb|adb|nib|cbg|uba|umb|fnb|fbn|gtb|bog|boa|cal|absa|access|republic|gra|nia|nca|ec|ecg|gwcl?|nhi[sa]|dvla|ges|ghs|gov|eoco)(?:gh|ghana|pay|cash|money|alerts?|info|sms|app|promo|online|mobile|ltd|plc)?\d*$/;
 
-/** 3 to 11 letters and digits, starting with a letter, and no institution's name. */
+/**
+ * 3 to 11 letters and digits, starting with a letter, and no institution's name.
+ * @type {ValueReader<string>}
+ */
 function readSenderName(value) {
   const name = cleanText(value);
   ensure(/^[A-Za-z0-9]*$/.test(name), 'sender-characters');

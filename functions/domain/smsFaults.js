@@ -3,8 +3,8 @@
 const OF_THE_SERVICE = { general: true, retried: true };
 
 /**
- * By a message's `error`. A `general` fault stops every message alike. After one that is `retried` the
- * message surely did not go, so it is tried again.
+ * By a message's `error`. A `general` fault stops every message alike. After one that is `retried`
+ * the message surely did not go, so it is tried again.
  */
 const SMS_FAULTS = {
   'no-funds': { text: 'The SMS account has no credit.', ...OF_THE_SERVICE },
@@ -19,7 +19,10 @@ const SMS_FAULTS = {
   voided: { text: 'It was stopped because the receipt was voided or queried.' },
 };
 
-/** @returns {{ text: string, general?: boolean, retried?: boolean }} also for a code that is not listed */
+/**
+ * @param {?string} error a code that is not listed is taken as `undelivered`
+ * @returns {{ text: string, general?: boolean, retried?: boolean }}
+ */
 const smsFault = (error) => SMS_FAULTS[error] ?? SMS_FAULTS.undelivered;
 
 module.exports = { SMS_FAULTS, smsFault };

@@ -1,5 +1,5 @@
-// A transaction id, a paper leaf and a provisional number each name one gift in an event. This gives
-// them as keys, by which an entry finds any other that records the same gift.
+// A transaction id, a paper leaf and a provisional number each name one gift in an event. This
+// gives them as keys, by which an entry finds any other that records the same gift.
 
 const { provisionalNumber } = require('./entry');
 const { readProvisionalNumber, squeeze } = require('./receiptNumbers');
@@ -13,7 +13,11 @@ const LABELS = new RegExp(
 const PHONE = /^(?:0|233)?[25]\d{8}$/;
 const LEAF = /^(?:NO)?([A-Z]{0,3})0*(\d{1,9})$/;
 
-/** What a network or a bank calls a transfer, however it was typed. Null for any other reference. */
+/**
+ * What a network or a bank calls a transfer, however it was typed. Null for any other reference.
+ * @param {?string} reference
+ * @returns {?string}
+ */
 function transactionIdOf(reference) {
   const id = typeof reference === 'string' ? squeeze(reference).replace(LABELS, '') : '';
   // A spreadsheet drops the zeros that Telecel's ids start with.
@@ -22,7 +26,10 @@ function transactionIdOf(reference) {
   return isId && !PHONE.test(id) ? bare : null;
 }
 
-/** `12` or `B12` for a leaf of a paper book, or `P-1A2B3C4D` for a provisional slip. */
+/**
+ * `12` or `B12` for a leaf of a paper book, or `P-1A2B3C4D` for a provisional slip.
+ * @type {ValueReader<string>}
+ */
 function readPaperNumber(typed) {
   const text = cleanText(typed);
   const slip = /^\s*P/i.test(text) && readProvisionalNumber(text.replace(/O/gi, '0'));
@@ -33,22 +40,36 @@ function readPaperNumber(typed) {
   return letters + digits;
 }
 
+/** @param {?string} paperNo @returns {boolean} */
 const isSlipNumber = (paperNo) => Boolean(paperNo?.startsWith('P-'));
 
+/**
+ * @param {{ method?: ?string, reference?: ?string, paperNo?: ?string }} gift
+ * @returns {string[]} whichever it has of `id:<transaction id>` and `paper:<paperNo>`
+ */
 function sourcesOf({ method, reference, paperNo }) {
   const transactionId = reference && method !== 'cheque' && transactionIdOf(reference);
   return [transactionId && `id:${transactionId}`, paperNo && `paper:${paperNo}`].filter(Boolean);
 }
 
-/** The keys by which an entry is found. */
+/** The keys by which an entry is found. @param {Entry} entry @returns {string[]} */
 const keysHeldBy = (entry) => [provisionalNumber(entry.id), ...sourcesOf(entry)];
 
-/** The key of an entry that was typed from this one's own slip. */
+/**
+ * The key of an entry that was typed from this one's own slip.
+ * @param {{ id: string }} entry
+ * @returns {string}
+ */
 const slipKeyOf = ({ id }) => `paper:${provisionalNumber(id)}`;
 
+/** @param {string} key @returns {boolean} */
 const isSlipKey = (key) => key.startsWith('paper:P-');
 
-/** The keys of which any other entry of the same gift holds one. */
+/**
+ * The keys to look up: any other entry of the same gift holds one of them.
+ * @param {Gift & { id: string }} entry
+ * @returns {string[]}
+ */
 const keysSoughtBy = (entry) => [
   ...sourcesOf(entry),
   ...(isSlipNumber(entry.paperNo) ? [entry.paperNo] : []),
@@ -56,7 +77,8 @@ const keysSoughtBy = (entry) => [
 ];
 
 /**
- * The leaves that are missing between the first and the last of each book.
+ * The leaves that are missing between the first and the last of each paper book.
+ * @param {Entry[]} entries
  * @returns {string[]} such as `7` and `B9 to B12`
  */
 function leafGapsOf(entries) {
@@ -72,7 +94,11 @@ function leafGapsOf(entries) {
   });
 }
 
-/** The number after a leaf's. After a slip's there is only its start to offer. */
+/**
+ * `B13` after the leaf `B12`. Slips are in no order, so after one it is only `P-`.
+ * @param {string} paperNo
+ * @returns {string}
+ */
 const nextPaperNumber = (paperNo) =>
   isSlipNumber(paperNo) ? 'P-' : paperNo.replace(/\d+$/, (digits) => Number(digits) + 1);
 

@@ -1,5 +1,7 @@
 // Names are spelt as they were heard. This says when two words of `searchKey` may be the same name.
 
+/** @typedef {{ word: string, sound: string }} Spelling a word, ready to be compared many times */
+
 /** Each line is one day name, in its Akan, Fante, Ewe and English spellings. */
 const DAY_NAMES = `kwadwo kojo kodwo kwadjo kwajo kudjo kudjoe kudzo kodjo kodzo cudjoe jojo joojo
   kwabena kobina kobena kwabina kwamena kwamina kobby komla kobla
@@ -65,12 +67,18 @@ function isOneSlip(a, b) {
 // In a shorter word one letter makes another name: Ama and Aba.
 const SHORTEST_SLIPPED = 5;
 
-/** A word, ready to be compared many times. */
+/** @param {string} word one word of a `searchKey` @returns {Spelling} */
 const spellingOf = (word) => ({ word, sound: /\d/.test(word) ? word : soundOf(word) });
 
+/** @param {Spelling} spelling @returns {boolean} */
 const isDayName = ({ sound }) => sound[0] === '=';
 
-/** Whether two results of `spellingOf` may be the same name. */
+/**
+ * Whether two words may be the same name.
+ * @param {Spelling} a
+ * @param {Spelling} b
+ * @returns {boolean}
+ */
 function isNear(a, b) {
   if (a.sound === b.sound) return true;
   if (Math.max(a.word.length, b.word.length) < SHORTEST_SLIPPED) return false;
@@ -81,6 +89,8 @@ function isNear(a, b) {
 /**
  * Keys of which any two near words share one: the sound, and the word with each letter left out in
  * turn. An index of them finds near words without comparing them all.
+ * @param {Spelling} spelling
+ * @returns {string[]}
  */
 function nearKeysOf({ word, sound }) {
   const letters = [...word];
@@ -89,7 +99,11 @@ function nearKeysOf({ word, sound }) {
   return [word, sound, ...(canSlip ? letters.map((_, at) => without(at)) : [])];
 }
 
-/** The words that are not titles, or all of them if that would leave none. */
+/**
+ * The words that are not titles, or all of them if that would leave none.
+ * @param {string[]} words of a `searchKey`
+ * @returns {string[]}
+ */
 function withoutTitles(words) {
   const names = words.filter((word) => !TITLES.has(word));
   return names.length ? names : words;

@@ -5,6 +5,13 @@ const { allOf } = require('./occasions');
 const { oneSpelling } = require('./recipients');
 const { DAY_MS, toDay } = require('./time');
 
+/** @typedef {{ key: string, count: number, pesewas: number }} Subtotal */
+
+/**
+ * Days are in order, and the others largest first. The key `''` stands for "none".
+ * @typedef {Record<'byCollector' | 'byMethod' | 'byGivenTo' | 'byDay', Subtotal[]>} Subtotals
+ */
+
 function addUp(entries, keyOf) {
   const rows = new Map();
   for (const entry of entries) {
@@ -16,12 +23,10 @@ function addUp(entries, keyOf) {
   return [...rows.values()];
 }
 
+/** @param {Subtotal[]} rows @returns {Subtotal[]} a sorted copy */
 const largestFirst = (rows) => [...rows].sort((a, b) => b.pesewas - a.pesewas);
 
-/**
- * @returns {{ byCollector, byMethod, byGivenTo, byDay }} each a list of `{ key, count, pesewas }`:
- *   days in order, the others largest first. The key `''` stands for "none".
- */
+/** @param {Entry[]} entries @returns {Subtotals} */
 function subtotalsOf(entries) {
   const counted = entries.filter(counts);
   const by = (keyOf) => largestFirst(addUp(counted, keyOf));
@@ -37,7 +42,10 @@ function subtotalsOf(entries) {
   };
 }
 
-/** The same for several books, each with its `event`, and with `byOccasion` by the events' ids. */
+/**
+ * @param {Pick<Book, 'event' | 'entries'>[]} books
+ * @returns {Subtotals & { byOccasion: Subtotal[] }} an occasion's key is its event's id
+ */
 const subtotalsOfBooks = (books) => ({
   ...subtotalsOf(allOf(books, 'entries')),
   byOccasion: books.flatMap(({ event, entries }) => addUp(entries.filter(counts), () => event.id)),

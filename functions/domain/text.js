@@ -7,7 +7,11 @@ const INVISIBLE = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufe
 const HALF_A_CHARACTER = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 const GAPS = /[\s\u0000-\u001f\u007f-\u009f]+/g;
 
-/** One line with single spaces, and no control or invisible characters. */
+/**
+ * One line with single spaces, and no control or invisible characters.
+ * @param {?string} text null gives `''`, and any other type is refused
+ * @returns {string}
+ */
 function cleanText(text) {
   ensure(typeof (text ?? '') === 'string', 'not-text');
   return (text ?? '')

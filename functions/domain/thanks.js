@@ -4,7 +4,11 @@ const { counts, isQueried } = require('./entry');
 const { isSentOrGoing, isWaiting } = require('./messageState');
 const { isGhanaMobile } = require('./phone');
 
-/** A gift in doubt earns no thanks until it is settled: its number may be the mistake. */
+/**
+ * A gift in doubt earns no thanks until it is settled: its phone number may be the mistake.
+ * @param {Entry} entry
+ * @returns {boolean}
+ */
 const earnsThanks = (entry) =>
   counts(entry) && !isQueried(entry) && isGhanaMobile(entry.contributorPhone);
 
@@ -17,16 +21,21 @@ function stateOf(message) {
   return message.status === 'queued' ? 'queued' : 'sent';
 }
 
-/** Whether a giver surely has no thanks, so that sending again cannot make two. */
+/**
+ * Whether a giver surely has no thanks, so that sending again cannot make two.
+ * @param {{ state: string }} giver a row of `giversToThank`
+ * @returns {boolean}
+ */
 const isUnthanked = ({ state }) => ['unsent', 'waiting', 'failed'].includes(state);
 
 /**
  * One row for each Ghanaian mobile that gave.
- * @param {{ entries: object[], messages: object[] }} book of one event, or of several occasions
- * @returns {{ to: string, contributorName: string, tries: number, state: string, error: ?string,
- *   waitingId: ?string, eventId: ?string }[]} `waitingId` names the giver's message that is to be
- *   tried again. `eventId` is that message's, or else that of their last gift, in whose book
- *   `tries` are counted.
+ * @param {Pick<Book, 'entries' | 'messages'>} book of one event, or of several occasions
+ * @returns {{ to: string, contributorName: string, tries: number, error: ?string,
+ *   state: 'unsent' | 'queued' | 'sent' | 'waiting' | 'failed' | 'unknown', waitingId: ?string,
+ *   eventId: ?string }[]} `waitingId` names the giver's message that is to be tried again.
+ *   `eventId` is that message's, or else that of their last gift, in whose book `tries` are
+ *   counted.
  */
 function giversToThank({ entries, messages }) {
   const givers = new Map();
@@ -49,9 +58,12 @@ function giversToThank({ entries, messages }) {
 }
 
 /**
- * @returns {{ reach, unsent, queued, sent, failed, waiting, waitingFor: ?string,
- *   failures: { to: string, contributorName: string, error: string }[] }} counts of givers.
- *   The `unsent` include the `waiting`, and `waitingFor` is the error that stopped the first of those.
+ * Counts of givers. The `unsent` include the `waiting`, and those of the `failed` that surely did
+ * not go. `waitingFor` is the error that stopped the first of the `waiting`.
+ * @param {Pick<Book, 'entries' | 'messages'>} book
+ * @returns {{ reach: number, unsent: number, queued: number, sent: number, failed: number,
+ *   waiting: number, waitingFor: ?string,
+ *   failures: { to: string, contributorName: string, error: string }[] }}
  */
 function thanksProgressOf(book) {
   const givers = giversToThank(book);

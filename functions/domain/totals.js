@@ -5,25 +5,46 @@
 const { hasOpenRequest, isPrivate, teamView } = require('./entry');
 const { searchKey } = require('./names');
 
+/**
+ * @typedef {object} Totals
+ * @property {number} totalPesewas
+ * @property {number} contributionCount
+ * @property {number} inKindCount gifts with an item, whether or not money came with it
+ * @property {number} privateCount gifts that are counted, but withheld from this reader's sums
+ * @property {number} voidCount
+ * @property {number} conflictCount
+ * @property {number} conflictPesewas
+ * @property {number} requestCount open requests
+ * @property {{ key: string, count: number, amount: number }[]} foreign hundredths by currency
+ * @property {Subtotal[]} byCollector
+ * @property {number} [contributorCount] only from `totalsFor`
+ * @property {TeamView[]} [recent] only from `totalsFor`
+ */
+
+/**
+ * What the server keeps about all of an event's entries. `all` are the organisers' totals, and
+ * `team` everyone else's.
+ * @typedef {{ all: Totals, team: Totals, contributorCount: number,
+ *   recent: TeamView[] }} LedgerSummary
+ */
+
 const RECENT = 10;
 
+/** @returns {Totals} */
 const emptyTotals = () => ({
   totalPesewas: 0,
   contributionCount: 0,
   inKindCount: 0,
-  // Gifts that are in the count and in no sum, because their givers withheld them from this reader.
   privateCount: 0,
   voidCount: 0,
   conflictCount: 0,
   conflictPesewas: 0,
   requestCount: 0,
-  // `{ key: currency, count, amount }`, in hundredths and unconverted.
   foreign: [],
-  // `{ key: collectorId, count, pesewas }`
   byCollector: [],
 });
 
-/** The sum of `amountPesewas` over entries, handovers or expenses. */
+/** @param {{ amountPesewas: number }[]} rows @returns {number} */
 const sumPesewas = (rows) => rows.reduce((sum, row) => sum + row.amountPesewas, 0);
 
 function file(rows, key, sign, field, amount) {
@@ -35,7 +56,12 @@ function file(rows, key, sign, field, amount) {
   if (!rows[at].count) rows.splice(at, 1);
 }
 
-/** Adds an entry to some totals (sign 1) or takes it out (sign -1), in place. */
+/**
+ * Adds an entry to some totals (sign 1) or takes it out (sign -1), in place.
+ * @param {Totals} totals
+ * @param {Entry} entry one that is `pending_sync` is in no sum
+ * @param {1 | -1} sign
+ */
 function tally(totals, entry, sign) {
   const pesewas = entry.amountPesewas;
   if (hasOpenRequest(entry)) totals.requestCount += sign;
@@ -55,14 +81,19 @@ function tally(totals, entry, sign) {
   file(totals.byCollector, entry.collectorId, sign, 'pesewas', pesewas);
 }
 
-/** Like `tally`, for totals from which no withheld gift can be worked out. */
+/** Like `tally`, for totals from which no withheld gift can be worked out. @type {typeof tally} */
 function tallyForTeam(totals, entry, sign) {
   if (entry.status !== 'recorded') return;
   const hidden = isPrivate(entry) && { kind: 'private', amountPesewas: 0, item: null };
   tally(totals, { ...entry, voidRequest: null, ...hidden }, sign);
 }
 
-/** The totals of exactly these entries. `add` is `tally` or `tallyForTeam`. */
+/**
+ * The totals of exactly these entries. `add` is `tally` or `tallyForTeam`.
+ * @param {Entry[]} entries
+ * @param {typeof tally} [add]
+ * @returns {Totals}
+ */
 function totalsOf(entries, add = tally) {
   const totals = emptyTotals();
   for (const entry of entries) add(totals, entry, 1);
@@ -72,6 +103,8 @@ function totalsOf(entries, add = tally) {
 /**
  * The counters that a recorded entry adds one to, as `[key, side]`. Contributors are the distinct
  * phones, plus the distinct names that only ever come without a phone.
+ * @param {Entry} entry
+ * @returns {[key: string, side: 'own' | 'withPhone'][]}
  */
 function giverTallies({ contributorName, contributorPhone }) {
   const name = `name:${searchKey(contributorName)}`;
@@ -82,11 +115,16 @@ function giverTallies({ contributorName, contributorPhone }) {
   ];
 }
 
-/** Whether a counter, `{ own, withPhone }`, stands for one contributor. */
+/**
+ * Whether a counter of `giverTallies` stands for one contributor.
+ * @param {{ own: number, withPhone: number }} counter
+ * @returns {boolean}
+ */
 const isContributor = ({ own, withPhone }) => own > 0 && !withPhone;
 
 const recorded = (entries) => entries.filter((entry) => entry.status === 'recorded');
 
+/** @param {Entry[]} entries only the `recorded` ones count @returns {number} */
 function countContributors(entries) {
   const givers = new Map();
   for (const [key, side] of recorded(entries).flatMap(giverTallies)) {
@@ -96,18 +134,18 @@ function countContributors(entries) {
   return [...givers.values()].filter(isContributor).length;
 }
 
-/** The team's view of the last ten recorded entries among these, newest first. */
+/**
+ * The team's view of the last ten recorded entries among these, newest first.
+ * @param {Entry[]} entries
+ * @returns {TeamView[]}
+ */
 const recentOf = (entries) =>
   recorded(entries)
     .sort((a, b) => b.receiptSeq - a.receiptSeq)
     .slice(0, RECENT)
     .map(teamView);
 
-/**
- * What the server keeps about all of an event's entries.
- * @returns {{ all: object, team: object, contributorCount: number, recent: object[] }} `all` are the
- *   organisers' totals, and `team` everyone else's
- */
+/** @param {Entry[]} entries all of an event's @returns {LedgerSummary} */
 const summaryOf = (entries) => ({
   all: totalsOf(entries),
   team: totalsOf(entries, tallyForTeam),
@@ -115,13 +153,23 @@ const summaryOf = (entries) => ({
   recent: recentOf(entries),
 });
 
-/** One reader's totals from a summary, with its `contributorCount` and `recent`. */
+/**
+ * One reader's totals from a summary, with its `contributorCount` and `recent`.
+ * @param {LedgerSummary} summary
+ * @param {boolean} readsAll whether the reader is an organiser
+ * @returns {Totals}
+ */
 const totalsFor = ({ all, team, ...shared }, readsAll) => ({
   ...(readsAll ? all : team),
   ...shared,
 });
 
-/** Whether these entries are all of those that an organiser's totals count. */
+/**
+ * Whether these entries are all of those that an organiser's totals count.
+ * @param {Entry[]} entries
+ * @param {Totals} totals
+ * @returns {boolean}
+ */
 function isWhole(entries, totals) {
   const counted = totalsOf(entries);
   return ['totalPesewas', 'contributionCount', 'voidCount', 'conflictCount'].every(

@@ -4,7 +4,12 @@ const { toDay } = require('../time');
 const { firstPaymentId } = require('./moves');
 const { UNSTATED, handsOf, supplierOf } = require('./parties');
 
-/** A handover named only who recorded it. They received it, unless it was their own cash. */
+/**
+ * A handover named no receiver. That is its recorder, unless it was their own cash.
+ * @param {Stamps & { id: string, collectorId: string, amountPesewas: number,
+ *   status: string }} handover
+ * @returns {Move}
+ */
 function moveOfHandover({ collectorId, ...handover }) {
   const { recordedById, status, createdAt } = handover;
   const isOwn = collectorId === recordedById;
@@ -17,7 +22,11 @@ function moveOfHandover({ collectorId, ...handover }) {
   };
 }
 
-/** An expense was paid in full, from no stated pocket. Its `paidBy` stays, as a hint of which. */
+/**
+ * An expense was paid in full, from no stated pocket. The expense keeps `paidBy` as a hint.
+ * @param {Omit<Expense, 'paymentIds'>} expense
+ * @returns {Move}
+ */
 function paymentOfExpense({ what, paidBy, ...expense }) {
   const { id, status } = expense;
   return {

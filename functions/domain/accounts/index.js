@@ -8,6 +8,39 @@ const { isCreditor, isPocket, partyKey, partyName } = require('./parties');
 const { divide, weightsOf } = require('./shares');
 const { addTo, emptySum, negated, positivePart, totalOf } = require('./sums');
 
+/**
+ * A party's lines, and the sum of those that are not void. `key` is its `partyKey`. Only a
+ * creditor's has `owed` and `overpaid`.
+ * @typedef {Sum & { key: string, party: Party, name: string, lines: Line[], owed?: Sum,
+ *   overpaid?: Sum }} Account
+ */
+
+/**
+ * Figures are pesewas. `surplus` is worked out from the income and the costs, and always equals
+ * `inHand - owed + overpaid`.
+ * @typedef {object} Accounts
+ * @property {Event | Pick<Event, 'name' | 'roster'>} event as `combinedEvent` gives it
+ * @property {number} raised the gifts in cedis
+ * @property {number} changed what foreign notes were changed for
+ * @property {number} agreed the expenses' prices, paid or not
+ * @property {number} charges what banks and networks kept
+ * @property {number} recipientsOwn what belongs to recipients who keep their gifts
+ * @property {number} toShare the first two figures less the other three
+ * @property {number} sharedOut shares paid out, less those paid in
+ * @property {number} surplus `toShare - sharedOut`; a deficit is negative
+ * @property {number} inHand the sum of all pockets
+ * @property {number} belowZero what the overdrawn pockets lack
+ * @property {number} owed to creditors
+ * @property {number} overpaid to creditors
+ * @property {Object<string, number>} foreignHeld hundredths by currency
+ * @property {Account[]} pockets
+ * @property {Account[]} creditors
+ * @property {Map<string, Account>} byKey every account, by its `key`
+ * @property {GiftGroup[]} gifts
+ * @property {(Share & { party: Party, part: number, due: number })[]} shares `due` is what is left
+ *   of `part` to pay out, or if negative to pay in
+ */
+
 const add = (rows, amountOf = ({ pesewas }) => pesewas) =>
   rows.reduce((sum, row) => sum + amountOf(row), 0);
 
@@ -31,7 +64,9 @@ function openAccounts(event, lines) {
   return accounts;
 }
 
-/** Each share's `part` of all that there is or was to share, and how much of that is still `due`. */
+/**
+ * Each share's `part` of all that there is or was to share, and how much of that is still `due`.
+ */
 function sharesOf(books, byKey, toShare) {
   const plans = books.flatMap((book) => book.plans).filter(({ sharesAt }) => sharesAt);
   const { shares = [] } = plans.sort((a, b) => a.sharesAt - b.sharesAt).at(-1) ?? {};
@@ -48,15 +83,7 @@ function sharesOf(books, byKey, toShare) {
   }));
 }
 
-/**
- * All figures are pesewas. `surplus` is worked out from the income and the costs, and always equals
- * `inHand - owed + overpaid`.
- * @param {{ event, entries, moves, expenses, plans }[]} books one event's, or several occasions'
- * @returns {{ event, raised, changed, agreed, charges, recipientsOwn, sharedOut, toShare, surplus,
- *   inHand, belowZero, owed, overpaid, foreignHeld: object, pockets: object[], creditors: object[],
- *   shares: object[], gifts: object[], byKey: Map }} An account is a sum with its `party`, `name` and
- *   `lines`. A creditor's also has the sums `owed` and `overpaid`.
- */
+/** @param {Book[]} books one event's, or several occasions' @returns {Accounts} */
 function accountsOf(books) {
   const event = combinedEvent(books.map((book) => book.event));
   const posted = books.map(linesOf);
@@ -100,11 +127,21 @@ function accountsOf(books) {
   };
 }
 
-/** One party's account, which is blank if it has no lines. */
+/**
+ * One party's account, which is blank if it has no lines.
+ * @param {Accounts} accounts
+ * @param {Party} party
+ * @returns {Account}
+ */
 const accountOf = ({ event, byKey }, party) =>
   byKey.get(partyKey(party)) ?? blankAccount(event, party);
 
-/** The sum of a pocket's moves to which its holder's answer is `waiting` or `disputed`. */
+/**
+ * The sum of a pocket's moves that have this answer from its holder.
+ * @param {Account} pocket
+ * @param {'waiting' | 'disputed'} answer
+ * @returns {Sum}
+ */
 function unagreedOf({ lines }, answer) {
   const open = lines.filter(
     ({ move, side, isVoid }) => !isVoid && move?.answers?.[side] === answer,
@@ -112,7 +149,11 @@ function unagreedOf({ lines }, answer) {
   return totalOf([...new Set(open.map(({ move }) => move))].map(sentOf));
 }
 
-/** How the surplus is reached, as `[label, pesewas]`, without the steps that a family does not use. */
+/**
+ * How the surplus is reached. Steps of zero are left out, except the first.
+ * @param {Accounts} accounts
+ * @returns {[label: string, pesewas: number][]}
+ */
 const surplusSteps = (accounts) =>
   [
     ['Total raised', accounts.raised],
@@ -125,6 +166,7 @@ const surplusSteps = (accounts) =>
 
 /**
  * The expenses as a budget.
+ * @param {Accounts} accounts
  * @returns {{ covered: number, paid: number, owed: number }} pesewas of the agreed prices
  */
 function budgetOf({ agreed, surplus, creditors }) {

@@ -8,6 +8,21 @@ const { pocketOf, supplierOf } = require('./parties');
 const { divide } = require('./shares');
 const { addTo, emptySum, negated } = require('./sums');
 
+/**
+ * A line stands for `count` gifts, which its `filters` list, or for a `move` or an `expense`. A
+ * move's has a `side`, unless it is an owner's part of changed notes. One that `isVoid` is only for
+ * showing.
+ * @typedef {Sum & { id: string, eventId: string, party: Party, isVoid: boolean, count?: number,
+ *   filters?: { collector?: string, method?: string, kind?: 'foreign', givenTo?: string },
+ *   move?: Move, side?: 'from' | 'to', expense?: Expense }} Line
+ */
+
+/**
+ * The gifts of money with one collector, one recipient, and one method or foreign currency.
+ * @typedef {Sum & { collectorId: string, method: ?string, givenTo: ?string,
+ *   count: number }} GiftGroup
+ */
+
 const recipientNamed = (name) => ({ kind: 'recipient', name });
 
 const isKeeper = (keepers, name) => Boolean(name) && keepers.some(sameNameAs(name));
@@ -86,12 +101,7 @@ const priceLine = (expense) => ({
   ...negated({ pesewas: expense.amountPesewas }),
 });
 
-/**
- * @param {{ event: object, entries: object[], moves: object[], expenses: object[], plans: object[] }} book
- * @returns {{ gifts: object[], lines: object[] }} `gifts` are sums with their `givenTo`. A line is a
- *   sum with its `party`, its `eventId`, and the `filters`, `move` or `expense` behind it. One that
- *   `isVoid` is only for showing.
- */
+/** @param {Book} book @returns {{ gifts: GiftGroup[], lines: Line[] }} */
 function linesOf({ event, entries, moves, expenses, plans }) {
   const keepers = plans[0]?.keepers ?? [];
   const gifts = groupGifts(entries);
@@ -110,9 +120,10 @@ function linesOf({ event, entries, moves, expenses, plans }) {
 
 /**
  * Each recipient once, however their name is spelt.
- * @param {object[]} gifts those that `linesOf` gives for the books
- * @returns {{ name: string, state: 'pooled' | 'keeps' | 'keepsSome' }[]} the last is for one who keeps
- *   their gifts at only some of the occasions
+ * @param {Book[]} books
+ * @param {GiftGroup[]} gifts those that `linesOf` gives for the books
+ * @returns {{ name: string, state: 'pooled' | 'keeps' | 'keepsSome' }[]} the last is for one who
+ *   keeps their gifts at only some of the occasions
  */
 function recipientsOf(books, gifts) {
   const keepers = books.map(({ plans }) => plans[0]?.keepers ?? []);

@@ -5,8 +5,16 @@ const { isChange } = require('./moves');
 const { divide } = require('./shares');
 
 /**
- * The notes of one currency that have been neither changed nor passed on, by whom they were given to.
- * @returns {{ name: ?string, amount: number }[]}
+ * Hundredths of one currency. `name` is null for notes that were given to no named recipient.
+ * @typedef {{ name: ?string, amount: number }} NotesOwner
+ */
+
+/**
+ * The notes of one currency that have been neither changed nor passed on, by whom they were given
+ * to.
+ * @param {Accounts} accounts
+ * @param {string} currency
+ * @returns {NotesOwner[]}
  */
 function notesByOwner({ gifts, pockets }, currency) {
   const owners = new Map();
@@ -32,8 +40,12 @@ function inProportion(owners, amount) {
 }
 
 /**
- * A move's `owners`: an amount of notes, taken in proportion from those who are `chosen` and then from
- * the other owners. Nobody gives more than they have.
+ * A move's `owners`: an amount of notes, taken in proportion from those who are `chosen` and then
+ * from the other owners. Nobody gives more than they have.
+ * @param {NotesOwner[]} owners
+ * @param {number} amount hundredths
+ * @param {NotesOwner[]} [chosen] the same objects as in `owners`, not copies
+ * @returns {NotesOwner[]}
  */
 function takenFrom(owners, amount, chosen = []) {
   const first = inProportion(chosen, amount);

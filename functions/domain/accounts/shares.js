@@ -6,6 +6,14 @@ const { searchKey } = require('../names');
 const { ensure } = require('../refusal');
 const { cleanText } = require('../text');
 
+/** @typedef {{ name: string, share: string }} Share `share` is as typed: `2`, `50%` or `1/3` */
+
+/**
+ * What the family has decided. Its `id` is its event's, and `keepers` are the recipients who keep
+ * their gifts.
+ * @typedef {{ id: string, keepers?: string[], shares?: Share[], sharesAt?: number }} Plan
+ */
+
 const SHARE = /^(\d{0,6})(?:[.,](\d{1,2}))? ?(?:(%)|[/⁄] ?([1-9]\d{0,2}))?$/;
 
 /** `{ top, bottom, isOfWhole }` for a typed share. */
@@ -19,7 +27,11 @@ function fractionOf(share) {
 
 const sumOf = (numbers) => numbers.reduce((sum, number) => sum + number, 0n);
 
-/** Whole numbers in the same proportion. Percentages and fractions must make one whole. */
+/**
+ * Whole numbers in the same proportion. Percentages and fractions must make one whole.
+ * @param {{ share: string }[]} shares
+ * @returns {bigint[]}
+ */
 function weightsOf(shares) {
   const fractions = shares.map(({ share }) => fractionOf(share));
   const whole = fractions.reduce((product, { bottom }) => product * bottom, 1n);
@@ -29,8 +41,8 @@ function weightsOf(shares) {
 }
 
 /**
- * Parts of an amount that add up to it exactly. The odd units go to those who lost most by rounding,
- * and among equals to the first.
+ * Parts of an amount that add up to it exactly. The odd units go to those who lost most by
+ * rounding, and among equals to the first.
  * @param {number} amount whole, of either sign
  * @param {(number | bigint)[]} weights
  * @returns {number[]}
@@ -46,13 +58,14 @@ function divide(amount, weights) {
   return parts.map((part) => (amount < 0 ? 0 - part : part));
 }
 
+/** @type {ValueReader<string>} */
 function readShare(value) {
   const share = cleanText(value).normalize('NFKC');
   fractionOf(share);
   return share;
 }
 
-/** A clean list of `{ name, share }`. */
+/** Refuses a repeated name, and fractions that make no whole. @type {ValueReader<Share[]>} */
 function readShares(rows) {
   ensure(Array.isArray(rows), 'malformed');
   ensure(rows.length <= LIMITS.shares, 'too-many-recipients', { most: LIMITS.shares });

@@ -5,6 +5,11 @@ const { ensure } = require('../refusal');
 const { can, canHandle } = require('../roles');
 const { latestVersion } = require('./corrections');
 
+/**
+ * Names a gift or a pledge to announce, by one of these.
+ * @typedef {{ contributionId?: ?string, receiptSeq?: ?number, pledgeId?: ?string }} GiftKey
+ */
+
 /** More announcers than this never mark one gift. */
 const MOST_MARKS = 10;
 
@@ -25,7 +30,10 @@ function changeGift(book, { contributionId, receiptSeq, pledgeId }, { uid }, cha
   if (fields) book.put(part, row.id, fields);
 }
 
-/** Adds the `marks` named, or takes them off. An undo that names none takes off all. */
+/**
+ * Adds the `marks` named, or takes them off. An undo that names none takes off all.
+ * @type {Effect<GiftKey & { announced: boolean, marks: ?string[] }>}
+ */
 function markAnnounced(book, input, by) {
   changeGift(book, input, by, (row) => {
     const before = marksOf(row);
@@ -40,7 +48,7 @@ function markAnnounced(book, input, by) {
   });
 }
 
-/** Puts a gift at the head of every announcer's list. */
+/** Puts a gift at the head of every announcer's list. @type {Effect<GiftKey>} */
 const readNext = (book, input, by) => changeGift(book, input, by, () => ({ nextAt: by.at }));
 
 module.exports = { MOST_MARKS, markAnnounced, readNext };

@@ -1,5 +1,5 @@
-// Voids, requests and corrections. All the entries that a gift has had are its "versions", and these
-// steps keep at most one of them counting, in whatever order they come.
+// Voids, requests and corrections. All the entries that a gift has had are its "versions", and
+// these steps keep at most one of them counting, in whatever order they come.
 
 const { datedOn } = require('../clock');
 const { ANNOUNCE_CHOICES, counts, hasOpenRequest, marksOf } = require('../entry');
@@ -9,11 +9,16 @@ const { keysHeldBy, keysSoughtBy, slipKeyOf } = require('../sources');
 /** The reason for a correction that gave none. */
 const ENTERED_AGAIN = 'Entered again';
 
-/** The ids of the versions that an entry names. */
+/** The ids of the versions that an entry names. @param {Entry} entry @returns {string[]} */
 const linksOf = ({ replacesId, replacedById, voidRequest }) =>
   [replacesId, replacedById, voidRequest?.replacementId].filter(Boolean);
 
-/** Every version of an entry's gift that can be reached from it, itself included. */
+/**
+ * Every version of an entry's gift that can be reached from it, itself included.
+ * @param {Draft} book
+ * @param {Entry} entry
+ * @returns {Entry[]}
+ */
 function versionsOf(book, entry) {
   const versions = new Map([[entry.id, entry]]);
   for (const version of versions.values()) {
@@ -24,7 +29,12 @@ function versionsOf(book, entry) {
   return [...versions.values()];
 }
 
-/** The version that now stands for an entry's gift. It is void if the gift itself was voided. */
+/**
+ * The version that now stands for an entry's gift. It is void if the gift itself was voided.
+ * @param {Draft} book
+ * @param {Entry} entry
+ * @returns {Entry}
+ */
 function latestVersion(book, entry) {
   const path = new Map([[entry.id, entry]]);
   for (const version of path.values()) {
@@ -37,18 +47,31 @@ function latestVersion(book, entry) {
   return [...path.values()].at(-1);
 }
 
-/** The other version of an entry's gift that counts, if one does. */
+/**
+ * The other version of an entry's gift that counts, if one does.
+ * @param {Draft} book
+ * @param {{ id: string }} entry must be in the book
+ * @returns {Entry | undefined}
+ */
 const rivalOf = (book, { id }) =>
   versionsOf(book, book.get('entries', id)).find((each) => each.id !== id && counts(each));
 
-/** The keys that find an entry's twin, which may have been typed from any version's slip. */
+/**
+ * The keys that find an entry's twin, which may have been typed from any version's slip.
+ * @param {Draft} book
+ * @param {Gift & { id: string }} entry
+ * @returns {string[]}
+ */
 const twinKeysOf = (book, entry) => [
   ...new Set([...keysSoughtBy(entry), ...versionsOf(book, entry).map(slipKeyOf)]),
 ];
 
 /**
  * The entry that already records this one's gift, by its transaction id, leaf or slip, if any does.
- * @param {object} [old] the entry that it corrects. If that counts, its sources are not asked about.
+ * @param {Draft} book
+ * @param {Gift & { id: string }} entry need not be in the book yet
+ * @param {?Entry} [old] the entry that it corrects. If that counts, its sources are not looked up.
+ * @returns {Entry | undefined}
  */
 function twinOf(book, entry, old) {
   const inherited = counts(old)
@@ -57,7 +80,8 @@ function twinOf(book, entry, old) {
   return twinKeysOf(book, entry)
     .filter((key) => !inherited.includes(key))
     .flatMap((key) =>
-      // A slip's number leads to the gift's latest version. An id or a leaf may have been corrected.
+      // A slip's number leads to the gift's latest version. An id or a leaf may have been
+      // corrected.
       book
         .withSource(key)
         .map((each) => (key === entry.paperNo ? latestVersion(book, each) : each)),
@@ -66,19 +90,34 @@ function twinOf(book, entry, old) {
     .find((other) => counts(other) || other.status === 'conflict');
 }
 
-/** `twinOf` for an entry that is already kept as a conflict, whatever made it one. */
+/**
+ * `twinOf` for an entry that is already kept as a conflict, whatever made it one.
+ * @param {Draft} book
+ * @param {Entry} entry
+ * @returns {Entry | undefined}
+ */
 function twinOfConflict(book, entry) {
   const named = book.get('entries', entry.replacesId);
   return twinOf(book, entry, named && latestVersion(book, named));
 }
 
-/** The times of a correction: those of the gift that it corrects, unless it gives another day. */
+/**
+ * The times of a correction: those of the gift that it corrects, unless it gives another day.
+ * @param {Entry} old
+ * @param {{ givenOn: ?string }} correction
+ * @returns {Pick<Entry, 'givenAt' | 'givenOn' | 'enteredAt' | 'timeSource'>}
+ */
 const timesAfter = (old, { givenOn }) => ({
   ...datedOn(givenOn, old.enteredAt ?? old.givenAt),
   timeSource: old.timeSource ?? null,
 });
 
-/** Lets an entry count, or keeps it as a conflict. The server numbers what is left `pending_sync`. */
+/**
+ * Lets an entry count, or keeps it as a conflict. The server numbers what is left `pending_sync`.
+ * @param {Draft} book
+ * @param {{ id: string }} entry must be in the book
+ * @param {?string | false} [objection] a key of CONFLICT_REASONS
+ */
 function enter(book, entry, objection) {
   const conflictReason = objection || (rivalOf(book, entry) && 'already-replaced');
   const verdict = conflictReason
@@ -94,7 +133,9 @@ function closeRequest(book, entry, status) {
   return book.get('entries', entry.voidRequest.replacementId);
 }
 
-/** Voids an entry, which ends its request. Returns the proposed entry that waited on that, if any. */
+/**
+ * Voids an entry, which ends its request. Returns the proposed entry that waited on that, if any.
+ */
 function strike(book, entry, voidReason, { uid, at }) {
   const earlier = book.get('entries', entry.replacesId);
   if (earlier?.voidRequest?.replacementId === entry.id) closeRequest(book, earlier, 'declined');
@@ -103,12 +144,25 @@ function strike(book, entry, voidReason, { uid, at }) {
   return proposal;
 }
 
+/**
+ * Declines an entry's open request, if it has one, and voids the entry that it proposed.
+ * @param {Draft} book
+ * @param {Entry} entry
+ * @param {Actor} by
+ * @param {string} [reason] for that void
+ */
 function declineRequest(book, entry, by, reason = 'The correction was declined') {
   const proposal = closeRequest(book, entry, 'declined');
   if (proposal) strike(book, proposal, reason, by);
 }
 
-/** Puts an entry in the place of a voided one. A gift that was read out is not read out again. */
+/**
+ * Puts an entry in the place of a voided one. A gift that was read out is not read out again.
+ * @param {Draft} book
+ * @param {Entry} old
+ * @param {Entry} fresh
+ * @param {?string | false} [conflictReason] keeps `fresh` as a conflict
+ */
 function replace(book, old, fresh, conflictReason) {
   book.put('entries', old.id, { replacedById: fresh.id });
   book.put('entries', fresh.id, {
@@ -122,7 +176,12 @@ function replace(book, old, fresh, conflictReason) {
   enter(book, fresh, conflictReason || (twinOf(book, fresh, old) && 'same-source'));
 }
 
-/** Makes an entry at least as private as another version of its gift. */
+/**
+ * Makes an entry at least as private as another version of its gift.
+ * @param {Draft} book
+ * @param {Entry} entry
+ * @param {Entry} other
+ */
 function keepAsPrivate(book, entry, other) {
   const wishes = [entry.announce, other.announce];
   book.put('entries', entry.id, {
@@ -130,11 +189,23 @@ function keepAsPrivate(book, entry, other) {
   });
 }
 
-/** Someone who has left the team cannot ask again once a request about an entry has been declined. */
+/**
+ * Someone who has left the team cannot ask again once a request about an entry has been declined.
+ * @param {Event} event
+ * @param {Entry} entry
+ * @param {string} uid
+ * @returns {boolean} whether that stops this user
+ */
 const hasHadAnswer = (event, entry, uid) =>
   !roleOf(event, uid) && entry.voidRequest?.status === 'declined';
 
-/** Asks the organisers to void an entry, with a `proposal` to take its place if it is a correction. */
+/**
+ * Asks the organisers to void an entry, with a `proposal` to take its place if it is a correction.
+ * @param {Draft} book
+ * @param {Entry} entry
+ * @param {{ id: string, reason: string, proposal?: Entry }} request
+ * @param {Actor} by
+ */
 function openRequest(book, entry, { id, reason, proposal }, by) {
   declineRequest(book, entry, by, 'A later request took its place');
   const replacementId = proposal?.id ?? null;
@@ -146,6 +217,7 @@ function openRequest(book, entry, { id, reason, proposal }, by) {
   keepAsPrivate(book, entry, proposal);
 }
 
+/** @param {Draft} book @param {Entry} entry has an open request @param {Actor} by */
 function grantRequest(book, entry, by) {
   const proposal = strike(book, entry, entry.voidRequest.reason, by);
   // A closed event takes no new gift, but one that already counts there can be put right.
@@ -153,13 +225,21 @@ function grantRequest(book, entry, by) {
   if (proposal) replace(book, entry, proposal, mustWait && 'event-closed');
 }
 
+/** @param {Draft} book @param {Entry} entry @param {string} reason @param {Actor} by */
 function voidEntry(book, entry, reason, by) {
   const proposal = strike(book, entry, reason, by);
   // Whoever voids an entry may not have seen its correction, whose money is real all the same.
   if (proposal) replace(book, entry, proposal, 'already-void');
 }
 
-/** An organiser's correction: the old entry is voided and the new one counts, in one step. */
+/**
+ * An organiser's correction: the old entry is voided and the new one counts, in one step.
+ * @param {Draft} book
+ * @param {Entry} entry the old one
+ * @param {Entry} fresh
+ * @param {string} reason
+ * @param {Actor} by
+ */
 function correctEntry(book, entry, fresh, reason, by) {
   const proposal = strike(book, entry, reason, by);
   if (proposal) {
@@ -169,7 +249,12 @@ function correctEntry(book, entry, fresh, reason, by) {
   replace(book, entry, fresh);
 }
 
-/** Lets a conflict count. A correction that was set aside has yet to take its old entry's place. */
+/**
+ * Lets a conflict count. A correction that was set aside has yet to take its old entry's place.
+ * @param {Draft} book
+ * @param {Entry} entry
+ * @param {Actor} by
+ */
 function admitEntry(book, entry, by) {
   const named = book.get('entries', entry.replacesId);
   if (!named || named.replacedById === entry.id) {

@@ -1,5 +1,4 @@
-// What each action on an entry does to the book. An effect is `(book, input, { uid, at })`. It
-// refuses before it changes anything, and running it a second time changes nothing more.
+// What each action on an entry does to the book. ../draft.js says what an Effect is.
 
 const { counts, hasOpenRequest, numberOf } = require('../entry');
 const { unpack } = require('../packing');
@@ -8,7 +7,13 @@ const { canHandle } = require('../roles');
 const corrections = require('./corrections');
 const { addEntry } = require('./newEntry');
 
-/** An entry that the user may handle. */
+/**
+ * An entry that the user may handle. Any other is refused.
+ * @param {Draft} book
+ * @param {string} id
+ * @param {{ uid: string }} by
+ * @returns {Entry}
+ */
 function openEntry(book, id, { uid }) {
   const entry = book.get('entries', id);
   ensure(entry, 'not-found');
@@ -16,17 +21,24 @@ function openEntry(book, id, { uid }) {
   return entry;
 }
 
+/** @type {Effect<NewEntry>} */
 function recordContribution(book, entry, by) {
   if (!book.get('entries', entry.id)) addEntry(book, entry, by);
 }
 
-/** `gifts` are packed. The server writes them as a phone would, and then settles them as any others. */
+/**
+ * `gifts` are packed. The server writes them as a phone would, and then settles them as any others.
+ * @type {Effect<{ gifts: any[][] }>}
+ */
 function importGifts(book, { gifts }, by) {
   const stamp = { recordedById: by.uid, createdAt: by.at, givenAt: by.at };
   for (const gift of unpack(gifts)) recordContribution(book, Object.assign(gift, stamp), by);
 }
 
-/** Voids many gifts, each in whichever version now stands. */
+/**
+ * Voids many gifts, each in whichever version now stands.
+ * @type {Effect<{ ids: string[], reason: string }>}
+ */
 function voidContributions(book, { ids, reason }, by) {
   for (const entry of ids.map((id) => book.get('entries', id)).filter(Boolean)) {
     const latest = corrections.latestVersion(book, book.get('entries', entry.id));
@@ -34,12 +46,15 @@ function voidContributions(book, { ids, reason }, by) {
   }
 }
 
-/** A void entry may have been corrected. Its gift then still counts, which the caller must be told. */
+/**
+ * A void entry may have been corrected. Its gift then still counts, which the caller must be told.
+ */
 function ensureNotCorrected(book, entry) {
   const latest = corrections.latestVersion(book, entry);
   ensure(!entry.replacedById || !counts(latest), 'already-corrected', { number: numberOf(latest) });
 }
 
+/** @type {Effect<{ contributionId: string, reason: string }>} */
 function voidContribution(book, { contributionId, reason }, by) {
   const entry = openEntry(book, contributionId, by);
   const isRepeat = entry.voidedBy === by.uid && entry.voidReason === reason;
@@ -47,6 +62,7 @@ function voidContribution(book, { contributionId, reason }, by) {
   else if (!isRepeat) ensureNotCorrected(book, entry);
 }
 
+/** @type {Effect<{ contributionId: string, reason: string, requestId: string }>} */
 function requestVoid(book, { contributionId, reason, requestId: id }, by) {
   const entry = openEntry(book, contributionId, by);
   if (entry.voidRequest?.id === id) return;
@@ -56,6 +72,7 @@ function requestVoid(book, { contributionId, reason, requestId: id }, by) {
   else ensureNotCorrected(book, entry);
 }
 
+/** @type {Effect<{ contributionId: string, grant: boolean, voidRequestId: ?string }>} */
 function answerVoidRequest(book, { contributionId, grant, voidRequestId }, by) {
   const entry = openEntry(book, contributionId, by);
   const { id, status } = entry.voidRequest ?? {};
@@ -67,7 +84,11 @@ function answerVoidRequest(book, { contributionId, grant, voidRequestId }, by) {
   else corrections.declineRequest(book, entry, by);
 }
 
-/** `twinId` is the entry with the same source that the organiser has seen, and wants counted as well. */
+/**
+ * `twinId` is the entry with the same source that the organiser has seen, and wants counted as
+ * well.
+ * @type {Effect<{ contributionId: string, twinId: ?string }>}
+ */
 function admitContribution(book, { contributionId, twinId }, by) {
   const entry = openEntry(book, contributionId, by);
   if (counts(entry)) return;
@@ -83,7 +104,10 @@ function admitContribution(book, { contributionId, twinId }, by) {
   corrections.admitEntry(book, entry, by);
 }
 
-/** Says that an entry which re-entered another is a gift of its own, so that both rightly count. */
+/**
+ * Says that an entry which re-entered another is a gift of its own, so that both rightly count.
+ * @type {Effect<{ contributionId: string }>}
+ */
 function keepSeparate(book, { contributionId }, by) {
   const { id, replacesId } = openEntry(book, contributionId, by);
   if (book.get('entries', replacesId)?.replacedById === id) {

@@ -63,6 +63,7 @@ function listPayment(book, { expenseId }, moveId) {
   book.put('expenses', expenseId, { paymentIds: [...paymentIds, moveId] });
 }
 
+/** @type {Effect<MoveValues>} */
 function recordMove(book, move, by) {
   if (isSaved(book, 'moves', move)) return;
   ensurePossible(book.event, move);
@@ -75,6 +76,7 @@ function recordMove(book, move, by) {
   });
 }
 
+/** @type {Effect<{ moveId: string, confirm: boolean, reason: ?string }>} */
 function answerMove(book, { moveId, confirm, reason }, { uid }) {
   const move = openRecord(book, 'moves', moveId);
   const sides = SIDES.filter((side) => move.answers[side] && move[side].memberId === uid);
@@ -87,7 +89,10 @@ function answerMove(book, { moveId, confirm, reason }, { uid }) {
   book.put('moves', moveId, { ...withStatus(answers), ...(!confirm && { disputeReason: reason }) });
 }
 
-/** Says which pocket a record from format 1 left unstated. */
+/**
+ * Says which pocket a record from format 1 left unstated.
+ * @type {Effect<{ moveId: string, party: Party }>}
+ */
 function statePocket(book, { moveId, party }, { uid }) {
   const before = openRecord(book, 'moves', moveId);
   const side = SIDES.find((each) => before[each].kind === 'unstated');
@@ -101,6 +106,11 @@ function statePocket(book, { moveId, party }, { uid }) {
   book.put('moves', moveId, { [side]: party, ...withStatus(answers) });
 }
 
+/**
+ * With `from` it also saves a payment, of `paidPesewas` or else of the whole price.
+ * @type {Effect<{ id: string, what: string, amountPesewas: number, date: string,
+ *   paid: 'all' | 'part' | 'none', paidPesewas: ?number, from: ?Party }>}
+ */
 function recordExpense(book, { paid, paidPesewas, from, ...expense }, by) {
   const { id, amountPesewas, date } = expense;
   const payment = from && {
@@ -117,7 +127,10 @@ function recordExpense(book, { paid, paidPesewas, from, ...expense }, by) {
   if (payment) recordMove(book, payment, by);
 }
 
-/** A budgeted price seldom stays as it was. The earlier ones stay on the record. */
+/**
+ * Gives an expense a new price. The earlier ones stay on the record.
+ * @type {Effect<{ expenseId: string, amountPesewas: number }>}
+ */
 function repriceExpense(book, { expenseId, amountPesewas }) {
   const expense = openRecord(book, 'expenses', expenseId);
   if (expense.amountPesewas === amountPesewas) return;
@@ -128,13 +141,17 @@ function repriceExpense(book, { expenseId, amountPesewas }) {
   book.put('expenses', expenseId, { amountPesewas, earlierPrices });
 }
 
+/** Also voids its payments and refunds. @type {Effect<{ expenseId: string, reason: string }>} */
 function voidExpense(book, { expenseId, reason }, by) {
   const { paymentIds } = openRecord(book, 'expenses', expenseId);
   voidRecord(book, 'expenses', expenseId, reason, by);
   for (const id of paymentIds) if (book.get('moves', id)) voidRecord(book, 'moves', id, reason, by);
 }
 
-/** Says whether what is given to a recipient is theirs to keep. An event has one plan, under its id. */
+/**
+ * Says whether what is given to a recipient is theirs to keep. An event has one plan, under its id.
+ * @type {Effect<{ eventId: string, name: string, keeps: boolean }>}
+ */
 function setKeeping(book, { eventId, name, keeps }) {
   const others = (book.get('plans', eventId)?.keepers ?? []).filter(
     (each) => !sameNameAs(name)(each),
@@ -150,9 +167,11 @@ module.exports = {
   recordMove,
   repriceExpense,
   setKeeping,
+  /** @type {Effect<{ eventId: string, shares: Share[] }>} */
   setShares: (book, { eventId, shares }, { at }) =>
     void book.put('plans', eventId, { shares, sharesAt: at }),
   statePocket,
   voidExpense,
+  /** @type {Effect<{ moveId: string, reason: string }>} */
   voidMove: (book, { moveId, reason }, by) => voidRecord(book, 'moves', moveId, reason, by),
 };

@@ -16,6 +16,8 @@ const {
   voidEntry,
 } = require('./corrections');
 
+/** @typedef {Gift & { id: string, recordedById: string, givenAt: number }} NewEntry */
+
 const mayName = (event, { recordedById, collectorId }) =>
   can(event, recordedById, 'recordForOthers') && roleOf(event, collectorId);
 
@@ -74,11 +76,7 @@ function addCorrection(book, entry, named, by) {
   if (!sawIt) keepAsPrivate(book, fresh, old);
 }
 
-/**
- * @param {object} book a draft
- * @param {object} entry a gift's clean values, with its `id`, `recordedById` and times
- * @param {{ uid: string, at: number }} by who recorded it, and when
- */
+/** @param {Draft} book @param {NewEntry} entry @param {Actor} by who recorded it, and when */
 function addEntry(book, entry, by) {
   const named = book.get('entries', entry.replacesId);
   if (named) addCorrection(book, entry, named, by);

@@ -6,6 +6,7 @@ const { ensure } = require('../refusal');
 
 const listsOf = (book) => ({ ...book.event, ...book.eventChanges() });
 
+/** @type {Effect<{ name: string }>} */
 function addRecipient(book, { name }) {
   const { recipients = [], recipientsEver = [] } = listsOf(book);
   if (recipients.some(sameNameAs(name))) return;
@@ -19,6 +20,7 @@ function addRecipient(book, { name }) {
   book.changeEvent(lists);
 }
 
+/** @type {Effect<{ name: string }>} */
 function removeRecipient(book, { name }) {
   const { recipients = [] } = listsOf(book);
   book.changeEvent({ recipients: recipients.filter((each) => each !== name) });
