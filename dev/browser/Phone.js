@@ -81,6 +81,16 @@ class Phone {
     for (const text of texts) await expect(this.text(text).first()).toBeVisible();
   }
 
+  /** Takes the text that each test id should have. */
+  async seesFigures(figures) {
+    for (const [id, text] of Object.entries(figures)) await expect(this.id(id)).toHaveText(text);
+  }
+
+  /** All that is on the disk, as one text. */
+  stored() {
+    return this.page.evaluate(() => JSON.stringify(localStorage));
+  }
+
   async back(times = 1) {
     for (let left = times; left > 0; left -= 1) await this.tap('Back');
   }

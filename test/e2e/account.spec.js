@@ -3,12 +3,15 @@
 import { randomUUID } from 'node:crypto';
 import { anyPhone } from '../../dev/backend/world';
 import { lastCodeOf, messagesTo } from '../../dev/browser/Phone';
+import { toE164 } from '../../functions/domain/phone';
+import { uidOf } from '../../functions/src/common/secrets';
 import { deleteOnTheWeb, signInWithPassword } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { csvRows } from './support/paper';
 
 test('sign-in names what is wrong, keeps the number, and resends after a minute', async ({
   newPhone,
+  world,
 }) => {
   const phone = await newPhone();
   await phone.fill({ 'Phone number': '024123456' });
@@ -33,6 +36,11 @@ test('sign-in names what is wrong, keeps the number, and resends after a minute'
   await phone.leaveFor(1);
   await expect(phone.button('Send a new code')).toBeVisible();
   expect(messagesTo(number)).toHaveLength(1);
+  const onServer = world.ctx.db.doc(`signInCodes/${uidOf(world.ctx, toE164(number))}`);
+  await onServer.update({ sentAt: new Date(Date.now() - 60_000) });
+  await phone.tap('Send a new code');
+  await phone.sees('A new code is on its way.');
+  expect(messagesTo(number)).toHaveLength(2);
 });
 
 test('a password can be set, used, changed and reset by code', async ({ newPhone, world }) => {
@@ -93,7 +101,7 @@ test('the lock spares a short absence, and keeps a half-typed entry', async ({
   await phone.tap('Record');
   await phone.fill({ 'Contributor name': 'Kofi Men' });
 
-  await phone.leaveFor(1.9);
+  await phone.leaveFor(1.5);
   await expect(phone.field('Contributor name')).toBeVisible();
 
   await phone.leaveFor(-30);

@@ -2,11 +2,9 @@
 
 import { expect, test } from './support/fixtures';
 import { look } from './support/look';
+import { lists } from './support/table';
 
 const named = (...names) => names.map((contributorName) => ({ contributorName }));
-
-const lists = (phone, ...names) =>
-  expect.poll(() => phone.rows('announcement')).toEqual(names.map(expect.stringContaining));
 
 const tick = (phone, name) => phone.button('Announced', phone.card('announcement', name));
 

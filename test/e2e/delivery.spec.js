@@ -106,7 +106,7 @@ test('an SMS is queued with no signal, a second is asked about, and a refused nu
   await (await upload).continue();
   await look(phone, 'receipt-sms-refused', 'Failed', 'The network does not know this number.');
   await expect(phone.id('sms')).toBeInViewport({ ratio: 1 });
-  await expect(phone.text(/on its way/)).toHaveCount(0);
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('every slip after the first says REPRINT, and only a copy that was made counts', async ({

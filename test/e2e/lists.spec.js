@@ -4,19 +4,11 @@ import { anyPhone } from '../../dev/backend/world';
 import { messagesTo } from '../../dev/browser/Phone';
 import { dateCell, workbookOf } from '../support/lists';
 import { expect, test } from './support/fixtures';
-import {
-  LONG_NAME,
-  bringIn,
-  caseFile,
-  chooseFile,
-  paste,
-  showsFigures,
-  totalBecomes,
-} from './support/intake';
+import { LONG_NAME, bringIn, caseFile, chooseFile, paste, totalBecomes } from './support/intake';
 import { look, scrollTo } from './support/look';
 
 const csv = (...lines) => ({ name: 'list.csv', bytes: lines.join('\n') });
-const previews = (phone, sum) => showsFigures(phone, { 'list-sum': `GHS ${sum}` });
+const previews = (phone, sum) => phone.seesFigures({ 'list-sum': `GHS ${sum}` });
 
 async function openLists(funeral) {
   const phone = await funeral.open();
@@ -188,9 +180,9 @@ test('Lists: a workbook, alerts and typed levies each come in', async ({ funeral
   await phone.tap('Add 2 levies');
   await expect(phone.card('import', '2 levies')).toContainText('GHS 800.00');
   await phone.back();
-  await showsFigures(phone, { total: 'GHS 4,200.50' });
+  await phone.seesFigures({ total: 'GHS 4,200.50' });
   await bringIn(phone, 'Levies and pledges');
-  await showsFigures(phone, { owing: 'GHS 800.00' });
+  await phone.seesFigures({ owing: 'GHS 800.00' });
 });
 
 test('Lists: a collector pastes an alert, and a repeated transaction id is asked about', async ({

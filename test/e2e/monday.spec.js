@@ -4,18 +4,17 @@ import { CURRENCY_NAMES } from '../../functions/domain/currencies';
 import { METHOD_NAMES } from '../../functions/domain/entry';
 import { formatFigures, formatMoney } from '../../functions/domain/money';
 import monday from '../cases/monday.json';
+import { columnOf, sumIn } from '../support/sheets';
 import { expect, test } from './support/fixtures';
 import { look, scrollTo } from './support/look';
 import {
-  columnOf,
   expectAccounts,
   expectRows,
-  pesewasIn,
   pick,
-  readSheets,
   readStatement,
   saveForm,
   shareAccounts,
+  shareWorkbook,
 } from './support/treasurer';
 
 const { steps, atTheEnd } = monday;
@@ -206,17 +205,17 @@ test('Monday: Accounts, the statement and the workbook say who holds what, who i
   });
 
   await test.step('the workbook', async () => {
-    const sheets = await readSheets(await shareAccounts(phone, 'Excel workbook'));
+    const sheets = await shareWorkbook(phone);
     const { Summary, Contributions, Expenses, 'Money movements': moves } = sheets;
     expect(Object.keys(sheets)).toHaveLength(4);
     expect(Summary.map((row) => row.slice(0, 2))).toEqual(
       expect.arrayContaining(everyFigure.map(([name, pesewas]) => [name, pesewas / 100])),
     );
-    expect(pesewasIn(Contributions, 'Amount (GHS)')).toBe(atTheEnd.raised);
-    expect(pesewasIn(Expenses, 'Agreed price (GHS)') + pesewasIn(moves, 'Charge (GHS)')).toBe(
+    expect(sumIn(Contributions, 'Amount (GHS)')).toBe(atTheEnd.raised);
+    expect(sumIn(Expenses, 'Agreed price (GHS)') + sumIn(moves, 'Charge (GHS)')).toBe(
       atTheEnd.costsWithCharges,
     );
-    expect(pesewasIn(Expenses, 'Still owed (GHS)')).toBe(atTheEnd.owed.Coffin);
+    expect(sumIn(Expenses, 'Still owed (GHS)')).toBe(atTheEnd.owed.Coffin);
     expect(columnOf(moves, 'Date')).toEqual(Array(12).fill(expect.any(Date)));
   });
 });

@@ -1,16 +1,16 @@
 // One bereavement has several occasions, with separate books and combined accounts.
 
 import { anyPhone } from '../../dev/backend/world';
+import { columnOf } from '../support/sheets';
 import { expect, test } from './support/fixtures';
 import { look, scrollTo } from './support/look';
 import {
-  columnOf,
   expectAccounts,
   expectRows,
-  readSheets,
   readStatement,
   saveForm,
   shareAccounts,
+  shareWorkbook,
 } from './support/treasurer';
 
 const ONE_WEEK = { name: 'One-week of Ama Serwaa', type: 'one_week', honoree: 'Ama Serwaa' };
@@ -77,7 +77,7 @@ test("Occasions: the one-week's cash pays for the funeral's coffin, and a team s
   const statement = await readStatement(page, full, 'occasions-statement');
   expect(statement).toMatch(/Surplus GHS 1,821.00/i);
   expect(statement).toContain(`${ONE_WEEK.name} 2 4,821.00 ${FUNERAL} 1 1,000.00`);
-  const { Expenses } = await readSheets(await shareAccounts(phone, 'Excel workbook'));
+  const { Expenses } = await shareWorkbook(phone);
   expect(columnOf(Expenses, 'Occasion')).toEqual([FUNERAL]);
 
   await phone.tap('Thank-you SMS', 'Send to 1 contributor');
@@ -95,7 +95,7 @@ test("Occasions: the one-week's cash pays for the funeral's coffin, and a team s
   await expect(other.role('radio', 'All occasions')).toHaveCount(0);
   const known = [
     await readStatement(page, await shareAccounts(other, 'Full statement')),
-    await other.page.evaluate(() => JSON.stringify(localStorage)),
+    await other.stored(),
   ];
   for (const text of known) {
     expect(text).toContain('Coffin');

@@ -2,7 +2,7 @@
 
 import { formatDate, toDay } from '../../functions/domain/time';
 import { expect, test } from './support/fixtures';
-import { LONG_NAME, bringIn, chooseFile, showsFigures, totalBecomes } from './support/intake';
+import { LONG_NAME, bringIn, chooseFile, totalBecomes } from './support/intake';
 import { look } from './support/look';
 import { csvRows, publicPage, qrOnScreen } from './support/paper';
 
@@ -48,6 +48,7 @@ test('Paper book: lines are typed with no tap between them, on an earlier day', 
   await phone.tap('Bring in');
   await look(phone, 'bring-in', 'Paper book');
   await phone.tap(/^Paper book/, 'Start typing');
+  await expect(phone.page.getByRole('alert')).toHaveCount(1);
   await look(phone, 'paper-book-failing', 'Start typing');
   await phone.fill({ 'First leaf number': '41' });
   await expect(phone.page.getByRole('alert')).toHaveCount(0);
@@ -65,7 +66,7 @@ test('Paper book: lines are typed with no tap between them, on an earlier day', 
   await typeLine(phone, 'Grace Ofori', '200');
   await typeLine(phone, 'Ben Amoako', '50');
   await typeLine(phone, 'Ben Amoako', '50');
-  await showsFigures(phone, { 'running-sum': 'GHS 300.00' });
+  await phone.seesFigures({ 'running-sum': 'GHS 300.00' });
   await expect(phone.field('Leaf')).toHaveValue('44');
   await look(phone, 'paper-book-offline');
   await phone.setSignal(true);
@@ -148,6 +149,6 @@ test('Lost phone: its gifts come in from a file or its slips, verify, and count 
     .poll(async () => (await funeral.entries()).filter(({ status }) => status === 'void'))
     .toHaveLength(3);
   await totalBecomes(funeral, 290);
-  await showsFigures(lost, { total: 'GHS 290.00' });
+  await lost.seesFigures({ total: 'GHS 290.00' });
   await slipsVerify();
 });

@@ -78,7 +78,7 @@ test('a lost reply gives one entry with one number', async ({ funeral }) => {
   await phone.save('Kofi Mensah', '50');
   await phone.receiptNumber();
   await expect.poll(queueLength(phone)).toBe(0);
-  expect(commits).toBeLessThanOrEqual(2);
+  expect([1, 2]).toContain(commits);
   expect(await numbers(funeral)()).toEqual([1]);
 });
 

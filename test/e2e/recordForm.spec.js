@@ -2,18 +2,10 @@
 
 import { expect, test } from './support/fixtures';
 import { look } from './support/look';
+import { countTaps } from './support/table';
 
 async function fitsTheScreen(...parts) {
   for (const part of parts) await expect(part).toBeInViewport({ ratio: 1 });
-}
-
-/** Gives a function that tells how many taps there have been since. */
-async function countTaps({ page }) {
-  await page.evaluate(() => {
-    window.taps = 0;
-    document.addEventListener('pointerdown', () => (window.taps += 1), true);
-  });
-  return () => page.evaluate(() => window.taps);
 }
 
 const inOrder = (funeral) => async () =>

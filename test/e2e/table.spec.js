@@ -4,15 +4,13 @@ import { anyPhone } from '../../dev/backend/world';
 import { messagesTo } from '../../dev/browser/Phone';
 import { expect, test } from './support/fixtures';
 import { holdReply } from './support/replies';
+import { countTaps, lists } from './support/table';
 
 test('from one giver to the next takes the typed name and three taps', async ({ funeral }) => {
   const phone = await funeral.open(funeral.agent);
   await phone.setSignal(false);
   await phone.tap('Record');
-  await phone.page.evaluate(() => {
-    window.taps = 0;
-    document.addEventListener('pointerdown', () => (window.taps += 1), true);
-  });
+  const taps = await countTaps(phone);
 
   for (const name of ['Kofi Mensah', 'Yaa Darko']) {
     await expect(phone.field('Contributor name')).toBeFocused();
@@ -33,7 +31,7 @@ test('from one giver to the next takes the typed name and three taps', async ({ 
     await expect(phone.id('receipt')).toContainText(name);
     await phone.tap('Next contribution');
   }
-  expect(await phone.page.evaluate(() => window.taps)).toBe(2 * 3);
+  expect(await taps()).toBe(2 * 3);
   await phone.sees('2 not synced');
 });
 
@@ -124,12 +122,8 @@ test('two announcers share one list, with undo, and marks wait for signal', asyn
     /Kofi Mensah/,
   ]);
   await Promise.all([first.tap('Announce'), second.tap('Announce')]);
-  const lists = (phone, ...names) =>
-    expect.poll(() => phone.rows('announcement')).toEqual(names.map(expect.stringContaining));
   await lists(first, 'Kofi MensahGHS 50.00from Kumasi', 'Yaa Darko', 'Esi Quaye');
-  expect(await first.page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
-    /Secret|\b(77700|88800)\b/,
-  );
+  expect(await first.stored()).not.toMatch(/Secret|\b(77700|88800)\b/);
   expect(await first.desk('awake')).toBe(true);
 
   const mark = (phone, name) => phone.button('Announced', phone.card('announcement', name)).click();

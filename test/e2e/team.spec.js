@@ -80,7 +80,7 @@ test('a demoted organiser loses the copy of the books, and can leave', async ({
   await setRole('Organiser');
 
   const phone = await funeral.open(agent);
-  const stored = () => phone.page.evaluate(() => JSON.stringify(localStorage));
+  const stored = () => phone.stored();
   await phone.tap('Contributions');
   await phone.sees('1 contribution');
   await expect.poll(stored).toContain('302123456');
@@ -98,7 +98,8 @@ test('a demoted organiser loses the copy of the books, and can leave', async ({
 test('an action that needs the network says so, and loses nothing', async ({ funeral }) => {
   const phone = await funeral.open();
   await phone.tap('Settings', /^Rename/, /^Date/);
-  await phone.page.getByTestId(new RegExp(`day-\\d+-${new Date().getUTCMonth()}-15$`)).click();
+  const day = new Date().getUTCDate() === 15 ? 16 : 15;
+  await phone.page.getByTestId(new RegExp(`day-\\d+-${new Date().getUTCMonth()}-${day}$`)).click();
   await phone.fill({ 'Event name': 'Funeral of Ama Serwaa' });
   await phone.setSignal(false);
   await phone.tap('Save event');
@@ -108,5 +109,5 @@ test('an action that needs the network says so, and loses nothing', async ({ fun
   await phone.setSignal(true);
   await phone.tap('Save event');
   await phone.sees('Settings', 'Funeral of Ama Serwaa');
-  expect((await funeral.event()).date).toMatch(/-15$/);
+  expect((await funeral.event()).date).toMatch(new RegExp(`-${day}$`));
 });

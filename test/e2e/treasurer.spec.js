@@ -8,13 +8,12 @@ import { expect, test } from './support/fixtures';
 import { look, scrollTo } from './support/look';
 import {
   expectAccounts,
-  expectFigures,
   expectRows,
   pick,
-  readSheets,
   readStatement,
   saveForm,
   shareAccounts,
+  shareWorkbook,
 } from './support/treasurer';
 
 const LONG_NAME = 'Obaapanyin Akosua Nyarko Agyemang-Prempeh of Ejisu';
@@ -54,7 +53,7 @@ test('a small funeral sees no loans, recipients or occasions, on screen or on pa
   const full = await shareAccounts(phone, 'Full statement');
   expect(await readStatement(page, full, 'small-statement')).not.toMatch(unused);
   expect((await shareAccounts(phone, 'Short text')).bytes.toString()).not.toMatch(unused);
-  const { Summary, Contributions } = await readSheets(await shareAccounts(phone, 'Excel workbook'));
+  const { Summary, Contributions } = await shareWorkbook(phone);
   expect(Summary.join()).not.toMatch(unused);
   expect(Contributions[1]).toEqual(expect.arrayContaining(['=Kofi Mensah', '030 212 3456', 50]));
 });
@@ -92,14 +91,14 @@ test('cash, cheques and notes are handed over, and their receiver confirms it', 
     /GHS\s1,400,000.00. If it was said in old cedis, it is GHS\s140.00/,
   );
   await phone.confirm('Yes, save it');
-  await expectFigures(phone, { held: 'GHS 12,345.50' });
+  await phone.seesFigures({ held: 'GHS 12,345.50' });
   const handover = phone.card('movement', 'Handover');
   await expect(handover).toContainText('Not yet confirmed');
 
   await receiver.back();
   await receiver.tab('Inbox');
   await receiver.tap(/A handover of GHS 1,400,000.00 \+ GBP 500.00 to you/);
-  await expectFigures(receiver, { held: 'GHS 1,400,000.00' });
+  await receiver.seesFigures({ held: 'GHS 1,400,000.00' });
   await look(receiver, 'handover-received', 'Dispute');
   await receiver.tap('Confirm');
   await expect(handover).toContainText('Confirmed');
@@ -107,7 +106,7 @@ test('cash, cheques and notes are handed over, and their receiver confirms it', 
   await handover.click();
   await phone.confirm('Void');
   await phone.giveReason('It went to the bank', 'Void record');
-  await expectFigures(receiver, { held: 'GHS 0.00' });
+  await receiver.seesFigures({ held: 'GHS 0.00' });
   await look(receiver, 'handover-void', 'Void: It went to the bank');
   await phone.back();
   await scrollTo(phone.text('Who holds the money'));
@@ -130,7 +129,7 @@ test('with no signal, a closed event gets a budget, a new price, shares of its d
   await phone.choose('Closed');
   await phone.openEvent();
   await phone.tap('Accounts');
-  await expectFigures(phone, { surplus: 'GHS 1,000.00' });
+  await phone.seesFigures({ surplus: 'GHS 1,000.00' });
   await phone.setSignal(false);
 
   await phone.tap('Expenses', 'Add expense');
@@ -191,7 +190,7 @@ test('with no signal, a closed event gets a budget, a new price, shares of its d
   expect(draft).toMatch(figures);
   expect(draft).not.toContain('signature');
   expect((await shareAccounts(phone, 'Short text')).bytes.toString()).toContain('DRAFT');
-  const { Summary } = await readSheets(await shareAccounts(phone, 'Excel workbook'));
+  const { Summary } = await shareWorkbook(phone);
   expect(Summary.join()).toContain('DRAFT');
 
   await phone.setSignal(true);

@@ -7,8 +7,6 @@ import { expect, test } from './support/fixtures';
 import { look } from './support/look';
 import { holdReply, loseReply } from './support/replies';
 
-const stored = (phone) => phone.page.evaluate(() => JSON.stringify(localStorage));
-
 async function saveFirstPassword(phone, password) {
   await phone.tab('Account');
   await phone.tap('Set a password');
@@ -56,7 +54,7 @@ test('Trust: the inbox tells of a new phone, and Account signs out a lost one', 
   await phone.confirm('Sign it out');
   await expect(phone.id('phone')).toHaveText([/This phone/]);
   await lost.sees('Your sign-in has ended. Please sign in again.');
-  await expect.poll(() => stored(lost)).not.toContain('Funeral of Ama');
+  await expect.poll(() => lost.stored()).not.toContain('Funeral of Ama');
 });
 
 test('Trust: a late reply to Save password does not undo a sign-out', async ({
@@ -258,13 +256,13 @@ test('Trust: after a deletion on the web, a new account inherits nothing on the 
   const { agent } = funeral;
   const phone = await funeral.open(agent);
   await phone.recordOffline(['Kofi Mensah', '50', { 'Phone (optional)': '0302123456' }]);
-  expect(await stored(phone)).toContain('302123456');
+  expect(await phone.stored()).toContain('302123456');
   await deleteOnTheWeb(page, agent.phone);
   await phone.setSignal(true);
 
   await phone.signIn(agent.phone, 'Someone Else');
   await phone.sees('No events yet');
-  expect(await stored(phone)).not.toContain('302123456');
+  expect(await phone.stored()).not.toContain('302123456');
   await expect(phone.text(/not synced|needs a look/)).toHaveCount(0);
   expect(await funeral.entries()).toEqual([]);
 });

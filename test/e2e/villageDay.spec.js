@@ -6,7 +6,7 @@ import { sumPesewas } from '../../functions/domain/totals';
 import { expect, test } from './support/fixtures';
 import { look, scrollTo } from './support/look';
 import { printedSlip } from './support/paper';
-import { expectAccounts, expectFigures, expectRows } from './support/treasurer';
+import { expectAccounts, expectRows } from './support/treasurer';
 
 async function record(phone, name, amount, ...choices) {
   await phone.tap('Record');
@@ -86,7 +86,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
       const phone = await newPhone(person);
       await phone.choosePrinter();
       await phone.openEvent();
-      await expectFigures(phone, { total: 'GHS 780.00' });
+      await phone.seesFigures({ total: 'GHS 780.00' });
       await phone.setSignal(false);
       return phone;
     }),
@@ -122,7 +122,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
     await phone.restartOffline();
     await phone.openEvent();
     await phone.sees(/^No signal. As of \d+ \w+, \d\d:\d\d/);
-    await expectFigures(phone, { total: 'GHS 780.00' });
+    await phone.seesFigures({ total: 'GHS 780.00' });
   }
 
   await look(akua, 'village-dashboard', 'GHS 415.00 and 1 gift in kind more not yet synced');
@@ -130,7 +130,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await look(akua, 'village-announce', 'To read (3)');
   await akua.tap('Back', 'My collections');
   // Her correction is only a request, so the 500 still counts.
-  await expectFigures(akua, {
+  await akua.seesFigures({
     held: 'GHS 615.00',
     'not-cash': /Mobile moneyGHS 300.00Gifts in kind1$/,
   });
@@ -151,7 +151,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
   await kwame.sees('GHS 120.00 and 1 private contribution more not yet synced', 'A well-wisher');
   await expect(kwame.text(/Shy Uncle|60\.00/)).toHaveCount(0);
   await kwame.tap('My collections');
-  await expectFigures(kwame, { held: 'GHS 360.00' });
+  await kwame.seesFigures({ held: 'GHS 360.00' });
   await expect(kwame.card('movement', 'Handover')).toContainText('Confirmed');
   expect(await closingSlip(kwame)).toMatch(
     /Cash \(4\) GHS 460.00 Handed over GHS 100.00 .*Cash in hand GHS 360.00/,
@@ -173,7 +173,7 @@ test('Village day: three phones keep the books with no signal, and then agree to
   for (const phone of phones) await phone.setSignal(true);
   await look(yaw, 'empty-queue', 'Everything is synced');
   await yaw.back();
-  await expectFigures(yaw, { total: 'GHS 1,395.00' });
+  await yaw.seesFigures({ total: 'GHS 1,395.00' });
   await yaw.tap('1 request to answer');
   await look(
     yaw,
@@ -183,16 +183,16 @@ test('Village day: three phones keep the books with no signal, and then agree to
   );
   await yaw.tap('Grant correction', 'Back');
 
-  await expectFigures(yaw, { total: 'GHS 945.00' });
+  await yaw.seesFigures({ total: 'GHS 945.00' });
   for (const [agent, held] of [
     [akua, 'GHS 50.00'],
     [kwame, 'GHS 280.00'],
   ]) {
-    await expectFigures(agent, { total: 'GHS 885.00' });
+    await agent.seesFigures({ total: 'GHS 885.00' });
     await look(agent, 'village-private', 'and 1 private contribution');
     await expect(agent.text(/not (yet )?synced/)).toHaveCount(0);
     await agent.tap('My collections');
-    await expectFigures(agent, { held });
+    await agent.seesFigures({ held });
   }
   // Of nine gifts one is private, and four were read out, one of them before it was corrected.
   await expectToRead(yaw, 4);

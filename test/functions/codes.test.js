@@ -11,7 +11,7 @@ beforeEach(() => {
   world = isolatedWorld();
   world.ctx.log = () => {};
   // From the start of a day, so that no test runs across midnight, when caps start again.
-  world.skip(DAY_MS - (Date.now() % DAY_MS));
+  world.stopClockAt(Math.ceil(Date.now() / DAY_MS) * DAY_MS);
 });
 afterEach(() => world.close());
 

@@ -6,7 +6,7 @@ import { handsOf } from '../../functions/domain/accounts/parties';
 
 const date = '2027-01-07';
 
-export const BANK = { kind: 'bank' };
+export { BANK } from '../support/books';
 export const EXPENSE = { what: 'Chairs', amountPesewas: 100, date, paid: 'none' };
 
 const partyOf = (end) => (end.uid ? handsOf(end.uid) : end);

@@ -4,8 +4,7 @@ import { formatMoney } from '../../functions/domain/money';
 import { formatPhone } from '../../functions/domain/phone';
 import { sceneTest, twice } from '../support/server';
 import { move } from './inputs';
-
-const remove = (person) => person.call('deleteAccount', { confirmation: 'DELETE' });
+import { deleteAccount } from './signingIn';
 
 /** The sentences in each person's inbox. */
 const told = (world, ...people) =>
@@ -38,7 +37,7 @@ sceneTest(
     await as(organiser, 'changeRole', { userId: agent.uid, role: 'organiser' });
     await as(agent, 'inviteMember', { phone: guest.phone, role: 'agent' });
     expect(await told(world, guest)).toEqual([['Akua Frimpong invites you to join as an agent.']]);
-    await remove(agent);
+    await deleteAccount(agent);
     expect(await told(world, guest)).toEqual([['You are invited to join as an agent.']]);
     expect(JSON.stringify(await world.dump())).not.toMatch(new RegExp(`${agent.uid}|Frimpong`));
   },
@@ -55,7 +54,7 @@ sceneTest(
       [],
       [],
     ]);
-    await remove(guest);
+    await deleteAccount(guest);
     expect(await told(world, organiser)).toEqual([['Someone declined the invitation.']]);
     expect(JSON.stringify(await world.dump())).not.toContain(formatPhone(guest.phone));
   },
@@ -88,7 +87,7 @@ sceneTest(
         'recordMove',
         move(`h${amountPesewas}`, person, organiser, amountPesewas),
       );
-      await remove(person);
+      await deleteAccount(person);
     }
     expect(await told(world, organiser)).toEqual([
       [

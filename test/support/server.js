@@ -13,10 +13,11 @@ import { demandIndexes } from './indexes';
 
 setLogLevel('silent');
 
-export function isolatedWorld(options) {
+export function isolatedWorld() {
   let skipped = 0;
-  const now = () => Date.now() + skipped;
-  const world = createWorld({ projectId: `demo-${randomUUID().slice(0, 18)}`, now, ...options });
+  let stoppedAt;
+  const now = () => (stoppedAt ?? Date.now()) + skipped;
+  const world = createWorld({ projectId: `demo-${randomUUID().slice(0, 18)}`, now });
   demandIndexes(world.ctx.db);
   const clients = [];
   const trigger = (name, id, ctx = world.ctx) => TRIGGERS[name].run(ctx, id);
@@ -27,6 +28,11 @@ export function isolatedWorld(options) {
 
     skip(ms) {
       skipped += ms;
+    },
+
+    /** From then on only `skip` moves the server's clock. */
+    stopClockAt(time) {
+      stoppedAt = time;
     },
 
     setCaps(caps) {

@@ -15,11 +15,11 @@ import {
   actionsIn,
   crashingOn,
   diskText,
-  editStored,
   keysWith,
   phoneTest,
   reason,
   saveExpense,
+  spoilMethod,
 } from './scene';
 
 /** A test with `count` gifts on the server, of which the organiser's `phone` has yet to hear. */
@@ -237,7 +237,7 @@ describe('an export', () => {
   bookTest('leaves out a correction that the rules refused', 1, async (scene) => {
     const { eventId, ids, phone } = scene;
     const { id } = await phone.record(eventId, { replacesId: ids[0], correctionReason: reason });
-    editStored(phone, id, (text) => text.replace('"cash"', '"card"'));
+    spoilMethod(phone, id);
     await phone.restart();
     const { entries } = await phone.dispatch(fetchWholeBook(eventId));
     expect(entries).toMatchObject([{ id: ids[0], status: 'recorded' }]);

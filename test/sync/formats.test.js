@@ -244,7 +244,11 @@ format1Test(
 describe('the database’s migration', () => {
   const migrated = (body) =>
     inFormat1(
-      (scene) => body(scene).then(() => scene.world.dump()),
+      (scene) => {
+        // Or each run would note its own time on the account.
+        scene.world.stopClockAt(MARKED_AT);
+        return body(scene).then(() => scene.world.dump());
+      },
       (stored) => {
         readOut(4, MARKED_AT)(stored);
         withMoreMoney(stored);

@@ -10,10 +10,7 @@ import { selectTroubleCount } from '../../src/store/queue/slice';
 import { sendInBackground } from '../../src/store/running/backgroundTask';
 import { createPhone } from '../support/phone';
 import { expectSoundBooks, outcomeOf } from '../support/server';
-import { LOST_REPLY, NO_SIGNAL, editStored, keysWith, phoneTest, reason } from './scene';
-
-const spoilMethod = (phone, id) =>
-  editStored(phone, id, (text) => text.replace('"cash"', '"card"'));
+import { LOST_REPLY, NO_SIGNAL, keysWith, phoneTest, reason, spoilMethod } from './scene';
 
 phoneTest(
   'entries go oldest first, 25 at a time, across restarts and whatever the clock says',

@@ -89,6 +89,10 @@ export function editStored(phone, ending, edit) {
   phone.disk.stored.set(key, edit(phone.disk.stored.get(key)));
 }
 
+/** Makes a queued entry one that the rules refuse. */
+export const spoilMethod = (phone, id) =>
+  editStored(phone, id, (text) => text.replace('"cash"', '"card"'));
+
 /** Cuts a stored value off at `end`, which counts from the back if it is negative. */
 export const truncate = (phone, ending, end = -5) =>
   editStored(phone, ending, (text) => text.slice(0, end));

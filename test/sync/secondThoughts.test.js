@@ -6,25 +6,22 @@ import { closeEvent } from '../../src/store/events/operations';
 import { recordExpense } from '../../src/store/money/operations';
 import { readClosingSlip } from '../../src/store/printing/operations';
 import { dismiss } from '../../src/store/queue/operations';
-import { createPhone } from '../support/phone';
-import { sceneTest } from '../support/server';
+import { phoneTest, reason, spoilMethod } from './scene';
 
-const reason = 'wrong amount';
 const EXPENSE = { what: 'Chairs', amountPesewas: 900, date: '2027-01-07' };
 
 /** The agent is a second organiser, and has a phone. */
-const phoneTest = (title, body) =>
-  sceneTest(title, async (scene) => {
-    const { world, eventId, organiser, agent, as } = scene;
+const organiserTest = (title, body) =>
+  phoneTest(title, async (scene) => {
+    const { eventId, organiser, agent, as, phone } = scene;
     await as(organiser, 'changeRole', { userId: agent.uid, role: 'organiser' });
-    const phone = await createPhone(world, agent);
     await phone.open(eventId);
     const spend = () =>
       phone.run(recordExpense({ id: randomUUID(), eventId, ...EXPENSE, paid: 'none' }));
-    await body({ ...scene, phone, spend });
+    await body({ ...scene, spend });
   });
 
-phoneTest(
+organiserTest(
   'an expense whose reply was lost does not seem refused after a demotion',
   async (scene) => {
     const { world, organiser, agent, as, phone, spend } = scene;
@@ -36,7 +33,7 @@ phoneTest(
   },
 );
 
-phoneTest(
+organiserTest(
   'an action that hangs the server is sent alone, after the rest',
   async ({ eventId, phone, spend }) => {
     await spend();
@@ -52,12 +49,11 @@ phoneTest(
   },
 );
 
-phoneTest(
+organiserTest(
   'an entry that the rules refuse can be dropped once it is void',
   async ({ eventId, phone }) => {
     const { id } = await phone.record(eventId);
-    const [key, text] = [...phone.disk.stored].find(([each]) => each.endsWith(id));
-    phone.disk.stored.set(key, text.replace('"cash"', '"card"'));
+    spoilMethod(phone, id);
     await phone.restart();
     await phone.syncFully();
     await phone.run(voidContribution({ eventId, contributionId: id, reason }));
@@ -66,7 +62,7 @@ phoneTest(
   },
 );
 
-phoneTest(
+organiserTest(
   'closing sends the phone’s own gifts first, and its slip lists those for others',
   async (scene) => {
     const { eventId, announcer, phone } = scene;
@@ -79,17 +75,20 @@ phoneTest(
   },
 );
 
-phoneTest('a correction made offline keeps a wish for privacy made meanwhile', async (scene) => {
-  const { eventId, announcer, phone, record } = scene;
-  const [replacesId] = await record([{}], announcer);
-  await phone.open(eventId);
-  const { id } = await phone.record(eventId, { replacesId, correctionReason: reason });
-  await record([{ replacesId, correctionReason: reason, announce: 'none' }], announcer);
-  await phone.syncFully();
-  expect(await scene.entry(id)).toMatchObject({ status: 'recorded', announce: 'none' });
-});
+organiserTest(
+  'a correction made offline keeps a wish for privacy made meanwhile',
+  async (scene) => {
+    const { eventId, announcer, phone, record } = scene;
+    const [replacesId] = await record([{}], announcer);
+    await phone.open(eventId);
+    const { id } = await phone.record(eventId, { replacesId, correctionReason: reason });
+    await record([{ replacesId, correctionReason: reason, announce: 'none' }], announcer);
+    await phone.syncFully();
+    expect(await scene.entry(id)).toMatchObject({ status: 'recorded', announce: 'none' });
+  },
+);
 
-phoneTest(
+organiserTest(
   'a void made offline is not texted to a number since reported as wrong',
   async (scene) => {
     const { world, eventId, announcer, phone, record } = scene;

@@ -7,8 +7,9 @@ import { summaryText } from '../../src/documents/summaryText';
 import story from '../cases/monday.json';
 import { aBookkeeper, monday } from '../support/bookkeeper';
 import { MORNING, anEvent, sharer } from '../support/books';
+import { recordsIn, sumIn } from '../support/sheets';
 import { readStatement } from './readStatement';
-import { readWorkbook, recordsIn, sumIn } from './readWorkbook';
+import { readWorkbook } from './readWorkbook';
 
 const { atTheEnd } = story;
 const books = [monday().book()];

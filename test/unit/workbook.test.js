@@ -20,7 +20,8 @@ import {
   inKind,
 } from '../support/books';
 import { bytesOf, readBytes } from '../support/lists';
-import { readWorkbook, recordsIn, sheetsIn, sumIn, workbookOf } from './readWorkbook';
+import { recordsIn, sheetsIn, sumIn } from '../support/sheets';
+import { readWorkbook, workbookOf } from './readWorkbook';
 
 const times = (length, make) => Array.from({ length }, (_, at) => make(at + 1));
 

@@ -23,11 +23,6 @@ export async function paste(phone, text, button = 'Paste') {
   await phone.tap(button);
 }
 
-/** Checks figures by their test ids. */
-export async function showsFigures(phone, figures) {
-  for (const [id, text] of Object.entries(figures)) await expect(phone.id(id)).toHaveText(text);
-}
-
 /** Waits for the server's total, in cedis. */
 export const totalBecomes = (funeral, cedis) =>
   expect.poll(async () => (await funeral.event()).summary.totalPesewas / 100).toBe(cedis);

@@ -1,7 +1,7 @@
 // Steps that a treasurer takes on the accounts' screens, and readers for what they share.
 
 import { expect } from '@playwright/test';
-import readWorkbook from 'read-excel-file/node';
+import { sheetsIn } from '../../support/sheets';
 
 /** Chooses a party in a picker. `name` is typed, for "Someone else" or "Someone's own money". */
 export async function pick(phone, label, party, name) {
@@ -14,11 +14,6 @@ export async function pick(phone, label, party, name) {
 export async function saveForm(phone, button = 'Save') {
   await phone.tap(button);
   await expect(phone.button(button)).toHaveCount(0);
-}
-
-/** Takes the text that each test id should have. */
-export async function expectFigures(phone, figures) {
-  for (const [id, text] of Object.entries(figures)) await expect(phone.id(id)).toHaveText(text);
 }
 
 /** The three figures at the top of Accounts. */
@@ -50,13 +45,6 @@ export async function readStatement(page, { bytes }, name) {
   return (await page.locator('body').innerText()).replace(/\s+/g, ' ');
 }
 
-/** A workbook's rows, by sheet. */
-export async function readSheets({ bytes }) {
-  return Object.fromEntries((await readWorkbook(bytes)).map(({ sheet, data }) => [sheet, data]));
-}
-
-export const columnOf = ([headers, ...rows], header) =>
-  rows.map((row) => row[headers.indexOf(header)]);
-
-export const pesewasIn = (sheet, header) =>
-  columnOf(sheet, header).reduce((sum, cedis) => sum + Math.round(100 * cedis), 0);
+/** From Accounts, shares the workbook and gives its rows by sheet. */
+export const shareWorkbook = async (phone) =>
+  sheetsIn((await shareAccounts(phone, 'Excel workbook')).bytes);

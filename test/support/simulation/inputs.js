@@ -4,12 +4,11 @@ import { randomUUID } from 'node:crypto';
 import { giftValues } from '../../../dev/backend/world';
 import { handsOf, supplierOf } from '../../../functions/domain/accounts/parties';
 import { pack } from '../../../functions/domain/packing';
+import { BANK } from '../books';
 
 export const reason = 'wrong amount';
 const date = '2027-01-07';
 const RECIPIENTS = ['Widow', 'Children', 'Church'];
-const BANK = { kind: 'bank' };
-
 /** `next()` gives an amount that no other record has, so that a doubled one shows under any id. */
 export function aGift({ uid, next, choose, recipients, book }) {
   const amountPesewas = next();
