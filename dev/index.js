@@ -12,6 +12,7 @@ import { FUNCTIONS_URL, PROJECT, emulators, hostOf } from './addresses';
 import Workbench from './panel/Workbench';
 import { desk } from './standIns/desk';
 import { device } from './standIns/device';
+import { storage } from './standIns/storage';
 
 function connect() {
   const firebase = startFirebase(
@@ -28,6 +29,7 @@ const services = createServices({
   ...platform,
   connect,
   device,
+  storage,
   functionsUrl: FUNCTIONS_URL,
   publicUrl: FUNCTIONS_URL,
   // The browser's own report of an uncaught error, which also fails a browser test.

@@ -5,7 +5,6 @@
 import pLimit from 'p-limit';
 import { FORMATS } from '../../functions/domain/formats';
 import { inParts, pack, unpack } from '../../functions/domain/packing';
-import { pause } from '../utils/pause';
 
 /** @typedef {Object<string, object[]>} CopyLists rows, by the name of their list */
 
@@ -16,7 +15,7 @@ const EVENTS = /\/events(#|$)/;
 // Android cannot read back a value over about 2 MB. A record is small; an event can be 100 kB.
 const chunkSizeOf = (key) => (EVENTS.test(key) ? 10 : 250);
 
-// Turning more than these into text at once would hold up the screen.
+// So many are turned into text and written at a time. The screen is free while each write is awaited.
 const CHUNKS_AT_ONCE = 4;
 
 const chunkKeysOf = (key, { chunks }) =>
@@ -79,7 +78,6 @@ export function createCopyStorage(storage) {
 
   async function writeChunks(chunks) {
     for (const some of inParts(chunks, CHUNKS_AT_ONCE)) {
-      if (some.length < chunks.length) await pause(0);
       await storage.multiSet(some.map(([key, rows]) => [key, JSON.stringify(pack(rows))]));
     }
   }

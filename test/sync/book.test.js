@@ -1,5 +1,6 @@
 // The phone's copy of a book: how it arrives, when it is whole, and when it is taken away.
 
+import { setTimeout as sleep } from 'node:timers/promises';
 import { selectTotals } from '../../src/store/book/reckonings';
 import { selectIsWhole, selectRole } from '../../src/store/book/selectors';
 import { selectEvents } from '../../src/store/events/selectors';
@@ -7,7 +8,6 @@ import { sendInBackground } from '../../src/store/running/backgroundTask';
 import { start } from '../../src/store/session/start';
 import { fetchWholeBook } from '../../src/store/sync/operations';
 import { newsHeard } from '../../src/store/sync/slice';
-import { pause } from '../../src/utils/pause';
 import { createPhone } from '../support/phone';
 import {
   LOST_REPLY,
@@ -100,7 +100,7 @@ describe('a download', () => {
         watchPages(phone, (page, count) => count === 2 && resolve());
       });
       storage.multiSet = async (pairs) => {
-        if (pairs[0][0].includes('/books/')) await secondAsked.then(() => pause(100));
+        if (pairs[0][0].includes('/books/')) await secondAsked.then(() => sleep(100));
         return multiSet(pairs);
       };
       await phone.restart();

@@ -1,7 +1,6 @@
 // Copies of the server's data on the phone.
 
 import { createCopyStorage } from '../../src/services/copyStorage';
-import { pause } from '../../src/utils/pause';
 import { memoryStorage } from '../support/storage';
 
 const rowsOf = (length) => Array.from({ length }, (_, at) => ({ id: `row ${at}`, name: 'Kɔfi' }));
@@ -40,11 +39,11 @@ test('a book is stored in chunks, of which only the changed ones are written aga
   expect(await reopened('book')).toEqual({ cursor: 1002, entries: next });
 });
 
-test('a long book is written between other work, and until it is whole the one before stands', async () => {
+test('a long book is written in parts, and until it is whole the one before stands', async () => {
   const { disk, copies, chunkKeys, reopened } = fresh();
   await copies.save('u', 'book', { cursor: 1 }, { entries: rowsOf(1) });
   const saved = copies.save('u', 'book', { cursor: 5000 }, { entries: rowsOf(5000) });
-  while (chunkKeys().length === 1) await pause(0);
+  while (chunkKeys().length === 1) await null;
   const killed = fresh(Object.fromEntries(disk.stored));
   expect(await killed.reopened('book')).toEqual({ cursor: 1, entries: rowsOf(1) });
   expect(killed.chunkKeys()).toHaveLength(1);

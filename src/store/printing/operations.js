@@ -6,7 +6,6 @@ import { ensure } from '../../../functions/domain/refusal';
 import { closingSlipHtml, describeClosing } from '../../documents/closingSlip';
 import { closingSlipBytes, receiptBytes, testSlipBytes } from '../../documents/escpos';
 import { receiptHtml } from '../../documents/receiptHtml';
-import { pause } from '../../utils/pause';
 import { selectEntry, selectIsWhole, selectStoredBook } from '../book/selectors';
 import { selectEventOrTrace } from '../events/selectors';
 import { selectHasSignal } from '../feeds/slice';
@@ -53,7 +52,7 @@ const entryToPrint = (eventId, id) => async (dispatch, getState) => {
   const current = () => selectEntry(getState(), eventId, id);
   for (let waited = 0; waited < NUMBER_WAIT_MS; waited += LOOK_EVERY_MS) {
     if (current()?.status !== 'pending_sync' || !selectHasSignal(getState())) break;
-    await pause(LOOK_EVERY_MS);
+    await new Promise((resolve) => setTimeout(resolve, LOOK_EVERY_MS));
   }
   ensure(current(), 'not-found');
   return current();
