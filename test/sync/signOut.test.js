@@ -7,7 +7,7 @@ import { setLock } from '../../src/store/session/lock';
 import { signOut } from '../../src/store/session/signOut';
 import { selectProfile, selectUid } from '../../src/store/session/slice';
 import { outcomeOf } from '../support/server';
-import { editStored, expectSoon, phoneTest } from './scene';
+import { editStored, expectSoon, keysWith, phoneTest } from './scene';
 
 const stateOf = (person) => outcomeOf(person.call('checkSession'));
 const expectEnded = (person) => expectSoon(() => stateOf(person), 'signed-out');
@@ -83,6 +83,22 @@ describe.each([
     expect(phone.state().lock.locked).toBe(true);
   });
 });
+
+phoneTest(
+  'a sign-out that is cut short at any step leaves no books',
+  async ({ eventId, phone }) => {
+    const stored = [...phone.disk.stored];
+    const outcomes = new Set();
+    phone.carry = noSignal;
+    for (let after = 0; after < 6; after += 1) {
+      stored.forEach((pair) => phone.disk.stored.set(...pair));
+      await phone.restart();
+      await phone.run(signOut(), { kind: 'kill', after });
+      outcomes.add(`${Boolean(phone.select(selectUid))} ${keysWith(phone, eventId).length > 0}`);
+    }
+    expect([...outcomes]).toEqual(['true true', 'false false']);
+  },
+);
 
 phoneTest('the screen is guarded while a user with fingerprint unlock is in', async ({ phone }) => {
   const guarded = [];

@@ -33,7 +33,7 @@ export const claimStorage =
   async (dispatch, getState, { copies, values }) => {
     const owner = await ownerOf(values, id);
     if (!createdAt || owner === createdAt) return;
-    // A sign-out that was cut short leaves the books behind too.
+    // A sign-out may have failed to remove the books.
     if (owner) await copies.clear().then(() => dispatch(forgetUser(id)));
     await values.save(ownerName(id), createdAt);
   };
@@ -72,7 +72,7 @@ export const enter =
 /** It needs no word from Firebase. A second call does nothing. */
 export const start =
   () =>
-  (dispatch, getState, { inTurn }) =>
+  (dispatch, getState, { copies, inTurn }) =>
     inTurn(async () => {
       if (getState().session.started) return;
       const names = ['session', 'preferences', 'clock'];
@@ -80,4 +80,6 @@ export const start =
       dispatch(preferencesChanged(preferences));
       dispatch(clockChecked(clock));
       await dispatch(profile ? enter(profile) : signedOut());
+      // A sign-out may have been cut short.
+      if (!profile) await copies.clear();
     });
