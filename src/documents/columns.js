@@ -17,7 +17,7 @@ import { PLEDGE_KIND_NAMES } from '../../functions/domain/pledges';
  */
 
 const ofType = (type) => (header, read) => ({ header, type, read });
-/** @type {((header: string, read: SheetColumn['read']) => SheetColumn)[]} */
+/** @type {((header: string, read: (row: object, event: Event) => any) => SheetColumn)[]} */
 export const [text, money, day, time] = ['text', 'money', 'day', 'time'].map(ofType);
 
 const member = (header, field) =>

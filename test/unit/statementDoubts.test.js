@@ -24,6 +24,13 @@ describe.each(BOTH)('%s', (_, recipient) => {
     expect(rest).toContain('GHS 500.00 | Change to GHS 50.00 | Adwoa Asante: Wrong amount');
   });
 
+  test('does not give a private amount beside its receipt number on the first page', () => {
+    const { first } = read(
+      aCorrection({ ...gift, announce: 'name_only' }, { amountPesewas: 5000 }),
+    );
+    expect(first).toContain('Not yet answered: 1 request to void or correct: AMA-2027-00001.');
+  });
+
   test('marks a request to void until it is answered', () => {
     const { voidRequest } = requested('Entered twice');
     const open = read([anEntry({ ...gift, voidRequest })]);

@@ -3,7 +3,7 @@
 import { sentOf } from '../../../functions/domain/accounts/moves';
 import { describeSum, totalOf } from '../../../functions/domain/accounts/sums';
 import { attentionOf, notHeardFrom } from '../../../functions/domain/attention';
-import { numberOf } from '../../../functions/domain/entry';
+import { isPrivate, numberOf } from '../../../functions/domain/entry';
 import { formatMoney, pesewasInWords } from '../../../functions/domain/money';
 import { allOf } from '../../../functions/domain/occasions';
 import { sameNameAs } from '../../../functions/domain/recipients';
@@ -83,6 +83,8 @@ export function unsettledIn(source) {
   const { requests, doubles, conflicts, moves } = doubtsIn(source);
   const unheard = unheardIn(source);
   const queried = requests.map(({ entry }) => entry);
+  // The team can match a receipt number to a name, and these sentences go to the family's group.
+  const sum = queried.some(isPrivate) ? '' : ` ${formatMoney(sumPesewas(queried))}`;
   const pairs = doubles.map(({ first, second }) => `${numberOf(first)} and ${numberOf(second)}`);
   const unagreed = [
     [({ status }) => status === 'disputed', 'of handovers disputed'],
@@ -94,7 +96,7 @@ export function unsettledIn(source) {
     .map(([some, state]) => `${describeSum(totalOf(some.map(sentOf)))} ${state}`);
   return [
     requests.length &&
-      `Not yet answered: ${countOf(requests.length, 'request')} to void or correct ${formatMoney(sumPesewas(queried))}: ${someOf(queried.map(numberOf))}.`,
+      `Not yet answered: ${countOf(requests.length, 'request')} to void or correct${sum}: ${someOf(queried.map(numberOf))}.`,
     doubles.length && `One contribution may be counted twice: ${someOf(pairs)}.`,
     unheard.length &&
       `Not heard from, so their phones may hold more. Last synced: ${someOf(unheard.map(lastHeard))}.`,
