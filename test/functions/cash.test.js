@@ -37,6 +37,21 @@ sceneTest('a move is saved once, never edited, and must be possible', async (sce
   expect(await inbox(agent, 'handover')).toHaveLength(1);
 });
 
+sceneTest('an expense that is sent again must have the same payment', async (scene) => {
+  const save = (values) => outcomeOf(scene.as(scene.organiser, 'recordExpense', values));
+  const unpaid = { ...EXPENSE, id: 'chairs' };
+  const paid = { ...EXPENSE, id: 'tables', paid: 'all', from: BANK };
+  for (const values of [unpaid, paid, unpaid, paid]) expect(await save(values)).toBe('ok');
+  for (const values of [
+    { ...paid, id: unpaid.id },
+    { ...unpaid, id: paid.id },
+    { ...paid, paid: 'part', paidPesewas: 50 },
+  ]) {
+    expect(await save(values)).toBe('already-saved');
+  }
+  expect(await scene.world.list('moves')).toMatchObject([{ amountPesewas: 100 }]);
+});
+
 sceneTest('each end of a handover answers for itself', async (scene) => {
   const { world, organiser, agent, announcer, as, inbox } = scene;
   const answer = (person, confirm) => as(person, 'answerMove', { moveId: 'one', confirm, reason });

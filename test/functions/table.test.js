@@ -84,7 +84,7 @@ sceneTest(
     const add = (name, requestId) => as(organiser, 'addRecipient', { name, requestId });
     await record([{ givenTo: 'Widow' }]);
     await Promise.all([add('Children'), add('Church', 'church'), add('WIDOW')]);
-    for (const name of ['Widow', 'Church']) await as(organiser, 'removeRecipient', { name });
+    for (const name of ['WIDOW', 'church']) await as(organiser, 'removeRecipient', { name });
     await add('Church', 'church');
     await add('widow');
     expect((await event()).recipients).toEqual(['Children', 'Widow']);

@@ -120,7 +120,11 @@ function recordExpense(book, { paid, paidPesewas, from, ...expense }, by) {
     amountPesewas: paidPesewas ?? amountPesewas,
     date,
   };
-  if (isSaved(book, 'expenses', expense)) return;
+  if (isSaved(book, 'expenses', expense)) {
+    const wasPaid = book.get('expenses', id).paymentIds.includes(firstPaymentId(id));
+    ensure(payment ? isSaved(book, 'moves', payment) : !wasPaid, 'already-saved');
+    return;
+  }
   ensure(!(paidPesewas > amountPesewas), 'paid-too-much');
   if (payment) ensurePossible(book.event, payment);
   book.put('expenses', id, { ...expense, status: 'recorded', paymentIds: [], ...stampOf(by) });

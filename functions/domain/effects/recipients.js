@@ -23,7 +23,7 @@ function addRecipient(book, { name }) {
 /** @type {Effect<{ name: string }>} */
 function removeRecipient(book, { name }) {
   const { recipients = [] } = listsOf(book);
-  book.changeEvent({ recipients: recipients.filter((each) => each !== name) });
+  book.changeEvent({ recipients: recipients.filter((each) => !sameNameAs(name)(each)) });
 }
 
 module.exports = { addRecipient, removeRecipient };
