@@ -3,6 +3,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { codeOf } from '../services/requests';
 import { selectHasSignal } from '../store/feeds/slice';
 import { useServices } from './useServices';
 
@@ -29,7 +30,7 @@ export function useAnswer(operation) {
         (error) => {
           reportError(error);
           if (!isWanted) return;
-          setOutcome({ problem: error.code });
+          setOutcome({ problem: codeOf(error) });
           timer = setTimeout(() => setAskings(askings + 1), RETRY_MS);
         },
       );

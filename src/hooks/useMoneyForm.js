@@ -1,13 +1,13 @@
 // A form with a sum of money, which is asked about before saving if it is very large.
 
 import { useState } from 'react';
+import { isLargeForeign } from '../../functions/domain/currencies';
 import { LIMITS } from '../../functions/domain/limits';
 import { useSchemaForm } from './useSchemaForm';
 
 /**
- * @typedef {SchemaForm & { question: ?{ amount: number, onConfirm: () => void,
- *   onCancel: () => void } }} MoneyForm `question` is the props of a LargeAmountSheet while one is
- *   to be shown
+ * @typedef {SchemaForm & { question: ?object }} MoneyForm `question` is the props of a
+ *   LargeAmountSheet while one is to be shown
  */
 
 /**
@@ -37,7 +37,11 @@ export function useMoneyForm(schema, defaultValues, save, onSaved, { allTyped } 
       typed('amountPesewas') + typed('chequesPesewas'),
       typed('arrivedPesewas'),
     );
-    return amount >= LIMITS.confirmPesewas ? setAsked({ values, amount }) : proceed(values);
+    if (amount >= LIMITS.confirmPesewas) return setAsked({ values, amount });
+    for (const [currency, notes] of Object.entries(values.foreign ?? {})) {
+      if (isLargeForeign(notes, currency)) return setAsked({ values, amount: notes, currency });
+    }
+    return proceed(values);
   }
 
   return {
@@ -45,6 +49,7 @@ export function useMoneyForm(schema, defaultValues, save, onSaved, { allTyped } 
     submit: () => form.handleSubmit(check, form.clear)(),
     question: asked && {
       amount: asked.amount,
+      currency: asked.currency,
       onConfirm: () => proceed(asked.values),
       onCancel: () => setAsked(null),
     },

@@ -83,6 +83,10 @@ test('cash, cheques and notes are handed over, and their receiver confirms it', 
   await phone.tap(/^To: /);
   await look(phone, 'handover-picker');
   await phone.choose(/^Akua/);
+  await phone.fill({ 'Notes in GBP': '5000' });
+  await phone.tap('Save');
+  await look(phone, 'handover-many-notes', /^You are recording GBP\s5,000.00.$/);
+  await phone.confirm('Go back');
   await phone.fill({ Cash: '900000', Cheques: '500000', 'Notes in GBP': '500' });
   await phone.tap('Save');
   await look(

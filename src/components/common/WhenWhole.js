@@ -3,11 +3,8 @@
 import { useBookStatus } from '../../hooks/useBook';
 import Waiting from './Waiting';
 
-/**
- * `parts` are those of the book that the children add up; by default all.
- * @param {{ eventId: string, parts?: string[], children: ReactNode }} props
- */
-export default function WhenWhole({ eventId, parts, children }) {
-  const { whole, problem } = useBookStatus(eventId, parts);
+/** @param {{ eventId: string, children: ReactNode }} props */
+export default function WhenWhole({ eventId, children }) {
+  const { whole, problem } = useBookStatus(eventId);
   return whole ? children : <Waiting problem={problem} />;
 }

@@ -13,10 +13,10 @@ import Sheet from '../common/Sheet';
 const AFTER_SAVING = ['REPLACE', 'POP_TO'];
 
 /**
- * `alsoTyped` is for text outside the form. `only` names the fields that are worth asking about.
- * @param {{ control: Control, only?: string[], alsoTyped?: boolean }} props
+ * `only` names the fields that are worth asking about.
+ * @param {{ control: Control, only?: string[] }} props
  */
-export default function LeaveGuard({ control, only, alsoTyped = false }) {
+export default function LeaveGuard({ control, only }) {
   const navigation = useNavigation();
   const state = useFormState({ control });
   const { isSubmitting } = state;
@@ -24,7 +24,7 @@ export default function LeaveGuard({ control, only, alsoTyped = false }) {
   const [leaving, setLeaving] = useState(null);
 
   useBeforeLeaving((action) => {
-    const asks = (isDirty || alsoTyped) && !AFTER_SAVING.includes(action.type) && !action.isSaved;
+    const asks = isDirty && !AFTER_SAVING.includes(action.type) && !action.isSaved;
     if (asks) setLeaving(action);
     return asks;
   });

@@ -2,7 +2,7 @@
 
 import { Refusal, ensure } from '../../../functions/domain/refusal';
 import { isWhole } from '../../../functions/domain/totals';
-import { TIMEOUT_MS, isLinkFailure } from '../../services/requests';
+import { TIMEOUT_MS, codeOf, isLinkFailure } from '../../services/requests';
 import { selectIsWhole, selectStoredBook } from '../book/selectors';
 import { keepBook, loadRows } from '../book/storage';
 import { selectEvent } from '../events/selectors';
@@ -71,7 +71,7 @@ export const syncPass =
       } catch (error) {
         failure ??= error;
         failedIn.add(eventId);
-        const code = error instanceof Refusal ? error.code : 'server-fault';
+        const code = codeOf(error);
         dispatch(exchangeFailed({ uid, eventId, problem: code }));
         const ids = suspectsOf(getState(), items, error, now() - began).map(({ id }) => id);
         dispatch(itemsFailed({ uid, ids, code, at: now() }));

@@ -9,6 +9,7 @@ import { BANK } from '../books';
 export const reason = 'wrong amount';
 const date = '2027-01-07';
 const RECIPIENTS = ['Widow', 'Children', 'Church'];
+
 /** `next()` gives an amount that no other record has, so that a doubled one shows under any id. */
 export function aGift({ uid, next, choose, recipients, book }) {
   const amountPesewas = next();
