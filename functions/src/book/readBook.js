@@ -2,7 +2,7 @@
 
 const { linksOf } = require('../../domain/effects/corrections');
 const { LIMITS } = require('../../domain/limits');
-const { pack } = require('../../domain/packing');
+const { inParts, pack } = require('../../domain/packing');
 const { can, roleOf } = require('../../domain/roles');
 const { totalsFor } = require('../../domain/totals');
 const { matching, readAll, readEach } = require('../common/store');
@@ -14,21 +14,27 @@ const { scopesOf, viewOf } = require('./views');
 /** `{ cursor, records }`: all that the reader may find from `after` up to `cursor`. */
 async function readChanges(ctx, { tx, event, ledger }, uid, after, limit) {
   let cursor = limit ? ledger.revision : after;
+  async function find([part, scope]) {
+    const query = matching(ctx, COLLECTIONS[part], { eventId: event.id, ...scope })
+      .where('revision', '>', after)
+      .where('revision', '<=', cursor)
+      .orderBy('revision')
+      .select('phoneRow')
+      .limit(limit);
+    return (await readAll(query, tx)).map(({ phoneRow }) => [part, JSON.parse(phoneRow)]);
+  }
+
+  const searches = Object.entries(scopesOf(event, uid))
+    .filter(([part]) => ledger.latest[part] > after && cursor > after)
+    .flatMap(([part, scopes]) => scopes.map((scope) => [part, scope]));
+  // Where the page may fill, each search waits for the last, which tells it where to stop.
+  const atOnce = cursor - after <= limit ? searches.length : 1;
   let records = [];
-  for (const [part, scopes] of Object.entries(scopesOf(event, uid))) {
-    for (const scope of ledger.latest[part] > after && cursor > after ? scopes : []) {
-      const query = matching(ctx, COLLECTIONS[part], { eventId: event.id, ...scope })
-        .where('revision', '>', after)
-        .where('revision', '<=', cursor)
-        .orderBy('revision')
-        .select('phoneRow')
-        .limit(limit);
-      const found = await readAll(query, tx);
-      records = [...records, ...found.map(({ phoneRow }) => [part, JSON.parse(phoneRow)])];
-      if (records.length < limit) continue;
-      records = records.sort(([, a], [, b]) => a.revision - b.revision).slice(0, limit);
-      cursor = records.at(-1)[1].revision;
-    }
+  for (const together of inParts(searches, atOnce)) {
+    records = records.concat(...(await Promise.all(together.map(find))));
+    if (records.length < limit) continue;
+    records = records.sort(([, a], [, b]) => a.revision - b.revision).slice(0, limit);
+    cursor = records.at(-1)[1].revision;
   }
   return { cursor, records };
 }
