@@ -47,7 +47,7 @@ const LINK_FAILURES = [
 export const serverFault = (cause) => Object.assign(new Refusal('server-fault'), { cause });
 
 /** @param {Error} error @returns {string} a Refusal's code, or `server-fault` for any other */
-export const codeOf = (error) => (error instanceof Refusal ? error : serverFault(error)).code;
+export const codeOf = (error) => (error instanceof Refusal ? error.code : 'server-fault');
 
 /**
  * A Refusal for an error of the SDK. Any other error is returned as it is.

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { sameNameAs } from '../../../functions/domain/recipients';
+import { oneSpelling } from '../../../functions/domain/recipients';
 import { useEvent } from '../../hooks/useEvent';
 import { t } from '../../i18n';
 import { selectPinned, selectRecipients } from '../../store/book/selectors';
@@ -35,8 +35,7 @@ export default function RecipientField({ form, eventId, onAdded }) {
 
   const add = (values) => async () => {
     // The spelling that any earlier gifts have, so that all stay under one heading.
-    const known = [...event.recipientsEver, ...recipients].findLast(sameNameAs(values.name));
-    const name = known ?? values.name;
+    const name = oneSpelling([...event.recipientsEver, ...recipients])(values.name);
     await dispatch(addRecipient({ eventId, name }));
     setFirst(name);
     choose(name);
