@@ -9,7 +9,7 @@ const { matching, ref, refsOf } = require('../common/store');
  * @property {number} revision
  * @property {Object<string, number>} latest the last revision of each part, of the `totals`, and
  *   under `slips` that of the last entry typed from a provisional slip
- * @property {object} summary always equals `summaryOf` the event's entries
+ * @property {LedgerSummary} summary always equals `summaryOf` the event's entries
  */
 
 /** The collection that holds each part's records. */

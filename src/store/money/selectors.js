@@ -50,7 +50,7 @@ export const selectHasAccounts = (state, eventId, all = false, parts = MONEY_PAR
 /** @returns {Accounts} */
 export const selectAccounts = createSelector(selectBooks, accountsOf);
 
-/** @returns {{ byCollector, byMethod, byGivenTo, byDay, byOccasion }} see `subtotalsOf` */
+/** @returns {Subtotals & { byOccasion: Subtotal[] }} */
 export const selectSubtotals = createSelector(selectBooks, subtotalsOfBooks);
 
 /** @returns {Totals} of the conflicts alone */
@@ -104,7 +104,7 @@ export function selectUnheardNames(state, eventId, all, now) {
  * @param {State} state
  * @param {string} eventId
  * @param {string} collectorId
- * @returns {object} as `collectionsOf` gives it, for that one event
+ * @returns {Collections} for that one event
  */
 export const selectCollections = createSelector(
   [(state, eventId) => selectBooks(state, eventId)[0], (state, eventId, id) => id],
