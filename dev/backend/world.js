@@ -75,13 +75,15 @@ function createWorld({ projectId = PROJECT, settings, now } = {}) {
   /** The holder of a session that a callable answered with. */
   function holderOf({ token, profile }) {
     const { uid, claims } = JSON.parse(Buffer.from(token.split('.')[1], 'base64url'));
+    const call = callAs({ uid, token: claims });
     return {
       uid,
       claims,
       token,
       profile,
       phone: profile.phone,
-      call: callAs({ uid, token: claims }),
+      call,
+      deleteAccount: () => call('deleteAccount', { confirmation: 'DELETE' }),
     };
   }
 

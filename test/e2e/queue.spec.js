@@ -139,7 +139,7 @@ test('an entry whose event is gone stays on the phone until it is shared and dis
   const phone = await funeral.open(agent);
   await phone.recordOffline(['Kofi Mensah', '50']);
   await organiser.call('removeMember', { eventId, userId: agent.uid });
-  await organiser.call('deleteAccount', { confirmation: 'DELETE' });
+  await organiser.deleteAccount();
   await phone.setSignal(true);
   await phone.tap('Back to events');
   await phone.tab('Inbox');

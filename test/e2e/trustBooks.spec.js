@@ -8,8 +8,6 @@ import { look } from './support/look';
 const promoteAgent = ({ eventId, organiser, agent }) =>
   organiser.call('changeRole', { eventId, userId: agent.uid, role: 'organiser' });
 
-const deleteAccount = (person) => person.call('deleteAccount', { confirmation: 'DELETE' });
-
 test("Trust: a co-organiser is offered no way to change the owner's role", async ({ funeral }) => {
   await promoteAgent(funeral);
   const phone = await funeral.open(funeral.agent);
@@ -83,7 +81,7 @@ test('Trust: an organiser is told when someone who holds cash deletes their acco
   newPhone,
 }) => {
   await world.record(funeral.eventId, funeral.agent);
-  await deleteAccount(funeral.agent);
+  await funeral.agent.deleteAccount();
   const phone = await newPhone(funeral.organiser);
   await phone.tab('Inbox');
   await phone.tap(/A member who holds GHS 50.00 deleted their account/);
@@ -290,7 +288,7 @@ test('Trust: the accounts tell namesakes and former members apart', async ({ wor
   for (const [at, member] of members.entries()) {
     await world.record(eventId, member, [{ amountPesewas: `${at + 1}0` }]);
   }
-  for (const member of members.slice(2)) await deleteAccount(member);
+  for (const member of members.slice(2)) await member.deleteAccount();
 
   const phone = await newPhone(owner);
   await phone.openEvent();

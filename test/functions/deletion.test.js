@@ -5,7 +5,7 @@ import { BANK, EXPENSE, move, pledge } from './inputs';
 import { readAccounts, search } from './reading';
 
 const reason = 'wrong amount';
-const remove = (person) => outcomeOf(person.call('deleteAccount', { confirmation: 'DELETE' }));
+const remove = (person) => outcomeOf(person.deleteAccount());
 
 /** The organiser touches every collection, hands the event over, and keeps one event to themself. */
 async function leaveTraces({ world, organiser, agent, as, record, upload }) {

@@ -155,7 +155,7 @@ sceneTest(
 
     await as(organiser, 'inviteMember', { phone: agent.phone, role: 'agent' });
     expect([await inbox(next, 'invite'), await inbox(agent, 'invite')]).toMatchObject([[{}], []]);
-    await next.call('deleteAccount', { confirmation: 'DELETE' });
+    await next.deleteAccount();
     expect((await byCode(world, agent.phone)).uid).toBe(next.uid);
     const earlier = await byPassword(world, agent.phone, password);
     expect(await as(earlier, 'readBook')).toMatchObject({ totals: { totalPesewas: 5000 } });

@@ -4,7 +4,6 @@ import { memberName } from '../../functions/domain/event';
 import { sceneTest } from '../support/server';
 import { BANK, move } from './inputs';
 import { bookOf, readAccounts } from './reading';
-import { deleteAccount } from './signingIn';
 
 sceneTest('namesakes, and former members, are numbered in the accounts', async (scene) => {
   const { organiser, agent, announcer, as, record } = scene;
@@ -20,9 +19,9 @@ sceneTest('namesakes, and former members, are numbered in the accounts', async (
   await as(organiser, 'inviteMember', { phone: agent.phone, role: 'agent' });
   await as(agent, 'answerInvitation', { accept: true });
   expect(await collectors()).toEqual(['Akua Frimpong (1)', 'AKUA Frimpong (2)']);
-  await deleteAccount(announcer);
+  await announcer.deleteAccount();
   expect(await collectors()).toEqual(['Akua Frimpong', 'Former member']);
-  await deleteAccount(agent);
+  await agent.deleteAccount();
   expect(await collectors()).toEqual(['Former member (2)', 'Former member (1)']);
 });
 
@@ -32,7 +31,7 @@ sceneTest('namesakes keep their own pockets and loans, also when one is deleted'
   await agent.call('setName', { displayName: announcer.name });
   await as(organiser, 'recordMove', move('first', lender(agent), announcer, 700));
   await as(organiser, 'recordMove', move('second', lender(announcer), BANK, 200));
-  await deleteAccount(agent);
+  await agent.deleteAccount();
   expect(await readAccounts(scene)).toMatchObject({
     held: { [announcer.name]: 700, Bank: 200 },
     creditors: [

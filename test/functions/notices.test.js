@@ -4,7 +4,6 @@ import { formatMoney } from '../../functions/domain/money';
 import { formatPhone } from '../../functions/domain/phone';
 import { sceneTest, twice } from '../support/server';
 import { move } from './inputs';
-import { deleteAccount } from './signingIn';
 
 /** The sentences in each person's inbox. */
 const told = (world, ...people) =>
@@ -37,7 +36,7 @@ sceneTest(
     await as(organiser, 'changeRole', { userId: agent.uid, role: 'organiser' });
     await as(agent, 'inviteMember', { phone: guest.phone, role: 'agent' });
     expect(await told(world, guest)).toEqual([['Akua Frimpong invites you to join as an agent.']]);
-    await deleteAccount(agent);
+    await agent.deleteAccount();
     expect(await told(world, guest)).toEqual([['You are invited to join as an agent.']]);
     expect(JSON.stringify(await world.dump())).not.toMatch(new RegExp(`${agent.uid}|Frimpong`));
   },
@@ -54,7 +53,7 @@ sceneTest(
       [],
       [],
     ]);
-    await deleteAccount(guest);
+    await guest.deleteAccount();
     expect(await told(world, organiser)).toEqual([['Someone declined the invitation.']]);
     expect(JSON.stringify(await world.dump())).not.toContain(formatPhone(guest.phone));
   },
@@ -87,7 +86,7 @@ sceneTest(
         'recordMove',
         move(`h${amountPesewas}`, person, organiser, amountPesewas),
       );
-      await deleteAccount(person);
+      await person.deleteAccount();
     }
     expect(await told(world, organiser)).toEqual([
       [

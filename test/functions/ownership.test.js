@@ -3,7 +3,6 @@
 import { roleOf } from '../../functions/domain/roles';
 import { expectSoundBooks, outcomeOf, sceneTest } from '../support/server';
 import { beforeTransaction } from './breaking';
-import { deleteAccount } from './signingIn';
 
 async function expectReceiptsVerify({ world, eventId }, count) {
   expect(await world.list('contributions', { eventId })).toHaveLength(count);
@@ -31,13 +30,13 @@ sceneTest('an event in which another recorded outlives every account', async (sc
   const { world, organiser, agent, announcer, as } = scene;
   await scene.record([{}, { contributorPhone: '0551234567' }]);
   for (const { uid } of [agent, announcer]) await as(organiser, 'removeMember', { userId: uid });
-  await deleteAccount(organiser);
+  await organiser.deleteAccount();
   await expectReceiptsVerify(scene, 2);
   expect(await scene.event()).toMatchObject({ status: 'closed', ownerId: null, memberIds: [] });
   await world.sendSms();
   expect(world.sent).toHaveLength(1);
 
-  await deleteAccount(agent);
+  await agent.deleteAccount();
   await expectReceiptsVerify(scene, 2);
   const everything = JSON.stringify(await world.dump());
   for (const { uid, name } of [organiser, agent])
@@ -52,7 +51,7 @@ sceneTest(
     for (const { uid } of [agent, announcer]) await as(organiser, 'removeMember', { userId: uid });
     for (const { phone } of [guest, agent])
       await as(organiser, 'inviteMember', { phone, role: 'organiser' });
-    await deleteAccount(organiser);
+    await organiser.deleteAccount();
     for (const person of [guest, agent]) {
       expect(await inbox(person, 'invite')).toEqual([]);
       expect(await outcomeOf(as(person, 'answerInvitation', { accept: true }))).toBe(
@@ -72,7 +71,7 @@ sceneTest(
     await as(organiser, 'handOverEvent', { userId: owner.uid });
     await as(owner, 'changeRole', { userId: bystander.uid, role: 'agent' });
     beforeTransaction(world, 2, () => as(owner, 'handOverEvent', { userId: leaver.uid }));
-    await deleteAccount(leaver);
+    await leaver.deleteAccount();
     const after = await event();
     expect([after.ownerId, roleOf(after, bystander.uid)]).toEqual([owner.uid, 'agent']);
   },

@@ -29,5 +29,3 @@ export const statesOf = (world, ...holders) =>
 /** Ends a holder's sign-in, at the asking of `caller`. */
 export const signOut = (caller, { uid, claims }) =>
   caller.call('signOutPhone', { userId: uid, sessionId: claims.gen });
-
-export const deleteAccount = (person) => person.call('deleteAccount', { confirmation: 'DELETE' });

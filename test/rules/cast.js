@@ -29,7 +29,7 @@ export async function setCast() {
   ]);
   const [removedsEntry] = await scene.record([{}], removed);
   await as(organiser, 'removeMember', { userId: removed.uid });
-  await deleted.call('deleteAccount', { confirmation: 'DELETE' });
+  await deleted.deleteAccount();
   // The number's next holder has the same uid and is an organiser. The old token still gets nothing.
   const nextHolder = await world.person('Next holder', deleted.phone);
   await as(organiser, 'inviteMember', { phone: deleted.phone, role: 'organiser' });
